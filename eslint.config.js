@@ -1,0 +1,89 @@
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// An import goes down this list, never up.
+const LAYERS = [
+  ['features'],
+  ['providers'],
+  ['components'],
+  ['store'],
+  ['sync'],
+  ['db', 'api'],
+  ['lib'],
+  ['i18n'],
+  ['domain'],
+];
+
+const layerZones = LAYERS.flatMap((names, depth) => {
+  const above = [
+    './app',
+    './server',
+    ...LAYERS.slice(0, depth).flatMap((layer) => layer.map((name) => `./src/${name}`)),
+  ];
+  return names.map((name) => ({ target: `./src/${name}`, from: above }));
+});
+
+const features = require('node:fs').readdirSync(`${__dirname}/src/features`);
+
+const featureZones = features.map((name) => ({
+  target: `./src/features/${name}`,
+  from: './src/features',
+  except: [`./${name}`, ...features.map((other) => `./${other}/index.ts`)],
+  message: "Take it from that feature's index.ts.",
+}));
+
+const TEXT_PROPS = [
+  'aria-label',
+  'label',
+  'title',
+  'text',
+  'hint',
+  'detail',
+  'placeholder',
+  'accessibleName',
+  'submitLabel',
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'expo-env.d.ts'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+    rules: {
+      eqeqeq: 'error',
+      // tsc checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [...layerZones, ...featureZones, { target: './server', from: './src', except: ['./domain'] }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,src,server,plugins,modules}/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/no-non-null-assertion': 'error' },
+  },
+  {
+    files: ['{app,src}/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: TEXT_PROPS },
+          callees: { include: [] },
+          'object-properties': { include: TEXT_PROPS },
+        },
+      ],
+    },
+  },
+  { files: ['*.js', '{scripts,tests,bench}/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);

@@ -1,0 +1,38 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'nativewind',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  'victory',
+  'uuid',
+  'jose',
+  'kysely',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/tests/support/empty.js' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')}))`],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/tests/screens/support/phone.ts'],
+});
+
+const node = (name) => ({
+  ...shared,
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
+  transform: { '\\.[jt]s$': '<rootDir>/tests/support/esbuildTransform.js' },
+});
+
+module.exports = { testTimeout: 60_000, projects: [node('rules'), node('server'), phone('ios'), phone('android')] };
