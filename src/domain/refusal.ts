@@ -1,0 +1,43 @@
+import type { Day } from './calendar';
+import type { PremiumNeed } from './plan';
+
+export type OdometerFault = {
+  code: 'odometerLow' | 'odometerHigh';
+  /** The reading that it conflicts with. */
+  reading: { date: Day; odometer: number };
+  /** Set when saying "it was earlier that day" would settle it. */
+  sameDay: boolean;
+};
+
+export type RefusalReason =
+  | OdometerFault
+  | { code: 'premium'; need: PremiumNeed }
+  | { code: 'overlap'; contractId: string }
+  | {
+      code:
+        | 'archived'
+        | 'gone'
+        | 'invalid'
+        | 'futureDate'
+        | 'activeContract'
+        | 'endBeforeStart'
+        | 'returnReportMissing'
+        | 'contractClosed'
+        | 'reportSigned'
+        | 'fileTooLarge'
+        | 'fileType'
+        | 'fileUnreadable'
+        | 'fileMissing'
+        | 'cameraDenied'
+        | 'libraryDenied';
+    };
+
+/** A rule said no, and nothing was changed. */
+export class Refusal extends Error {
+  constructor(
+    readonly reason: RefusalReason,
+    options?: ErrorOptions,
+  ) {
+    super(reason.code, options);
+  }
+}
