@@ -1,0 +1,33 @@
+import type { AttachmentRecord } from '@/domain/records';
+
+import { attachmentsOf } from '../reads/attachments';
+import type { Transaction } from '../transaction';
+
+/** A file that is on the device, and becomes an attachment when its owner is saved. */
+export type KeptFile = Omit<AttachmentRecord, 'vehicleId' | 'ownerId'>;
+
+/** Names only what the user changed, so a file that synced in while the form was open stays. */
+export type FileChanges = { added: KeptFile[]; removedIds: string[] };
+
+export const fileChanges = (before: KeptFile[], after: KeptFile[]): FileChanges => ({
+  added: after.filter((file) => !before.some(({ id }) => id === file.id)),
+  removedIds: before.filter((file) => !after.some(({ id }) => id === file.id)).map(({ id }) => id),
+});
+
+export async function changeAttachments(
+  tx: Transaction,
+  owner: { id: string; vehicleId: string },
+  { added, removedIds }: FileChanges,
+) {
+  await tx.put(
+    'attachment',
+    added.map((file) => ({ ...file, vehicleId: owner.vehicleId, ownerId: owner.id })),
+  );
+  if (removedIds.length > 0) await tx.remove('attachment', removedIds);
+}
+
+export const removeAttachmentsOf = async (tx: Transaction, ownerId: string) =>
+  tx.remove(
+    'attachment',
+    (await attachmentsOf(tx.db, ownerId)).map(({ id }) => id),
+  );

@@ -1,0 +1,13 @@
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The logbook never sends it two statements at once. */
+export interface SqlConnection {
+  exec(script: string): Promise<void>;
+  /** Rows come back as arrays of values. */
+  query(statement: string, params: SqlValue[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
+
+export type Db = SqliteRemoteDatabase;

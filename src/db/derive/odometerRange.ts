@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+
+import { isAmong } from '../bulk';
+import type { Db } from '../connection';
+import { edgeReading } from '../reads/readings';
+import { vehicles } from '../schema';
+
+export async function settleOdometerRange(db: Db, vehicleIds: string[]) {
+  if (vehicleIds.length === 0) return;
+  const logged = (edge: 'first' | 'last') => sql`coalesce(${edgeReading(edge)} ->> 'odometer', initialOdometer)`;
+  await db
+    .update(vehicles)
+    .set({
+      currentOdometer: sql`max(initialOdometer, ${logged('last')})`,
+      earliestOdometer: sql`min(initialOdometer, ${logged('first')})`,
+    })
+    .where(isAmong(vehicles.id, vehicleIds));
+}

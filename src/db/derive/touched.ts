@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+
+import type { Day } from '@/domain/calendar';
+import type { Envelope } from '@/domain/envelope';
+import { READING_KINDS } from '@/domain/odometer';
+import type { RecordKind } from '@/domain/records';
+import { type Fuel, isOneOf } from '@/domain/vocabulary';
+
+import { isAmong } from '../bulk';
+import type { Db } from '../connection';
+import { fills, recordTables } from '../schema';
+
+type Place = { vehicleId: string; date: Day; fuel?: Fuel | null };
+
+/** The days and fuels of one vehicle whose readings changed. */
+export type Span = { from: Day; to: Day; fuels: Set<Fuel> };
+
+export function widen(span: Span, { date, fuel }: Omit<Place, 'vehicleId'>) {
+  if (date < span.from) span.from = date;
+  if (date > span.to) span.to = date;
+  if (fuel) span.fuels.add(fuel);
+}
+
+/** What a transaction has changed, so that only those figures are worked out again. */
+export class Touched {
+  readonly spans = new Map<string, Span>();
+  readonly vehicles = new Set<string>();
+  readonly series = new Set<string>();
+
+  /** Call before the rows change: where a record was matters as much as where it goes. */
+  async note(db: Db, kind: RecordKind, envelopes: Envelope[]) {
+    const ids = envelopes.map(({ id }) => id);
+    if (kind === 'vehicle') ids.forEach((id) => this.vehicles.add(id));
+    if (kind === 'series') ids.forEach((id) => this.series.add(id));
+    if (!isOneOf(READING_KINDS, kind)) return;
+
+    const table = recordTables[kind];
+    const before = await db
+      .select({ vehicleId: table.vehicleId, date: table.date, fuel: kind === 'fill' ? fills.fuel : sql<null>`null` })
+      .from(table)
+      .where(isAmong(table.id, ids));
+    for (const place of before) this.reach(place);
+    for (const { data } of envelopes) if (data) this.reach(data as Place);
+  }
+
+  clear() {
+    this.spans.clear();
+    this.vehicles.clear();
+    this.series.clear();
+  }
+
+  private reach(place: Place) {
+    const span = this.spans.get(place.vehicleId) ?? { from: place.date, to: place.date, fuels: new Set() };
+    this.spans.set(place.vehicleId, span);
+    widen(span, place);
+  }
+}

@@ -1,0 +1,33 @@
+import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { Db } from '../connection';
+import { expenses, fills, jobs, series } from '../schema';
+import { matchesWords } from './search';
+import { type CostScope, inScope } from './totals';
+
+export type ExpenseQuery = CostScope & { limit: number; search?: string };
+
+export const expensePage = (db: Db, { limit, search, ...scope }: ExpenseQuery) =>
+  db
+    .select({
+      ...getTableColumns(expenses),
+      fuel: fills.fuel,
+      quantity: fills.quantity,
+      jobType: jobs.type,
+      repeat: series.repeat,
+    })
+    .from(expenses)
+    .leftJoin(fills, eq(fills.id, expenses.id))
+    .leftJoin(jobs, eq(jobs.id, expenses.id))
+    .leftJoin(series, eq(series.id, expenses.seriesId))
+    .where(
+      and(
+        inScope(expenses, scope),
+        between(expenses.date, scope.from ?? '', `${scope.to ?? '9999'}-99`),
+        matchesWords(expenses.search, search),
+      ),
+    )
+    .orderBy(desc(expenses.date), sql`expenses.rowid desc`)
+    .limit(limit);
+
+export type ExpenseItem = Awaited<ReturnType<typeof expensePage>>[number];

@@ -1,0 +1,38 @@
+import { and, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+
+import type { WorkType } from '@/domain/vocabulary';
+
+import type { Db } from '../connection';
+import { attachments, favourites, jobs } from '../schema';
+import { distinctNames, matchesWords } from './search';
+
+type JobQuery = { vehicleId: string; limit: number; search?: string; filter?: WorkType | null };
+
+export const jobPage = (db: Db, { vehicleId, limit, search, filter }: JobQuery) =>
+  db
+    .select({
+      ...getTableColumns(jobs),
+      files: sql<number>`(select count(*) from ${attachments} where ownerId = jobs.id)`,
+    })
+    .from(jobs)
+    .where(
+      and(eq(jobs.vehicleId, vehicleId), matchesWords(jobs.search, search), filter ? eq(jobs.type, filter) : undefined),
+    )
+    .orderBy(desc(jobs.date), desc(jobs.odometer))
+    .limit(limit);
+
+export async function knownGarages(db: Db) {
+  const recent = await db
+    .select({ garage: jobs.garage })
+    .from(jobs)
+    .where(ne(jobs.garage, ''))
+    .orderBy(sql`rowid desc`)
+    .limit(30);
+  return {
+    recent: distinctNames(
+      recent.map((job) => job.garage),
+      4,
+    ),
+    favourites: await db.select({ id: favourites.id, name: favourites.name }).from(favourites).orderBy(favourites.name),
+  };
+}

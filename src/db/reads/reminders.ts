@@ -1,0 +1,75 @@
+import { and, desc, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
+
+import { type Day, plusMonths } from '@/domain/calendar';
+import { byUrgency, outlookOf, PACE_MONTHS, paceOf } from '@/domain/reminderOutlook';
+
+import { isAmong } from '../bulk';
+import type { Db } from '../connection';
+import { reminders, vehicles, versions } from '../schema';
+import { edgeReading } from './readings';
+
+async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
+  const since = plusMonths(today, -PACE_MONTHS);
+  const { id, name, distanceUnit, currentOdometer, archived } = vehicles;
+  const rows = await db
+    .select({
+      vehicle: { id, name, distanceUnit, currentOdometer, archived },
+      added: { date: vehicles.addedOn, odometer: vehicles.initialOdometer },
+      first: edgeReading('first', sql`date >= ${since}`),
+      last: edgeReading('last', sql`date >= ${since}`),
+    })
+    .from(vehicles)
+    .where(isAmong(id, ids));
+
+  return new Map(
+    rows.map(({ vehicle, added, first, last }) => {
+      // The form's odometer is only a floor, so it counts when the log doesn't contradict it.
+      const fitsLog =
+        !first || !last || (added.date <= first.date ? added.odometer > 0 : added.odometer >= last.odometer);
+      const readings = [first, last, added.date >= since && fitsLog ? added : null].filter(
+        (reading) => reading !== null,
+      );
+      return [vehicle.id, { vehicle, pace: paceOf(readings) }];
+    }),
+  );
+}
+
+// A successor's tombstone counts too: the work was still done.
+export const hasSuccessor = sql`exists (select 1 from ${versions} where ${versions}.id = ${reminders}.successorId)`;
+
+const ofVehicles = (vehicleId?: string | null) =>
+  vehicleId
+    ? eq(reminders.vehicleId, vehicleId)
+    : sql`${reminders.vehicleId} in (select id from ${vehicles} where not archived)`;
+
+/** Most urgent first. Without a vehicle it covers all those in use. */
+export async function openReminders(db: Db, { today, vehicleId }: { today: Day; vehicleId?: string | null }) {
+  const rows = await db
+    .select()
+    .from(reminders)
+    .where(and(ofVehicles(vehicleId), isNull(reminders.doneOn), not(hasSuccessor)));
+  if (rows.length === 0) return [];
+  const owners = await pacedVehicles(db, new Set(rows.map((row) => row.vehicleId)), today);
+  return rows
+    .flatMap((row) => {
+      const owner = owners.get(row.vehicleId);
+      return owner
+        ? {
+            ...row,
+            ...owner,
+            outlook: outlookOf(row, { today, odometer: owner.vehicle.currentOdometer, pace: owner.pace }),
+          }
+        : [];
+    })
+    .sort(byUrgency);
+}
+
+export type OpenReminder = Awaited<ReturnType<typeof openReminders>>[number];
+
+export const doneReminders = (db: Db, { vehicleId, limit }: { vehicleId?: string | null; limit: number }) =>
+  db
+    .select()
+    .from(reminders)
+    .where(and(ofVehicles(vehicleId), isNotNull(reminders.doneOn)))
+    .orderBy(desc(reminders.doneOn))
+    .limit(limit);

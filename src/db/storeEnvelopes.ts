@@ -1,0 +1,78 @@
+import { and, getTableColumns, ne, sql } from 'drizzle-orm';
+
+import type { Envelope } from '@/domain/envelope';
+import type { DataOf, RecordKind } from '@/domain/records';
+import { successorId } from '@/domain/reminderSchedule';
+import { searchText } from '@/domain/searchText';
+
+import { deleteRows, isAmong, upsertRows } from './bulk';
+import type { Db } from './connection';
+import type { Touched } from './derive';
+import { storeLinkedExpenses } from './derive/linkedExpenses';
+import { versionsById } from './rows';
+import { type OutboxState, recordTables, versions } from './schema';
+
+/** Derived columns that follow from the record alone. Marks are cleared, and set again when the write settles. */
+const OWN_DERIVED: { [K in RecordKind]?: (data: DataOf<K>, id: string) => object } = {
+  fill: ({ station, note }) => ({ search: searchText(station, note), marked: false }),
+  job: ({ garage, note }) => ({ search: searchText(garage, note), marked: false }),
+  expense: ({ note }) => ({ search: searchText(note), source: 'own' }),
+  reading: () => ({ marked: false }),
+  report: () => ({ marked: false }),
+  reminder: (_, id) => ({ successorId: successorId(id) }),
+};
+
+async function storeKind<K extends RecordKind>(db: Db, kind: K, envelopes: Envelope<K>[], touched: Touched) {
+  const table = recordTables[kind];
+  const live = envelopes.flatMap(({ id, data }) => (data ? [{ id, ...data, ...OWN_DERIVED[kind]?.(data, id) }] : []));
+  await touched.note(db, kind, envelopes);
+  await upsertRows(db, table, live);
+  await deleteRows(
+    db,
+    table,
+    envelopes.filter(({ data }) => !data).map(({ id }) => id),
+  );
+  await storeLinkedExpenses(db, kind, envelopes);
+}
+
+/** A vehicle's tombstone stands for all its records, so they need none of their own. */
+async function eraseRecordsOf(db: Db, vehicleIds: string[]) {
+  for (const table of Object.values(recordTables)) {
+    if ('vehicleId' in getTableColumns(table)) await db.delete(table).where(isAmong(sql`vehicleId`, vehicleIds));
+  }
+  await db.delete(versions).where(and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle')));
+}
+
+const deletesVehicle = ({ kind, data }: Envelope) => kind === 'vehicle' && data === null;
+
+export async function storeEnvelopes(db: Db, incoming: Envelope[], outbox: OutboxState | null, touched: Touched) {
+  const owners = await versionsById(db, new Set(incoming.flatMap(({ vehicleId }) => vehicleId ?? [])));
+  const envelopes = incoming.filter(
+    (envelope) => deletesVehicle(envelope) || !owners.get(envelope.vehicleId ?? '')?.deleted,
+  );
+
+  for (const kind of new Set(envelopes.map((envelope) => envelope.kind))) {
+    await storeKind(
+      db,
+      kind,
+      envelopes.filter((envelope) => envelope.kind === kind),
+      touched,
+    );
+  }
+  await upsertRows(
+    db,
+    versions,
+    envelopes.map(({ id, kind, vehicleId, updatedAt, writeId, data }) => ({
+      id,
+      kind,
+      vehicleId,
+      updatedAt,
+      writeId,
+      deleted: !data,
+      outbox,
+    })),
+  );
+
+  const deletedVehicles = envelopes.filter(deletesVehicle).map(({ id }) => id);
+  if (deletedVehicles.length > 0) await eraseRecordsOf(db, deletedVehicles);
+}
