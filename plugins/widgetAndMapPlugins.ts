@@ -1,0 +1,3 @@
+import type { PluginList } from './pluginList';
+
+export const widgetAndMapPlugins: PluginList = [];

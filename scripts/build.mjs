@@ -1,0 +1,54 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+import { build } from 'esbuild';
+
+import { filesUnder, ROOT, run, unlessFresh } from './tools.mjs';
+
+const WEB_INPUTS = [
+  'app',
+  'src',
+  'assets',
+  'public',
+  'index.ts',
+  'global.css',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'tailwind.config.ts',
+  'package-lock.json',
+  'scripts/build.mjs',
+];
+const publicSettings = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+function precompress(folder) {
+  for (const file of filesUnder(folder).filter((name) => /\.(js|css|wasm|ttf)$/.test(name))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content));
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
+
+function buildWeb() {
+  rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
+  run('expo export --platform web --output-dir dist/web');
+  precompress(join(ROOT, 'dist/web'));
+}
+
+await unlessFresh('dist/web.stamp', WEB_INPUTS, buildWeb, publicSettings);
+
+await build({
+  absWorkingDir: ROOT,
+  entryPoints: ['server/cli.ts'],
+  outfile: 'dist/server/cli.mjs',
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+});

@@ -1,0 +1,27 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { type FileRef, fileUri } from '@/store/files';
+
+/** Undefined while it is looked up or fetched; null if it can't be had. */
+export function useFileUri({ id, fileType }: FileRef) {
+  const [found, setFound] = useState<{ id: string; uri: string | null }>();
+  useEffect(() => {
+    void fileUri({ id, fileType })
+      .catch(() => null)
+      .then((uri) => setFound({ id, uri }));
+  }, [id, fileType]);
+  return found?.id === id ? found.uri : undefined;
+}
+
+type Props = { file: FileRef; label?: string; fit?: 'cover' | 'contain'; standIn?: ReactNode };
+
+/** Fills its parent. */
+export function StoredImage({ file, label = '', fit = 'cover', standIn }: Props) {
+  const uri = useFileUri(file);
+  return uri ? (
+    <Image source={{ uri }} accessibilityLabel={label} contentFit={fit} style={{ width: '100%', height: '100%' }} />
+  ) : (
+    standIn
+  );
+}

@@ -1,0 +1,111 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Glyph, type GlyphName } from './Glyph';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  highlighted?: boolean;
+  /** Makes it one of a group of choices. */
+  checked?: boolean;
+  icon?: GlyphName;
+  opensList?: boolean;
+  accessibleName?: string;
+  className?: string;
+};
+
+export function PillChip({
+  label,
+  onPress,
+  checked,
+  highlighted = checked,
+  icon,
+  opensList,
+  accessibleName,
+  className,
+}: ChipProps) {
+  const tone = highlighted ? 'accent' : 'ink';
+  return (
+    <Tap
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-checked={checked}
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      className={clsx('min-w-11 max-w-full justify-center', className)}
+    >
+      <View
+        className={clsx(
+          'min-h-[2.375rem] flex-row items-center justify-center gap-1 rounded-full border px-3 py-1',
+          highlighted ? 'border-accent-tint bg-accent-tint' : 'border-line bg-surface',
+        )}
+      >
+        {icon && <Glyph name={icon} size={16} tone={tone} />}
+        <Txt size="small" weight={highlighted ? 'strong' : 'regular'} tone={tone} className="shrink">
+          {label}
+        </Txt>
+        {opensList && <Glyph name="chevron-down" size={14} tone={tone} />}
+      </View>
+    </Tap>
+  );
+}
+
+export function ChipWrap({ children, className }: { children: ReactNode; className?: string }) {
+  return <View className={clsx('flex-row flex-wrap items-center gap-x-2', className)}>{children}</View>;
+}
+
+export type Choice<T> = { value: T; label: string; detail?: string; icon?: GlyphName; destructive?: boolean };
+
+type ChoiceProps<T> = { label: string; options: Choice<T>[]; value: T; onChange: (value: T) => void };
+
+export function ChipChoice<T>({ label, options, value, onChange }: ChoiceProps<T>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="shrink flex-row flex-wrap gap-x-2">
+      {options.map((option) => (
+        <PillChip
+          key={String(option.value)}
+          label={option.label}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function TabStrip<T>({ label, options, value, onChange }: ChoiceProps<T>) {
+  return (
+    <View className="border-b border-line">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="tablist" aria-label={label} className="flex-row px-2">
+          {options.map((option) => {
+            const selected = option.value === value;
+            return (
+              <Tap
+                key={option.label}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => onChange(option.value)}
+                className="min-w-11 px-2"
+              >
+                <View
+                  className={clsx(
+                    'grow justify-center border-b-2 py-2',
+                    selected ? 'border-accent' : 'border-transparent',
+                  )}
+                >
+                  <Txt size="small" weight="strong" tone={selected ? 'accent' : 'muted'}>
+                    {option.label}
+                  </Txt>
+                </View>
+              </Tap>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

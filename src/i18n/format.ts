@@ -1,0 +1,114 @@
+import type { TFunction } from 'i18next';
+
+import { atHour, type Day, daysFrom, firstDayOf, type Month, plusDays, yearOf } from '@/domain/calendar';
+import {
+  type Burn,
+  economyOf,
+  fromCents,
+  fromMetres,
+  fromThousandths,
+  quantityUnitOf,
+  type UnitChoices,
+} from '@/domain/units';
+import type { DistanceUnit, EconomyUnit, Fuel } from '@/domain/vocabulary';
+
+export type FormatChoices = Omit<UnitChoices, 'distanceUnit'> & {
+  t: TFunction;
+  locale: string;
+  currency: string;
+  today: Day;
+};
+
+/** Stands where a figure can't be worked out. */
+export const NO_FIGURE = '—';
+
+export const joinDetails = (...parts: (string | number | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+// Making an Intl formatter costs far more than using one.
+const formatters = new Map<string, unknown>();
+function formatter<Options, F>(Kind: new (locale: string, options: Options) => F, locale: string, options: Options) {
+  const key = JSON.stringify([locale, options]);
+  if (!formatters.has(key)) formatters.set(key, new Kind(locale, options));
+  return formatters.get(key) as F;
+}
+
+const DAYS_SHOWN_AS_DAYS = 60;
+const DAYS_A_MONTH = 365.25 / 12;
+
+/** Turns stored values into text, in the user's language, units and currency. */
+export function createFormat(choices: FormatChoices) {
+  const { t, locale, currency, volumeUnit, economyUnit, today } = choices;
+  const digits = (value: number, least: number, most: number, options?: Intl.NumberFormatOptions) =>
+    formatter(Intl.NumberFormat, locale, {
+      minimumFractionDigits: least,
+      maximumFractionDigits: most,
+      ...options,
+    }).format(value);
+  const number = (value: number, least = 0, most = least) => digits(value, least, most);
+  const price = (amount: number, least: number, most = least) =>
+    digits(amount, least, most, { style: 'currency', currency });
+  const date = (day: Day, options: Intl.DateTimeFormatOptions) =>
+    formatter(Intl.DateTimeFormat, locale, options).format(atHour(day));
+  const day = (value: Day) => date(value, { day: 'numeric', month: 'short', year: 'numeric' });
+  const dayInYear = (value: Day) => date(value, { day: 'numeric', month: 'short' });
+  const quantityUnit = (fuel: Fuel) => t(`unit.${quantityUnitOf(fuel, volumeUnit)}`);
+  const economyNumber = (burn: Burn, fuel: Fuel, decimals = 1) => number(economyOf(burn, fuel, economyUnit), decimals);
+
+  function economyLabel(fuel: Fuel, unit: EconomyUnit = economyUnit) {
+    const measure = t(`unit.${quantityUnitOf(fuel, 'L')}`);
+    const isLiquid = quantityUnitOf(fuel, 'L') === 'L';
+    if (unit === 'per100km' || unit === 'kmPer') return t(`economy.${unit}`, { measure });
+    return isLiquid ? t('economy.mpg') : t('economy.milesPer', { measure });
+  }
+
+  return {
+    ...choices,
+    number,
+    /** Whole currency units, for prices finer than a cent. */
+    price,
+    money: (cents: number) => price(fromCents(cents), 2),
+    roundMoney: (cents: number) => price(fromCents(cents), 0),
+    currencySymbol: () => price(0, 0).replace(/[\d\s]/g, ''),
+    percent: (share: number) => digits(share, 0, 0, { style: 'percent' }),
+    distance: (metres: number, unit: DistanceUnit) => `${number(fromMetres(metres, unit), 0, 1)}\u00a0${unit}`,
+    quantityUnit,
+    quantity: (stored: number, fuel: Fuel) =>
+      `${number(fromThousandths(stored, quantityUnitOf(fuel, volumeUnit)), 2, 3)}\u00a0${quantityUnit(fuel)}`,
+    economyLabel,
+    economyNumber,
+    economy: (burn: Burn | null | undefined, fuel: Fuel, decimals = 1) =>
+      burn ? `${economyNumber(burn, fuel, decimals)} ${economyLabel(fuel)}` : NO_FIGURE,
+
+    /** As it would be typed: no grouping, and the language's decimal mark. */
+    typed: (value: number | null, least = 0) => (value === null ? '' : digits(value, least, 4, { useGrouping: false })),
+
+    day,
+    dayInYear,
+    nearDay: (value: Day) => (yearOf(value) === yearOf(today) ? dayInYear(value) : day(value)),
+    namedDay: (value: Day) =>
+      value === today ? t('common.today') : value === plusDays(today, -1) ? t('common.yesterday') : day(value),
+    /** dd/MM/yy in every language. */
+    compactDay: (value: Day) => `${value.slice(8)}/${value.slice(5, 7)}/${value.slice(2, 4)}`,
+    month: (month: Month, style: 'long' | 'short' = 'long') =>
+      date(firstDayOf(month), { month: style, year: 'numeric' }),
+    monthName: (month: Month, style: 'long' | 'short' | 'narrow' = 'long') => date(firstDayOf(month), { month: style }),
+    /** From `HH:mm`. */
+    clockTime: (time: string) =>
+      formatter(Intl.DateTimeFormat, locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
+        new Date(`2000-01-01T${time}:00Z`),
+      ),
+
+    relativeDay(value: Day) {
+      const days = daysFrom(today, value);
+      if (days === 0) return t('common.today');
+      if (Math.abs(days) <= DAYS_SHOWN_AS_DAYS)
+        return t(days > 0 ? 'relative.inDays' : 'relative.daysAgo', { count: Math.abs(days) });
+      return t(days > 0 ? 'relative.inMonths' : 'relative.monthsAgo', {
+        count: Math.round(Math.abs(days) / DAYS_A_MONTH),
+      });
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;

@@ -1,0 +1,2 @@
+// In a browser, sharing a photo downloads it.
+export const saveToPhotoLibrary = null;

@@ -1,0 +1,98 @@
+import { useRef, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  useForm,
+  useFormState,
+} from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+
+import { leaveScreen } from '@/components/goBack';
+import { dayOf } from '@/domain/calendar';
+import { InputReader } from '@/domain/inputReader';
+import { Refusal, type RefusalReason } from '@/domain/refusal';
+import { failureText, inputFaultText } from '@/i18n/failureText';
+import { buzz } from '@/lib/haptics';
+import { currentFormat } from '@/store/selectors';
+
+import { withPremiumOffer } from './attempt';
+import { useLeaveGuard } from './useLeaveGuard';
+
+type FieldMessage<Values> = { name: Path<Values>; message: string };
+
+type Options<Values extends FieldValues, Entry, Saved> = {
+  defaults: Values;
+  /** Its result is used only if the reader found no fault. */
+  read: (input: InputReader<Values>) => Entry;
+  save: (entry: Entry, values: Values) => Promise<Saved>;
+  /** Where to go once it is saved. The default is back. */
+  onSaved?: (saved: Saved) => void;
+  /** Puts a refusal under the field that it is about; the others show above the button. */
+  placeRefusal?: (reason: RefusalReason, values: Values) => FieldMessage<Values> | null;
+  /** Turn it off where leaving loses nothing worth a question. */
+  guardsLeaving?: boolean;
+};
+
+export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: Options<Values, Entry, Saved>) {
+  const { defaults, read, save, onSaved = leaveScreen, placeRefusal, guardsLeaving = true } = options;
+  const { control, getValues, setValue, setError, clearErrors } = useForm<Values>({
+    defaultValues: defaults as DefaultValues<Values>,
+  });
+  const { isDirty } = useFormState({ control });
+  const release = useLeaveGuard(guardsLeaving && isDirty);
+  const [status, setStatus] = useState({ busy: false, failure: null as string | null });
+  // State changes too late for the second tap of a double tap.
+  const taken = useRef(false);
+
+  function reject(messages: FieldMessage<Values>[], failure: string | null = null) {
+    messages.forEach(({ name, message }, index) => setError(name, { message }, { shouldFocus: index === 0 }));
+    AccessibilityInfo.announceForAccessibility(failure ?? messages[0]?.message ?? '');
+    buzz('Error');
+    taken.current = false;
+    setStatus({ busy: false, failure });
+  }
+
+  function finish(saved: Saved) {
+    buzz('Success');
+    release();
+    onSaved(saved);
+  }
+
+  function submit() {
+    if (taken.current) return;
+    taken.current = true;
+    clearErrors();
+    const values = getValues();
+    const input = new InputReader(values, dayOf(Date.now()));
+    const entry = read(input);
+    const faults = [...input.faults].map(([name, fault]) => ({
+      name: name as Path<Values>,
+      message: inputFaultText(currentFormat(), fault),
+    }));
+    if (faults.length > 0) return reject(faults);
+
+    setStatus({ busy: true, failure: null });
+    void withPremiumOffer(() => save(entry, values)).then(finish, (error: unknown) => {
+      const placed = error instanceof Refusal && placeRefusal?.(error.reason, values);
+      if (placed) reject([placed]);
+      else reject([], failureText(currentFormat(), error));
+    });
+  }
+
+  return {
+    ...status,
+    control,
+    getValues,
+    submit,
+    /** Lets the screen be left without the question, as after a delete. */
+    release,
+    set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {
+      clearErrors(name);
+      setValue(name, value, { shouldDirty: true });
+    },
+  };
+}
+
+export type EntryForm<Values extends FieldValues> = ReturnType<typeof useEntryForm<Values, unknown, unknown>>;

@@ -1,0 +1,24 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+
+import { accountSlice } from './account';
+import { queryCache } from './queryCache';
+import { runtimeSlice } from './runtime';
+import { settingsSlice } from './settings';
+
+export const appStore = configureStore({
+  reducer: {
+    settings: settingsSlice.reducer,
+    account: accountSlice.reducer,
+    runtime: runtimeSlice.reducer,
+    queries: queryCache.reducer,
+  },
+  // A cached query is named by its function.
+  middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }).concat(queryCache.middleware),
+  // The default waits for the next frame before it shows an answer.
+  enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+});
+
+export type StoreState = ReturnType<typeof appStore.getState>;
+
+export const useStored = useSelector.withTypes<StoreState>();

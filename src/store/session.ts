@@ -1,0 +1,83 @@
+import { Logbook } from '@/db/logbook';
+import { NewerDatabaseError } from '@/db/migrations';
+import { standingOf, storedCurrency } from '@/db/reads/account';
+import type { RecordKind } from '@/domain/records';
+import { fileShelf } from '@/lib/fileShelf';
+import { newId } from '@/lib/newId';
+import { notifier } from '@/lib/notifier';
+import { deleteSqlite, openSqlite } from '@/lib/sqlite';
+import { onStorageBusy } from '@/lib/storageClaim';
+
+import { appStore } from './appStore';
+import { currentLogbook, setLogbook } from './openLog';
+import { queryCache } from './queryCache';
+import { logChanged, runtimeChanged } from './runtime';
+import { changeAccount, changeSettings, loadAccount, loadSettings } from './savedSlices';
+
+const KINDS_IN_STORE: RecordKind[] = ['vehicle', 'entitlement', 'currency'];
+
+/** The gates and the currency are needed at once, on every screen. */
+export async function refreshStanding(logbook: Logbook) {
+  const standing = await logbook.read(async (db) => ({
+    ...(await standingOf(db)),
+    currency: await storedCurrency(db),
+  }));
+  appStore.dispatch(runtimeChanged({ ...standing, now: Date.now() }));
+}
+
+async function openedLogbook(profileKey: string) {
+  const logbook = await Logbook.open(await openSqlite(profileKey), { now: () => Date.now(), newId });
+  logbook.onChange(({ kinds }) => {
+    if (KINDS_IN_STORE.some((kind) => kinds.has(kind))) void refreshStanding(logbook);
+    appStore.dispatch(logChanged());
+  });
+  await refreshStanding(logbook);
+  return logbook;
+}
+
+export async function openProfile(profileKey: string) {
+  appStore.dispatch(runtimeChanged({ logStatus: 'opening' }));
+  onStorageBusy(() => appStore.dispatch(runtimeChanged({ logStatus: 'otherTab' })));
+  const opening = openedLogbook(profileKey);
+  setLogbook(opening);
+  const logStatus = await opening.then(
+    () => 'open' as const,
+    (error: unknown) => (error instanceof NewerDatabaseError ? 'tooNew' : 'failed'),
+  );
+  appStore.dispatch(runtimeChanged({ logStatus }));
+}
+
+export async function startApp() {
+  await loadAccount();
+  const { profileKey } = appStore.getState().account;
+  if (profileKey) void openProfile(profileKey);
+  await loadSettings();
+  appStore.dispatch(runtimeChanged({ settingsLoaded: true }));
+}
+
+/** Opens an empty logbook for a new user of this device. */
+export async function startProfile() {
+  // Another tab may have started one since this one loaded.
+  await loadAccount();
+  const profileKey = appStore.getState().account.profileKey ?? newId();
+  void openProfile(profileKey);
+  await changeAccount({ profileKey });
+}
+
+/** Erases the current user's records, files and alerts from this device. */
+export async function eraseProfile() {
+  const { profileKey } = appStore.getState().account;
+  if (!profileKey) return;
+  const logbook = await currentLogbook();
+  await changeAccount({ profileKey: null });
+  await logbook.close();
+  setLogbook(null);
+  await Promise.all([
+    deleteSqlite(profileKey),
+    fileShelf(profileKey).clear(),
+    notifier.cancelAll(),
+    changeSettings({ activeVehicleId: null }),
+  ]);
+  appStore.dispatch(queryCache.util.resetApiState());
+  appStore.dispatch(runtimeChanged({ logStatus: 'opening', currency: null, entitlement: null, vehiclesInUse: 0 }));
+}

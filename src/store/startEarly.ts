@@ -1,0 +1,4 @@
+import { startApp } from './session';
+
+// The database opens while the router is still loading.
+void startApp();
