@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { Glyph, type GlyphName } from './Glyph';
 import { Tap } from './Tap';
@@ -76,10 +76,15 @@ export function ChipChoice<T>({ label, options, value, onChange }: ChoiceProps<T
   );
 }
 
+const ROOM_BEFORE_TAB = 160;
+
 export function TabStrip<T>({ label, options, value, onChange }: ChoiceProps<T>) {
+  const strip = useRef<ScrollView>(null);
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - ROOM_BEFORE_TAB), animated: false });
   return (
     <View className="border-b border-line">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" aria-label={label} className="flex-row px-2">
           {options.map((option) => {
             const selected = option.value === value;
@@ -88,6 +93,7 @@ export function TabStrip<T>({ label, options, value, onChange }: ChoiceProps<T>)
                 key={option.label}
                 role="tab"
                 aria-selected={selected}
+                onLayout={selected ? reveal : undefined}
                 onPress={() => onChange(option.value)}
                 className="min-w-11 px-2"
               >

@@ -36,11 +36,17 @@ export function LinkRow({ label, onPress, icon, value, tone = 'ink' }: LinkProps
   );
 }
 
-type ToggleProps = { label: string; hint?: string; value: boolean; onChange: (value: boolean) => void };
+type ToggleProps = {
+  label: string;
+  hint?: string;
+  heading?: boolean;
+  value: boolean;
+  onChange: (value: boolean) => void;
+};
 
 const SWITCH_THUMB = { thumbColor: 'white', activeThumbColor: 'white' };
 
-export function ToggleRow({ label, hint, value, onChange }: ToggleProps) {
+export function ToggleRow({ label, hint, heading, value, onChange }: ToggleProps) {
   const palette = usePalette();
   return (
     <View className="mx-4 min-h-14 flex-row items-center gap-3 border-b border-line">
@@ -50,7 +56,13 @@ export function ToggleRow({ label, hint, value, onChange }: ToggleProps) {
         onPress={() => onChange(!value)}
         className="flex-1 justify-center self-stretch py-2"
       >
-        <Txt tone="muted">{label}</Txt>
+        {heading ? (
+          <Txt weight="heavy">{label}</Txt>
+        ) : (
+          <Txt size="small" tone="muted">
+            {label}
+          </Txt>
+        )}
         {hint && (
           <Txt size="caption" tone="muted">
             {hint}

@@ -29,7 +29,10 @@ export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 
-export const shiftMonth = (month: Month, months: number): Month => monthOf(plusMonths(firstDayOf(month), months));
+export function shiftMonth(month: Month, months: number): Month {
+  const index = yearOf(month) * 12 + Number(month.slice(5, 7)) - 1 + months;
+  return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
+}
 
 export const lastDayOf = (month: Month): Day => plusDays(firstDayOf(shiftMonth(month, 1)), -1);
 

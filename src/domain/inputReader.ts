@@ -21,7 +21,6 @@ export type InputFault = {
     | 'intervalMissing'
     | 'endBeforeStart'
     | 'sameFuel'
-    | 'aboveOdometer'
     | 'nameMissing';
   limit?: number;
 };
@@ -106,4 +105,15 @@ export class InputReader<Values> {
       return this.reject(name, { code: decimals ? 'tooManyDecimals' : 'notWhole', limit: decimals });
     return value;
   }
+}
+
+/** A value shown in another unit is rounded; saving it unchanged must not move it. */
+export function keepingUntouched<Entry>(stored: object, shown: Entry, entered: Entry): Entry {
+  const untouched = Object.entries(stored).filter(
+    ([key, value]) =>
+      typeof value === 'number' &&
+      typeof entered[key as keyof Entry] === 'number' &&
+      entered[key as keyof Entry] === shown[key as keyof Entry],
+  );
+  return { ...entered, ...Object.fromEntries(untouched) };
 }

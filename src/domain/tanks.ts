@@ -82,3 +82,12 @@ export function summariseTanks(groups: TankGroup[], hasOneFuel: boolean): TankSu
   }
   return { average: average.distance > 0 ? average : null, doubtAbove };
 }
+
+/** The figure that is stored with a fill-up. */
+export const tankOf = ({
+  tankDistance,
+  tankQuantity,
+}: {
+  tankDistance: number | null;
+  tankQuantity: number | null;
+}): Burn | null => (tankDistance && tankQuantity ? { distance: tankDistance, quantity: tankQuantity } : null);

@@ -11,7 +11,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { leaveScreen } from '@/components/goBack';
 import { dayOf } from '@/domain/calendar';
-import { InputReader } from '@/domain/inputReader';
+import { InputReader, keepingUntouched } from '@/domain/inputReader';
 import { Refusal, type RefusalReason } from '@/domain/refusal';
 import { failureText, inputFaultText } from '@/i18n/failureText';
 import { buzz } from '@/lib/haptics';
@@ -20,12 +20,14 @@ import { currentFormat } from '@/store/selectors';
 import { withPremiumOffer } from './attempt';
 import { useLeaveGuard } from './useLeaveGuard';
 
-type FieldMessage<Values> = { name: Path<Values>; message: string };
+type FieldMessage<Values> = { name: Path<Values>; message: string; type?: string };
 
 type Options<Values extends FieldValues, Entry, Saved> = {
   defaults: Values;
   /** Its result is used only if the reader found no fault. */
   read: (input: InputReader<Values>) => Entry;
+  /** The record being edited. What the user didn't change stays exactly as stored. */
+  saved?: object | null;
   save: (entry: Entry, values: Values) => Promise<Saved>;
   /** Where to go once it is saved. The default is back. */
   onSaved?: (saved: Saved) => void;
@@ -36,7 +38,7 @@ type Options<Values extends FieldValues, Entry, Saved> = {
 };
 
 export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: Options<Values, Entry, Saved>) {
-  const { defaults, read, save, onSaved = leaveScreen, placeRefusal, guardsLeaving = true } = options;
+  const { defaults, read, saved: stored, save, onSaved = leaveScreen, placeRefusal, guardsLeaving = true } = options;
   const { control, getValues, setValue, setError, clearErrors } = useForm<Values>({
     defaultValues: defaults as DefaultValues<Values>,
   });
@@ -47,7 +49,7 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
   const taken = useRef(false);
 
   function reject(messages: FieldMessage<Values>[], failure: string | null = null) {
-    messages.forEach(({ name, message }, index) => setError(name, { message }, { shouldFocus: index === 0 }));
+    messages.forEach(({ name, ...error }, index) => setError(name, error, { shouldFocus: index === 0 }));
     AccessibilityInfo.announceForAccessibility(failure ?? messages[0]?.message ?? '');
     buzz('Error');
     taken.current = false;
@@ -65,8 +67,9 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
     taken.current = true;
     clearErrors();
     const values = getValues();
-    const input = new InputReader(values, dayOf(Date.now()));
-    const entry = read(input);
+    const today = dayOf(Date.now());
+    const input = new InputReader(values, today);
+    const entry = stored ? keepingUntouched(stored, read(new InputReader(defaults, today)), read(input)) : read(input);
     const faults = [...input.faults].map(([name, fault]) => ({
       name: name as Path<Values>,
       message: inputFaultText(currentFormat(), fault),

@@ -34,11 +34,12 @@ export function FormPage({ form, submitLabel, children, ...page }: Props) {
   );
 }
 
-/** Fields that most entries don't need. `needed` keeps them in sight, as when one has a value or an error. */
+/** Fields that most entries don't need. `needed` brings them into sight, as when one has a value or an error. */
 export function MoreFields({ needed, children }: { needed: boolean; children: ReactNode }) {
   const { t } = useFormat();
   const [opened, setOpened] = useState(needed);
-  if (opened || needed) return children;
+  if (needed && !opened) setOpened(true);
+  if (opened) return children;
   return (
     <Tap aria-expanded={false} onPress={() => setOpened(true)} className="flex-row items-center gap-1 self-start px-4">
       <Txt size="small" weight="strong" tone="accent">

@@ -60,14 +60,11 @@ export function ChipField<Values extends FieldValues, T>({
   );
 }
 
-export function ToggleField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
-}: Bound<Values> & Omit<FieldFrame, 'below'>) {
+type ToggleProps<Values extends FieldValues> = Bound<Values> & { label: string; hint?: string; heading?: boolean };
+
+export function ToggleField<Values extends FieldValues>({ control, name, ...row }: ToggleProps<Values>) {
   const { field } = useController({ control, name });
-  return <ToggleRow label={label} hint={hint} value={field.value} onChange={field.onChange} />;
+  return <ToggleRow {...row} value={field.value} onChange={field.onChange} />;
 }
 
 /** One tap fills a text field. Goes in its `below`. */

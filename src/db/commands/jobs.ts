@@ -1,27 +1,31 @@
-import type { JobRecord, ReminderRecord } from '@/domain/records';
+import type { JobRecord } from '@/domain/records';
+import { type Interval, type Leads, newReminder } from '@/domain/reminderSchedule';
 
 import type { Transaction } from '../transaction';
 import { changeAttachments, type FileChanges, removeAttachmentsOf } from './attachments';
 import { checkReading, type ReadingOptions } from './checkReading';
-import { completeReminder, followCorrectedWork } from './reminders';
+import { completeReminder, followCorrectedWork, whereWorkWasDone } from './reminders';
 
 type JobOptions = ReadingOptions & {
   files?: FileChanges;
   completes?: string | null;
-  nextReminder?: ReminderRecord | null;
+  next?: (Interval & Leads) | null;
 };
 
 export async function saveJob(
   tx: Transaction,
   job: JobRecord,
-  { files, completes, nextReminder, ...options }: JobOptions = {},
+  { files, completes, next, ...options }: JobOptions = {},
 ) {
   await checkReading(tx, 'job', job, options);
   await followCorrectedWork(tx, 'job', job);
   await tx.put('job', [job]);
   if (files) await changeAttachments(tx, job, files);
   if (completes) await completeReminder(tx, completes, job);
-  if (nextReminder) await tx.put('reminder', [nextReminder]);
+  if (next) {
+    const basics = { ...next, id: tx.newId(), vehicleId: job.vehicleId, type: job.type };
+    await tx.put('reminder', [newReminder(basics, await whereWorkWasDone(tx, job))]);
+  }
 }
 
 export const deleteJob = async (tx: Transaction, id: string) => [

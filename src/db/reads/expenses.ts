@@ -1,4 +1,8 @@
-import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
+
+import { plusMonths } from '@/domain/calendar';
+import type { ReminderRecord } from '@/domain/records';
+import type { BillType } from '@/domain/vocabulary';
 
 import type { Db } from '../connection';
 import { expenses, fills, jobs, series } from '../schema';
@@ -31,3 +35,25 @@ export const expensePage = (db: Db, { limit, search, ...scope }: ExpenseQuery) =
     .limit(limit);
 
 export type ExpenseItem = Awaited<ReturnType<typeof expensePage>>[number];
+
+/** The payment that a recurring series has already made for this reminder, if any. */
+export async function occurrenceFor(
+  db: Db,
+  { vehicleId, type, dueDate, lastDoneDate }: ReminderRecord & { type: BillType },
+) {
+  const [paid] = await db
+    .select()
+    .from(expenses)
+    .where(
+      and(
+        eq(expenses.vehicleId, vehicleId),
+        eq(expenses.category, type),
+        isNotNull(expenses.seriesId),
+        gt(expenses.date, lastDoneDate ?? ''),
+        gt(expenses.date, dueDate ? plusMonths(dueDate, -1) : ''),
+      ),
+    )
+    .orderBy(expenses.date)
+    .limit(1);
+  return paid ?? null;
+}

@@ -58,19 +58,15 @@ export async function fillPage(db: Db, query: FillQuery) {
   return rows.sort((a, b) => byChainOrder(b, a));
 }
 
-/** What the last fill-ups suggest for the next one. */
-export async function fillHabits(db: Db, vehicleId: string) {
+export async function recentStations(db: Db, vehicleId: string) {
   const recent = await db
-    .select({ station: fills.station, fuel: fills.fuel })
+    .select({ station: fills.station })
     .from(fills)
     .where(eq(fills.vehicleId, vehicleId))
     .orderBy(...newestFirst)
     .limit(30);
-  return {
-    stations: distinctNames(
-      recent.map((fill) => fill.station),
-      4,
-    ),
-    lastFuel: recent[0]?.fuel ?? null,
-  };
+  return distinctNames(
+    recent.map((fill) => fill.station),
+    4,
+  );
 }

@@ -1,11 +1,12 @@
-import { and, desc, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, not, sql } from 'drizzle-orm';
 
 import { type Day, plusMonths } from '@/domain/calendar';
 import { byUrgency, outlookOf, PACE_MONTHS, paceOf } from '@/domain/reminderOutlook';
+import type { ReminderType } from '@/domain/vocabulary';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';
-import { reminders, vehicles, versions } from '../schema';
+import { expenses, jobs, reminders, vehicles, versions } from '../schema';
 import { edgeReading } from './readings';
 
 async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
@@ -35,7 +36,7 @@ async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
 }
 
 // A successor's tombstone counts too: the work was still done.
-export const hasSuccessor = sql`exists (select 1 from ${versions} where ${versions}.id = ${reminders}.successorId)`;
+const hasSuccessor = sql`exists (select 1 from ${versions} where ${versions}.id = ${reminders}.successorId)`;
 
 const ofVehicles = (vehicleId?: string | null) =>
   vehicleId
@@ -66,10 +67,16 @@ export async function openReminders(db: Db, { today, vehicleId }: { today: Day; 
 
 export type OpenReminder = Awaited<ReturnType<typeof openReminders>>[number];
 
-export const doneReminders = (db: Db, { vehicleId, limit }: { vehicleId?: string | null; limit: number }) =>
+type HistoryQuery = { vehicleId?: string | null; type?: ReminderType; limit: number };
+
+export const doneReminders = (db: Db, { vehicleId, type, limit }: HistoryQuery) =>
   db
-    .select()
+    .select({ ...getTableColumns(reminders), jobId: jobs.id, odometer: jobs.odometer, amount: expenses.amount })
     .from(reminders)
-    .where(and(ofVehicles(vehicleId), isNotNull(reminders.doneOn)))
+    .leftJoin(jobs, eq(jobs.id, reminders.doneBy))
+    .leftJoin(expenses, eq(expenses.id, reminders.doneBy))
+    .where(and(ofVehicles(vehicleId), isNotNull(reminders.doneOn), type && eq(reminders.type, type)))
     .orderBy(desc(reminders.doneOn))
     .limit(limit);
+
+export type DoneReminder = Awaited<ReturnType<typeof doneReminders>>[number];

@@ -1,4 +1,4 @@
-import { and, between, eq, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, max, min, type SQL, sql } from 'drizzle-orm';
 
 import type { Month } from '@/domain/calendar';
 import type { CostCategory } from '@/domain/vocabulary';
@@ -34,10 +34,10 @@ const amount = sql<number>`coalesce(sum(${monthTotals.amount}), 0)`;
 
 export async function totalCost(db: Db, scope: CostScope) {
   const [row] = await db
-    .select({ amount, firstMonth: min(monthTotals.month) })
+    .select({ amount, firstMonth: min(monthTotals.month), lastMonth: max(monthTotals.month) })
     .from(monthTotals)
     .where(covers(scope));
-  return row ?? { amount: 0, firstMonth: null };
+  return row ?? { amount: 0, firstMonth: null, lastMonth: null };
 }
 
 type Grouping = 'month' | 'category' | 'vehicleId';

@@ -1,0 +1,1 @@
+export { MoreMenuScreen as default } from '@/features/settings/screens/MoreMenuScreen';

@@ -1,0 +1,1 @@
+export { CategoryCostsScreen as default } from '@/features/expenses/screens/CategoryCostsScreen';

@@ -1,0 +1,1 @@
+export { FillScreen as default } from '@/features/fuel/screens/FillScreen';

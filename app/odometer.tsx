@@ -1,0 +1,1 @@
+export { OdometerScreen as default } from '@/features/odometer/screens/OdometerScreen';

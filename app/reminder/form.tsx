@@ -1,0 +1,1 @@
+export { ReminderEditorScreen as default } from '@/features/reminders/screens/ReminderEditorScreen';

@@ -1,0 +1,1 @@
+export { VehicleEditorScreen as default } from '@/features/vehicles/screens/VehicleEditorScreen';

@@ -1,0 +1,3 @@
+export { AlertKeeper } from './AlertKeeper';
+export { askToNotify, PermissionNotice } from './permission';
+export type { AlertSource } from './sendAlerts';

@@ -1,0 +1,106 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { ChipWrap, PillChip } from '@/components/chips';
+import { NumberField } from '@/components/form/TypedField';
+import { readingsAround } from '@/db/reads/readings';
+import type { VehicleRow } from '@/db/schema';
+import type { Day } from '@/domain/calendar';
+import { InputReader } from '@/domain/inputReader';
+import { isUnlikelyJump, previousReading } from '@/domain/odometer';
+import type { RefusalReason } from '@/domain/refusal';
+import { fromMetres } from '@/domain/units';
+import type { DistanceUnit } from '@/domain/vocabulary';
+import type { Format } from '@/i18n/format';
+import type { EntryForm } from '@/providers/useEntryForm';
+import { currentFormat, useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+export type ReadingValues = { vehicleId: string; date: string; odometer: string; earlierThatDay: boolean };
+
+export const readingDefaults = (
+  format: Format,
+  vehicle: VehicleRow,
+  saved: { date?: Day; odometer: number | null } | null,
+): ReadingValues => ({
+  vehicleId: vehicle.id,
+  date: saved?.date ?? format.today,
+  odometer: typeof saved?.odometer === 'number' ? format.typed(fromMetres(saved.odometer, vehicle.distanceUnit)) : '',
+  earlierThatDay: false,
+});
+
+export function readReading<Values extends ReadingValues>(
+  reader: InputReader<Values>,
+  unit: DistanceUnit,
+  required = true,
+) {
+  const input = reader as unknown as InputReader<ReadingValues>;
+  return {
+    vehicleId: input.values.vehicleId,
+    date: input.day('date', { required: true }) ?? '',
+    odometer: input.metres('odometer', unit, { required, min: 0 }),
+  };
+}
+
+const OFFERS_EARLIER = 'offersEarlier';
+
+export function placeOdometerRefusal(reason: RefusalReason, unit: DistanceUnit) {
+  if (!('reading' in reason)) return null;
+  const { t, distance, nearDay } = currentFormat();
+  const reading = t('odometer.readingOn', {
+    reading: distance(reason.reading.odometer, unit),
+    date: nearDay(reason.reading.date),
+  });
+  return {
+    name: 'odometer' as const,
+    message: `${t(`refusal.${reason.code}`)} (${reading})`,
+    type: reason.sameDay ? OFFERS_EARLIER : undefined,
+  };
+}
+
+type Props<Values extends ReadingValues> = {
+  form: EntryForm<Values>;
+  entryId: string;
+  unit: DistanceUnit;
+  autoFocus?: boolean;
+  optional?: boolean;
+  onDone?: () => void;
+};
+
+export function OdometerField<Values extends ReadingValues>({ form: anyForm, entryId, unit, ...input }: Props<Values>) {
+  const { t, distance, today } = useFormat();
+  const { control, set, submit } = anyForm as unknown as EntryForm<ReadingValues>;
+  const [vehicleId, date] = useWatch({ control, name: ['vehicleId', 'date'] });
+  const { field, fieldState } = useController({ control, name: 'odometer' });
+  const around = useLog(readingsAround, { vehicleId, from: date, to: date, without: entryId });
+
+  const previous = around && previousReading(date, around);
+  const odometer = new InputReader({ typed: field.value }, today).metres('typed', unit);
+  const jumped = previous && odometer !== null && isUnlikelyJump(previous, { date, odometer });
+  const hint = jumped
+    ? t('odometer.jump', { distance: distance(odometer - previous.odometer, unit) })
+    : previous && t('odometer.last', { reading: distance(previous.odometer, unit) });
+
+  const saveAsEarlier = () => {
+    set('earlierThatDay', true);
+    submit();
+    set('earlierThatDay', false);
+  };
+  const offer = fieldState.error?.type === OFFERS_EARLIER && (
+    <ChipWrap className="pb-1.5">
+      <PillChip highlighted label={t('odometer.earlierThatDay')} onPress={saveAsEarlier} />
+    </ChipWrap>
+  );
+
+  // The blank hint holds its line, so that the form doesn't jump when the last reading arrives.
+  return (
+    <NumberField
+      control={control}
+      name="odometer"
+      label={t('field.odometer')}
+      suffix={unit}
+      hint={hint ?? (around === undefined ? ' ' : undefined)}
+      below={offer}
+      {...input}
+    />
+  );
+}

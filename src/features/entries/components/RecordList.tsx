@@ -1,0 +1,97 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { FloatingPill } from '@/components/buttons';
+import { ChipWrap, type Choice } from '@/components/chips';
+import { FilterChip } from '@/components/FilterChip';
+import type { GlyphName } from '@/components/Glyph';
+import { NothingHere } from '@/components/messages';
+import { MonthlyList, usePaging } from '@/components/PagedList';
+import type { Db } from '@/db/connection';
+import { costsByMonth } from '@/db/reads/totals';
+import type { ExpenseSource } from '@/db/schema';
+import { type Day, monthOf } from '@/domain/calendar';
+import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+import { addEntry } from '../entryActions';
+import type { RecordListProps } from '../recordList';
+
+type Dated = { id: string; date: Day };
+type PageQuery<Filter> = { vehicleId: string; limit: number; search: string; filter: Filter | null };
+
+/** Adds the subtotals of the months on the page. A narrowed list has none, since they would count hidden rows. */
+export const withSubtotals =
+  <T extends Dated, Filter>(page: (db: Db, query: PageQuery<Filter>) => PromiseLike<T[]>, source?: ExpenseSource) =>
+  async (db: Db, query: PageQuery<Filter>) => {
+    const items = await page(db, query);
+    const oldest = items[items.length - 1];
+    const isWhole = oldest && !query.search && !query.filter;
+    return {
+      items,
+      totals: isWhole
+        ? await costsByMonth(db, { vehicleId: query.vehicleId, source, from: monthOf(oldest.date) })
+        : undefined,
+    };
+  };
+
+type Props<T extends Dated, Filter> = RecordListProps & {
+  kind: 'fill' | 'job' | 'expense';
+  icon: GlyphName;
+  read: ReturnType<typeof withSubtotals<T, Filter>>;
+  filters: Choice<Filter>[];
+  row: (item: T) => ReactNode;
+  /** Above the rows, unless the user is searching. */
+  summary?: ReactElement;
+};
+
+export function RecordList<T extends Dated, Filter>({
+  vehicle,
+  header,
+  search,
+  kind,
+  icon,
+  read,
+  filters,
+  row,
+  summary,
+}: Props<T, Filter>) {
+  const { t } = useFormat();
+  const paging = usePaging();
+  const [chosen, setFilter] = useState<Filter | null>(null);
+  const filter = search === null ? null : chosen;
+  const page = useLog(read, { vehicleId: vehicle.id, limit: paging.limit, search: search ?? '', filter });
+
+  const top = (
+    <>
+      {header}
+      {search === null ? (
+        summary
+      ) : (
+        <ChipWrap className="px-4 pt-2">
+          <FilterChip
+            label={t('common.filter')}
+            allLabel={t('common.allEntries')}
+            options={filters}
+            value={filter}
+            onChange={setFilter}
+          />
+        </ChipWrap>
+      )}
+    </>
+  );
+  const empty =
+    search || filter ? (
+      <NothingHere icon="search-outline" title={t('common.noMatches')} text={t('common.noMatchesText')} />
+    ) : (
+      <NothingHere icon={icon} title={t(`${kind}.emptyTitle`)} text={t(`${kind}.emptyText`)} />
+    );
+
+  return (
+    <>
+      <MonthlyList items={page?.items} totals={page?.totals} paging={paging} header={top} empty={empty} row={row} />
+      {!vehicle.archived && (
+        <FloatingPill label={t(`${kind}.add`)} onPress={() => addEntry(kind, { vehicleId: vehicle.id })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { type Control, type FieldValues, type Path } from 'react-hook-form';
+
+import { SheetField } from '@/components/form/choiceFields';
+import type { VehicleRow } from '@/db/schema';
+import { useFormat } from '@/store/selectors';
+import { useVehicles } from '@/store/useLog';
+
+type Props<Values extends FieldValues> = {
+  control: Control<Values>;
+  fixed?: boolean;
+  onPicked?: (vehicle: VehicleRow) => void;
+};
+
+export function VehicleField<Values extends { vehicleId: string }>({ control, fixed, onPicked }: Props<Values>) {
+  const { t } = useFormat();
+  const inUse = useVehicles()?.filter((vehicle) => !vehicle.archived) ?? [];
+  return (
+    <SheetField
+      control={control}
+      name={'vehicleId' as Path<Values>}
+      label={t('field.vehicle')}
+      options={inUse.map(({ id, name, plate }) => ({ value: id, label: name, detail: plate }))}
+      fixed={fixed || inUse.length < 2}
+      onPicked={(id) => inUse.filter((vehicle) => vehicle.id === id).forEach((vehicle) => onPicked?.(vehicle))}
+    />
+  );
+}
+
+/** Looks up the vehicle that a form's values name. */
+export function useChosenVehicle(first: VehicleRow) {
+  const vehicles = useVehicles();
+  return (id: string) => vehicles?.find((vehicle) => vehicle.id === id) ?? first;
+}

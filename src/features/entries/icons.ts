@@ -1,0 +1,18 @@
+import type { GlyphName } from '@/components/Glyph';
+import type { CostCategory, ReminderType } from '@/domain/vocabulary';
+
+export const TOPIC_ICONS: Record<CostCategory | ReminderType, GlyphName> = {
+  fuel: 'speedometer-outline',
+  insurance: 'shield-checkmark-outline',
+  repair: 'build-outline',
+  maintenance: 'construct-outline',
+  tax: 'document-text-outline',
+  parking: 'car-outline',
+  toll: 'trail-sign-outline',
+  other: 'pricetag-outline',
+  service: 'construct-outline',
+  oil: 'water-outline',
+  tires: 'disc-outline',
+  brakes: 'stop-circle-outline',
+  inspection: 'clipboard-outline',
+};

@@ -1,0 +1,14 @@
+export { EntryLoader, type EntryProps, useFirstAnswer } from './components/EntryLoader';
+export {
+  OdometerField,
+  placeOdometerRefusal,
+  readReading,
+  readingDefaults,
+  type ReadingValues,
+} from './components/OdometerField';
+export { useChosenVehicle, VehicleField } from './components/VehicleField';
+export { addEntry, DeleteEntryButton, deleteEntry, editEntry, entryMenu, type EntryRef } from './entryActions';
+export { TOPIC_ICONS } from './icons';
+export type { RecordListProps } from './recordList';
+export { RecordList, withSubtotals } from './components/RecordList';
+export { SavedRow } from './components/SavedRow';

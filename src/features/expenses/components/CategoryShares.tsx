@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+
+import { Meter } from '@/components/marks';
+import { EntryRow } from '@/components/rows';
+import type { CostScope } from '@/db/reads/totals';
+import type { CostCategory } from '@/domain/vocabulary';
+import { TOPIC_ICONS } from '@/features/entries';
+import { useFormat } from '@/store/selectors';
+
+type Props = { shares: { key: CostCategory; amount: number }[]; scope: CostScope };
+
+/** Each category opens its entries. */
+export function CategoryShares({ shares, scope: { vehicleId, withArchived, from, to } }: Props) {
+  const { t, money } = useFormat();
+  const total = shares.reduce((sum, { amount }) => sum + amount, 0);
+  const open = (category: CostCategory) =>
+    router.navigate({
+      pathname: '/costs',
+      params: { category, vehicleId: vehicleId ?? undefined, archived: withArchived ? '1' : undefined, from, to },
+    });
+
+  return shares.map(({ key, amount }) => (
+    <EntryRow
+      key={key}
+      icon={TOPIC_ICONS[key]}
+      title={t(`category.${key}`)}
+      figure={money(amount)}
+      onPress={() => open(key)}
+    >
+      <Meter share={amount / total} />
+    </EntryRow>
+  ));
+}

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { LabelledFigure } from '@/components/marks';
+import type { Db } from '@/db/connection';
+import { type ExpenseItem, expensePage } from '@/db/reads/expenses';
+import { costsBy, totalCost } from '@/db/reads/totals';
+import type { VehicleRow } from '@/db/schema';
+import { monthsFrom } from '@/domain/calendar';
+import type { CostCategory } from '@/domain/vocabulary';
+import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
+import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+import { categoryChoices } from '../categoryChoices';
+import { CategoryShares } from './CategoryShares';
+import { ExpenseRow } from './ExpenseRow';
+
+const readExpenses = withSubtotals<ExpenseItem, CostCategory>((db, { filter, ...query }) =>
+  expensePage(db, { ...query, category: filter }),
+);
+
+const overviewOf = async (db: Db, vehicleId: string) => ({
+  ...(await totalCost(db, { vehicleId })),
+  shares: await costsBy(db, 'category', { vehicleId }),
+});
+
+function CostOverview({ vehicle }: { vehicle: VehicleRow }) {
+  const { t, money, today } = useFormat();
+  const overview = useLog(overviewOf, vehicle.id);
+  if (!overview?.firstMonth || !overview.lastMonth) return null;
+  // An archived vehicle has stopped costing anything, so its average stops too.
+  const months = Math.max(1, monthsFrom(overview.firstMonth, vehicle.archived ? overview.lastMonth : today) + 1);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-x-4 px-4 pb-1 pt-3">
+        <LabelledFigure label={t('statistics.total')} value={money(overview.amount)} />
+        <LabelledFigure label={t('statistics.monthlyAverage')} value={money(overview.amount / months)} />
+      </View>
+      <CategoryShares shares={overview.shares} scope={{ vehicleId: vehicle.id }} />
+    </>
+  );
+}
+
+export function ExpenseList(props: RecordListProps) {
+  const format = useFormat();
+  const { vehicle } = props;
+  return (
+    <RecordList
+      {...props}
+      kind="expense"
+      icon="wallet-outline"
+      read={readExpenses}
+      filters={categoryChoices(format)}
+      summary={<CostOverview vehicle={vehicle} />}
+      row={(expense) => (
+        <ExpenseRow expense={expense} date={format.dayInYear(expense.date)} readOnly={vehicle.archived} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { CategoryShares } from './components/CategoryShares';
+export { ExpenseList } from './components/ExpenseList';
+export { ExpenseRow } from './components/ExpenseRow';

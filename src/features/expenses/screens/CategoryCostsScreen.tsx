@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { NothingHere } from '@/components/messages';
+import { MissingPage, Page } from '@/components/Page';
+import { MonthlyList, usePaging } from '@/components/PagedList';
+import type { Db } from '@/db/connection';
+import { expensePage, type ExpenseQuery } from '@/db/reads/expenses';
+import { costsByMonth } from '@/db/reads/totals';
+import { COST_CATEGORIES, isOneOf } from '@/domain/vocabulary';
+import { useFormat } from '@/store/selectors';
+import { useLog, useVehicles } from '@/store/useLog';
+
+import { ExpenseRow } from '../components/ExpenseRow';
+
+const readCosts = async (db: Db, query: ExpenseQuery) => ({
+  items: await expensePage(db, query),
+  totals: await costsByMonth(db, query),
+});
+
+export function CategoryCostsScreen() {
+  const { t, dayInYear } = useFormat();
+  const { category: named, vehicleId, archived, from, to } = useLocalSearchParams<Record<string, string>>();
+  const category = isOneOf(COST_CATEGORIES, named) ? named : null;
+  const paging = usePaging();
+  const vehicles = useVehicles();
+  const page = useLog(readCosts, { category, vehicleId, withArchived: !!archived, from, to, limit: paging.limit });
+  if (!category) return <MissingPage record={null} />;
+
+  return (
+    <Page title={t(`category.${category}`)}>
+      <MonthlyList
+        items={page?.items}
+        totals={page?.totals}
+        paging={paging}
+        empty={
+          <NothingHere icon="wallet-outline" title={t('statistics.emptyTitle')} text={t('statistics.emptyText')} />
+        }
+        row={(expense) => {
+          const vehicle = vehicles?.find(({ id }) => id === expense.vehicleId);
+          return (
+            <ExpenseRow
+              expense={expense}
+              date={dayInYear(expense.date)}
+              vehicleName={vehicleId ? undefined : vehicle?.name}
+              readOnly={vehicle?.archived}
+            />
+          );
+        }}
+      />
+    </Page>
+  );
+}

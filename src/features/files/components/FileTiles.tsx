@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/Glyph';
+import { NoticeBox } from '@/components/messages';
+import { StoredImage } from '@/components/StoredImage';
+import { Tap } from '@/components/Tap';
+import { Txt } from '@/components/Txt';
+import type { KeptFile } from '@/db/commands/attachments';
+import { UploadMark } from '@/features/account';
+import { failureText } from '@/i18n/failureText';
+import { useFormat } from '@/store/selectors';
+
+import { askForFile } from '../askForFile';
+
+type Shown = Pick<KeptFile, 'id' | 'fileType' | 'name'>;
+
+export const openFile = ({ id, fileType, name }: Shown) =>
+  router.push({ pathname: '/file', params: { id, fileType, name } });
+
+function FileTile({ file, onRemove }: { file: Shown; onRemove?: () => void }) {
+  const { t } = useFormat();
+  const isPdf = file.fileType === 'application/pdf';
+  const name = file.name || t(isPdf ? 'file.pdf' : 'file.photo');
+  const caption = (
+    <>
+      <Glyph name={isPdf ? 'document-text-outline' : 'image-outline'} size={28} tone="accent" />
+      <Txt size="tiny" tone="muted" numberOfLines={1} className="max-w-full px-1">
+        {name}
+      </Txt>
+    </>
+  );
+  return (
+    <View>
+      <Tap
+        aria-label={t('file.open', { name })}
+        onPress={() => openFile(file)}
+        className="h-24 w-24 items-center justify-center overflow-hidden rounded-lg bg-accent-tint"
+      >
+        {isPdf ? caption : <StoredImage file={file} standIn={caption} />}
+      </Tap>
+      <UploadMark attachmentId={file.id} />
+      {onRemove && (
+        <Tap
+          aria-label={t('file.remove', { name })}
+          onPress={onRemove}
+          className="absolute right-0 top-0 min-w-11 items-end p-1"
+        >
+          <View className="rounded-full bg-ink p-0.5">
+            <Glyph name="close" size={16} tone="surface" />
+          </View>
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+type Props = {
+  files: KeptFile[];
+  /** Without it the files can only be opened. */
+  onChange?: (files: KeptFile[]) => void;
+  addLabel?: string;
+  withPdf?: boolean;
+  most?: number;
+};
+
+export function FileTiles({ files, onChange, addLabel = '', withPdf = false, most = Infinity }: Props) {
+  const format = useFormat();
+  const [failure, setFailure] = useState<string | null>(null);
+  const add = () => {
+    setFailure(null);
+    askForFile(addLabel, withPdf).then(
+      (file) => file && onChange?.([...files, file]),
+      (error: unknown) => setFailure(failureText(format, error)),
+    );
+  };
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2 px-4 py-3">
+        {files.map((file) => (
+          <FileTile
+            key={file.id}
+            file={file}
+            onRemove={onChange && (() => onChange(files.filter(({ id }) => id !== file.id)))}
+          />
+        ))}
+        {onChange && files.length < most && (
+          <Tap
+            onPress={add}
+            className="min-h-16 max-w-full grow basis-28 flex-row items-center justify-center gap-2 rounded-lg border border-dashed border-muted bg-band p-3"
+          >
+            <Glyph name="camera-outline" />
+            <Txt size="small" tone="muted" className="shrink">
+              {addLabel}
+            </Txt>
+          </Tap>
+        )}
+      </View>
+      {failure && <NoticeBox mood="bad" text={failure} />}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import { ActionButton } from '@/components/buttons';
+import { NothingHere } from '@/components/messages';
+import { attempt } from '@/providers/attempt';
+import { useFormat } from '@/store/selectors';
+
+export type PdfViewProps = { uri: string; name: string };
+
+const GRANT_READ_URI_PERMISSION = 1;
+
+/** Android's web view can't draw a PDF, so there it goes to the phone's own viewer. */
+export function PdfView({ uri, name }: PdfViewProps) {
+  const { t } = useFormat();
+  if (Platform.OS === 'ios')
+    return (
+      <WebView
+        aria-label={name}
+        source={{ uri }}
+        originWhitelist={['file://*']}
+        allowingReadAccessToURL={uri}
+        javaScriptEnabled={false}
+      />
+    );
+  const open = () =>
+    startActivityAsync('android.intent.action.VIEW', {
+      data: new File(uri).contentUri,
+      type: 'application/pdf',
+      flags: GRANT_READ_URI_PERMISSION,
+    });
+  return (
+    <NothingHere icon="document-text-outline" title={name}>
+      <ActionButton label={t('file.open', { name: t('file.pdf') })} onPress={() => attempt(open)} />
+    </NothingHere>
+  );
+}

@@ -1,0 +1,2 @@
+export { FileTiles, openFile } from './components/FileTiles';
+export { askForFile } from './askForFile';

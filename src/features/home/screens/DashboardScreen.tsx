@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+
+import { FloatingPill } from '@/components/buttons';
+import { Glyph } from '@/components/Glyph';
+import { NoticeBox } from '@/components/messages';
+import { showMenu } from '@/components/overlay/ask';
+import { Page, ScrollArea } from '@/components/Page';
+import { EntryRow } from '@/components/rows';
+import { Band, Footnote, SectionHeading } from '@/components/sections';
+import { Tap } from '@/components/Tap';
+import { Txt } from '@/components/Txt';
+import type { Db } from '@/db/connection';
+import { expensePage } from '@/db/reads/expenses';
+import { fuelSummaries } from '@/db/reads/fills';
+import { openReminders } from '@/db/reads/reminders';
+import { totalCost } from '@/db/reads/totals';
+import { allVehicles } from '@/db/reads/vehicles';
+import { type Day, monthOf } from '@/domain/calendar';
+import { SyncNotice } from '@/features/account';
+import { PermissionNotice } from '@/features/alerts';
+import { addEntry, TOPIC_ICONS } from '@/features/entries';
+import { ExpenseRow } from '@/features/expenses';
+import { openReminder, reminderOutline, ReminderTag, reminderTitle, StarterOffer } from '@/features/reminders';
+import { FirstVehicle } from '@/features/vehicles';
+import { useStored } from '@/store/appStore';
+import { useFormat } from '@/store/selectors';
+import { activeAmong, useLog } from '@/store/useLog';
+
+import { MonthSummary, QUICK_KINDS } from '../components/MonthSummary';
+import { VehicleSwitch } from '../components/VehicleSwitch';
+
+const REMINDERS_SHOWN = 3;
+const EXPENSES_SHOWN = 5;
+const QUICK_ICONS = { fill: TOPIC_ICONS.fuel, expense: 'wallet-outline', job: TOPIC_ICONS.service } as const;
+
+async function dashboardOf(db: Db, { activeId, today }: { activeId: string | null; today: Day }) {
+  const vehicle = activeAmong(await allVehicles(db), activeId);
+  if (!vehicle) return null;
+  const vehicleId = vehicle.id;
+  return {
+    vehicle,
+    total: (await totalCost(db, { from: monthOf(today), to: monthOf(today) })).amount,
+    fuel: (await fuelSummaries(db, vehicleId))[0],
+    reminders: (await openReminders(db, { today, vehicleId })).slice(0, REMINDERS_SHOWN),
+    expenses: await expensePage(db, { vehicleId, limit: EXPENSES_SHOWN }),
+  };
+}
+
+export function DashboardScreen() {
+  const format = useFormat();
+  const { t, today } = format;
+  const dashboard = useLog(dashboardOf, { activeId: useStored((state) => state.settings.activeVehicleId), today });
+  if (!dashboard) {
+    return (
+      <Page tab title={dashboard === null && t('app.name')}>
+        <ScrollArea>
+          <SyncNotice />
+          {dashboard === null && <FirstVehicle />}
+        </ScrollArea>
+      </Page>
+    );
+  }
+
+  const { vehicle, total, fuel, reminders, expenses } = dashboard;
+  const vehicleId = vehicle.id;
+  const reading = format.distance(vehicle.currentOdometer, vehicle.distanceUnit);
+  const openVehicle = (tab: string) => router.navigate({ pathname: '/vehicle/[id]', params: { id: vehicleId, tab } });
+  const add = () =>
+    showMenu(t('common.add'), [
+      ...QUICK_KINDS.map((kind) => ({
+        icon: QUICK_ICONS[kind],
+        label: t(`home.quick.${kind}`),
+        run: () => addEntry(kind, { vehicleId }),
+      })),
+      { icon: 'trending-up-outline', label: t('odometer.update'), run: () => addEntry('reading', { vehicleId }) },
+    ]);
+  const odometer = (
+    <Tap
+      aria-label={`${t('odometer.update')}, ${reading}`}
+      onPress={() => addEntry('reading', { vehicleId })}
+      className="flex-row items-center gap-1.5 pr-3"
+    >
+      <Glyph name="speedometer-outline" size={16} />
+      <Txt size="small" tone="muted">
+        {reading}
+      </Txt>
+    </Tap>
+  );
+
+  return (
+    <Page tab title={<VehicleSwitch vehicle={vehicle} />} actions={odometer}>
+      <ScrollArea>
+        <SyncNotice />
+        <MonthSummary vehicle={vehicle} total={total} fuel={fuel} />
+        {vehicle.sample && (
+          <NoticeBox
+            mood="accent"
+            icon="flask-outline"
+            text={t('home.sample')}
+            actions={[{ label: t('home.openSample'), onPress: () => openVehicle('fuel') }]}
+          />
+        )}
+        <Band />
+        <SectionHeading title={t('home.comingUp')} onPress={() => router.navigate('/reminders')} />
+        {reminders.length === 0 && <StarterOffer vehicleId={vehicleId} />}
+        {reminders.map((reminder) => (
+          <EntryRow
+            key={reminder.id}
+            icon={TOPIC_ICONS[reminder.type]}
+            title={reminderTitle(format, reminder)}
+            detail={reminderOutline(format, reminder)}
+            figure={<ReminderTag state={reminder.outlook.state} />}
+            onPress={() => openReminder(reminder.id)}
+          />
+        ))}
+        {reminders.length > 0 && <PermissionNotice />}
+        <Band />
+        <SectionHeading title={t('home.latestExpenses')} onPress={() => openVehicle('expenses')} />
+        {expenses.length === 0 && <Footnote>{t('home.noExpenses')}</Footnote>}
+        {expenses.map((expense) => (
+          <ExpenseRow key={expense.id} expense={expense} date={format.compactDay(expense.date)} lined={false} />
+        ))}
+      </ScrollArea>
+      <FloatingPill label={t('common.add')} onPress={add} />
+    </Page>
+  );
+}

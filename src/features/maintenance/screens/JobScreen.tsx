@@ -1,0 +1,183 @@
+import { useWatch } from 'react-hook-form';
+
+import { SheetField, Suggestions, ToggleField } from '@/components/form/choiceFields';
+import { FormPage } from '@/components/form/FormPage';
+import { MomentField } from '@/components/form/MomentField';
+import { MoneyField, NoteField, TypedField } from '@/components/form/TypedField';
+import { ToggleRow } from '@/components/rows';
+import { Footnote } from '@/components/sections';
+import { fileChanges, type KeptFile } from '@/db/commands/attachments';
+import { saveJob } from '@/db/commands/jobs';
+import { knownGarages } from '@/db/reads/jobs';
+import { type OpenReminder, openReminders } from '@/db/reads/reminders';
+import { typicalInterval } from '@/domain/reminderSchedule';
+import { fromCents } from '@/domain/units';
+import { isOneOf, JOB_TYPES, type WorkType } from '@/domain/vocabulary';
+import { askToNotify } from '@/features/alerts';
+import {
+  DeleteEntryButton,
+  EntryLoader,
+  type EntryProps,
+  OdometerField,
+  placeOdometerRefusal,
+  readingDefaults,
+  type ReadingValues,
+  readReading,
+  TOPIC_ICONS,
+  useChosenVehicle,
+  VehicleField,
+} from '@/features/entries';
+import { FileTiles } from '@/features/files';
+import {
+  defaultLeads,
+  IntervalFields,
+  intervalValues,
+  type IntervalValues,
+  readInterval,
+  reminderTitle,
+  setTypicalInterval,
+} from '@/features/reminders';
+import { flash } from '@/providers/toast';
+import { useEntryForm } from '@/providers/useEntryForm';
+import { writeLog } from '@/store/openLog';
+import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+type JobValues = ReadingValues &
+  IntervalValues &
+  Record<'cost' | 'garage' | 'note', string> & {
+    type: WorkType;
+    files: KeptFile[];
+    createsReminder: boolean;
+    /** The user's answer to the offer to complete the open reminder, if they gave one. */
+    acceptsOffer: boolean | null;
+  };
+
+/** Older history completes nothing, and work that isn't due yet only on the user's word. */
+function reminderOffer(open: OpenReminder[], values: Pick<JobValues, 'vehicleId' | 'type' | 'date' | 'acceptsOffer'>) {
+  const reminder = open.find(
+    ({ vehicleId, type, lastDoneDate }) =>
+      vehicleId === values.vehicleId && type === values.type && (lastDoneDate ?? '') <= values.date,
+  );
+  return reminder && { reminder, accepted: values.acceptsOffer ?? reminder.outlook.state !== 'upcoming' };
+}
+
+function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, completes }: EntryProps<'job'>) {
+  const format = useFormat();
+  const { t, today } = format;
+  const vehicleOf = useChosenVehicle(firstVehicle);
+  const garages = useLog(knownGarages, undefined);
+  const open = useLog(openReminders, { today }) ?? [];
+  const offerFor = (values: Parameters<typeof reminderOffer>[1]) =>
+    saved || completes ? undefined : reminderOffer(open, values);
+  const firstType = saved?.type ?? (isOneOf(JOB_TYPES, completes?.type) ? completes.type : 'service');
+
+  const form = useEntryForm({
+    defaults: {
+      ...readingDefaults(format, firstVehicle, saved ?? (completes && { odometer: firstVehicle.currentOdometer })),
+      ...intervalValues(format, typicalInterval(firstType, firstVehicle.distanceUnit), firstVehicle.distanceUnit),
+      type: firstType,
+      cost: format.typed(saved?.cost ? fromCents(saved.cost) : null, 2),
+      garage: saved?.garage ?? '',
+      note: saved?.note ?? completes?.title ?? '',
+      files: savedFiles,
+      createsReminder: false,
+      acceptsOffer: null,
+    } as JobValues,
+    saved,
+    read(input) {
+      const { type, vehicleId, createsReminder } = input.values;
+      const unit = vehicleOf(vehicleId).distanceUnit;
+      const garage = input.text('garage');
+      const garageId =
+        garages?.favourites.find(({ name }) => name === garage)?.id ??
+        (garage === saved?.garage ? saved.garageId : null);
+      const job = {
+        ...readReading(input, unit, false),
+        id,
+        type,
+        garage,
+        garageId,
+        cost: input.cents('cost'),
+        note: input.note('note'),
+      };
+      const offer = offerFor(input.values);
+      const completedId = completes?.id ?? (offer?.accepted ? offer.reminder.id : null);
+      const next =
+        createsReminder && !completedId ? { ...readInterval(input, unit, true), ...defaultLeads(unit) } : null;
+      return { ...job, completedId, next };
+    },
+    placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),
+    async save({ completedId, next, ...job }, { files, earlierThatDay }) {
+      await writeLog((tx) =>
+        saveJob(tx, job, { earlierThatDay, files: fileChanges(savedFiles, files), completes: completedId, next }),
+      );
+      flash(t(completedId ? 'reminder.completed' : 'common.saved'));
+      if (next) askToNotify();
+    },
+  });
+  const { control } = form;
+  const [vehicleId, type, date, acceptsOffer, createsReminder, files] = useWatch({
+    control,
+    name: ['vehicleId', 'type', 'date', 'acceptsOffer', 'createsReminder', 'files'],
+  });
+  const unit = vehicleOf(vehicleId).distanceUnit;
+  const offer = offerFor({ vehicleId, type, date, acceptsOffer });
+  const garageNames = [
+    ...new Set([...(garages?.favourites.map(({ name }) => name) ?? []), ...(garages?.recent ?? [])]),
+  ];
+
+  return (
+    <FormPage
+      form={form}
+      title={t(saved ? 'job.edit' : 'job.add')}
+      actions={saved && <DeleteEntryButton entry={{ kind: 'job', id }} form={form} />}
+    >
+      {completes && (
+        <Footnote className="pt-3">{t('reminder.willComplete', { name: reminderTitle(format, completes) })}</Footnote>
+      )}
+      <VehicleField control={control} fixed={!!(saved || completes)} />
+      <SheetField
+        control={control}
+        name="type"
+        label={t('field.type')}
+        options={JOB_TYPES.map((value) => ({ value, label: t(`work.${value}`), icon: TOPIC_ICONS[value] }))}
+        onPicked={(picked) => setTypicalInterval(form, picked, unit)}
+      />
+      <MomentField control={control} name="date" label={t('field.date')} />
+      <OdometerField form={form} entryId={id} unit={unit} optional />
+      <MoneyField control={control} name="cost" label={t('job.cost')} optional />
+      <TypedField
+        control={control}
+        name="garage"
+        label={t('job.garage')}
+        optional
+        below={<Suggestions names={garageNames} onPick={(name) => form.set('garage', name)} />}
+      />
+      <NoteField control={control} name="note" label={t('job.notes')} />
+      <FileTiles
+        files={files}
+        onChange={(changed) => form.set('files', changed)}
+        addLabel={t('job.addInvoice')}
+        withPdf
+      />
+      {offer && (
+        <ToggleRow
+          label={t('job.completes', { name: reminderTitle(format, offer.reminder) })}
+          value={offer.accepted}
+          onChange={(value) => form.set('acceptsOffer', value)}
+        />
+      )}
+      {!completes && !offer?.accepted && (
+        <>
+          <ToggleField control={control} name="createsReminder" label={t('job.createReminder')} />
+          {createsReminder && <IntervalFields form={form} unit={unit} />}
+        </>
+      )}
+    </FormPage>
+  );
+}
+
+export function JobScreen() {
+  return <EntryLoader kind="job" Form={JobForm} />;
+}

@@ -1,0 +1,2 @@
+export { PremiumGate } from './components/PremiumGate';
+export { usePlanText } from './usePlanText';

@@ -1,0 +1,100 @@
+import { useWatch } from 'react-hook-form';
+
+import { ChipChoice } from '@/components/chips';
+import { NumberField } from '@/components/form/TypedField';
+import type { InputReader } from '@/domain/inputReader';
+import { LIMITS } from '@/domain/limits';
+import { type Interval, typicalInterval } from '@/domain/reminderSchedule';
+import { fromMetres } from '@/domain/units';
+import type { DistanceUnit, ReminderType } from '@/domain/vocabulary';
+import type { Format } from '@/i18n/format';
+import type { EntryForm } from '@/providers/useEntryForm';
+import { currentFormat, useFormat } from '@/store/selectors';
+
+const TIME_UNITS = ['months', 'days'] as const;
+
+export type IntervalValues = {
+  everyTime: string;
+  timeUnit: (typeof TIME_UNITS)[number];
+  everyDistance: string;
+  intervalTyped: boolean;
+};
+
+export const intervalValues = (
+  { typed }: Format,
+  { intervalDays, intervalMonths, intervalDistance }: Interval,
+  unit: DistanceUnit,
+): IntervalValues => ({
+  everyTime: typed(intervalMonths ?? intervalDays),
+  timeUnit: intervalDays ? 'days' : 'months',
+  everyDistance: typed(intervalDistance && fromMetres(intervalDistance, unit)),
+  intervalTyped: false,
+});
+
+export function readInterval<Values extends IntervalValues>(
+  reader: InputReader<Values>,
+  unit: DistanceUnit,
+  required: boolean,
+): Interval {
+  const input = reader as unknown as InputReader<IntervalValues>;
+  const inMonths = input.values.timeUnit === 'months';
+  const time = input.whole('everyTime', { max: inMonths ? LIMITS.intervalMonths : LIMITS.intervalDays });
+  const intervalDistance = input.metres('everyDistance', unit);
+  if (required && !time && !intervalDistance && !input.faults.has('everyDistance'))
+    input.reject('everyTime', { code: 'intervalMissing' });
+  return { intervalMonths: inMonths ? time : null, intervalDays: inMonths ? null : time, intervalDistance };
+}
+
+const intervalPart = <Values extends IntervalValues>(form: EntryForm<Values>) =>
+  form as unknown as EntryForm<IntervalValues>;
+
+/** The interval follows the type until the user types one. */
+export function setTypicalInterval<Values extends IntervalValues>(
+  form: EntryForm<Values>,
+  type: ReminderType,
+  unit: DistanceUnit,
+) {
+  const { getValues, set } = intervalPart(form);
+  if (getValues('intervalTyped')) return;
+  const typical = intervalValues(currentFormat(), typicalInterval(type, unit), unit);
+  for (const name of ['everyTime', 'timeUnit', 'everyDistance'] as const) set(name, typical[name]);
+}
+
+export function IntervalFields<Values extends IntervalValues>({
+  form,
+  unit,
+}: {
+  form: EntryForm<Values>;
+  unit: DistanceUnit;
+}) {
+  const { t } = useFormat();
+  const { control, set } = intervalPart(form);
+  const [timeUnit, intervalTyped] = useWatch({ control, name: ['timeUnit', 'intervalTyped'] });
+  const shared = { control, optional: true, onChange: () => set('intervalTyped', true) };
+  const timeUnits = TIME_UNITS.map((value) => ({ value, label: t(`reminder.timeUnit.${value}`) }));
+  return (
+    <>
+      <NumberField
+        {...shared}
+        name="everyTime"
+        whole
+        label={t('reminder.everyTime')}
+        suffix={
+          <ChipChoice
+            label={t('reminder.timeUnit.label')}
+            options={timeUnits}
+            value={timeUnit}
+            onChange={(value) => set('timeUnit', value)}
+          />
+        }
+      />
+      <NumberField
+        {...shared}
+        name="everyDistance"
+        label={t('reminder.everyDistance')}
+        suffix={unit}
+        hint={intervalTyped ? undefined : t('reminder.typical')}
+      />
+    </>
+  );
+}

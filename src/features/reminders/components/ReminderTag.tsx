@@ -1,0 +1,12 @@
+import { StateTag } from '@/components/marks';
+import type { Urgency } from '@/domain/reminderOutlook';
+import { useFormat } from '@/store/selectors';
+
+export const MOODS = { upcoming: 'muted', due: 'due', overdue: 'bad' } as const;
+
+/** With `name` it also says which reminder. */
+export function ReminderTag({ state, name }: { state: Urgency; name?: string }) {
+  const { t } = useFormat();
+  const label = t(`reminder.state.${state}`);
+  return <StateTag mood={MOODS[state]} label={name ? `${name} · ${label}` : label} />;
+}

@@ -1,0 +1,101 @@
+import type { VehicleRow } from '@/db/schema';
+import type { InputReader } from '@/domain/inputReader';
+import { LIMITS } from '@/domain/limits';
+import type { ReminderRecord } from '@/domain/records';
+import { countedFrom, type Interval, typicalInterval, UNTOUCHED } from '@/domain/reminderSchedule';
+import { fromMetres } from '@/domain/units';
+import type { DistanceUnit, ReminderType } from '@/domain/vocabulary';
+import type { Format } from '@/i18n/format';
+
+import { intervalValues, type IntervalValues, readInterval } from './components/IntervalFields';
+import { defaultLeads } from './reminderActions';
+
+export const BASES = ['lastDone', 'nextDue'] as const;
+
+export type ReminderValues = IntervalValues &
+  Record<
+    | 'vehicleId'
+    | 'title'
+    | 'lastDoneDate'
+    | 'lastDoneOdometer'
+    | 'dueDate'
+    | 'dueOdometer'
+    | 'leadDays'
+    | 'leadDistance',
+    string
+  > & {
+    type: ReminderType;
+    basis: (typeof BASES)[number];
+    keepsAnniversary: boolean;
+  };
+
+function countsFromLastDone(saved: ReminderRecord) {
+  const counted = countedFrom({ date: saved.lastDoneDate, odometer: saved.lastDoneOdometer }, saved);
+  return counted.dueDate === saved.dueDate && counted.dueOdometer === saved.dueOdometer;
+}
+
+export function reminderDefaults(format: Format, vehicle: VehicleRow, saved: ReminderRecord | null): ReminderValues {
+  const unit = vehicle.distanceUnit;
+  const typedDistance = (metres: number | null = null) => format.typed(metres && fromMetres(metres, unit));
+  const leads = saved ?? defaultLeads(unit);
+  return {
+    ...intervalValues(format, saved ?? typicalInterval('service', unit), unit),
+    intervalTyped: !!saved,
+    vehicleId: vehicle.id,
+    type: saved?.type ?? 'service',
+    title: saved?.title ?? '',
+    basis: !saved || countsFromLastDone(saved) ? 'lastDone' : 'nextDue',
+    lastDoneDate: saved?.lastDoneDate ?? format.today,
+    lastDoneOdometer: typedDistance(saved?.lastDoneOdometer ?? vehicle.currentOdometer),
+    dueDate: saved?.dueDate ?? '',
+    dueOdometer: typedDistance(saved?.dueOdometer),
+    leadDays: format.typed(leads.leadDays),
+    leadDistance: typedDistance(leads.leadDistance),
+    keepsAnniversary: !!saved?.anniversary,
+  };
+}
+
+function readDuePoint(
+  input: InputReader<ReminderValues>,
+  interval: Interval,
+  unit: DistanceUnit,
+  saved: ReminderRecord | null,
+) {
+  const byTime = !!(interval.intervalDays ?? interval.intervalMonths);
+  const byDistance = !!interval.intervalDistance;
+  if (input.values.basis === 'lastDone') {
+    const date = input.day('lastDoneDate', { required: byTime });
+    return countedFrom(
+      { date, odometer: input.metres('lastDoneOdometer', unit, { required: byDistance, min: 0 }) },
+      interval,
+    );
+  }
+  const dueOdometer = input.metres('dueOdometer', unit);
+  const dueDate = input.day('dueDate', { future: true, required: dueOdometer === null });
+  return {
+    dueDate,
+    dueOdometer,
+    lastDoneDate: saved?.lastDoneDate ?? null,
+    lastDoneOdometer: saved?.lastDoneOdometer ?? null,
+  };
+}
+
+export function readReminder(
+  input: InputReader<ReminderValues>,
+  unit: DistanceUnit,
+  id: string,
+  saved: ReminderRecord | null,
+): ReminderRecord {
+  const { vehicleId, type, basis, keepsAnniversary } = input.values;
+  const title = input.text('title');
+  const interval = readInterval(input, unit, basis === 'lastDone');
+  const due = readDuePoint(input, interval, unit, saved);
+  const anniversary = due.dueDate === saved?.dueDate ? (saved.anniversary ?? due.dueDate) : due.dueDate;
+  return {
+    ...(saved ?? UNTOUCHED),
+    ...{ id, vehicleId, type, title, ...interval, ...due },
+    anniversary: keepsAnniversary ? anniversary : null,
+    leadDays: input.whole('leadDays', { min: 0, max: LIMITS.intervalDays }) ?? 0,
+    leadDistance: input.metres('leadDistance', unit, { min: 0 }) ?? 0,
+  };
+}

@@ -1,0 +1,92 @@
+import { useWatch } from 'react-hook-form';
+
+import { ChipField, SheetField, ToggleField } from '@/components/form/choiceFields';
+import { FormPage } from '@/components/form/FormPage';
+import { MomentField } from '@/components/form/MomentField';
+import { NumberField, TypedField } from '@/components/form/TypedField';
+import type { VehicleRow } from '@/db/schema';
+import { REMINDER_TYPES } from '@/domain/vocabulary';
+import { askToNotify } from '@/features/alerts';
+import {
+  DeleteEntryButton,
+  EntryLoader,
+  type EntryProps,
+  TOPIC_ICONS,
+  useChosenVehicle,
+  VehicleField,
+} from '@/features/entries';
+import { useEntryForm } from '@/providers/useEntryForm';
+import { writeLog } from '@/store/openLog';
+import { useFormat } from '@/store/selectors';
+
+import { IntervalFields, setTypicalInterval } from '../components/IntervalFields';
+import { BASES, readReminder, reminderDefaults } from '../reminderValues';
+
+function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder'>) {
+  const format = useFormat();
+  const { t } = format;
+  const vehicleOf = useChosenVehicle(firstVehicle);
+  const form = useEntryForm({
+    defaults: reminderDefaults(format, firstVehicle, saved),
+    saved,
+    read: (input) => readReminder(input, vehicleOf(input.values.vehicleId).distanceUnit, id, saved),
+    save: (reminder) => writeLog((tx) => tx.put('reminder', [reminder])).then(askToNotify),
+  });
+  const { control } = form;
+  const [vehicleId, basis, type] = useWatch({ control, name: ['vehicleId', 'basis', 'type'] });
+  const unit = vehicleOf(vehicleId).distanceUnit;
+
+  const startFrom = (vehicle: VehicleRow) => {
+    const defaults = reminderDefaults(format, vehicle, null);
+    form.set('lastDoneOdometer', defaults.lastDoneOdometer);
+    form.set('leadDistance', defaults.leadDistance);
+    setTypicalInterval(form, type, vehicle.distanceUnit);
+  };
+
+  return (
+    <FormPage
+      form={form}
+      title={t(saved ? 'reminder.edit' : 'reminder.add')}
+      actions={saved && <DeleteEntryButton entry={{ kind: 'reminder', id }} form={form} />}
+    >
+      <VehicleField control={control} fixed={!!saved} onPicked={startFrom} />
+      <SheetField
+        control={control}
+        name="type"
+        label={t('field.type')}
+        options={REMINDER_TYPES.map((value) => ({ value, label: t(`work.${value}`), icon: TOPIC_ICONS[value] }))}
+        onPicked={(picked) => setTypicalInterval(form, picked, unit)}
+      />
+      <TypedField control={control} name="title" label={t('reminder.title')} optional />
+      <IntervalFields form={form} unit={unit} />
+      <ChipField
+        control={control}
+        name="basis"
+        label={t('reminder.basis.label')}
+        options={BASES.map((value) => ({ value, label: t(`reminder.basis.${value}`) }))}
+      />
+      {basis === 'lastDone' && <MomentField control={control} name="lastDoneDate" label={t('reminder.lastDoneDate')} />}
+      {basis === 'lastDone' && (
+        <NumberField control={control} name="lastDoneOdometer" label={t('reminder.lastDoneOdometer')} suffix={unit} />
+      )}
+      {basis === 'nextDue' && (
+        <MomentField control={control} name="dueDate" label={t('reminder.dueDate')} optional future />
+      )}
+      {basis === 'nextDue' && (
+        <NumberField control={control} name="dueOdometer" label={t('reminder.dueOdometer')} suffix={unit} optional />
+      )}
+      <NumberField control={control} name="leadDays" whole label={t('reminder.leadDays')} />
+      <NumberField control={control} name="leadDistance" label={t('reminder.leadDistance')} suffix={unit} />
+      <ToggleField
+        control={control}
+        name="keepsAnniversary"
+        label={t('reminder.anniversary')}
+        hint={t('reminder.anniversaryHint')}
+      />
+    </FormPage>
+  );
+}
+
+export function ReminderEditorScreen() {
+  return <EntryLoader kind="reminder" Form={ReminderForm} />;
+}

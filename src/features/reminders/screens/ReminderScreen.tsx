@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { MissingPage, Page, ScrollArea } from '@/components/Page';
+import { LinkRow } from '@/components/rows';
+import { Footnote, SectionHeading } from '@/components/sections';
+import type { Db } from '@/db/connection';
+import { doneReminders, openReminders } from '@/db/reads/reminders';
+import { rowById } from '@/db/rows';
+import type { Day } from '@/domain/calendar';
+import { addEntry, editEntry } from '@/features/entries';
+import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+import { DoneRow } from '../components/DoneRow';
+import { ReminderCard } from '../components/ReminderCard';
+import { snooze } from '../reminderActions';
+import { reminderTitle } from '../reminderText';
+
+const HISTORY_SHOWN = 20;
+
+/** A link to a reminder that is done leads to the one that followed it. */
+async function reminderWithHistory(db: Db, { id, today }: { id: string; today: Day }) {
+  let latest = await rowById(db, 'reminder', id);
+  for (let next = latest; next; next = await rowById(db, 'reminder', next.successorId)) latest = next;
+  if (!latest) return null;
+  const { vehicleId, type, id: latestId } = latest;
+  const open = (await openReminders(db, { today, vehicleId })).find((reminder) => reminder.id === latestId);
+  return { latest, open, history: await doneReminders(db, { vehicleId, type, limit: HISTORY_SHOWN }) };
+}
+
+export function ReminderScreen() {
+  const format = useFormat();
+  const { t, today } = format;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const found = useLog(reminderWithHistory, { id, today });
+  if (!found) return <MissingPage record={found} />;
+  const { latest, open, history } = found;
+
+  return (
+    <Page title={reminderTitle(format, latest)}>
+      <ScrollArea>
+        {open && <ReminderCard reminder={open} opens={false} />}
+        {open && !open.vehicle.archived && (
+          <>
+            {open.dueOdometer !== null && (
+              <LinkRow
+                icon="speedometer-outline"
+                label={t('odometer.update')}
+                value={format.distance(open.vehicle.currentOdometer, open.vehicle.distanceUnit)}
+                onPress={() => addEntry('reading', { vehicleId: open.vehicleId })}
+              />
+            )}
+            <LinkRow icon="alarm-outline" label={t('reminder.snooze')} onPress={() => snooze(open)} />
+            <LinkRow
+              icon="create-outline"
+              label={t('common.edit')}
+              onPress={() => editEntry({ kind: 'reminder', id: open.id })}
+            />
+          </>
+        )}
+        <SectionHeading title={t('reminder.history')} />
+        {history.length === 0 && <Footnote>{t('reminder.noHistoryText')}</Footnote>}
+        {history.map((done) => (
+          <DoneRow key={done.id} done={done} />
+        ))}
+      </ScrollArea>
+    </Page>
+  );
+}

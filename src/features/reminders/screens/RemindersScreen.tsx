@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ChipChoice } from '@/components/chips';
+import { FilterChip } from '@/components/FilterChip';
+import { Page } from '@/components/Page';
+import { useFormat } from '@/store/selectors';
+import { useVehicles } from '@/store/useLog';
+
+import { ReminderList } from '../components/ReminderList';
+
+const MOST_AS_CHIPS = 4;
+
+export function RemindersScreen() {
+  const { t } = useFormat();
+  const inUse = useVehicles()?.filter(({ archived }) => !archived) ?? [];
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const vehicle = inUse.find(({ id }) => id === chosenId);
+  const choice = { label: t('field.vehicle'), value: vehicle?.id ?? null, onChange: setChosenId };
+  const options = inUse.map(({ id, name }) => ({ value: id, label: name }));
+
+  const filter = (
+    <View className="flex-row bg-surface px-4 py-1.5">
+      {inUse.length > MOST_AS_CHIPS ? (
+        <FilterChip {...choice} allLabel={t('vehicle.all')} options={options} />
+      ) : (
+        <ChipChoice<string | null> {...choice} options={[{ value: null, label: t('common.all') }, ...options]} />
+      )}
+    </View>
+  );
+  return (
+    <Page tab banded title={t('tab.reminders')}>
+      <ReminderList vehicle={vehicle} header={inUse.length > 1 ? filter : undefined} />
+    </Page>
+  );
+}

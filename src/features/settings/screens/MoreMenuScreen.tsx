@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/Glyph';
+import { Page, ScrollArea } from '@/components/Page';
+import { LinkRow } from '@/components/rows';
+import { Band } from '@/components/sections';
+import { Tap } from '@/components/Tap';
+import { Txt } from '@/components/Txt';
+import { AccountCard } from '@/features/account';
+import { usePlanText } from '@/features/premium';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useFormat, useSettings } from '@/store/selectors';
+
+import { pickLanguage } from '../pickLanguage';
+
+export function MoreMenuScreen() {
+  const { t } = useFormat();
+  const { language } = useSettings();
+  const plan = usePlanText();
+  return (
+    <Page tab title={t('tab.more')}>
+      <ScrollArea>
+        <AccountCard />
+        <Tap
+          onPress={() => router.navigate('/premium')}
+          className="mx-4 my-3 flex-row items-center gap-3 rounded-xl bg-accent-tint p-4"
+        >
+          <View className="flex-1">
+            <Txt weight="heavy" tone="accent">
+              {t('premium.title')}
+            </Txt>
+            <Txt size="small" tone="muted">
+              {plan.active ? plan.text : t('more.premiumPitch')}
+            </Txt>
+          </View>
+          <Glyph name="chevron-forward" />
+        </Tap>
+        <Band />
+        <LinkRow icon="key-outline" label={t('more.rentals')} onPress={() => router.navigate('/rentals')} />
+        <LinkRow icon="map-outline" label={t('more.garages')} onPress={() => router.navigate('/garages')} />
+        <LinkRow icon="download-outline" label={t('more.import')} onPress={() => router.navigate('/import')} />
+        <Band />
+        <LinkRow
+          icon="language-outline"
+          label={t('settings.language')}
+          value={LANGUAGE_NAMES[language]}
+          onPress={pickLanguage}
+        />
+        <LinkRow icon="settings-outline" label={t('settings.title')} onPress={() => router.navigate('/settings')} />
+      </ScrollArea>
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Glyph } from '@/components/Glyph';
+import { GradientGlyph } from '@/components/GradientGlyph';
+import { Tap } from '@/components/Tap';
+import { Txt } from '@/components/Txt';
+import { useFormat } from '@/store/selectors';
+
+import { ScreenGuard } from './ScreenGuard';
+
+const TABS = [
+  { name: 'index', icon: 'home-outline' },
+  { name: 'vehicles', icon: 'car-sport-outline' },
+  { name: 'reminders', icon: 'notifications-outline' },
+  { name: 'statistics', icon: 'bar-chart-outline' },
+  { name: 'more', icon: 'ellipsis-horizontal-circle-outline' },
+] as const;
+
+function TabRow({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useFormat();
+  return (
+    <View
+      role="tablist"
+      className="flex-row flex-wrap border-t border-line bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {TABS.map(({ name, icon }) => {
+        const selected = state.routes[state.index]?.name === name;
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            className="min-h-14 min-w-11 grow items-center justify-center py-1.5"
+          >
+            {selected ? <GradientGlyph name={icon} size={24} /> : <Glyph name={icon} size={24} />}
+            <Txt
+              size="tiny"
+              weight="strong"
+              tone={selected ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={1.2}
+              className="tracking-tight"
+            >
+              {t(`tab.${name}`)}
+            </Txt>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+/** On the web a tab that is out of sight would still take the keyboard's focus. */
+function TabScene({ children }: { children: ReactNode }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View className={isHidden ? 'hidden' : 'flex-1'}>
+      <ScreenGuard needsLog={false}>{children}</ScreenGuard>
+    </View>
+  );
+}
+
+export function MainTabs() {
+  return (
+    <Tabs
+      tabBar={(props) => <TabRow {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

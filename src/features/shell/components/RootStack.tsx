@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+
+import { AccountKeeper } from '@/features/account';
+import { AlertKeeper } from '@/features/alerts';
+import { reminderAlerts } from '@/features/reminders';
+import { WidgetKeeper } from '@/features/widgets';
+import { AppFrame } from '@/providers/AppFrame';
+import { useStored } from '@/store/appStore';
+
+import { LogKeeper } from './LogKeeper';
+import { ScreenGuard } from './ScreenGuard';
+
+function Keepers() {
+  const isOpen = useStored(({ runtime, account }) => runtime.logStatus === 'open' && account.profileKey !== null);
+  return (
+    <>
+      {isOpen && <LogKeeper />}
+      {isOpen && <AlertKeeper sources={[reminderAlerts]} />}
+      <AccountKeeper />
+      <WidgetKeeper />
+    </>
+  );
+}
+
+export function RootStack() {
+  return (
+    <AppFrame>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ScreenGuard needsLog={!/^(\(auth\)|privacy)/.test(route.name)}>{children}</ScreenGuard>
+        )}
+      />
+      <Keepers />
+    </AppFrame>
+  );
+}

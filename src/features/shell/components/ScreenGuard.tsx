@@ -1,0 +1,58 @@
+import { Redirect } from 'expo-router';
+import { Component, type ReactNode } from 'react';
+
+import { ActionButton } from '@/components/buttons';
+import { NothingHere } from '@/components/messages';
+import { Page, ScrollArea } from '@/components/Page';
+import { appStore, useStored } from '@/store/appStore';
+import { logChanged } from '@/store/runtime';
+import { useFormat } from '@/store/selectors';
+import { openProfile } from '@/store/session';
+
+type Trouble = 'otherTab' | 'tooNew' | 'failed' | 'screen';
+
+function TroublePage({ trouble, onRetry }: { trouble: Trouble; onRetry?: () => void }) {
+  const { t } = useFormat();
+  return (
+    <Page tab={trouble !== 'screen'} title={t('app.name')}>
+      <ScrollArea>
+        <NothingHere
+          icon={trouble === 'otherTab' ? 'copy-outline' : 'warning-outline'}
+          title={t(`trouble.${trouble}.title`)}
+          text={t(`trouble.${trouble}.text`)}
+        >
+          {onRetry && <ActionButton label={t('common.retry')} onPress={onRetry} />}
+        </NothingHere>
+      </ScrollArea>
+    </Page>
+  );
+}
+
+class FailureBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError = () => ({ failed: true });
+
+  private retry = () => {
+    appStore.dispatch(logChanged());
+    this.setState({ failed: false });
+  };
+
+  override render() {
+    return this.state.failed ? <TroublePage trouble="screen" onRetry={this.retry} /> : this.props.children;
+  }
+}
+
+/** Stands around every screen: it sends a new user to the first screen, and explains what can't be shown. */
+export function ScreenGuard({ needsLog, children }: { needsLog: boolean; children: ReactNode }) {
+  const profileKey = useStored((state) => state.account.profileKey);
+  const status = useStored((state) => state.runtime.logStatus);
+  if (needsLog && !profileKey) return <Redirect href="/welcome" />;
+  if (needsLog && status === 'opening') return null;
+  if (profileKey && status !== 'open' && status !== 'opening') {
+    return (
+      <TroublePage trouble={status} onRetry={status === 'failed' ? () => void openProfile(profileKey) : undefined} />
+    );
+  }
+  return <FailureBoundary>{children}</FailureBoundary>;
+}

@@ -1,0 +1,5 @@
+import { MissingPage } from '@/components/Page';
+
+export function NowhereScreen() {
+  return <MissingPage record={null} />;
+}

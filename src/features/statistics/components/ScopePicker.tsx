@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+
+import { GlyphButton } from '@/components/buttons';
+import { ChipChoice } from '@/components/chips';
+import { FilterChip } from '@/components/FilterChip';
+import { ToggleRow } from '@/components/rows';
+import { TintBox } from '@/components/sections';
+import { Txt } from '@/components/Txt';
+import { monthOf } from '@/domain/calendar';
+import { monthRange, PERIOD_KINDS, stepped } from '@/domain/period';
+import { useFormat } from '@/store/selectors';
+
+import { type ChosenScope, periodText } from '../useScopeChoice';
+
+/** The period and vehicle chips, and the total with its stepper. */
+export function ScopePicker({
+  chosen: { period, scope, vehicles, vehicle, change },
+  total,
+}: {
+  chosen: ChosenScope;
+  total?: number;
+}) {
+  const format = useFormat();
+  const { t } = format;
+  const current = monthOf(format.today);
+  const step = (steps: number) => change({ period: stepped(period, steps, current) });
+  const vehicleOptions = vehicles.map(({ id, name, archived, plate }) => ({
+    value: id,
+    label: name,
+    detail: archived ? t('vehicle.archived') : plate,
+  }));
+
+  return (
+    <>
+      <View className="flex-row flex-wrap justify-between gap-x-2 px-4 py-1.5">
+        <ChipChoice
+          label={t('statistics.period.label')}
+          options={PERIOD_KINDS.map((value) => ({ value, label: t(`statistics.period.${value}`) }))}
+          value={period.kind}
+          onChange={(kind) => change({ period: { ...period, kind } })}
+        />
+        <FilterChip
+          label={t('field.vehicle')}
+          allLabel={t('vehicle.all')}
+          options={vehicleOptions}
+          value={vehicle?.id ?? null}
+          onChange={(vehicleId) => change({ vehicleId })}
+        />
+      </View>
+      <TintBox className="mx-4">
+        <View accessible className="max-w-full">
+          <Txt size="caption" tone="muted">
+            {t('statistics.total')}
+          </Txt>
+          <Txt size="title" weight="heavy">
+            {total === undefined ? ' ' : format.money(total)}
+          </Txt>
+        </View>
+        {period.kind === 'all' ? (
+          <Txt weight="strong">{periodText(format, period)}</Txt>
+        ) : (
+          <View className="-mr-3 max-w-full flex-row items-center">
+            <GlyphButton icon="chevron-back" size={18} label={t('statistics.previous')} onPress={() => step(-1)} />
+            <Txt aria-live="polite" weight="strong" className="shrink text-center">
+              {periodText(format, period)}
+            </Txt>
+            <GlyphButton
+              icon="chevron-forward"
+              size={18}
+              label={t('statistics.next')}
+              disabled={(monthRange(period).to ?? current) >= current}
+              onPress={() => step(1)}
+            />
+          </View>
+        )}
+      </TintBox>
+      {!vehicle && vehicles.some(({ archived }) => archived) && (
+        <ToggleRow
+          label={t('statistics.withArchived')}
+          hint={scope.withArchived ? undefined : t('statistics.archivedLeftOut')}
+          value={!!scope.withArchived}
+          onChange={(withArchived) => change({ withArchived })}
+        />
+      )}
+    </>
+  );
+}

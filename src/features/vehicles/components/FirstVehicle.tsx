@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+
+import { ActionButton } from '@/components/buttons';
+import { NothingHere } from '@/components/messages';
+import { saveVehicle } from '@/db/commands/vehicles';
+import { sampleLog } from '@/domain/sampleLog';
+import { defaultLeads } from '@/features/reminders';
+import { attemptWrite } from '@/providers/attempt';
+import { useFormat, useSettings } from '@/store/selectors';
+
+import { addVehicle } from '../vehicleActions';
+
+export function FirstVehicle() {
+  const { t, currency } = useFormat();
+  const { distanceUnit } = useSettings();
+  const sampling = useRef(false);
+
+  async function addSample() {
+    if (sampling.current) return;
+    sampling.current = true;
+    sampling.current = await attemptWrite(async (tx) => {
+      const sample = sampleLog({
+        name: t('vehicle.sampleName'),
+        distanceUnit,
+        leads: defaultLeads(distanceUnit),
+        today: tx.today,
+        newId: tx.newId,
+      });
+      await saveVehicle(tx, sample.vehicle, { currency });
+      await tx.put('fill', sample.fills);
+      await tx.put('job', [sample.job]);
+      await tx.put('series', [sample.insurance]);
+      await tx.put('reminder', sample.reminders);
+    });
+  }
+
+  return (
+    <NothingHere icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
+      <ActionButton label={t('vehicle.add')} onPress={addVehicle} />
+      <ActionButton look="tint" label={t('more.import')} onPress={() => router.navigate('/import')} />
+      <ActionButton look="plain" label={t('vehicle.trySample')} onPress={addSample} />
+    </NothingHere>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/Glyph';
+import { StateTag } from '@/components/marks';
+import { StoredImage } from '@/components/StoredImage';
+import { Txt } from '@/components/Txt';
+import type { VehicleRow } from '@/db/schema';
+import { residualValue } from '@/domain/residualValue';
+import { type Format, NO_FIGURE } from '@/i18n/format';
+import { useFormat } from '@/store/selectors';
+
+export const makeAndModel = ({ make, model }: VehicleRow) => `${make} ${model}`.trim();
+
+/** A name of the user's own comes before the make and model. */
+export const fullName = (vehicle: VehicleRow) =>
+  [vehicle.model, vehicle.make].includes(vehicle.name) ? makeAndModel(vehicle) : vehicle.name;
+
+export function valueText({ roundMoney, today }: Format, vehicle: VehicleRow) {
+  const value = residualValue(vehicle, vehicle.currentOdometer, today);
+  return value === null ? NO_FIGURE : roundMoney(value);
+}
+
+export function VehicleIdentity({
+  vehicle,
+  detail,
+  children,
+}: {
+  vehicle: VehicleRow;
+  detail: string;
+  children?: ReactNode;
+}) {
+  const { t } = useFormat();
+  const drawing = <Glyph name="car-sport" size={40} tone="accent" />;
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-3.5 gap-y-2">
+      <View className="h-[68px] w-[88px] items-center justify-center overflow-hidden rounded-xl bg-accent-tint">
+        {vehicle.photoId ? (
+          <StoredImage file={{ id: vehicle.photoId, fileType: 'image/jpeg' }} standIn={drawing} />
+        ) : (
+          drawing
+        )}
+      </View>
+      <View className="max-w-full grow basis-28 gap-0.5">
+        <Txt size="heading" weight="heavy">
+          {fullName(vehicle)}
+        </Txt>
+        {!!detail && (
+          <Txt size="small" tone="muted">
+            {detail}
+          </Txt>
+        )}
+        <View className="flex-row flex-wrap gap-1">
+          {vehicle.sample && <StateTag mood="accent" label={t('vehicle.sample')} />}
+          {vehicle.archived && <StateTag label={t('vehicle.archived')} />}
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { LabelledFigure } from '@/components/marks';
+import { NoticeBox } from '@/components/messages';
+import { showMenu } from '@/components/overlay/ask';
+import { TintBox } from '@/components/sections';
+import type { Db } from '@/db/connection';
+import { markedReadings } from '@/db/reads/readings';
+import { totalCost } from '@/db/reads/totals';
+import type { VehicleRow } from '@/db/schema';
+import { editEntry } from '@/features/entries';
+import { joinDetails } from '@/i18n/format';
+import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+import { unarchive } from '../vehicleActions';
+import { fullName, makeAndModel, valueText, VehicleIdentity } from './VehicleIdentity';
+
+const summaryOf = async (db: Db, vehicleId: string) => ({
+  total: (await totalCost(db, { vehicleId })).amount,
+  marked: await markedReadings(db, { vehicleId }),
+});
+
+export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
+  const format = useFormat();
+  const { t, distance } = format;
+  const summary = useLog(summaryOf, vehicle.id);
+  const { year, fuel, secondFuel, plate, distanceUnit, archived } = vehicle;
+  const fuels = [fuel, secondFuel].flatMap((each) => (each ? t(`fuel.${each}`) : [])).join(' + ');
+  // A signed report can't be edited, so its reading can't be put right here.
+  const marked =
+    summary?.marked.flatMap(({ kind, ...reading }) => (kind === 'report' ? [] : { kind, ...reading })) ?? [];
+  const review = () =>
+    showMenu(
+      t('odometer.marked'),
+      marked.map((reading) => ({
+        label: distance(reading.odometer, distanceUnit),
+        detail: format.day(reading.date),
+        run: () => editEntry(reading),
+      })),
+    );
+
+  return (
+    <>
+      <View className="flex-row px-4 py-3">
+        <VehicleIdentity
+          vehicle={vehicle}
+          detail={joinDetails(fullName(vehicle) !== makeAndModel(vehicle) && makeAndModel(vehicle), year, fuels, plate)}
+        />
+      </View>
+      <TintBox className="mx-4 mb-1">
+        <LabelledFigure label={t('field.odometer')} value={distance(vehicle.currentOdometer, distanceUnit)} />
+        <LabelledFigure label={t('vehicle.totalCost')} value={summary ? format.money(summary.total) : ' '} />
+        <LabelledFigure label={t('vehicle.shortValue')} value={valueText(format, vehicle)} />
+      </TintBox>
+      {archived && (
+        <NoticeBox
+          mood="accent"
+          icon="archive-outline"
+          text={t('refusal.archived')}
+          actions={[{ label: t('vehicle.unarchive'), onPress: () => unarchive(vehicle.id) }]}
+        />
+      )}
+      {!archived && marked.length > 0 && (
+        <NoticeBox
+          text={t('odometer.markedCount', { count: marked.length })}
+          actions={[{ label: t('odometer.review'), onPress: review }]}
+        />
+      )}
+    </>
+  );
+}

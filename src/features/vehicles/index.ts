@@ -1,0 +1,1 @@
+export { FirstVehicle } from './components/FirstVehicle';

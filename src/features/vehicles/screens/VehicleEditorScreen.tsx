@@ -1,0 +1,174 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { GlyphButton } from '@/components/buttons';
+import { ChipField, SheetField, Suggestions } from '@/components/form/choiceFields';
+import { FormPage, MoreFields } from '@/components/form/FormPage';
+import { MomentField } from '@/components/form/MomentField';
+import { MoneyField, NumberField, TypedField } from '@/components/form/TypedField';
+import { leaveScreen } from '@/components/goBack';
+import { askChoice } from '@/components/overlay/ask';
+import { MissingPage } from '@/components/Page';
+import { fileChanges, type KeptFile } from '@/db/commands/attachments';
+import { saveVehicle } from '@/db/commands/vehicles';
+import type { Db } from '@/db/connection';
+import { rowById, rowsById } from '@/db/rows';
+import type { VehicleRecord } from '@/domain/records';
+import { DISTANCE_UNITS, FUELS } from '@/domain/vocabulary';
+import { placeOdometerRefusal, useFirstAnswer } from '@/features/entries';
+import { FileTiles } from '@/features/files';
+import { PremiumGate } from '@/features/premium';
+import { newId } from '@/lib/newId';
+import { attempt } from '@/providers/attempt';
+import { type EntryForm, useEntryForm } from '@/providers/useEntryForm';
+import { writeLog } from '@/store/openLog';
+import { changeSettings } from '@/store/savedSlices';
+import { useFormat, useSettings } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
+
+import { completionsOf, MAKES, modelsOf } from '../makes';
+import { readVehicle, vehicleDefaults, type VehicleValues } from '../vehicleValues';
+
+/** Typed freely, or picked from the bundled list. */
+function ListedField({
+  form,
+  name,
+  names,
+}: {
+  form: EntryForm<VehicleValues>;
+  name: 'make' | 'model';
+  names: string[];
+}) {
+  const { t } = useFormat();
+  const label = t(`vehicle.${name}`);
+  const typed = useWatch({ control: form.control, name });
+  const pick = async () => {
+    const picked = await askChoice(
+      label,
+      names.map((value) => ({ value, label: value })),
+      { value: typed },
+    );
+    if (picked) form.set(name, picked.value);
+  };
+  return (
+    <TypedField
+      control={form.control}
+      name={name}
+      label={label}
+      autoCapitalize="words"
+      autoCorrect={false}
+      suffix={
+        names.length > 0 && (
+          <GlyphButton icon="list-outline" tone="accent" label={t(`vehicle.pick.${name}`)} onPress={pick} />
+        )
+      }
+      below={<Suggestions names={completionsOf(names, typed)} onPick={(value) => form.set(name, value)} />}
+    />
+  );
+}
+
+function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | null; photos: KeptFile[] }) {
+  const format = useFormat();
+  const { t, today, currency } = format;
+  const [id] = useState(() => saved?.id ?? newId());
+  const form = useEntryForm({
+    defaults: vehicleDefaults(format, saved, savedPhotos, useSettings().distanceUnit),
+    saved,
+    read: (input) => readVehicle(input, id, saved, today),
+    placeRefusal: (reason, values) => placeOdometerRefusal(reason, saved?.distanceUnit ?? values.distanceUnit),
+    save: (vehicle, { photos }) =>
+      writeLog((tx) => saveVehicle(tx, vehicle, { currency, files: fileChanges(savedPhotos, photos) })),
+    onSaved() {
+      if (saved) return leaveScreen();
+      void attempt(() => changeSettings({ activeVehicleId: id }));
+      router.replace({ pathname: '/vehicle/[id]', params: { id, added: '1' } });
+    },
+  });
+  const { control } = form;
+  const [make, chosenUnit, photos] = useWatch({ control, name: ['make', 'distanceUnit', 'photos'] });
+  const unit = saved?.distanceUnit ?? chosenUnit;
+  const fuels = FUELS.map((value) => ({ value, label: t(`fuel.${value}`) }));
+
+  return (
+    <FormPage form={form} title={t(saved ? 'vehicle.edit' : 'vehicle.add')}>
+      <ListedField form={form} name="make" names={MAKES} />
+      <ListedField form={form} name="model" names={modelsOf(make)} />
+      <NumberField control={control} name="year" whole label={t('vehicle.year')} optional />
+      <TypedField
+        control={control}
+        name="plate"
+        label={t('vehicle.plate')}
+        optional
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <SheetField control={control} name="fuel" label={t('vehicle.fuelType')} options={fuels} />
+      <ChipField
+        control={control}
+        name="distanceUnit"
+        label={t('vehicle.unit')}
+        options={DISTANCE_UNITS.map((value) => ({ value, label: value }))}
+      />
+      <NumberField
+        control={control}
+        name="odometer"
+        label={t('field.odometer')}
+        suffix={unit}
+        optional
+        hint={saved ? t('vehicle.odometerWhenAdded', { date: format.day(saved.addedOn) }) : undefined}
+      />
+      <MomentField control={control} name="purchaseDate" label={t('vehicle.purchaseDate')} optional />
+      <MoneyField
+        control={control}
+        name="purchasePrice"
+        label={t('vehicle.purchasePrice')}
+        optional
+        hint={t('vehicle.valueHint')}
+      />
+      <FileTiles
+        files={photos}
+        onChange={(changed) => form.set('photos', changed)}
+        addLabel={t('vehicle.addPhoto')}
+        most={1}
+      />
+      <MoreFields needed={!!saved}>
+        <TypedField control={control} name="name" label={t('vehicle.name')} optional />
+        <SheetField
+          control={control}
+          name="secondFuel"
+          label={t('vehicle.secondFuel')}
+          options={[{ value: null, label: t('vehicle.noSecondFuel') }, ...fuels]}
+        />
+        <NumberField
+          control={control}
+          name="purchaseOdometer"
+          label={t('vehicle.purchaseOdometer')}
+          suffix={unit}
+          optional
+        />
+        <TypedField control={control} name="city" label={t('vehicle.city')} optional hint={t('vehicle.cityHint')} />
+      </MoreFields>
+    </FormPage>
+  );
+}
+
+async function vehicleWithPhoto(db: Db, id: string) {
+  const saved = await rowById(db, 'vehicle', id);
+  return saved && { saved, photos: await rowsById(db, 'attachment', [saved.photoId ?? '']) };
+}
+
+function SavedVehicleForm({ id }: { id: string }) {
+  const found = useFirstAnswer(useLog(vehicleWithPhoto, id));
+  return found && !found.saved.archived ? <VehicleForm {...found} /> : <MissingPage record={found && null} />;
+}
+
+export function VehicleEditorScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  if (id) return <SavedVehicleForm id={id} />;
+  return (
+    <PremiumGate need="vehicles" staysOpen>
+      <VehicleForm saved={null} photos={[]} />
+    </PremiumGate>
+  );
+}

@@ -1,0 +1,75 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { GlyphButton } from '@/components/buttons';
+import { TabStrip } from '@/components/chips';
+import { MissingPage, Page } from '@/components/Page';
+import { SearchBox } from '@/components/SearchBox';
+import { isOneOf } from '@/domain/vocabulary';
+import { ExpenseList } from '@/features/expenses';
+import { FillList } from '@/features/fuel';
+import { JobList } from '@/features/maintenance';
+import { ReminderList, StarterOffer } from '@/features/reminders';
+import { useFormat } from '@/store/selectors';
+import { useVehicle } from '@/store/useLog';
+
+import { VehicleSummary } from '../components/VehicleSummary';
+import { editVehicle, vehicleMenu } from '../vehicleActions';
+
+const LISTS = { fuel: FillList, maintenance: JobList, expenses: ExpenseList, reminders: ReminderList };
+const TABS = Object.keys(LISTS) as (keyof typeof LISTS)[];
+
+export function VehicleScreen() {
+  const { t } = useFormat();
+  const params = useLocalSearchParams<{ id: string; tab?: string; added?: string }>();
+  const vehicle = useVehicle(params.id);
+  const [tab, setTab] = useState(isOneOf(TABS, params.tab) ? params.tab : 'fuel');
+  const [search, setSearch] = useState<string | null>(null);
+  const [offersStarter, setOffersStarter] = useState(!!params.added);
+  if (!vehicle) return <MissingPage record={vehicle} />;
+
+  const List = LISTS[tab];
+  const header = (
+    <>
+      {search === null && <VehicleSummary vehicle={vehicle} />}
+      {search === null && offersStarter && (
+        <StarterOffer vehicleId={vehicle.id} onDismiss={() => setOffersStarter(false)} />
+      )}
+      <TabStrip
+        label={t('vehicle.records')}
+        options={TABS.map((value) => ({ value, label: t(`vehicle.tab.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+  const actions = (
+    <>
+      {search === null && (
+        <GlyphButton icon="search-outline" label={t('common.search')} onPress={() => setSearch('')} />
+      )}
+      {!vehicle.archived && (
+        <GlyphButton icon="create-outline" label={t('vehicle.edit')} onPress={() => editVehicle(vehicle.id)} />
+      )}
+      <GlyphButton
+        icon="ellipsis-vertical"
+        size={20}
+        label={t('common.optionsFor', { name: vehicle.name })}
+        onPress={() => vehicleMenu(vehicle)}
+      />
+    </>
+  );
+
+  return (
+    <Page title={vehicle.name} actions={actions}>
+      {search !== null && (
+        <View className="flex-row pl-4 pr-1 pt-2">
+          <SearchBox autoFocus label={t('vehicle.searchRecords')} value={search} onChange={setSearch} />
+          <GlyphButton icon="close" label={t('vehicle.closeSearch')} onPress={() => setSearch(null)} />
+        </View>
+      )}
+      <List vehicle={vehicle} header={header} search={search} />
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+
+import { leaveScreen } from '@/components/goBack';
+import { askYesNo, showMenu } from '@/components/overlay/ask';
+import { setArchived } from '@/db/commands/vehicles';
+import { recordCounts } from '@/db/reads/vehicles';
+import type { VehicleRow } from '@/db/schema';
+import { addEntry } from '@/features/entries';
+import { attempt, attemptWrite } from '@/providers/attempt';
+import { flash } from '@/providers/toast';
+import { readLog, writeLog } from '@/store/openLog';
+import { currentFormat } from '@/store/selectors';
+
+export const addVehicle = () => router.navigate('/vehicle/form');
+
+export const editVehicle = (id: string) => router.navigate({ pathname: '/vehicle/form', params: { id } });
+
+export const unarchive = (id: string) => attemptWrite((tx) => setArchived(tx, id, false));
+
+async function archive({ id, name }: VehicleRow) {
+  const { t } = currentFormat();
+  if (
+    await askYesNo({
+      title: t('vehicle.archiveTitle', { name }),
+      text: t('vehicle.archiveText'),
+      yes: t('vehicle.archive'),
+    })
+  ) {
+    await attemptWrite((tx) => setArchived(tx, id, true));
+  }
+}
+
+async function deleteVehicle({ id, name }: VehicleRow) {
+  const { t, number } = currentFormat();
+  const counts = await readLog((db) => recordCounts(db, id));
+  const lost = (Object.keys(counts) as (keyof typeof counts)[])
+    .filter((kind) => counts[kind] > 0)
+    .map((kind) => `${t(`vehicle.lost.${kind}`)}: ${number(counts[kind])}`);
+  const text = [t(lost.length > 0 ? 'vehicle.deleteText' : 'vehicle.deleteEmptyText'), ...lost].join('\n');
+  if (
+    !(await askYesNo({ title: t('vehicle.deleteTitle', { name }), text, yes: t('common.delete'), destructive: true }))
+  )
+    return;
+  await writeLog((tx) => tx.remove('vehicle', [id]));
+  leaveScreen();
+  flash(t('common.deleted'));
+}
+
+export function vehicleMenu(vehicle: VehicleRow) {
+  const { t } = currentFormat();
+  const { id, archived } = vehicle;
+  return showMenu(vehicle.name, [
+    !archived && {
+      icon: 'speedometer-outline',
+      label: t('odometer.update'),
+      run: () => addEntry('reading', { vehicleId: id }),
+    },
+    {
+      icon: 'archive-outline',
+      label: t(archived ? 'vehicle.unarchive' : 'vehicle.archive'),
+      run: () => (archived ? unarchive(id) : archive(vehicle)),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('vehicle.delete'),
+      destructive: true,
+      run: () => attempt(() => deleteVehicle(vehicle)),
+    },
+  ]);
+}

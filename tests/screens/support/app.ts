@@ -1,0 +1,43 @@
+import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { currentLogbook } from '@/store/openLog';
+import { changeSettings } from '@/store/savedSlices';
+import { eraseProfile, startApp, startProfile } from '@/store/session';
+
+import { storeRecords } from '../../support/records';
+import { tray } from './notificationsModule';
+import { disk } from './sqliteModule';
+
+const PATIENCE = { timeout: 10_000 };
+
+/** Opens the real routes with these records, by kind, already stored. */
+export async function openWith(records, initialUrl = '/') {
+  await startApp();
+  await startProfile();
+  await storeRecords(await currentLogbook(), records);
+  renderRouter('./app', { initialUrl });
+  await settle();
+}
+
+/** Lets queries answer and short timers run. */
+export const settle = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+export const see = async (text) => (await screen.findAllByText(text, {}, PATIENCE))[0];
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
+  await settle();
+}
+
+export async function fillIn(values) {
+  for (const [label, value] of Object.entries(values)) fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), String(value));
+  await settle();
+}
+
+afterEach(async () => {
+  cleanup();
+  Object.assign(tray, { allowed: true });
+  disk.full = false;
+  await eraseProfile();
+  await changeSettings({ language: 'en' });
+});

@@ -1,0 +1,10 @@
+const files = new Map();
+
+export const fileShelf = () => ({
+  write: async (name, content) => void files.set(name, content),
+  read: async (name) => files.get(name) ?? null,
+  uri: async (name) => (files.has(name) ? `file:///${name}` : null),
+  names: async () => [...files.keys()],
+  remove: async (name) => void files.delete(name),
+  clear: async () => files.clear(),
+});
