@@ -1,5 +1,4 @@
 const expo = require('eslint-config-expo/flat');
-const i18next = require('eslint-plugin-i18next');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
@@ -34,16 +33,22 @@ const featureZones = features.map((name) => ({
   message: "Take it from that feature's index.ts.",
 }));
 
-const TEXT_PROPS = [
-  'aria-label',
-  'label',
-  'title',
-  'text',
-  'hint',
-  'detail',
-  'placeholder',
-  'accessibleName',
-  'submitLabel',
+const TEXT_NAME = '/^(aria-label|accessible[A-Z].*|label|.*Label|title|text|hint|detail|placeholder|yes|no)$/';
+const WORDS = '/[A-Za-z]{2}/';
+const textPlaces = [
+  'JSXElement > JSXExpressionContainer',
+  `JSXAttribute[name.name=${TEXT_NAME}]`,
+  `JSXAttribute[name.name=${TEXT_NAME}] > JSXExpressionContainer`,
+  `Property[key.name=${TEXT_NAME}]`,
+];
+const literalText = [
+  `JSXText[value=${WORDS}]`,
+  `CallExpression[callee.name='flash'] > Literal`,
+  ...textPlaces.flatMap((place) => [
+    `${place} > Literal[value=${WORDS}]:not(.key)`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
+    `${place} > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+  ]),
 ];
 
 module.exports = defineConfig([
@@ -71,18 +76,10 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/no-non-null-assertion': 'error' },
   },
   {
-    files: ['{app,src}/**/*.tsx'],
-    plugins: { i18next },
+    files: ['{app,src/features,src/providers,src/components}/**/*.{ts,tsx}'],
+    ignores: ['src/components/Txt.tsx'],
     rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': { include: TEXT_PROPS },
-          callees: { include: [] },
-          'object-properties': { include: TEXT_PROPS },
-        },
-      ],
+      'no-restricted-syntax': ['error', { selector: literalText.join(', '), message: 'Put text in the catalogues.' }],
     },
   },
   { files: ['*.js', '{scripts,tests,bench}/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -35,23 +35,27 @@ export function NoticeBox({ text, mood = 'due', icon = 'alert-circle-outline', a
   return (
     <View
       role={mood === 'bad' ? 'alert' : undefined}
-      className={clsx('mx-4 my-2 flex-row gap-2 rounded-xl px-3 pt-3', TINTS[mood], className)}
+      className={clsx(
+        'mx-4 my-2 flex-row flex-wrap items-center justify-end gap-x-4 rounded-xl px-3',
+        TINTS[mood],
+        className,
+      )}
     >
-      <Glyph name={icon} size={18} tone={mood} />
-      <View className="flex-1">
-        <Txt size="small" tone={mood}>
+      <View
+        className={clsx('max-w-full grow flex-row gap-2', actions.length > 1 ? 'basis-full pt-2.5' : 'basis-52 py-2.5')}
+      >
+        <Glyph name={icon} size={18} tone={mood} />
+        <Txt size="small" tone={mood} className="flex-1">
           {text}
         </Txt>
-        <View className="min-h-3 flex-row flex-wrap gap-x-5">
-          {actions.map(({ label, onPress }) => (
-            <Tap key={label} onPress={() => onPress()} className="min-w-11 max-w-full justify-center">
-              <Txt size="small" weight="heavy" tone={mood}>
-                {label}
-              </Txt>
-            </Tap>
-          ))}
-        </View>
       </View>
+      {actions.map(({ label, onPress }) => (
+        <Tap key={label} onPress={() => onPress()} className="min-w-11 max-w-full justify-center">
+          <Txt size="small" weight="heavy" tone={mood}>
+            {label}
+          </Txt>
+        </Tap>
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useFormat } from '@/store/selectors';
 
@@ -8,7 +8,7 @@ import { GlyphButton } from './buttons';
 import { Glyph, type GlyphName } from './Glyph';
 import { GlyphDisc } from './marks';
 import { Tap } from './Tap';
-import { usePalette } from './theme/useScheme';
+import { Toggle } from './Toggle';
 import { type Tone, Txt } from './Txt';
 
 type LinkProps = { label: string; onPress: () => void; icon?: GlyphName; value?: string; tone?: Tone };
@@ -44,10 +44,7 @@ type ToggleProps = {
   onChange: (value: boolean) => void;
 };
 
-const SWITCH_THUMB = { thumbColor: 'white', activeThumbColor: 'white' };
-
 export function ToggleRow({ label, hint, heading, value, onChange }: ToggleProps) {
-  const palette = usePalette();
   return (
     <View className="mx-4 min-h-14 flex-row items-center gap-3 border-b border-line">
       <Pressable
@@ -69,14 +66,7 @@ export function ToggleRow({ label, hint, heading, value, onChange }: ToggleProps
           </Txt>
         )}
       </Pressable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ true: palette.accent, false: palette.muted }}
-        className="web:h-7 web:w-12"
-        {...SWITCH_THUMB}
-      />
+      <Toggle label={label} value={value} onChange={onChange} />
     </View>
   );
 }

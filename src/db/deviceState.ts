@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from './connection';
 import { deviceState } from './schema';
 
-/** A value that stays on this device and goes when its user's data goes. */
+/** A value that stays on this device and goes when its user's data goes. One whose id starts with a vehicle's goes with that vehicle. */
 export const deviceValue = <T>(id: string) => ({
   async read(db: Db): Promise<T | null> {
     const [row] = await db.select().from(deviceState).where(eq(deviceState.id, id));

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { RecordKind } from '@/domain/records';
+import { Refusal } from '@/domain/refusal';
 
 import { isAmong } from './bulk';
 import type { Db } from './connection';
@@ -16,6 +17,12 @@ export async function rowsById<K extends RecordKind>(db: Db, kind: K, ids: Itera
 
 export const rowById = async <K extends RecordKind>(db: Db, kind: K, id: string): Promise<RowOf<K> | null> =>
   (await rowsById(db, kind, [id]))[0] ?? null;
+
+export async function existingRow<K extends RecordKind>(db: Db, kind: K, id: string): Promise<RowOf<K>> {
+  const row = await rowById(db, kind, id);
+  if (!row) throw new Refusal({ code: 'gone' });
+  return row;
+}
 
 export type VersionRow = typeof versions.$inferSelect;
 

@@ -237,6 +237,15 @@ export const tankGroups = sqliteTable('tankGroups', {
   quantity: int(),
 });
 
+/** Kept by triggers on `fills`. */
+export const tankMonths = sqliteTable('tankMonths', {
+  vehicleId: str(),
+  month: str(),
+  fuel: str<Fuel>(),
+  distance: int(),
+  quantity: int(),
+});
+
 /** Every reading, whichever record carries it. */
 export const odometerLog = sqliteView('odometerLog', {
   id: str(),

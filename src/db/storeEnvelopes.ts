@@ -10,7 +10,7 @@ import type { Db } from './connection';
 import type { Touched } from './derive';
 import { storeLinkedExpenses } from './derive/linkedExpenses';
 import { versionsById } from './rows';
-import { type OutboxState, recordTables, versions } from './schema';
+import { deviceState, type OutboxState, recordTables, versions } from './schema';
 
 /** Derived columns that follow from the record alone. Marks are cleared, and set again when the write settles. */
 const OWN_DERIVED: { [K in RecordKind]?: (data: DataOf<K>, id: string) => object } = {
@@ -40,6 +40,7 @@ async function eraseRecordsOf(db: Db, vehicleIds: string[]) {
   for (const table of Object.values(recordTables)) {
     if ('vehicleId' in getTableColumns(table)) await db.delete(table).where(isAmong(sql`vehicleId`, vehicleIds));
   }
+  await db.delete(deviceState).where(isAmong(sql`substr(id, 1, 36)`, vehicleIds));
   await db.delete(versions).where(and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle')));
 }
 

@@ -14,6 +14,7 @@ export const LIMITS = {
   quantity: 99_999,
   intervalDays: 36_500,
   intervalMonths: 1200,
+  contractYears: 10,
   attachmentBytes: 15 * MEGABYTE,
   importBytes: 25 * MEGABYTE,
   importRows: 200_000,

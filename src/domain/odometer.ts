@@ -33,7 +33,7 @@ export function odometerFault(entry: Reading, around: Neighbours, placement: Pla
 }
 
 export function previousReading(date: Day, { earlier, sameDay, later, floor }: Neighbours): Reading | null {
-  const candidates = [later ? null : sameDay, earlier, date >= floor.date ? floor : null];
+  const candidates = [later ? null : sameDay, earlier, date >= floor.date && floor.odometer > 0 ? floor : null];
   return candidates.reduce((best, next) => (next && (!best || next.odometer > best.odometer) ? next : best));
 }
 
@@ -41,7 +41,6 @@ const LIKELY_FIRST_DAY = 2_000_000;
 const LIKELY_EACH_DAY = 300_000;
 
 export const isUnlikelyJump = (previous: Reading, entry: Reading) =>
-  previous.odometer > 0 &&
   entry.odometer - previous.odometer > LIKELY_FIRST_DAY + LIKELY_EACH_DAY * daysFrom(previous.date, entry.date);
 
 export const byReadingOrder = (a: Reading, b: Reading) => compareText(a.date, b.date) || a.odometer - b.odometer;

@@ -25,15 +25,21 @@ export const chartRange = (period: Period) =>
     ? { from: shiftMonth(period.month, 1 - MONTHS_AROUND_ONE), to: period.month }
     : monthRange(period);
 
-/** One bar a month, or one a year where the months would not fit. A key is `YYYY-MM` or `YYYY`. */
-export function barsOf(period: Period, byMonth: Record<Month, number>, current: Month) {
-  const known = [...Object.keys(byMonth), current].sort();
+/** One slot a month, or one a year where the months would not fit. A key is `YYYY-MM` or `YYYY`. */
+export function chartSlots(period: Period, monthsWithData: Month[], current: Month) {
+  const known = [...monthsWithData, current].sort();
   const { from = known[0] ?? current, to = known[known.length - 1] ?? current } = chartRange(period);
   const months = monthsBetween(from, to);
-  const bars = new Map<string, number>();
+  const slots = new Map<string, Month[]>();
   for (const month of months) {
     const key = months.length > MOST_MONTHLY_BARS ? month.slice(0, 4) : month;
-    bars.set(key, (bars.get(key) ?? 0) + (byMonth[month] ?? 0));
+    slots.set(key, [...(slots.get(key) ?? []), month]);
   }
-  return [...bars].map(([key, amount]) => ({ key, amount }));
+  return [...slots].map(([key, spanned]) => ({ key, months: spanned }));
 }
+
+export const barsOf = (period: Period, byMonth: Record<Month, number>, current: Month) =>
+  chartSlots(period, Object.keys(byMonth), current).map(({ key, months }) => ({
+    key,
+    amount: months.reduce((sum, month) => sum + (byMonth[month] ?? 0), 0),
+  }));

@@ -12,7 +12,7 @@ export type OdometerFault = {
 export type RefusalReason =
   | OdometerFault
   | { code: 'premium'; need: PremiumNeed }
-  | { code: 'overlap'; contractId: string }
+  | { code: 'overlap'; other: { renterName: string; start: string; end: string } }
   | {
       code:
         | 'archived'
@@ -23,6 +23,8 @@ export type RefusalReason =
         | 'endBeforeStart'
         | 'returnReportMissing'
         | 'contractClosed'
+        | 'contractTooLong'
+        | 'belowPaid'
         | 'reportSigned'
         | 'fileTooLarge'
         | 'fileType'

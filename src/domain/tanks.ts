@@ -47,7 +47,7 @@ export const reachOf = ({ distance, quantity }: Burn) => Math.round((distance * 
 export type TankGroup = Burn & { reach: number; confirmed: boolean; tanks: number };
 
 const FEWEST_TANKS_TO_DOUBT = 5;
-const DOUBTFUL_TIMES_MEDIAN = 1.6;
+export const DOUBTFUL_TIMES_MEDIAN = 1.6;
 
 function medianReach(groups: TankGroup[], count: number) {
   const reachAt = (position: number) => {

@@ -16,6 +16,7 @@ const isStorageFull = (error: unknown): boolean =>
 
 export function failureText({ t }: Format, error: unknown): string {
   if (error instanceof ExplainedError) return error.message;
-  if (error instanceof Refusal) return t(`refusal.${error.reason.code}`, { limit: megabytes(LIMITS.attachmentBytes) });
+  if (error instanceof Refusal)
+    return t(`refusal.${error.reason.code}`, { limit: megabytes(LIMITS.attachmentBytes), years: LIMITS.contractYears });
   return t(isStorageFull(error) ? 'failure.storageFull' : 'failure.unexpected');
 }

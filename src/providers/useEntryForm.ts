@@ -39,7 +39,7 @@ type Options<Values extends FieldValues, Entry, Saved> = {
 
 export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: Options<Values, Entry, Saved>) {
   const { defaults, read, saved: stored, save, onSaved = leaveScreen, placeRefusal, guardsLeaving = true } = options;
-  const { control, getValues, setValue, setError, clearErrors } = useForm<Values>({
+  const { control, getValues, setValue, setError, clearErrors, subscribe } = useForm<Values>({
     defaultValues: defaults as DefaultValues<Values>,
   });
   const { isDirty } = useFormState({ control });
@@ -88,7 +88,10 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
     ...status,
     control,
     getValues,
+    subscribe,
     submit,
+    /** True from the tap on Save until it fails. */
+    isSaving: () => taken.current,
     /** Lets the screen be left without the question, as after a delete. */
     release,
     set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {

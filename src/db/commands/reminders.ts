@@ -2,11 +2,10 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Day } from '@/domain/calendar';
 import { previousReading } from '@/domain/odometer';
-import { Refusal } from '@/domain/refusal';
 import { successorOf } from '@/domain/reminderSchedule';
 
 import { readingsAround } from '../reads/readings';
-import { rowById } from '../rows';
+import { existingRow, rowById } from '../rows';
 import { reminders } from '../schema';
 import type { Transaction } from '../transaction';
 
@@ -18,12 +17,6 @@ export async function whereWorkWasDone(tx: Transaction, { vehicleId, date, odome
   const around = await readingsAround(tx.db, { vehicleId, from: date, to: date });
   const nearest = around && (previousReading(date, { ...around, later: null }) ?? around.later ?? around.floor);
   return { date, odometer: nearest?.odometer ?? 0 };
-}
-
-async function existingReminder(tx: Transaction, id: string) {
-  const reminder = await rowById(tx.db, 'reminder', id);
-  if (!reminder) throw new Refusal({ code: 'gone' });
-  return reminder;
 }
 
 export async function completeReminder(tx: Transaction, id: string, work: Work) {
@@ -57,5 +50,5 @@ export async function followCorrectedWork(tx: Transaction, kind: 'job' | 'expens
 }
 
 export async function snoozeReminder(tx: Transaction, id: string, snoozedUntil: Day | null) {
-  await tx.put('reminder', [{ ...(await existingReminder(tx, id)), snoozedUntil }]);
+  await tx.put('reminder', [{ ...(await existingRow(tx.db, 'reminder', id)), snoozedUntil }]);
 }

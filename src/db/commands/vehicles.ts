@@ -7,7 +7,7 @@ import { Refusal } from '@/domain/refusal';
 
 import { storedCurrency } from '../reads/account';
 import { edgeReading } from '../reads/readings';
-import { rowById } from '../rows';
+import { existingRow } from '../rows';
 import { series, vehicles } from '../schema';
 import type { Transaction } from '../transaction';
 import { changeAttachments, type FileChanges } from './attachments';
@@ -42,8 +42,7 @@ export async function saveVehicle(
 }
 
 export async function setArchived(tx: Transaction, id: string, archived: boolean) {
-  const vehicle = await rowById(tx.db, 'vehicle', id);
-  if (!vehicle) throw new Refusal({ code: 'gone' });
+  const vehicle = await existingRow(tx.db, 'vehicle', id);
   if (vehicle.archived === archived) return;
   if (archived) {
     const running = await tx.db.select().from(series).where(eq(series.vehicleId, id));

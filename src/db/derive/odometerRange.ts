@@ -12,7 +12,8 @@ export async function settleOdometerRange(db: Db, vehicleIds: string[]) {
     .update(vehicles)
     .set({
       currentOdometer: sql`max(initialOdometer, ${logged('last')})`,
-      earliestOdometer: sql`min(initialOdometer, ${logged('first')})`,
+      // A form's odometer that was left empty is stored as 0, and is no reading.
+      earliestOdometer: sql`min(coalesce(nullif(initialOdometer, 0), ${logged('first')}), ${logged('first')})`,
     })
     .where(isAmong(vehicles.id, vehicleIds));
 }

@@ -66,6 +66,7 @@ CREATE TABLE instalments (
   id TEXT PRIMARY KEY, vehicleId TEXT NOT NULL, contractId TEXT NOT NULL, dueDate TEXT NOT NULL, amount INTEGER NOT NULL,
   paidAt INTEGER
 );
+CREATE INDEX unpaidInstalments ON instalments (dueDate) WHERE paidAt IS NULL;
 CREATE INDEX instalmentsOfContract ON instalments (contractId, dueDate);
 
 CREATE TABLE reports (
@@ -110,6 +111,11 @@ CREATE TABLE tankGroups (
   PRIMARY KEY (vehicleId, fuel, reach, confirmed)
 ) WITHOUT ROWID;
 
+CREATE TABLE tankMonths (
+  vehicleId TEXT NOT NULL, month TEXT NOT NULL, fuel TEXT NOT NULL, distance INTEGER NOT NULL, quantity INTEGER NOT NULL,
+  PRIMARY KEY (vehicleId, month, fuel)
+) WITHOUT ROWID;
+
 CREATE TRIGGER expenseAdded AFTER INSERT ON expenses BEGIN ${countExpense('new', '+')} END;
 CREATE TRIGGER expenseRemoved AFTER DELETE ON expenses BEGIN ${countExpense('old', '-')} END;
 CREATE TRIGGER expenseChanged AFTER UPDATE ON expenses BEGIN ${countExpense('old', '-')} ${countExpense('new', '+')} END;
@@ -119,6 +125,9 @@ CREATE TRIGGER tankChanged AFTER UPDATE ON fills BEGIN ${countTank('old', '-')} 
 
 CREATE TRIGGER monthEmptied AFTER UPDATE ON monthTotals WHEN new.amount = 0 BEGIN
   DELETE FROM monthTotals WHERE (vehicleId, month, category, source) = (new.vehicleId, new.month, new.category, new.source);
+END;
+CREATE TRIGGER tankMonthEmptied AFTER UPDATE ON tankMonths WHEN new.distance = 0 BEGIN
+  DELETE FROM tankMonths WHERE (vehicleId, month, fuel) = (new.vehicleId, new.month, new.fuel);
 END;
 CREATE TRIGGER tankGroupEmptied AFTER UPDATE ON tankGroups WHEN new.tanks = 0 BEGIN
   DELETE FROM tankGroups WHERE (vehicleId, fuel, reach, confirmed) = (new.vehicleId, new.fuel, new.reach, new.confirmed);
@@ -136,5 +145,9 @@ function countTank(row: 'old' | 'new', sign: '+' | '-') {
     SELECT ${row}.vehicleId, ${row}.fuel, ${row}.reach, ${row}.confirmed, ${sign}1, ${sign}${row}.tankDistance, ${sign}${row}.tankQuantity
     WHERE ${row}.reach IS NOT NULL
     ON CONFLICT DO UPDATE SET
-      tanks = tanks + excluded.tanks, distance = distance + excluded.distance, quantity = quantity + excluded.quantity;`;
+      tanks = tanks + excluded.tanks, distance = distance + excluded.distance, quantity = quantity + excluded.quantity;
+    INSERT INTO tankMonths
+    SELECT ${row}.vehicleId, substr(${row}.date, 1, 7), ${row}.fuel, ${sign}${row}.tankDistance, ${sign}${row}.tankQuantity
+    WHERE ${row}.reach IS NOT NULL
+    ON CONFLICT DO UPDATE SET distance = distance + excluded.distance, quantity = quantity + excluded.quantity;`;
 }

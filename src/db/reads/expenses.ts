@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { plusMonths } from '@/domain/calendar';
 import type { ReminderRecord } from '@/domain/records';
@@ -24,13 +24,7 @@ export const expensePage = (db: Db, { limit, search, ...scope }: ExpenseQuery) =
     .leftJoin(fills, eq(fills.id, expenses.id))
     .leftJoin(jobs, eq(jobs.id, expenses.id))
     .leftJoin(series, eq(series.id, expenses.seriesId))
-    .where(
-      and(
-        inScope(expenses, scope),
-        between(expenses.date, scope.from ?? '', `${scope.to ?? '9999'}-99`),
-        matchesWords(expenses.search, search),
-      ),
-    )
+    .where(and(inScope(expenses, scope), matchesWords(expenses.search, search)))
     .orderBy(desc(expenses.date), sql`expenses.rowid desc`)
     .limit(limit);
 

@@ -5,6 +5,7 @@ import type { WorkType } from '@/domain/vocabulary';
 import type { Db } from '../connection';
 import { attachments, favourites, jobs } from '../schema';
 import { distinctNames, matchesWords } from './search';
+import { type CostScope, inMonths, ofVehiclesIn } from './totals';
 
 type JobQuery = { vehicleId: string; limit: number; search?: string; filter?: WorkType | null };
 
@@ -36,3 +37,10 @@ export async function knownGarages(db: Db) {
     favourites: await db.select({ id: favourites.id, name: favourites.name }).from(favourites).orderBy(favourites.name),
   };
 }
+
+export const jobHistory = (db: Db, scope: CostScope) =>
+  db
+    .select()
+    .from(jobs)
+    .where(and(ofVehiclesIn(jobs.vehicleId, scope), inMonths(jobs.date, scope)))
+    .orderBy(desc(jobs.date), desc(jobs.odometer));

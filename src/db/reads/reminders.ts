@@ -8,6 +8,7 @@ import { isAmong } from '../bulk';
 import type { Db } from '../connection';
 import { expenses, jobs, reminders, vehicles, versions } from '../schema';
 import { edgeReading } from './readings';
+import { ofVehiclesIn } from './totals';
 
 async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
   const since = plusMonths(today, -PACE_MONTHS);
@@ -38,10 +39,7 @@ async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
 // A successor's tombstone counts too: the work was still done.
 const hasSuccessor = sql`exists (select 1 from ${versions} where ${versions}.id = ${reminders}.successorId)`;
 
-const ofVehicles = (vehicleId?: string | null) =>
-  vehicleId
-    ? eq(reminders.vehicleId, vehicleId)
-    : sql`${reminders.vehicleId} in (select id from ${vehicles} where not archived)`;
+const ofVehicles = (vehicleId?: string | null) => ofVehiclesIn(reminders.vehicleId, { vehicleId });
 
 /** Most urgent first. Without a vehicle it covers all those in use. */
 export async function openReminders(db: Db, { today, vehicleId }: { today: Day; vehicleId?: string | null }) {

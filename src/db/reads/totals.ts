@@ -1,4 +1,4 @@
-import { and, between, eq, max, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, max, min, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Month } from '@/domain/calendar';
 import type { CostCategory } from '@/domain/vocabulary';
@@ -16,20 +16,24 @@ export type CostScope = {
   source?: ExpenseSource;
 };
 
-export const inScope = (
-  table: typeof expenses | typeof monthTotals,
-  { vehicleId, withArchived, category, source }: CostScope,
-): SQL | undefined =>
+export const ofVehiclesIn = (column: SQLWrapper, { vehicleId, withArchived }: CostScope) =>
+  vehicleId
+    ? eq(column, vehicleId)
+    : sql`${column} in (select id from ${vehicles} where ${Number(withArchived ?? false)} or not archived)`;
+
+/** For a column of days or of months. */
+export const inMonths = (column: SQLWrapper, { from = '', to = '9999' }: CostScope) =>
+  between(column, from, `${to}-99`);
+
+export const inScope = (table: typeof expenses | typeof monthTotals, scope: CostScope) =>
   and(
-    vehicleId
-      ? eq(table.vehicleId, vehicleId)
-      : sql`${table.vehicleId} in (select id from ${vehicles} where ${Number(withArchived ?? false)} or not archived)`,
-    category ? eq(table.category, category) : undefined,
-    source ? eq(table.source, source) : undefined,
+    ofVehiclesIn(table.vehicleId, scope),
+    inMonths('date' in table ? table.date : table.month, scope),
+    scope.category ? eq(table.category, scope.category) : undefined,
+    scope.source ? eq(table.source, scope.source) : undefined,
   );
 
-const covers = (scope: CostScope) =>
-  and(inScope(monthTotals, scope), between(monthTotals.month, scope.from ?? '', scope.to ?? '9999'));
+const covers = (scope: CostScope) => inScope(monthTotals, scope);
 const amount = sql<number>`coalesce(sum(${monthTotals.amount}), 0)`;
 
 export async function totalCost(db: Db, scope: CostScope) {

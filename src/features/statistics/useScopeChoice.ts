@@ -1,13 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { CostScope } from '@/db/reads/totals';
-import { monthOf, yearOf } from '@/domain/calendar';
-import { monthRange, type Period } from '@/domain/period';
+import { firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/calendar';
+import { monthRange, type Period, PERIOD_KINDS } from '@/domain/period';
+import { isOneOf } from '@/domain/vocabulary';
 import type { Format } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 import { useVehicles } from '@/store/useLog';
 
-export type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean };
+type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean };
 
 export const periodText = ({ t, month }: Format, period: Period) =>
   period.kind === 'all'
@@ -16,22 +18,32 @@ export const periodText = ({ t, month }: Format, period: Period) =>
       ? String(yearOf(period.month))
       : month(period.month, 'short');
 
-/** The period and the vehicles that figures are about. */
-export function useScopeChoice(first?: Partial<ScopeChoice>) {
+/** The period and the vehicles that figures are about. It starts from the address, and `params` hands it on to another screen. */
+export function useScopeChoice() {
   const { today } = useFormat();
+  const {
+    kind,
+    month = '',
+    vehicleId = null,
+    archived,
+  } = useLocalSearchParams<Partial<Record<'kind' | 'month' | 'vehicleId' | 'archived', string>>>();
   const vehicles = useVehicles() ?? [];
   const [choice, setChoice] = useState<ScopeChoice>({
-    period: { kind: 'month', month: monthOf(today) },
-    vehicleId: null,
-    withArchived: false,
-    ...first,
+    period: {
+      kind: isOneOf(PERIOD_KINDS, kind) ? kind : 'month',
+      month: isRealDay(firstDayOf(month)) ? month : monthOf(today),
+    },
+    vehicleId,
+    withArchived: !!archived,
   });
   const vehicle = vehicles.find(({ id }) => id === choice.vehicleId);
   const { period, withArchived } = choice;
   const scope: CostScope = { ...monthRange(period), vehicleId: vehicle?.id ?? null, withArchived };
+  const params = { ...period, vehicleId: vehicle?.id, archived: withArchived ? '1' : undefined };
   return {
     period,
     scope,
+    params,
     vehicles,
     vehicle,
     change: (change: Partial<ScopeChoice>) => setChoice({ ...choice, ...change }),

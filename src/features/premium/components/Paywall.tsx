@@ -1,15 +1,17 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/buttons';
 import { Glyph } from '@/components/Glyph';
 import { NoticeBox } from '@/components/messages';
 import { Page, PageFooter, ScrollArea } from '@/components/Page';
-import { EntryRow } from '@/components/rows';
+import { EntryRow, LinkRow } from '@/components/rows';
 import { Footnote } from '@/components/sections';
 import { Tap } from '@/components/Tap';
 import { Txt } from '@/components/Txt';
+import { contractCount } from '@/db/reads/rentals';
 import { LIMITS } from '@/domain/limits';
 import { isPremium, PREMIUM_NEEDS, type PremiumNeed } from '@/domain/plan';
 import type { Entitlement } from '@/domain/records';
@@ -21,6 +23,7 @@ import { appStore, useStored } from '@/store/appStore';
 import { billing } from '@/store/entitlement';
 import { runtimeChanged } from '@/store/runtime';
 import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
 
 import { usePlanText } from '../usePlanText';
 
@@ -63,9 +66,20 @@ function PlanOption({
   );
 }
 
-export type PaywallProps = { need?: PremiumNeed; onUnlocked?: () => void; children?: ReactNode };
+function ExistingContracts() {
+  const { t } = useFormat();
+  return (
+    !!useLog(contractCount, undefined) && (
+      <LinkRow
+        icon="document-text-outline"
+        label={t('rental.seeExisting')}
+        onPress={() => router.navigate('/rentals/existing')}
+      />
+    )
+  );
+}
 
-export function Paywall({ need, onUnlocked, children }: PaywallProps) {
+export function Paywall({ need, onUnlocked }: { need?: PremiumNeed; onUnlocked?: () => void }) {
   const { t } = useFormat();
   const current = usePlanText();
   const ownsLifetime = useStored((state) => state.runtime.entitlement?.plan === 'lifetime');
@@ -95,7 +109,7 @@ export function Paywall({ need, onUnlocked, children }: PaywallProps) {
           {t(`premium.reason.${need ?? 'none'}`, { limit: LIMITS.freeVehicles })}
         </Txt>
         {hadPlan && <NoticeBox mood={current.active ? 'good' : 'due'} icon="ribbon-outline" text={current.text} />}
-        {children}
+        {need === 'rentals' && <ExistingContracts />}
         {PREMIUM_NEEDS.map((each) => (
           <EntryRow
             key={each}

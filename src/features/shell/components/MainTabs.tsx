@@ -44,7 +44,7 @@ function TabRow({ state, navigation, insets }: BottomTabBarProps) {
               weight="strong"
               tone={selected ? 'accent' : 'muted'}
               maxFontSizeMultiplier={1.2}
-              className="tracking-tight"
+              className="min-w-14 text-center tracking-tight"
             >
               {t(`tab.${name}`)}
             </Txt>

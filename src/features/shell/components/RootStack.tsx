@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { AccountKeeper } from '@/features/account';
 import { AlertKeeper } from '@/features/alerts';
 import { reminderAlerts } from '@/features/reminders';
+import { paymentAlerts } from '@/features/rentals';
 import { WidgetKeeper } from '@/features/widgets';
 import { AppFrame } from '@/providers/AppFrame';
 import { useStored } from '@/store/appStore';
@@ -15,7 +16,7 @@ function Keepers() {
   return (
     <>
       {isOpen && <LogKeeper />}
-      {isOpen && <AlertKeeper sources={[reminderAlerts]} />}
+      {isOpen && <AlertKeeper sources={[reminderAlerts, paymentAlerts]} />}
       <AccountKeeper />
       <WidgetKeeper />
     </>

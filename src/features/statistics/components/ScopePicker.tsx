@@ -6,21 +6,18 @@ import { FilterChip } from '@/components/FilterChip';
 import { ToggleRow } from '@/components/rows';
 import { TintBox } from '@/components/sections';
 import { Txt } from '@/components/Txt';
+import { totalCost } from '@/db/reads/totals';
 import { monthOf } from '@/domain/calendar';
 import { monthRange, PERIOD_KINDS, stepped } from '@/domain/period';
 import { useFormat } from '@/store/selectors';
+import { useLog } from '@/store/useLog';
 
 import { type ChosenScope, periodText } from '../useScopeChoice';
 
 /** The period and vehicle chips, and the total with its stepper. */
-export function ScopePicker({
-  chosen: { period, scope, vehicles, vehicle, change },
-  total,
-}: {
-  chosen: ChosenScope;
-  total?: number;
-}) {
+export function ScopePicker({ chosen: { period, scope, vehicles, vehicle, change } }: { chosen: ChosenScope }) {
   const format = useFormat();
+  const total = useLog(totalCost, scope)?.amount;
   const { t } = format;
   const current = monthOf(format.today);
   const step = (steps: number) => change({ period: stepped(period, steps, current) });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { GlyphButton } from '@/components/buttons';
+import { Glyph } from '@/components/Glyph';
 import { Meter } from '@/components/marks';
 import { NothingHere } from '@/components/messages';
 import { Page, ScrollArea } from '@/components/Page';
@@ -12,7 +13,8 @@ import { monthOf } from '@/domain/calendar';
 import { barsOf, chartRange, type Period } from '@/domain/period';
 import { fromCents } from '@/domain/units';
 import { CategoryShares } from '@/features/expenses';
-import { useFormat } from '@/store/selectors';
+import { joinDetails } from '@/i18n/format';
+import { useFormat, useIsAllowed } from '@/store/selectors';
 import { useLog } from '@/store/useLog';
 
 import { Chart } from '../components/Chart';
@@ -38,7 +40,7 @@ export function StatisticsScreen() {
   const bars = figures ? barsOf(figures.period, figures.byMonth, monthOf(format.today)) : [];
   const shares = figures && vehicles.length > 1 ? figures.byVehicle : [];
   const rest = shares.slice(MOST_VEHICLE_SHARES);
-  const exportParams = { kind: period.kind, month: period.month, vehicleId: scope.vehicleId ?? undefined };
+  const unlocked = useIsAllowed('statistics');
 
   return (
     <Page
@@ -48,12 +50,12 @@ export function StatisticsScreen() {
         <GlyphButton
           icon="share-outline"
           label={t('settings.export')}
-          onPress={() => router.navigate({ pathname: '/export', params: exportParams })}
+          onPress={() => router.navigate({ pathname: '/export', params: chosen.params })}
         />
       }
     >
       <ScrollArea>
-        <ScopePicker chosen={chosen} total={total} />
+        <ScopePicker chosen={chosen} />
         {bars.some(({ amount }) => amount > 0) && (
           <Chart
             title={t('statistics.costChart')}
@@ -98,6 +100,14 @@ export function StatisticsScreen() {
             )}
           </>
         )}
+        <Band />
+        <EntryRow
+          icon={unlocked ? 'trending-up-outline' : 'lock-closed-outline'}
+          title={t('trends.title')}
+          detail={joinDetails(t('premium.adds.statistics.text'), !unlocked && t('trends.withPremium'))}
+          figure={<Glyph name="chevron-forward" />}
+          onPress={() => router.navigate({ pathname: '/trends', params: chosen.params })}
+        />
       </ScrollArea>
     </Page>
   );

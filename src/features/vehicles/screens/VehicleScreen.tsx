@@ -11,13 +11,21 @@ import { ExpenseList } from '@/features/expenses';
 import { FillList } from '@/features/fuel';
 import { JobList } from '@/features/maintenance';
 import { ReminderList, StarterOffer } from '@/features/reminders';
+import { ContractList } from '@/features/rentals';
+import { ensurePremium } from '@/providers/premiumOffer';
 import { useFormat } from '@/store/selectors';
 import { useVehicle } from '@/store/useLog';
 
 import { VehicleSummary } from '../components/VehicleSummary';
 import { editVehicle, vehicleMenu } from '../vehicleActions';
 
-const LISTS = { fuel: FillList, maintenance: JobList, expenses: ExpenseList, reminders: ReminderList };
+const LISTS = {
+  fuel: FillList,
+  maintenance: JobList,
+  expenses: ExpenseList,
+  reminders: ReminderList,
+  rentals: ContractList,
+};
 const TABS = Object.keys(LISTS) as (keyof typeof LISTS)[];
 
 export function VehicleScreen() {
@@ -40,7 +48,7 @@ export function VehicleScreen() {
         label={t('vehicle.records')}
         options={TABS.map((value) => ({ value, label: t(`vehicle.tab.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={async (next) => (next !== 'rentals' || (await ensurePremium('rentals'))) && setTab(next)}
       />
     </>
   );

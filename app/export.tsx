@@ -1,0 +1,3 @@
+import { lazily } from '@/components/lazily';
+
+export default lazily(() => import('@/features/statistics/screens/ExportScreen').then((module) => module.ExportScreen));

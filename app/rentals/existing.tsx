@@ -1,0 +1,5 @@
+import { lazily } from '@/components/lazily';
+
+export default lazily(() =>
+  import('@/features/rentals/screens/RentalsScreen').then((module) => module.ExistingRentalsScreen),
+);

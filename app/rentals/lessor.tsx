@@ -1,0 +1,3 @@
+import { lazily } from '@/components/lazily';
+
+export default lazily(() => import('@/features/rentals/screens/LessorScreen').then((module) => module.LessorScreen));

@@ -1,0 +1,3 @@
+import { lazily } from '@/components/lazily';
+
+export default lazily(() => import('@/features/statistics/screens/TrendsScreen').then((module) => module.TrendsScreen));

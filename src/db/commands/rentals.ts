@@ -1,0 +1,121 @@
+import { Refusal } from '@/domain/refusal';
+import {
+  checkRentalPeriod,
+  type ConditionReport,
+  isOpenContract,
+  NEXT_STATES,
+  type RentalContract,
+  type RentalState,
+  unpaidInstalments,
+} from '@/domain/rentals';
+
+import { deviceValue } from '../deviceState';
+import { instalmentsOf, overlappingContract, reportsOf } from '../reads/rentals';
+import { existingRow, rowById } from '../rows';
+import type { Transaction } from '../transaction';
+import { changeAttachments, type FileChanges, type KeptFile, removeAttachmentsOf } from './attachments';
+import { checkReading, type ReadingOptions } from './checkReading';
+
+async function checkFree(tx: Transaction, contract: RentalContract) {
+  const other = await overlappingContract(tx.db, contract);
+  if (other) throw new Refusal({ code: 'overlap', other });
+}
+
+/** A PDF that no longer says what its record says is dropped. */
+const dropPdf = (tx: Transaction, owner: { pdfId: string | null } | null) =>
+  tx.remove('attachment', [owner?.pdfId ?? '']);
+
+export async function saveContract(tx: Transaction, entered: Omit<RentalContract, 'state' | 'pdfId'>) {
+  const before = await rowById(tx.db, 'contract', entered.id);
+  if (before && !isOpenContract(before)) throw new Refusal({ code: 'contractClosed' });
+  const contract: RentalContract = { ...entered, state: before?.state ?? 'draft', pdfId: null };
+  checkRentalPeriod(contract);
+  await checkFree(tx, contract);
+  await tx.put('contract', [contract]);
+  await dropPdf(tx, before);
+
+  // Instalments that stay the same aren't written again, which could undo a payment marked on another device.
+  const stored = await instalmentsOf(tx.db, contract.id);
+  const unpaid = unpaidInstalments(
+    contract,
+    stored.filter(({ paidAt }) => paidAt !== null),
+  );
+  await tx.remove(
+    'instalment',
+    stored.filter(({ id, paidAt }) => paidAt === null && !unpaid.some((kept) => kept.id === id)).map(({ id }) => id),
+  );
+  await tx.put(
+    'instalment',
+    unpaid.filter(
+      (next) =>
+        !stored.some(({ id, amount, dueDate }) => id === next.id && amount === next.amount && dueDate === next.dueDate),
+    ),
+  );
+}
+
+export async function moveContract(tx: Transaction, id: string, state: RentalState) {
+  const contract = await existingRow(tx.db, 'contract', id);
+  if (contract.state === state) return;
+  if (!NEXT_STATES[contract.state].includes(state)) throw new Refusal({ code: 'contractClosed' });
+  if (state === 'active') await checkFree(tx, contract);
+  if (state === 'completed' && !(await reportsOf(tx.db, id)).some(({ phase }) => phase === 'return'))
+    throw new Refusal({ code: 'returnReportMissing' });
+  await tx.put('contract', [{ ...contract, state, pdfId: null }]);
+  await dropPdf(tx, contract);
+}
+
+export async function deleteContract(tx: Transaction, id: string) {
+  if ((await existingRow(tx.db, 'contract', id)).state === 'active') throw new Refusal({ code: 'activeContract' });
+  const reportIds = (await reportsOf(tx.db, id)).map((report) => report.id);
+  const removed = [
+    await tx.remove('contract', [id]),
+    await tx.remove(
+      'instalment',
+      (await instalmentsOf(tx.db, id)).map((instalment) => instalment.id),
+    ),
+    await tx.remove('report', reportIds),
+  ];
+  for (const ownerId of [id, ...reportIds]) removed.push(await removeAttachmentsOf(tx, ownerId));
+  return removed;
+}
+
+export async function setPaid(tx: Transaction, id: string, paid: boolean) {
+  await tx.put('instalment', [{ ...(await existingRow(tx.db, 'instalment', id)), paidAt: paid ? tx.now : null }]);
+}
+
+/** What has been filled in of a report that isn't saved yet. */
+export const reportDraft = <Values>({
+  vehicleId,
+  contractId,
+  phase,
+}: Pick<ConditionReport, 'vehicleId' | 'contractId' | 'phase'>) =>
+  deviceValue<Values>(`${vehicleId}/${contractId}/${phase}`);
+
+export async function saveReport(
+  tx: Transaction,
+  report: ConditionReport,
+  files: FileChanges,
+  options?: ReadingOptions,
+) {
+  const before = await rowById(tx.db, 'report', report.id);
+  if (before?.signatureId) throw new Refusal({ code: 'reportSigned' });
+  if ((await existingRow(tx.db, 'contract', report.contractId)).state !== 'active')
+    throw new Refusal({ code: 'contractClosed' });
+
+  const other = (await reportsOf(tx.db, report.contractId)).find(({ phase }) => phase !== report.phase);
+  const isReturn = report.phase === 'return';
+  if (other && (isReturn ? report.odometer < other.odometer : report.odometer > other.odometer)) {
+    throw new Refusal({ code: isReturn ? 'odometerLow' : 'odometerHigh', reading: other, sameDay: false });
+  }
+  await checkReading(tx, 'report', report, options);
+  await tx.put('report', [report]);
+  await dropPdf(tx, before);
+  await changeAttachments(tx, report, files);
+  await reportDraft(report).write(tx.db, null);
+}
+
+export async function keepPdf(tx: Transaction, kind: 'contract' | 'report', id: string, pdf: KeptFile) {
+  const owner = await existingRow(tx.db, kind, id);
+  await tx.put(kind, [{ ...owner, pdfId: pdf.id }]);
+  await changeAttachments(tx, owner, { added: [pdf], removedIds: owner.pdfId ? [owner.pdfId] : [] });
+}

@@ -1,0 +1,72 @@
+import { and, eq, gt, not, sql } from 'drizzle-orm';
+
+import type { Day, Month } from '@/domain/calendar';
+import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/tanks';
+import type { Burn } from '@/domain/units';
+import type { Fuel } from '@/domain/vocabulary';
+
+import type { Db } from '../connection';
+import { fills, tankGroups, tankMonths, vehicles } from '../schema';
+import { fuelSummaries } from './fills';
+import { edgeReading } from './readings';
+import { type CostScope, inMonths, ofVehiclesIn } from './totals';
+
+export type MonthBurn = Burn & { month: Month; fuel: Fuel };
+
+/** As negative amounts, to be added to the months that count them. */
+async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthBurn[]> {
+  const mayHaveSome = await db
+    .select({ vehicleId: tankGroups.vehicleId })
+    .from(tankGroups)
+    .where(ofVehiclesIn(tankGroups.vehicleId, scope))
+    .groupBy(tankGroups.vehicleId)
+    .having(sql`max(reach) > ${DOUBTFUL_TIMES_MEDIAN} * min(reach)`);
+
+  const tanks: MonthBurn[] = [];
+  for (const { vehicleId } of mayHaveSome) {
+    const doubtAbove = (await fuelSummaries(db, vehicleId))[0]?.doubtAbove;
+    if (!doubtAbove) continue;
+    const rows = await db
+      .select({
+        month: sql<Month>`substr(date, 1, 7)`,
+        fuel: fills.fuel,
+        distance: sql<number>`-tankDistance`,
+        quantity: sql<number>`-tankQuantity`,
+      })
+      .from(fills)
+      .where(
+        and(
+          eq(fills.vehicleId, vehicleId),
+          inMonths(fills.date, scope),
+          not(fills.confirmed),
+          gt(fills.reach, doubtAbove),
+        ),
+      );
+    tanks.push(...rows);
+  }
+  return tanks;
+}
+
+/** A tank counts in the month that it ended. Rows of one month and fuel add up. */
+export async function burnByMonth(db: Db, scope: CostScope): Promise<MonthBurn[]> {
+  const { month, fuel } = tankMonths;
+  const all = await db
+    .select({ month, fuel, distance: sql<number>`sum(distance)`, quantity: sql<number>`sum(quantity)` })
+    .from(tankMonths)
+    .where(and(ofVehiclesIn(tankMonths.vehicleId, scope), inMonths(month, scope)))
+    .groupBy(month, fuel);
+  return [...all, ...(await doubtfulTanks(db, scope))];
+}
+
+/** Each vehicle's last known reading at the end of that day, or its earliest if there was none yet. */
+export async function odometersOn(db: Db, scope: CostScope, day: Day): Promise<Record<string, number>> {
+  const logged = sql`coalesce(${edgeReading('last', sql`date <= ${day}`)} ->> 'odometer', 0)`;
+  const rows = await db
+    .select({
+      id: vehicles.id,
+      odometer: sql<number>`max(earliestOdometer, ${logged}, iif(addedOn <= ${day}, initialOdometer, 0))`,
+    })
+    .from(vehicles)
+    .where(ofVehiclesIn(vehicles.id, scope));
+  return Object.fromEntries(rows.map(({ id, odometer }) => [id, odometer]));
+}

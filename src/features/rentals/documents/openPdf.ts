@@ -1,0 +1,31 @@
+import { keepPdf } from '@/db/commands/rentals';
+import { rentalById } from '@/db/reads/rentals';
+import { Refusal } from '@/domain/refusal';
+import { showDocument } from '@/features/documents';
+import { openFile } from '@/features/files';
+import { attempt } from '@/providers/attempt';
+import { ensurePremium } from '@/providers/premiumOffer';
+import { readLog, writeLog } from '@/store/openLog';
+import { currentFormat, isAllowedNow } from '@/store/selectors';
+
+import { contractDocument, reportDocument } from './rentalDocuments';
+
+/** Makes the PDF of a contract, or of one of its reports. After a lapse the last one made still opens. */
+export const openPdf = (contractId: string, reportId?: string) =>
+  attempt(async () => {
+    const format = currentFormat();
+    const rental = await readLog((db) => rentalById(db, contractId));
+    if (!rental) throw new Refusal({ code: 'gone' });
+    const report = rental.reports.find(({ id }) => id === reportId);
+    const { id, pdfId } = report ?? rental.contract;
+    if (pdfId && !isAllowedNow('rentals')) return openFile({ id: pdfId, fileType: 'application/pdf', name: '' });
+    if (!(await ensurePremium('rentals'))) return;
+
+    const printable = report ? await reportDocument(format, rental, report) : contractDocument(format, rental);
+    await showDocument(
+      printable,
+      rental.vehicle.archived
+        ? undefined
+        : (pdf) => writeLog((tx) => keepPdf(tx, report ? 'report' : 'contract', id, pdf)),
+    );
+  });

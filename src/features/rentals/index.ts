@@ -1,0 +1,2 @@
+export { ContractList } from './components/ContractList';
+export { paymentAlerts } from './paymentAlerts';

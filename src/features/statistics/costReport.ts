@@ -1,0 +1,53 @@
+import type { Db } from '@/db/connection';
+import { jobHistory } from '@/db/reads/jobs';
+import { costsBy, type CostScope } from '@/db/reads/totals';
+import { allVehicles } from '@/db/reads/vehicles';
+import { compareText } from '@/domain/calendar';
+import { grid, html, type Printable } from '@/features/documents';
+import { type Format, joinDetails, NO_FIGURE } from '@/i18n/format';
+
+export async function costReport(db: Db, format: Format, scope: CostScope, periodName: string): Promise<Printable> {
+  const { t, money } = format;
+  const vehicles = new Map((await allVehicles(db)).map((vehicle) => [vehicle.id, vehicle]));
+  const months = (await costsBy(db, 'month', scope)).sort((a, b) => compareText(a.key, b.key));
+  const categories = await costsBy(db, 'category', scope);
+  const byVehicle = scope.vehicleId ? [] : await costsBy(db, 'vehicleId', scope);
+  const nameOf = (id: string) => joinDetails(vehicles.get(id)?.name, vehicles.get(id)?.plate);
+  const leavesOut = !scope.vehicleId && !scope.withArchived && [...vehicles.values()].some(({ archived }) => archived);
+
+  const totalRow = [
+    html`<b>${t('statistics.total')}</b>`,
+    html`<b>${money(months.reduce((sum, { amount }) => sum + amount, 0))}</b>`,
+  ];
+  const jobRows = (await jobHistory(db, scope)).map(({ vehicleId, date, type, odometer, garage, note, cost }) => [
+    format.day(date),
+    vehicles.get(vehicleId)?.name,
+    odometer !== null && format.distance(odometer, vehicles.get(vehicleId)?.distanceUnit ?? 'km'),
+    joinDetails(t(`work.${type}`), garage, note),
+    cost ? money(cost) : NO_FIGURE,
+  ]);
+
+  const amounts = (title: string, heading: string, rows: Parameters<typeof grid>[1]) =>
+    rows.length > 0 && html`<h2>${title}</h2>${grid([heading, t('field.amount')], rows)}`;
+  return {
+    title: t('export.reportTitle'),
+    subtitle: joinDetails(
+      periodName,
+      scope.vehicleId ? nameOf(scope.vehicleId) : t('vehicle.all'),
+      leavesOut && t('export.withoutArchived'),
+    ),
+    body: html`${amounts(t('export.monthlyTotals'), t('statistics.period.month'), [...months.map(({ key, amount }) => [format.month(key), money(amount)]), totalRow])}
+    ${amounts(
+      t('statistics.byCategory'),
+      t('field.category'),
+      categories.map(({ key, amount }) => [t(`category.${key}`), money(amount)]),
+    )}
+    ${amounts(
+      t('statistics.byVehicle'),
+      t('field.vehicle'),
+      byVehicle.map(({ key, amount }) => [nameOf(key), money(amount)]),
+    )}
+    <h2>${t('export.maintenanceHistory')}</h2>
+    ${jobRows.length > 0 ? grid([t('field.date'), t('field.vehicle'), t('field.odometer'), t('field.type'), t('job.cost')], jobRows) : html`<p>${t('job.emptyTitle')}</p>`}`,
+  };
+}

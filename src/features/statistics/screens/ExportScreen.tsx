@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { ActionButton } from '@/components/buttons';
+import { Page, ScrollArea } from '@/components/Page';
+import { Footnote } from '@/components/sections';
+import { showDocument } from '@/features/documents';
+import { PremiumGate } from '@/features/premium';
+import { attempt } from '@/providers/attempt';
+import { readLog } from '@/store/openLog';
+import { useFormat } from '@/store/selectors';
+
+import { ScopePicker } from '../components/ScopePicker';
+import { costReport } from '../costReport';
+import { periodText, useScopeChoice } from '../useScopeChoice';
+
+function ExportChoices() {
+  const format = useFormat();
+  const { t } = format;
+  const chosen = useScopeChoice();
+  const [running, setRunning] = useState<string | null>(null);
+  const exports = {
+    pdf: async () =>
+      showDocument(await readLog((db) => costReport(db, format, chosen.scope, periodText(format, chosen.period)))),
+  };
+  const run = async (kind: keyof typeof exports) => {
+    setRunning(kind);
+    await attempt(exports[kind]);
+    setRunning(null);
+  };
+
+  return (
+    <Page title={t('settings.export')}>
+      <ScrollArea>
+        <ScopePicker chosen={chosen} />
+        {(Object.keys(exports) as (keyof typeof exports)[]).flatMap((kind) => [
+          <ActionButton
+            key={kind}
+            className="mx-4 mt-5"
+            icon="share-outline"
+            label={t(`export.${kind}.action`)}
+            busy={running === kind}
+            onPress={() => run(kind)}
+          />,
+          <Footnote key={`${kind} text`} className="text-center">
+            {t(`export.${kind}.text`)}
+          </Footnote>,
+        ])}
+      </ScrollArea>
+    </Page>
+  );
+}
+
+export function ExportScreen() {
+  return (
+    <PremiumGate need="exports">
+      <ExportChoices />
+    </PremiumGate>
+  );
+}
