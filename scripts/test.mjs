@@ -3,5 +3,7 @@ import { run } from './tools.mjs';
 
 run('npm run --silent check');
 run('jest');
+for (const TZ of ['Pacific/Honolulu', 'Pacific/Auckland'])
+  run('jest --selectProjects rules --testPathPattern "rules/(calendar|costs|reminders|alerts)"', { TZ });
 run('node scripts/build.mjs');
 run('playwright test', chromiumEnvironment());

@@ -26,7 +26,7 @@ test('acceptance check 1: Free tier limit', async () => {
 
 test('acceptance check 2: Consumption', async () => {
   await openWith(withFullTankAt(10_000));
-  await press('Fuel');
+  await press(/^Fuel$/);
   await fillIn({ Odometer: '10,500', Volume: '40', 'Total price': '72,40' });
   await see('8.0 L/100 km');
   await press('Save');
@@ -48,19 +48,30 @@ test('acceptance check 3: Odometer check', async () => {
 
 test('acceptance check 4: Km reminder', async () => {
   const car = aVehicle({ initialOdometer: km(20_000) });
-  await openWith({ vehicle: [car], reminder: [aReminder(car, { intervalDistance: km(10_000), odometer: km(20_000) })] });
+  await openWith({
+    vehicle: [car],
+    reminder: [aReminder(car, { intervalDistance: km(10_000), odometer: km(20_000) })],
+  });
   await see('Upcoming');
   await press(/^Update odometer/);
   await fillIn({ Odometer: '29600' });
   await press('Save');
   await see('Due');
   await settle(1000);
-  expect(tray.shown).toEqual([expect.objectContaining({ title: 'Oil change · Clio', body: expect.stringMatching(/^In 400.km/) })]);
+  expect(tray.shown).toEqual([
+    expect.objectContaining({ title: 'Oil change · Clio', body: expect.stringMatching(/^In 400.km/) }),
+  ]);
 });
 
 test('acceptance check 5: Mark done', async () => {
   const car = aVehicle();
-  await openWith({ vehicle: [car], reminder: [aReminder(car, { type: 'inspection', intervalMonths: 24, date: plusMonths(today, -25) })] }, '/reminders');
+  await openWith(
+    {
+      vehicle: [car],
+      reminder: [aReminder(car, { type: 'inspection', intervalMonths: 24, date: plusMonths(today, -25) })],
+    },
+    '/reminders',
+  );
   await see('Overdue');
   await press('Mark done');
   await press('Save');
@@ -69,12 +80,20 @@ test('acceptance check 5: Mark done', async () => {
   await settle(1000);
   expect(await count(jobs)).toBe(1);
   const due = plusMonths(today, 24);
-  expect([...tray.scheduled.values()].map(({ date }) => date.getTime())).toEqual([plusDays(due, -14), due].map((day) => atHour(day, 9).getTime()));
+  expect([...tray.scheduled.values()].map(({ date }) => date.getTime())).toEqual(
+    [plusDays(due, -14), due].map((day) => atHour(day, 9).getTime()),
+  );
 });
 
 test('acceptance check 6: Category totals', async () => {
   const car = aVehicle();
-  await openWith({ vehicle: [car], expense: [anExpense(car, { date: today }), anExpense(car, { date: today, category: 'tax', amount: 3000 })] }, '/statistics');
+  await openWith(
+    {
+      vehicle: [car],
+      expense: [anExpense(car, { date: today }), anExpense(car, { date: today, category: 'tax', amount: 3000 })],
+    },
+    '/statistics',
+  );
   await see('€50.00');
   await see('€30.00');
   const chart = screen.getByRole('img', { name: /€80\.00$/ });
@@ -124,7 +143,10 @@ test('a tapped notification opens its reminder from a cold start', async () => {
 
 test('a plan that lapses while the app is open closes the gate and hides nothing', async () => {
   const cars = ['A', 'B', 'C'].map((name) => aVehicle({ name }));
-  await openWith({ vehicle: cars, entitlement: [premium({ plan: 'monthly', expiresAt: Date.now() + 120_000 })] }, '/vehicles');
+  await openWith(
+    { vehicle: cars, entitlement: [premium({ plan: 'monthly', expiresAt: Date.now() + 120_000 })] },
+    '/vehicles',
+  );
   expect(screen.queryByText('3 of 2 free')).toBeNull();
   await settle(140_000);
   await see('3 of 2 free');

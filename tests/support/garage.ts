@@ -5,8 +5,18 @@ import { aFill, aJob, anExpense, aReminder, aSeries, aVehicle, km, litres } from
 /** Two cars with a few months of invented history up to today. */
 export function twoCars() {
   const today = dayOf(Date.now());
-  const clio = aVehicle({ purchaseDate: plusMonths(today, -36), purchasePrice: 1_890_000, year: Number(today.slice(0, 4)) - 3 });
-  const kangoo = aVehicle({ name: 'Kangoo', model: 'Kangoo', plate: 'EF-456-GH', fuel: 'diesel', initialOdometer: km(112_380) });
+  const clio = aVehicle({
+    purchaseDate: plusMonths(today, -36),
+    purchasePrice: 1_890_000,
+    year: Number(today.slice(0, 4)) - 3,
+  });
+  const kangoo = aVehicle({
+    name: 'Kangoo',
+    model: 'Kangoo',
+    plate: 'EF-456-GH',
+    fuel: 'diesel',
+    initialOdometer: km(112_380),
+  });
   const fill = Array.from({ length: 14 }, (_, back) =>
     aFill(clio, {
       date: plusDays(today, -2 - 13 * back),
@@ -25,7 +35,12 @@ export function twoCars() {
     series: [aSeries(clio, { startDate: plusMonths(plusDays(today, -3), -5) })],
     reminder: [
       aReminder(clio, { type: 'inspection', intervalMonths: 24, date: plusMonths(plusDays(today, -4), -24) }),
-      aReminder(clio, { intervalMonths: 12, intervalDistance: km(10_000), date: plusMonths(today, -7), odometer: km(20_000) }),
+      aReminder(clio, {
+        intervalMonths: 12,
+        intervalDistance: km(10_000),
+        date: plusMonths(today, -7),
+        odometer: km(20_000),
+      }),
       aReminder(clio, { type: 'tires', intervalDistance: km(38_000), odometer: 0 }),
       aReminder(kangoo, { type: 'service', intervalMonths: 12, date: plusMonths(today, -9) }),
     ],

@@ -110,3 +110,35 @@ export const storeRecords = (log, records) =>
   log.write(async (tx) => {
     for (const [kind, list] of Object.entries(records)) await tx.put(kind, list);
   }, 'restore');
+
+export const aContract = (vehicle, fields = {}) => ({
+  id: randomUUID(),
+  vehicleId: vehicle.id,
+  renterName: 'First renter',
+  renterLicence: '',
+  renterContact: '',
+  start: '2025-06-01T10:00',
+  end: '2025-06-05T10:00',
+  price: 20_000,
+  deposit: 50_000,
+  allowance: null,
+  schedule: 'single',
+  state: 'active',
+  pdfId: null,
+  ...fields,
+});
+
+export const aReport = (contract, fields = {}) => ({
+  id: randomUUID(),
+  vehicleId: contract.vehicleId,
+  contractId: contract.id,
+  phase: 'checkout',
+  date: '2025-06-01',
+  odometer: 0,
+  fuelLevel: 100,
+  zones: [],
+  signatureId: null,
+  pdfId: null,
+  createdAt: 0,
+  ...fields,
+});

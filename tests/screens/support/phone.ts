@@ -8,10 +8,14 @@ jest.requireActual('@/lib/polyfills');
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' }],
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('./sqliteModule'));
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsModule'));
 jest.mock('@/lib/fileShelf', () => jest.requireActual('./fileShelfModule'));

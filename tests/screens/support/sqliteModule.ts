@@ -11,7 +11,10 @@ export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new Sqlite(':memory:'));
   const connection = sqliteConnection(databases.get(name));
   return {
-    execAsync: (script) => (disk.full && script === 'COMMIT' ? Promise.reject(new Error('database or disk is full')) : connection.exec(script)),
+    execAsync: (script) =>
+      disk.full && script === 'COMMIT'
+        ? Promise.reject(new Error('database or disk is full'))
+        : connection.exec(script),
     prepareAsync: async (source) => ({
       async executeForRawResultAsync(params) {
         const rows = await connection.query(source, params);
