@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    serviceWorkers: 'block',
     locale: 'en-IE',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -34,9 +34,27 @@ function precompress(folder) {
   }
 }
 
-function buildWeb() {
+/** Lets the web build open with no connection, as the phone app does. */
+async function addOfflineWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,wasm,ttf}'],
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/health/],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    swDest: join(folder, 'offline.js'),
+  });
+}
+
+async function buildWeb() {
   rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
   run('expo export --platform web --output-dir dist/web');
+  await addOfflineWorker(join(ROOT, 'dist/web'));
   precompress(join(ROOT, 'dist/web'));
 }
 

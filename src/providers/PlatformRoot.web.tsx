@@ -7,6 +7,12 @@ import { useStored } from '@/store/appStore';
 
 import type { PlatformRootProps } from './PlatformRoot';
 
+// After the start, so that filling the offline cache doesn't slow it.
+const OFFLINE_WORKER_DELAY_MS = 2000;
+// The app works without it, only not across a reload with no connection.
+if (!__DEV__)
+  setTimeout(() => navigator.serviceWorker?.register('/offline.js').catch(() => undefined), OFFLINE_WORKER_DELAY_MS);
+
 /** A centred phone-width column. Text doesn't wait for the fonts. */
 export function PlatformRoot({ children }: PlatformRootProps) {
   const scheme = useScheme();

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -12,13 +13,18 @@ import { AccessibilityInfo } from 'react-native';
 import { leaveScreen } from '@/components/goBack';
 import { dayOf } from '@/domain/calendar';
 import { InputReader, keepingUntouched } from '@/domain/inputReader';
+import { recordSchemas } from '@/domain/records';
 import { Refusal, type RefusalReason } from '@/domain/refusal';
 import { failureText, inputFaultText } from '@/i18n/failureText';
 import { buzz } from '@/lib/haptics';
+import { savingScreens } from '@/store/screenPresence';
 import { currentFormat } from '@/store/selectors';
 
 import { withPremiumOffer } from './attempt';
 import { useLeaveGuard } from './useLeaveGuard';
+
+// Most saves are over before a spinner could be seen.
+const SPINNER_DELAY_MS = 200;
 
 type FieldMessage<Values> = { name: Path<Values>; message: string; type?: string };
 
@@ -44,16 +50,27 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
   });
   const { isDirty } = useFormState({ control });
   const release = useLeaveGuard(guardsLeaving && isDirty);
-  const [status, setStatus] = useState({ busy: false, failure: null as string | null });
-  // State changes too late for the second tap of a double tap.
-  const taken = useRef(false);
+  const [status, setStatus] = useState({ busy: false, rejected: false, failure: null as string | null });
+  const { key } = useRoute();
+  const spinner = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    // The schemas load while the user types, not when they save.
+    const warmUp = setTimeout(() => recordSchemas.fill.safeParse({}), SPINNER_DELAY_MS);
+    return () => {
+      clearTimeout(warmUp);
+      clearTimeout(spinner.current);
+      savingScreens.delete(key);
+    };
+  }, [key]);
 
   function reject(messages: FieldMessage<Values>[], failure: string | null = null) {
     messages.forEach(({ name, ...error }, index) => setError(name, error, { shouldFocus: index === 0 }));
     AccessibilityInfo.announceForAccessibility(failure ?? messages[0]?.message ?? '');
     buzz('Error');
-    taken.current = false;
-    setStatus({ busy: false, failure });
+    savingScreens.delete(key);
+    clearTimeout(spinner.current);
+    setStatus({ busy: false, rejected: true, failure });
   }
 
   function finish(saved: Saved) {
@@ -63,9 +80,10 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
   }
 
   function submit() {
-    if (taken.current) return;
-    taken.current = true;
-    clearErrors();
+    // State would change too late for the second tap of a double tap.
+    if (savingScreens.has(key)) return;
+    savingScreens.add(key);
+    if (status.rejected) clearErrors();
     const values = getValues();
     const today = dayOf(Date.now());
     const input = new InputReader(values, today);
@@ -76,7 +94,7 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
     }));
     if (faults.length > 0) return reject(faults);
 
-    setStatus({ busy: true, failure: null });
+    spinner.current = setTimeout(() => setStatus({ busy: true, rejected: false, failure: null }), SPINNER_DELAY_MS);
     void withPremiumOffer(() => save(entry, values)).then(finish, (error: unknown) => {
       const placed = error instanceof Refusal && placeRefusal?.(error.reason, values);
       if (placed) reject([placed]);
@@ -91,7 +109,7 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: 
     subscribe,
     submit,
     /** True from the tap on Save until it fails. */
-    isSaving: () => taken.current,
+    isSaving: () => savingScreens.has(key),
     /** Lets the screen be left without the question, as after a delete. */
     release,
     set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {

@@ -1,38 +1,56 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useState, useSyncExternalStore } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 
 import { allVehicles } from '@/db/reads/vehicles';
 
 import { appStore, useStored } from './appStore';
+import { keepingSameParts } from './keepingSameParts';
 import { type LogRead, queryCache } from './queryCache';
+import { needsFreshData } from './screenPresence';
 
-/** A screen that is out of sight stays at its revision, and catches up when it is shown again. */
-function useVisibleRevision() {
-  const navigation = useContext(NavigationContext);
-  const [revision] = useState(() => {
-    let seen = appStore.getState().runtime.revision;
-    return () => (seen = navigation?.isFocused() === false ? seen : appStore.getState().runtime.revision);
-  });
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stops = [appStore.subscribe(notify), navigation?.addListener('focus', notify)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, revision);
-}
+const { initiate, select } = queryCache.endpoints.read;
+const currentRevision = () => appStore.getState().runtime.revision;
 
 /**
- * Reads from the logbook, again after each write. `read` must be defined outside the component.
+ * Reads from the logbook, again after each write. `read` must be defined outside the component, and `args` be plain data.
  * Undefined until the first answer; while a newer one loads, the last one stays. A failure goes to the screen's error page.
  */
 export function useLog<Args, Result>(read: LogRead<Args, Result>, args: Args): Result | undefined {
-  const { data, error } = queryCache.useReadQuery(
-    { read, args, revision: useVisibleRevision() },
-    { selectFromResult: (result) => ({ data: result.data, error: result.error }) },
+  const navigation = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  const argsText = JSON.stringify({ args });
+  const [data, setData] = useState(
+    () => select({ read, argsText, revision: currentRevision() })(appStore.getState()).data,
   );
-  if (error) throw new Error(String(error));
+  const [failure, setFailure] = useState<unknown>();
+
+  // Asking happens outside rendering, so a write costs a screen one render, and none if its answer is the same.
+  useEffect(() => {
+    let asked: { revision: number; unsubscribe: () => void } | undefined;
+    function refresh() {
+      const revision = currentRevision();
+      if (asked && (asked.revision === revision || !needsFreshData(navigation, routeKey))) return;
+      const previous = asked;
+      const mine = (asked = { revision, unsubscribe: () => undefined as void });
+      const request = appStore.dispatch(initiate({ read, argsText, revision }));
+      mine.unsubscribe = request.unsubscribe;
+      previous?.unsubscribe();
+      void request.then((answer) => {
+        if (asked !== mine) return;
+        if (answer.error) setFailure(answer.error);
+        else if (answer.isSuccess) setData((last: unknown) => keepingSameParts(last, answer.data));
+      });
+    }
+    refresh();
+    const stops = [appStore.subscribe(refresh), navigation?.addListener('focus', refresh)];
+    return () => {
+      stops.forEach((stop) => stop?.());
+      asked?.unsubscribe();
+      asked = undefined;
+    };
+  }, [read, argsText, navigation, routeKey]);
+
+  if (failure) throw new Error(String(failure));
   return data as Result | undefined;
 }
 

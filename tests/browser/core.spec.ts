@@ -5,11 +5,17 @@ import { button, choose, expect, field, fillIn, openTab, openWith, shown, test }
 import { daysAgo, notified, pickFromMenu, recordNotifications, save, startWithVehicle, today } from './support/steps';
 
 const car = aVehicle();
-const withFullTankAt = (odometer, date = daysAgo(40)) => ({ vehicle: [car], fill: [aFill(car, { odometer: km(odometer), date, station: 'Ring road' })] });
+const withFullTankAt = (odometer, date = daysAgo(40)) => ({
+  vehicle: [car],
+  fill: [aFill(car, { odometer: km(odometer), date, station: 'Ring road' })],
+});
 
 test('acceptance check 2: Consumption', async ({ page }) => {
   await startWithVehicle(page, { Make: 'Renault', Model: 'Clio', Odometer: 10_000 });
-  for (const [Odometer, price] of [['10,000', '50'], ['10,500', '72,40']]) {
+  for (const [Odometer, price] of [
+    ['10,000', '50'],
+    ['10,500', '72,40'],
+  ]) {
     await button(page, 'Add fuel').click();
     await fillIn(page, { Odometer, Volume: 40, 'Total price': price });
     await save(page);
@@ -57,7 +63,14 @@ test('acceptance check 4: Km reminder', async ({ page }) => {
 });
 
 test('acceptance check 5: Mark done', async ({ page }) => {
-  await openWith(page, { vehicle: [car], reminder: [aReminder(car, { type: 'inspection', intervalMonths: 24, date: plusMonths(today, -25) })] }, { path: '/reminders' });
+  await openWith(
+    page,
+    {
+      vehicle: [car],
+      reminder: [aReminder(car, { type: 'inspection', intervalMonths: 24, date: plusMonths(today, -25) })],
+    },
+    { path: '/reminders' },
+  );
   await button(page, 'Mark done').click();
   await button(page, 'Back').click();
   await expect(shown(page, 'Overdue')).toBeVisible();
@@ -73,7 +86,10 @@ test('acceptance check 5: Mark done', async ({ page }) => {
 
 test('acceptance check 6: Category totals', async ({ page }) => {
   await openWith(page, { vehicle: [car] });
-  for (const [category, Amount] of [['Insurance', 50], ['Tax', 30]]) {
+  for (const [category, Amount] of [
+    ['Insurance', 50],
+    ['Tax', 30],
+  ]) {
     await button(page, 'Expense').click();
     await choose(page, 'Category', category);
     await fillIn(page, { Amount });

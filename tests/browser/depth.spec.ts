@@ -7,7 +7,9 @@ import { aFill, aVehicle, km } from '../support/records';
 import { button, choose, expect, field, fillIn, openTab, openWith, shown, test } from './support/app';
 import { aPhoto, attach, daysAgo, pickFromMenu, save, today } from './support/steps';
 
-test('a new electric car is picked from the list, offered reminders without oil, and charged in kWh', async ({ page }) => {
+test('a new electric car is picked from the list, offered reminders without oil, and charged in kWh', async ({
+  page,
+}) => {
   await page.goto('/');
   await button(page, 'Use on this device only').click();
   await button(page, 'Add vehicle').click();
@@ -49,7 +51,9 @@ test('a recurring expense catches up, takes a new price, and is the same after a
   await fillIn(page, { Amount: 50, Date: plusMonths(today, -2) });
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await save(page);
-  await button(page, /^Insurance .*Monthly/).nth(1).click();
+  await button(page, /^Insurance .*Monthly/)
+    .nth(1)
+    .click();
   await fillIn(page, { Amount: 56 });
   await save(page);
   await page.reload();
@@ -57,7 +61,9 @@ test('a recurring expense catches up, takes a new price, and is the same after a
   await expect(shown(page, '€54.00')).toBeVisible();
 });
 
-test('a job keeps its invoices and makes the next reminder; a bad file is refused with the form intact', async ({ page }) => {
+test('a job keeps its invoices and makes the next reminder; a bad file is refused with the form intact', async ({
+  page,
+}) => {
   const car = aVehicle();
   await openWith(page, { vehicle: [car] }, { path: `/vehicle/${car.id}?tab=maintenance` });
   await button(page, 'Add maintenance').click();
@@ -84,7 +90,9 @@ test('a job keeps its invoices and makes the next reminder; a bad file is refuse
   await page.reload();
   await button(page, /^Service .*Corner garage · 2 files €190.00/).click();
   await button(page, 'Open invoice.png').click();
-  await expect.poll(() => page.getByRole('img', { name: 'invoice.png' }).evaluate((image) => image.naturalWidth)).toBe(390);
+  await expect
+    .poll(() => page.getByRole('img', { name: 'invoice.png' }).evaluate((image) => image.naturalWidth))
+    .toBe(390);
   await button(page, 'Back').click();
   await button(page, 'Open bill.pdf').click();
   const download = page.waitForEvent('download', (file) => file.suggestedFilename() === 'bill.pdf');
@@ -113,14 +121,20 @@ test("a vehicle's records are searched and filtered; archiving and deleting say 
   await button(page, 'Un-archive').click();
   await expect(button(page, 'Add fuel')).toBeVisible();
   await pickFromMenu(page, 'Clio', 'Delete vehicle');
-  await expect(page.getByRole('dialog')).toContainText(/Fill-ups: 14\s+Maintenance jobs: 1\s+Expenses: 6\s+Reminders: 3/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Fill-ups: 14\s+Maintenance jobs: 1\s+Expenses: 6\s+Reminders: 3/,
+  );
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(shown(page, '1 of 2 free')).toBeVisible();
 });
 
-test('a long tank asks whether a fill-up was missed, and a reading out of order leads to its entry', async ({ page }) => {
+test('a long tank asks whether a fill-up was missed, and a reading out of order leads to its entry', async ({
+  page,
+}) => {
   const car = aVehicle();
-  const fill = [1000, 150_000, 1500, 2000, 2500, 3000, 4000].map((odometer, index) => aFill(car, { odometer: km(odometer), date: daysAgo(20 - index) }));
+  const fill = [1000, 150_000, 1500, 2000, 2500, 3000, 4000].map((odometer, index) =>
+    aFill(car, { odometer: km(odometer), date: daysAgo(20 - index) }),
+  );
   await openWith(page, { vehicle: [car], fill }, { path: `/vehicle/${car.id}` });
   await button(page, 'I missed one').click();
   await expect(button(page, /4,000.km · New start/)).toBeVisible();
@@ -146,6 +160,8 @@ test('the sample vehicle is marked, and units and currency change the display on
   await page.goto('/vehicles');
   await expect(shown(page, '1 of 2 free')).toBeVisible();
   await button(page, /^Sample car Sample/).click();
-  await button(page, /10.408.gal .*A\$70.53 15.41 km\/L/).first().click();
+  await button(page, /10.408.gal .*A\$70.53 15.41 km\/L/)
+    .first()
+    .click();
   await expect(field(page, 'Price per gallon')).toBeVisible();
 });

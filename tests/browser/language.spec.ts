@@ -7,7 +7,15 @@ test('acceptance check 11: Language', async ({ page }) => {
   await page.evaluate(() => (window.sameVisit = true));
   await openTab(page, 'More');
   await button(page, /^Language/).click();
-  await expect(page.getByRole('radio')).toHaveText([/English/, 'Français', 'Italiano', 'Deutsch', 'Español', 'Português', 'Nederlands']);
+  await expect(page.getByRole('radio')).toHaveText([
+    /English/,
+    'Français',
+    'Italiano',
+    'Deutsch',
+    'Español',
+    'Português',
+    'Nederlands',
+  ]);
   await page.getByRole('radio', { name: 'Italiano' }).click();
 
   await expect(button(page, 'Impostazioni')).toBeVisible();

@@ -1,4 +1,5 @@
 import { aFill, aVehicle, km } from '../support/records';
+import { startServerProcess } from '../support/serverProcess';
 import { button, expect, field, fillIn, openWith, shown, test } from './support/app';
 import { daysAgo, save } from './support/steps';
 
@@ -17,7 +18,15 @@ test('a second tab says so, and opens when the first closes', async ({ page, con
 
 test('a link to a deleted record or to nothing ends in a clear screen', async ({ page }) => {
   await openWith(page, records);
-  for (const path of ['/vehicle/gone', '/fuel?id=gone', '/maintenance?completes=gone', '/reminder/gone', '/rentals/gone', '/file?id=../x', '/nowhere']) {
+  for (const path of [
+    '/vehicle/gone',
+    '/fuel?id=gone',
+    '/maintenance?completes=gone',
+    '/reminder/gone',
+    '/rentals/gone',
+    '/file?id=../x',
+    '/nowhere',
+  ]) {
     await page.goto(path);
     await expect(shown(page, 'Nothing here')).toBeVisible();
   }
@@ -32,7 +41,10 @@ test('a reload in the middle of a save leaves all of the entry or none of it', a
     await page.goto('/fuel');
     await fillIn(page, { Odometer: 1500 + 500 * index, Volume: 40, 'Total price': 70 });
     const reloaded = page.waitForEvent('load');
-    await button(page, 'Save').evaluate((control, wait) => (control.click(), setTimeout(() => location.reload(), wait)), delay);
+    await button(page, 'Save').evaluate(
+      (control, wait) => (control.click(), setTimeout(() => location.reload(), wait)),
+      delay,
+    );
     await reloaded;
   }
   await page.goto(`/vehicle/${car.id}`);
@@ -41,7 +53,11 @@ test('a reload in the middle of a save leaves all of the entry or none of it', a
   await expect(shown(page, 'Total cost').locator('..')).toContainText(`€${70 * saved}.00`);
 });
 
-test('with storage full a save fails in words, keeps the form, and works once there is room', async ({ page, context, baseURL }) => {
+test('with storage full a save fails in words, keeps the form, and works once there is room', async ({
+  page,
+  context,
+  baseURL,
+}) => {
   const browser = await context.newCDPSession(page);
   await openWith(page, records, { path: '/health' });
   await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
@@ -56,4 +72,25 @@ test('with storage full a save fails in words, keeps the form, and works once th
   await save(page);
   await page.reload();
   await expect(shown(page, '8.0 L/100 km')).toBeVisible();
+});
+
+test.describe('with the server down', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app still opens, saves and draws its charts', async ({ page }) => {
+    const server = await startServerProcess();
+    await page.goto(server.url);
+    await button(page, 'Use on this device only').click();
+    await button(page, 'Try a sample vehicle').click();
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+    await server.stop();
+
+    await page.reload();
+    await button(page, 'Expense').click();
+    await fillIn(page, { Amount: 7.77 });
+    await save(page);
+    await page.goto(`${server.url}/statistics`);
+    await expect(button(page, 'Other €7.77')).toBeVisible();
+    await expect(page.getByRole('img').locator('path').first()).toBeVisible();
+  });
 });

@@ -19,7 +19,15 @@ test('acceptance check 1: Free tier limit', async ({ page }) => {
 
 test('acceptance check 12: Lapsed premium', async ({ page }) => {
   const vehicle = cars(5);
-  await openWith(page, { vehicle, contract: [aContract(vehicle[0])], entitlement: [premium({ plan: 'yearly', expiresAt: Date.now() - 1 })] }, { path: '/vehicles' });
+  await openWith(
+    page,
+    {
+      vehicle,
+      contract: [aContract(vehicle[0])],
+      entitlement: [premium({ plan: 'yearly', expiresAt: Date.now() - 1 })],
+    },
+    { path: '/vehicles' },
+  );
   await expect(button(page, /^Car \d/)).toHaveCount(5);
   await button(page, /^Car 5/).click();
   await expect(button(page, 'Add fuel')).toBeVisible();
@@ -63,7 +71,11 @@ test('un-archiving needs a place, and carries on after a purchase', async ({ pag
 
 test('a lapse while the form is open keeps what was typed', async ({ page }) => {
   const expiresAt = Date.now() + 3_600_000;
-  await openWith(page, { vehicle: cars(2), entitlement: [premium({ plan: 'monthly', expiresAt })] }, { path: '/vehicle/form' });
+  await openWith(
+    page,
+    { vehicle: cars(2), entitlement: [premium({ plan: 'monthly', expiresAt })] },
+    { path: '/vehicle/form' },
+  );
   await fillIn(page, { Make: 'Fiat', Model: 'Panda' });
   await page.evaluate((later) => void (Date.now = () => later), expiresAt + 1);
   await button(page, 'Save').click();

@@ -13,29 +13,61 @@ async function printed(page, name) {
   const sheet = await page.context().newPage();
   await sheet.setContent(source);
   const pdf = await sheet.pdf({ path: test.info().outputPath(`${name}.pdf`), preferCSSPageSize: true });
-  const [text, images] = [await sheet.locator('body').innerText(), await sheet.evaluate(() => [...document.images].filter((image) => image.naturalWidth).length)];
+  const [text, images] = [
+    await sheet.locator('body').innerText(),
+    await sheet.evaluate(() => [...document.images].filter((image) => image.naturalWidth).length),
+  ];
   await sheet.close();
   await button(page, 'Close').click();
-  return { text: text.replace(/\s+/g, ' '), images, width: Math.round(Number(/MediaBox \[0 0 ([\d.]+)/.exec(pdf.toString('latin1'))[1])) };
+  return {
+    text: text.replace(/\s+/g, ' '),
+    images,
+    width: Math.round(Number(/MediaBox \[0 0 ([\d.]+)/.exec(pdf.toString('latin1'))[1])),
+  };
 }
 
 test('acceptance check 7: Contract PDF', async ({ page }) => {
   await openWith(page, host, { path: '/rentals/lessor' });
-  await fillIn(page, { Name: 'Corner Rentals', Address: '1 Ring Road\nNorwich', Terms: 'No smoking.\n<script>alert(1)</script>' });
+  await fillIn(page, {
+    Name: 'Corner Rentals',
+    Address: '1 Ring Road\nNorwich',
+    Terms: 'No smoking.\n<script>alert(1)</script>',
+  });
   await save(page);
   await page.goto('/rentals');
   await button(page, 'Add contract').click();
-  await fillIn(page, { 'Renter name': RENTER, 'Start date': '2027-06-01', 'End date': '2027-06-05', 'End time': '18:30', Price: 240, Deposit: 500 });
+  await fillIn(page, {
+    'Renter name': RENTER,
+    'Start date': '2027-06-01',
+    'End date': '2027-06-05',
+    'End time': '18:30',
+    Price: 240,
+    Deposit: 500,
+  });
   await save(page);
   await button(page, 'Generate PDF').click();
   const { text, width } = await printed(page, 'contract');
-  for (const part of [RENTER, '1 Jun 2027, 10:00', '5 Jun 2027, 18:30', 'Price €240.00', 'Deposit €500.00', 'Corner Rentals', '<script>alert(1)</script>']) expect(text).toContain(part);
+  for (const part of [
+    RENTER,
+    '1 Jun 2027, 10:00',
+    '5 Jun 2027, 18:30',
+    'Price €240.00',
+    'Deposit €500.00',
+    'Corner Rentals',
+    '<script>alert(1)</script>',
+  ])
+    expect(text).toContain(part);
   expect(Math.abs(width - 595)).toBeLessThan(2);
 });
 
 test('acceptance check 8: Overlapping contracts', async ({ page }) => {
   await openWith(page, { ...host, contract: [aContract(car)] }, { path: '/rentals/form' });
-  await fillIn(page, { 'Renter name': 'Second renter', 'Start date': '2025-06-04', 'End date': '2025-06-03', Price: 100 });
+  await fillIn(page, {
+    'Renter name': 'Second renter',
+    'Start date': '2025-06-04',
+    'End date': '2025-06-03',
+    Price: 100,
+  });
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(/The end must be after the start/);
   await fillIn(page, { 'End date': '2025-06-08' });
@@ -47,7 +79,13 @@ test('acceptance check 8: Overlapping contracts', async ({ page }) => {
 test('one rental from draft to completed', async ({ page }) => {
   await openWith(page, host, { path: `/vehicle/${car.id}?tab=rentals` });
   await button(page, 'Add contract').click();
-  await fillIn(page, { 'Renter name': RENTER, 'Start date': daysAgo(10), 'End date': daysAgo(-10), Price: 100, 'Distance allowance': 500 });
+  await fillIn(page, {
+    'Renter name': RENTER,
+    'Start date': daysAgo(10),
+    'End date': daysAgo(-10),
+    Price: 100,
+    'Distance allowance': 500,
+  });
   await choose(page, 'Payment schedule', 'Weekly');
   await save(page);
   await button(page, 'Confirm').click();
@@ -71,7 +109,10 @@ test('one rental from draft to completed', async ({ page }) => {
   await page.reload();
   await expect(field(front, 'Note')).toHaveValue('Under the plate');
   await button(page, 'Save and create PDF').click();
-  expect(await printed(page, 'checkout')).toMatchObject({ images: 2, text: expect.stringContaining('Front Scratch Under the plate') });
+  expect(await printed(page, 'checkout')).toMatchObject({
+    images: 2,
+    text: expect.stringContaining('Front Scratch Under the plate'),
+  });
 
   await page.goto('/rentals');
   await button(page, /^<b>Zoë/).click();
@@ -97,11 +138,18 @@ test('trends and the PDF report are behind the Paywall, and then show the chosen
   await button(page, /^Trends and cost per distance .*With Premium/).click();
   await button(page, 'Get Premium').click();
   await expect(shown(page, '€0.186')).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Consumption;.*L\/100 km/ }).locator('path').first()).toBeVisible();
+  await expect(
+    page
+      .getByRole('img', { name: /^Consumption;.*L\/100 km/ })
+      .locator('path')
+      .first(),
+  ).toBeVisible();
   await expect(page.getByRole('img', { name: /^Value over time;.*€11,607$/ })).toBeVisible();
 
   await button(page, 'Back').click();
   await button(page, 'Export').click();
   await button(page, 'Export PDF report').click();
-  expect((await printed(page, 'report')).text).toMatch(/All time · Clio.*Monthly totals.*Total €1,505.41.*Maintenance history.*Brakes · Corner garage €190.00/);
+  expect((await printed(page, 'report')).text).toMatch(
+    /All time · Clio.*Monthly totals.*Total €1,505.41.*Maintenance history.*Brakes · Corner garage €190.00/,
+  );
 });

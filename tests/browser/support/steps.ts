@@ -20,7 +20,9 @@ export async function startWithVehicle(page, fields) {
 }
 
 export async function pickFromMenu(page, row, action) {
-  await button(page, typeof row === 'string' ? `Options for ${row}` : row).first().click();
+  await button(page, typeof row === 'string' ? `Options for ${row}` : row)
+    .first()
+    .click();
   await button(page.getByRole('dialog'), action).click();
 }
 

@@ -37,11 +37,9 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
   const format = useFormat();
   const { t, typed, today } = format;
   const vehicleOf = useChosenVehicle(vehicle);
-  const {
-    start = `${today}T${USUAL_HANDOVER}`,
-    end = `${plusDays(today, 1)}T${USUAL_HANDOVER}`,
-    allowance = null,
-  } = saved ?? {};
+  const start = saved?.start ?? `${today}T${USUAL_HANDOVER}`;
+  const end = saved?.end ?? `${plusDays(today, 1)}T${USUAL_HANDOVER}`;
+  const allowance = saved?.allowance ?? null;
 
   const form = useEntryForm({
     defaults: {

@@ -10,7 +10,7 @@ import { Tap } from '@/components/Tap';
 import { Txt } from '@/components/Txt';
 import { useFormat } from '@/store/selectors';
 
-import { ScreenGuard } from './ScreenGuard';
+import { FailureBoundary } from './ScreenGuard';
 
 const TABS = [
   { name: 'index', icon: 'home-outline' },
@@ -60,7 +60,7 @@ function TabScene({ children }: { children: ReactNode }) {
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View className={isHidden ? 'hidden' : 'flex-1'}>
-      <ScreenGuard needsLog={false}>{children}</ScreenGuard>
+      <FailureBoundary>{children}</FailureBoundary>
     </View>
   );
 }

@@ -28,9 +28,7 @@ export function RootStack() {
     <AppFrame>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
-          <ScreenGuard needsLog={!/^(\(auth\)|privacy)/.test(route.name)}>{children}</ScreenGuard>
-        )}
+        screenLayout={({ route, children }) => <ScreenGuard routeName={route.name}>{children}</ScreenGuard>}
       />
       <Keepers />
     </AppFrame>

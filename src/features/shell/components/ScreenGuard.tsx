@@ -28,7 +28,7 @@ function TroublePage({ trouble, onRetry }: { trouble: Trouble; onRetry?: () => v
   );
 }
 
-class FailureBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+export class FailureBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
@@ -44,11 +44,13 @@ class FailureBoundary extends Component<{ children: ReactNode }, { failed: boole
 }
 
 /** Stands around every screen: it sends a new user to the first screen, and explains what can't be shown. */
-export function ScreenGuard({ needsLog, children }: { needsLog: boolean; children: ReactNode }) {
+export function ScreenGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const needsLog = !/^(\(auth\)|privacy)/.test(routeName);
   const profileKey = useStored((state) => state.account.profileKey);
   const status = useStored((state) => state.runtime.logStatus);
   if (needsLog && !profileKey) return <Redirect href="/welcome" />;
-  if (needsLog && status === 'opening') return null;
+  // The tabs are drawn while the log opens. Other screens wait, since their gates need the plan.
+  if (needsLog && status === 'opening' && routeName !== '(tabs)') return null;
   if (profileKey && status !== 'open' && status !== 'opening') {
     return (
       <TroublePage trouble={status} onRetry={status === 'failed' ? () => void openProfile(profileKey) : undefined} />

@@ -1,0 +1,56 @@
+import { twoCars } from '../../support/garage';
+import { aContract, aReading, premium } from '../../support/records';
+
+/** A log with something on every screen, and the address of each screen. */
+export function everyScreen() {
+  const records = twoCars();
+  const [car] = records.vehicle;
+  const contract = aContract(car);
+  const instalment = { ...aReading(car), contractId: contract.id, dueDate: '2025-06-01', amount: 20_000, paidAt: null };
+  const paths = [
+    ...[
+      '/',
+      '/vehicles',
+      '/reminders',
+      '/statistics',
+      '/more',
+      '/settings',
+      '/privacy',
+      '/premium',
+      '/trends',
+      '/export',
+      '/nowhere',
+    ],
+    ...['fuel', 'maintenance', 'expenses', 'rentals'].map((tab) => `/vehicle/${car.id}?tab=${tab}`),
+    ...[
+      `/vehicle/form?id=${car.id}`,
+      `/fuel?id=${records.fill[0].id}`,
+      '/expense',
+      '/maintenance',
+      '/odometer',
+      '/costs?category=fuel',
+      `/series?id=${records.series[0].id}`,
+    ],
+    ...['form', 'starter', 'history', records.reminder[1].id].map((name) => `/reminder/${name}`),
+    ...['form', 'income', 'lessor', contract.id, `report?contractId=${contract.id}&phase=checkout`].map(
+      (name) => `/rentals/${name}`,
+    ),
+  ];
+  return {
+    records: {
+      ...records,
+      contract: [contract],
+      instalment: [instalment],
+      entitlement: [premium({ plan: 'yearly', expiresAt: Date.now() + 1e9 })],
+    },
+    paths,
+  };
+}
+
+export async function visit(page, path) {
+  await page.goto(path);
+  await page.getByRole('main').getByRole('heading').first().waitFor();
+  // A screen's lists and charts follow its heading.
+  await page.waitForTimeout(200);
+  await page.evaluate(() => document.fonts.ready);
+}
