@@ -15,7 +15,8 @@ export function Glyph({ name, size = 20, tone = 'muted', style }: Props) {
       aria-hidden
       allowFontScaling={false}
       className={clsx('select-none overflow-hidden text-center', TEXT_TONES[tone])}
-      style={[{ fontFamily: 'ionicons', fontSize: size, lineHeight: size + 2, width: size + 2 }, style]}
+      // Not an array: NativeWind pushes the classes into it, and a memoised one then keeps the old tone.
+      style={{ fontFamily: 'ionicons', fontSize: size, lineHeight: size + 2, width: size + 2, ...style }}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>
