@@ -1,10 +1,7 @@
-import type { FastifyPluginAsync } from 'fastify';
-import type { Migration } from 'kysely';
-
 import type { OperatorCommand } from '../command';
-import type { ServerDb } from '../database';
+import { loadGarages } from './load';
 
-export type GarageTables = object;
-export const garageMigrations: Record<string, Migration> = {};
-export const garageCommands: Record<string, OperatorCommand> = {};
-export const garageRoutes: FastifyPluginAsync<{ db: ServerDb }> = async () => undefined;
+export { garageRoutes } from './routes';
+export { garageMigrations, type GarageTables } from './tables';
+
+export const garageCommands: Record<string, OperatorCommand> = { 'load-garages': loadGarages };
