@@ -1,0 +1,1 @@
+export { PlottedPins as GarageMap } from './PlottedPins';

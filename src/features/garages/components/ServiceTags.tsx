@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+import { StateTag } from '@/components/marks';
+import type { Garage } from '@/domain/garages';
+import { useFormat } from '@/store/selectors';
+
+import { serviceNames } from '../garageText';
+
+export function ServiceTags({ garage }: { garage: Garage }) {
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {serviceNames(useFormat(), garage).map((name) => (
+        <StateTag key={name} mood="accent" label={name} />
+      ))}
+    </View>
+  );
+}

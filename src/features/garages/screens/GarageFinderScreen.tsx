@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { GlyphButton } from '@/components/buttons';
+import { NoticeBox } from '@/components/messages';
+import { Page } from '@/components/Page';
+import { PagedList } from '@/components/PagedList';
+import { joinDetails } from '@/i18n/format';
+import { useFormat } from '@/store/selectors';
+
+import { Attribution } from '../components/Attribution';
+import { GarageCard, StarButton } from '../components/GarageCard';
+import { GarageMap } from '../components/GarageMap';
+import { showGarage } from '../components/GarageSheet';
+import { SearchControls } from '../components/SearchControls';
+import { useDistanceUnit } from '../useDistanceUnit';
+import { useGarageSearch } from '../useGarageSearch';
+
+export function GarageFinderScreen() {
+  const { t, distance } = useFormat();
+  const unit = useDistanceUnit();
+  const [asList, setAsList] = useState(false);
+  const search = useGarageSearch();
+  const { centre, garages, starredIds, trouble } = search;
+
+  const actions = (
+    <>
+      <GlyphButton
+        icon="star-outline"
+        label={t('garages.favourites')}
+        onPress={() => router.navigate('/garages/favourites')}
+      />
+      <GlyphButton
+        icon={asList ? 'map-outline' : 'list-outline'}
+        label={t(asList ? 'garages.showMap' : 'garages.showList')}
+        onPress={() => setAsList(!asList)}
+      />
+    </>
+  );
+
+  const list = (
+    <PagedList
+      items={garages}
+      empty={<View />}
+      row={(garage) => (
+        <GarageCard
+          garage={garage}
+          detail={joinDetails(distance(garage.metres, unit), garage.address)}
+          onPress={() => showGarage(garage)}
+        >
+          <StarButton garage={garage} starred={starredIds.has(garage.id)} />
+        </GarageCard>
+      )}
+    />
+  );
+
+  const map = centre && (
+    <GarageMap
+      {...{ centre, garages, starredIds }}
+      device={search.device}
+      onPick={showGarage}
+      onSearchArea={(area) => search.change({ area, q: undefined, by: undefined })}
+    />
+  );
+
+  return (
+    <Page title={t('garages.title')} actions={actions}>
+      <SearchControls search={search} />
+      {trouble && (
+        <NoticeBox
+          text={t(`garages.trouble.${trouble}`)}
+          actions={trouble === 'unreachable' ? [{ label: t('common.retry'), onPress: search.retry }] : []}
+        />
+      )}
+      <View className="flex-1 bg-band">{asList ? list : map}</View>
+      <Attribution />
+    </Page>
+  );
+}
