@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const WidgetKeeper = (): ReactNode => null;
+export { WidgetKeeper } from './components/WidgetKeeper';
