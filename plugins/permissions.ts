@@ -17,6 +17,7 @@ const texts = textsIn('en');
 
 /** The defaults also ask for the microphone, all media and always-on location. */
 export const permissionPlugins: PluginList = [
+  './plugins/withoutUnusedPermissions.ts',
   [
     'expo-image-picker',
     {
