@@ -2,8 +2,6 @@ import type { Place } from './geo';
 
 type City = [name: string, lat: number, lng: number];
 
-const LONDON: City = ['London', 51.51, -0.13];
-
 // Bundled, so that the map has a centre without a connection.
 const CITIES: Record<string, City> = {
   AE: ['Dubai', 25.2, 55.27],
@@ -24,7 +22,7 @@ const CITIES: Record<string, City> = {
   ES: ['Madrid', 40.42, -3.7],
   FI: ['Helsinki', 60.17, 24.94],
   FR: ['Paris', 48.86, 2.35],
-  GB: LONDON,
+  GB: ['London', 51.51, -0.13],
   GR: ['Athína', 37.98, 23.73],
   HU: ['Budapest', 47.5, 19.04],
   IE: ['Dublin', 53.35, -6.26],
@@ -53,7 +51,12 @@ const CITIES: Record<string, City> = {
   ZA: ['Johannesburg', -26.2, 28.04],
 };
 
-export function cityOfRegion(region: string | null): Place {
-  const [name, lat, lng] = CITIES[region ?? ''] ?? LONDON;
-  return { name, lat, lng };
+export function cityOfRegion(region: string | null): Place | null {
+  const city = CITIES[region ?? ''];
+  return city ? { name: city[0], lat: city[1], lng: city[2] } : null;
 }
+
+/** For a region that isn't listed: `Asia/Kuala_Lumpur` names a city that the server can find. */
+export const cityOfTimeZone = (zone: string) => /\/([A-Za-z_-]+)$/.exec(zone)?.[1]?.replace(/_/g, ' ');
+
+export const LAST_RESORT: Place = { name: 'Greenwich', lat: 51.48, lng: 0 };

@@ -122,6 +122,15 @@ test('garages nearby are filtered, starred, compared offline and picked for a jo
   await expect(field(page, 'Pneus du Parc, You spent: €310.00')).toBeVisible();
 });
 
+test.describe('in a region without a bundled city', () => {
+  test.use({ locale: 'en-MY', timezoneId: 'Asia/Kuala_Lumpur' });
+
+  test("it centres on the time zone's city", async ({ page }) => {
+    await openWith(page, {}, { path: '/garages' });
+    await expect(shown(page, 'Around Kuala Lumpur')).toBeVisible();
+  });
+});
+
 base('with nothing loaded the app says so', async ({ page }) => {
   await openWith(page, { vehicle: [aVehicle({ city: 'Lyon' })] }, { path: '/garages' });
   await expect(shown(page, /^No garages have been loaded/)).toBeVisible();

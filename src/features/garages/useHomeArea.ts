@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { lastGaragePlace } from '@/db/reads/garages';
 import type { Place, Position } from '@/domain/geo';
-import { cityOfRegion } from '@/domain/regionCities';
+import { cityOfRegion, cityOfTimeZone, LAST_RESORT } from '@/domain/regionCities';
 import { deviceRegion } from '@/lib/deviceLocale';
 import { devicePosition } from '@/lib/devicePosition';
 import { readLog } from '@/store/openLog';
@@ -19,7 +19,11 @@ export function useHomeArea() {
   const [lastSearch, setLastSearch] = useState<Place | null>();
   const [active, vehicles] = [useActiveVehicle(), useVehicles()];
   const city = active?.city || vehicles?.find((vehicle) => !vehicle.archived && vehicle.city)?.city;
-  const { answer, isFetching } = useGarageAnswer(city && !device ? { q: city } : null);
+  const ofVehicle = useGarageAnswer(city && !device ? { q: city } : null);
+  const isSettled = vehicles && lastSearch !== undefined && !ofVehicle.isFetching;
+  const known = ofVehicle.answer?.place ?? lastSearch ?? cityOfRegion(deviceRegion());
+  const zoneCity = cityOfTimeZone(Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const ofZone = useGarageAnswer(isSettled && !known && !device && zoneCity ? { q: zoneCity } : null);
 
   useEffect(() => {
     void devicePosition().then(setDevice);
@@ -32,7 +36,6 @@ export function useHomeArea() {
     return position;
   }
 
-  const isKnown = vehicles && lastSearch !== undefined && !isFetching;
-  const fallback = isKnown ? (answer?.place ?? lastSearch ?? cityOfRegion(deviceRegion())) : undefined;
+  const fallback = isSettled && !ofZone.isFetching ? (known ?? ofZone.answer?.place ?? LAST_RESORT) : undefined;
   return { device, fallback, locate };
 }
