@@ -11,9 +11,15 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its typings are not a module
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // No screen names this class, so the dark colours would be dropped as unused.
+  safelist: ['dark'],
   theme: {
     extend: {
-      colors: Object.fromEntries(Object.keys(PALETTES.light).map((role) => [role, `var(--${role})`])),
+      colors: {
+        ...Object.fromEntries(Object.keys(PALETTES.light).map((role) => [role, `var(--${role})`])),
+        // Tailwind's reset colours placeholders with this.
+        gray: { 400: 'var(--muted)' },
+      },
       fontFamily: { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', heavy: 'Inter_700Bold' },
       maxWidth: { phone: '30rem' },
     },

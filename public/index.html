@@ -21,13 +21,13 @@
         color-scheme: dark;
       }
       /* The fallback shows until the bundled font has arrived. */
-      #root .font-regular {
+      body .font-regular {
         font-family: Inter_400Regular, system-ui, sans-serif;
       }
-      #root .font-strong {
+      body .font-strong {
         font-family: Inter_600SemiBold, system-ui, sans-serif;
       }
-      #root .font-heavy {
+      body .font-heavy {
         font-family: Inter_700Bold, system-ui, sans-serif;
       }
     </style>

@@ -29,16 +29,16 @@ export function NothingHere({ icon, title, text, children }: EmptyProps) {
 
 export type NoticeAction = { label: string; onPress: () => void };
 
-type NoticeProps = { text: string; mood?: Mood; icon?: GlyphName; actions?: NoticeAction[]; className?: string };
+type NoticeProps = { text: string; mood?: Mood; icon?: GlyphName; actions?: NoticeAction[]; flush?: boolean };
 
-export function NoticeBox({ text, mood = 'due', icon = 'alert-circle-outline', actions = [], className }: NoticeProps) {
+export function NoticeBox({ text, mood = 'due', icon = 'alert-circle-outline', actions = [], flush }: NoticeProps) {
   return (
     <View
       role={mood === 'bad' ? 'alert' : undefined}
       className={clsx(
-        'mx-4 my-2 flex-row flex-wrap items-center justify-end gap-x-4 rounded-xl px-3',
+        'flex-row flex-wrap items-center justify-end gap-x-4 rounded-xl px-3',
         TINTS[mood],
-        className,
+        !flush && 'mx-4 my-2',
       )}
     >
       <View

@@ -85,6 +85,9 @@ type EntryProps = {
   lined?: boolean;
 };
 
+// A longer one holds a note, which the entry's form shows in full.
+const LONGEST_WHOLE_DETAIL = 140;
+
 /** One record in a list. */
 export function EntryRow({ title, detail, icon, figure, subFigure, children, onPress, onMenu, lined }: EntryProps) {
   const { t } = useFormat();
@@ -98,7 +101,7 @@ export function EntryRow({ title, detail, icon, figure, subFigure, children, onP
             <View className="max-w-full grow basis-28">
               <Txt weight="strong">{title}</Txt>
               {!!detail && (
-                <Txt size="caption" tone="muted" numberOfLines={4}>
+                <Txt size="caption" tone="muted" numberOfLines={detail.length > LONGEST_WHOLE_DETAIL ? 3 : undefined}>
                   {detail}
                 </Txt>
               )}

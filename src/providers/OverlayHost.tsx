@@ -55,6 +55,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       {overlay && (
         <OverlayLayer key={overlay.title} title={overlay.title} onDismiss={overlay.dismiss}>
           <View
+            collapsable={false}
             className={clsx(
               'flex-1 items-center bg-black/50',
               overlay.kind === 'sheet' ? 'justify-end' : 'justify-center pb-10',

@@ -21,7 +21,7 @@ export function FormPage({ form, submitLabel, children, ...page }: Props) {
   const [inputs] = useState(() => new Set<TextInput>());
   const footer = (
     <PageFooter>
-      {form.failure && <NoticeBox mood="bad" text={form.failure} className="!m-0" />}
+      {form.failure && <NoticeBox mood="bad" text={form.failure} flush />}
       <ActionButton label={submitLabel ?? t('common.save')} onPress={form.submit} busy={form.busy} />
     </PageFooter>
   );

@@ -21,6 +21,7 @@ export function everyScreen() {
       '/export',
       '/nowhere',
     ],
+    ...['/garages', '/garages/favourites', '/widgets'],
     ...['fuel', 'maintenance', 'expenses', 'rentals'].map((tab) => `/vehicle/${car.id}?tab=${tab}`),
     ...[
       `/vehicle/form?id=${car.id}`,
@@ -49,8 +50,8 @@ export function everyScreen() {
 
 export async function visit(page, path) {
   await page.goto(path);
-  await page.getByRole('main').getByRole('heading').first().waitFor();
-  // A screen's lists and charts follow its heading.
+  await page.getByRole('main').getByText(/\w/).first().waitFor();
+  // A screen's lists and charts follow its first words.
   await page.waitForTimeout(200);
   await page.evaluate(() => document.fonts.ready);
 }

@@ -8,6 +8,7 @@ import { WidgetKeeper } from '@/features/widgets';
 import { AppFrame } from '@/providers/AppFrame';
 import { useStored } from '@/store/appStore';
 
+import { useReducesMotion } from '../useReducesMotion';
 import { LogKeeper } from './LogKeeper';
 import { ScreenGuard } from './ScreenGuard';
 
@@ -24,10 +25,11 @@ function Keepers() {
 }
 
 export function RootStack() {
+  const reducesMotion = useReducesMotion();
   return (
     <AppFrame>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: reducesMotion ? 'none' : 'default' }}
         screenLayout={({ route, children }) => <ScreenGuard routeName={route.name}>{children}</ScreenGuard>}
       />
       <Keepers />

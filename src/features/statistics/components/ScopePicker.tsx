@@ -36,13 +36,15 @@ export function ScopePicker({ chosen: { period, scope, vehicles, vehicle, change
           value={period.kind}
           onChange={(kind) => change({ period: { ...period, kind } })}
         />
-        <FilterChip
-          label={t('field.vehicle')}
-          allLabel={t('vehicle.all')}
-          options={vehicleOptions}
-          value={vehicle?.id ?? null}
-          onChange={(vehicleId) => change({ vehicleId })}
-        />
+        {vehicles.length > 0 && (
+          <FilterChip
+            label={t('field.vehicle')}
+            allLabel={t('vehicle.all')}
+            options={vehicleOptions}
+            value={vehicle?.id ?? null}
+            onChange={(vehicleId) => change({ vehicleId })}
+          />
+        )}
       </View>
       <TintBox className="mx-4">
         <View accessible className="max-w-full">
