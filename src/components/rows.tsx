@@ -85,6 +85,8 @@ type EntryProps = {
   lined?: boolean;
 };
 
+// The figure moves under such a title before the word would break.
+const LONG_WORD = /[^\s\d]{13}/;
 // A longer one holds a note, which the entry's form shows in full.
 const LONGEST_WHOLE_DETAIL = 140;
 
@@ -98,7 +100,7 @@ export function EntryRow({ title, detail, icon, figure, subFigure, children, onP
         {icon && <GlyphDisc icon={icon} />}
         <View className="flex-1 gap-1.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <View className="max-w-full grow basis-28">
+            <View className={clsx('max-w-full grow', LONG_WORD.test(title) ? 'basis-44' : 'basis-28')}>
               <Txt weight="strong">{title}</Txt>
               {!!detail && (
                 <Txt size="caption" tone="muted" numberOfLines={detail.length > LONGEST_WHOLE_DETAIL ? 3 : undefined}>

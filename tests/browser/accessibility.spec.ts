@@ -37,6 +37,21 @@ function cutOffTexts() {
     .map((text) => text.textContent);
 }
 
+/** Runs in the page: words that break across lines. */
+function brokenWords() {
+  const broken = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node; (node = walker.nextNode());) {
+    for (const { 0: word, index } of node.data.matchAll(/\p{L}{4,}/gu)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (range.getClientRects().length > 1) broken.push(word);
+    }
+  }
+  return broken;
+}
+
 /** Visits every screen and collects what `inspect` finds, by address. */
 async function findings(page, settings, inspect) {
   test.setTimeout(300_000);
@@ -69,7 +84,11 @@ test('axe finds nothing serious on any screen in the dark theme, and nothing is 
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  const inspect = async () => [...(await seriousFaults(page)), ...(await page.evaluate(cutOffTexts))];
+  const inspect = async () => [
+    ...(await seriousFaults(page)),
+    ...(await page.evaluate(cutOffTexts)),
+    ...(await page.evaluate(brokenWords)),
+  ];
   expect(await findings(page, { theme: 'dark', language: 'de' }, inspect)).toEqual({});
 });
 

@@ -20,6 +20,8 @@ export const test = base.extend({
   page: async ({ page }, provide) => {
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
+    // React reports here what made a screen give way to its error page.
+    page.on('console', (message) => /^\w*Error: /.test(message.text()) && crashes.push(message.text()));
     await provide(page);
     expect(crashes).toEqual([]);
   },

@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
-import { ChipChoice } from '@/components/chips';
+import { PillChip } from '@/components/chips';
 import { NumberField } from '@/components/form/TypedField';
+import { askChoice } from '@/components/overlay/ask';
 import type { InputReader } from '@/domain/inputReader';
 import { LIMITS } from '@/domain/limits';
 import { type Interval, typicalInterval } from '@/domain/reminderSchedule';
@@ -72,6 +73,13 @@ export function IntervalFields<Values extends IntervalValues>({
   const [timeUnit, intervalTyped] = useWatch({ control, name: ['timeUnit', 'intervalTyped'] });
   const shared = { control, optional: true, onChange: () => set('intervalTyped', true) };
   const timeUnits = TIME_UNITS.map((value) => ({ value, label: t(`reminder.timeUnit.${value}`) }));
+  const unitLabel = t('reminder.timeUnit.label');
+  const pickUnit = async () => {
+    const picked = await askChoice(unitLabel, timeUnits, { value: timeUnit });
+    if (!picked) return;
+    set('timeUnit', picked.value);
+    set('intervalTyped', true);
+  };
   return (
     <>
       <NumberField
@@ -80,11 +88,11 @@ export function IntervalFields<Values extends IntervalValues>({
         whole
         label={t('reminder.everyTime')}
         suffix={
-          <ChipChoice
-            label={t('reminder.timeUnit.label')}
-            options={timeUnits}
-            value={timeUnit}
-            onChange={(value) => set('timeUnit', value)}
+          <PillChip
+            label={t(`reminder.timeUnit.${timeUnit}`)}
+            accessibleName={`${unitLabel}, ${t(`reminder.timeUnit.${timeUnit}`)}`}
+            opensList
+            onPress={pickUnit}
           />
         }
       />

@@ -1,5 +1,6 @@
 import Svg from 'react-native-svg';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { VictoryLabel } from 'victory-native/lib/components/victory-label';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 
@@ -23,13 +24,17 @@ export function Plot({ shape, points, width, height }: PlotProps) {
 
   const frame = {
     ...{ data, width, height, standalone: false },
-    padding: { top: LABEL_ROOM, bottom: shape === 'bars' ? 0 : 10, left: 0, right: 0 },
+    padding: { top: LABEL_ROOM, bottom: shape === 'bars' ? 0 : LABEL_ROOM, left: 0, right: 0 },
     domain: { x: [-0.5, points.length - 0.5], y: highest > lowest ? [lowest, highest] : [0, highest || 1] } as Record<
       'x' | 'y',
       [number, number]
     >,
   };
   const labels = data.map(({ x, y, figure }) => (y && (figuresFit || extremes.includes(x)) ? figure : ''));
+  // A figure above a dip would lie on the line.
+  const isDip = (index: number) =>
+    values.length > 1 &&
+    [values[index - 1], values[index + 1]].every((beside = Infinity) => beside > (values[index] ?? 0));
   const labelStyle = { fontFamily: 'Inter_600SemiBold, sans-serif', fontSize: 12, fill: palette.muted, padding: 6 };
 
   return (
@@ -50,6 +55,7 @@ export function Plot({ shape, points, width, height }: PlotProps) {
           {data.length > 1 && <VictoryLine {...frame} style={{ data: { stroke: palette.accent, strokeWidth: 2 } }} />}
           <VictoryScatter
             {...frame}
+            labelComponent={<VictoryLabel dy={({ index }) => (isDip(Number(index)) ? LABEL_ROOM : -6)} />}
             labels={labels}
             size={3}
             style={{ labels: labelStyle, data: { fill: palette.accent } }}

@@ -39,7 +39,9 @@ function VehicleCard({ vehicle, next }: { vehicle: VehicleRow; next?: OpenRemind
         <VehicleIdentity vehicle={vehicle} detail={vehicle.plate}>
           {next && <ReminderTag state={next.outlook.state} name={reminderTitle(format, next)} />}
         </VehicleIdentity>
-        <Glyph name="chevron-forward" />
+        <View className="hidden min-[360px]:flex">
+          <Glyph name="chevron-forward" />
+        </View>
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-2 pt-3">
         <LabelledFigure
