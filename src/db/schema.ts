@@ -154,6 +154,8 @@ export const contracts = sqliteTable('contracts', {
   schedule: str<DataOf<'contract'>['schedule']>(),
   state: str<DataOf<'contract'>['state']>(),
   pdfId: text(),
+  // derived
+  search: str(),
 });
 
 export const instalments = sqliteTable('instalments', {

@@ -17,6 +17,7 @@ const OWN_DERIVED: { [K in RecordKind]?: (data: DataOf<K>, id: string) => object
   fill: ({ station, note }) => ({ search: searchText(station, note), marked: false }),
   job: ({ garage, note }) => ({ search: searchText(garage, note), marked: false }),
   expense: ({ note }) => ({ search: searchText(note), source: 'own' }),
+  contract: ({ renterName }) => ({ search: searchText(renterName) }),
   reading: () => ({ marked: false }),
   report: () => ({ marked: false }),
   reminder: (_, id) => ({ successorId: successorId(id) }),

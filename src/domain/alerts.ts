@@ -8,6 +8,9 @@ export type PlannedAlert = { subject: string; occasion: string; at: number };
 export type ReminderOccasion = 'lead' | 'dueDay' | 'due' | 'overdue' | 'nudge' | 'snooze';
 export type ReminderAlert = PlannedAlert & { cause: ReminderOccasion };
 
+/** For a distance that hasn't been reached. If it was before, by a typo, its alert can fire again. */
+const NOT_YET = Infinity;
+
 /** In rising importance: of several that are already past, only the last is sent. */
 export function alertsOfReminder(
   reminder: ReminderRecord & { outlook: Outlook; pace: Pace | null },
@@ -25,8 +28,10 @@ export function alertsOfReminder(
   }
   if (dueDate && leadDays > 0) add('lead', dueDate, on(plusDays(dueDate, -leadDays)));
   if (dueDate) add('dueDay', dueDate, on(dueDate));
-  if (dueOdometer !== null && outlook.distanceState && outlook.distanceState !== 'upcoming')
-    add(outlook.distanceState, dueOdometer, now);
+  if (dueOdometer !== null) {
+    add('due', dueOdometer, outlook.distanceState === 'upcoming' ? NOT_YET : now);
+    add('overdue', dueOdometer, outlook.distanceState === 'overdue' ? now : NOT_YET);
+  }
   if (!snoozedUntil) return alerts;
 
   // The alert at the end of a snooze stands in for those that it held back.
@@ -49,7 +54,8 @@ export function arrangeAlerts<A extends PlannedAlert>(wanted: A[], before: Alert
   const ledger: AlertLedger = Object.fromEntries(
     Object.entries(before).filter(([key, at]) => at <= now && subjects.has(key.slice(0, key.indexOf('/')))),
   );
-  const unshown = wanted.filter((alert) => !(alertKey(alert) in ledger));
+  for (const alert of wanted) if (alert.at === NOT_YET) delete ledger[alertKey(alert)];
+  const unshown = wanted.filter((alert) => alert.at !== NOT_YET && !(alertKey(alert) in ledger));
   const past = unshown.filter((alert) => alert.at <= now);
   const schedule = unshown
     .filter((alert) => alert.at > now)

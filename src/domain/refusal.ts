@@ -26,6 +26,7 @@ export type RefusalReason =
         | 'contractTooLong'
         | 'belowPaid'
         | 'reportSigned'
+        | 'termsSigned'
         | 'fileTooLarge'
         | 'fileType'
         | 'fileUnreadable'

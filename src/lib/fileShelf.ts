@@ -20,8 +20,22 @@ export function fileShelf(profileKey: string) {
     remove: async (name: string) => existing(name)?.delete(),
     async clear() {
       if (folder.exists) folder.delete();
+      emptiedOutgoingFolder();
     },
   };
 }
 
-export const readPickedUri = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
+/** Pickers and printing leave their results in the cache, where nothing would erase them. */
+export function discardCached(uri: string) {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}
+
+export const takeCached = (uri: string): Promise<Uint8Array> => new File(uri).bytes().finally(() => discardCached(uri));
+
+/** Holds the one file that is being shared. */
+export function emptiedOutgoingFolder() {
+  const folder = new Directory(Paths.cache, 'outgoing');
+  if (folder.exists) folder.delete();
+  folder.create();
+  return folder;
+}

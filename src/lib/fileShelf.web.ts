@@ -26,5 +26,7 @@ export const fileShelf: typeof Phone.fileShelf = (profileKey) => {
   };
 };
 
-export const readPickedUri: typeof Phone.readPickedUri = async (uri) =>
+export const discardCached = (uri: string) => URL.revokeObjectURL(uri);
+
+export const takeCached: typeof Phone.takeCached = async (uri) =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());

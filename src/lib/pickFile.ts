@@ -2,10 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import { checkFileSize } from '@/domain/fileType';
 import { Refusal } from '@/domain/refusal';
 
-import { readPickedUri } from './fileShelf';
+import { discardCached, takeCached } from './fileShelf';
 
 export type PickedFile = { name: string; content: Uint8Array };
 
@@ -23,7 +22,7 @@ async function reencoded({ uri, width, height }: { uri: string; width: number; h
   if (Math.max(width, height) > LONGEST_SIDE)
     image.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   const saved = await (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-  return readPickedUri(saved.uri);
+  return takeCached(saved.uri);
 }
 
 export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFile | null> {
@@ -32,8 +31,12 @@ export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFil
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const photo = (await launch({ mediaTypes: 'images' }).catch(refuse('fileType'))).assets?.[0];
   if (!photo) return null;
-  checkFileSize(photo.fileSize ?? 0);
-  return { name: photo.fileName ?? '', content: await reencoded(photo).catch(refuse('fileUnreadable')) };
+  return {
+    name: photo.fileName ?? '',
+    content: await reencoded(photo)
+      .catch(refuse('fileUnreadable'))
+      .finally(() => discardCached(photo.uri)),
+  };
 }
 
 /** `checkSize` gets its say before anything is read. */
@@ -44,5 +47,5 @@ export async function pickDocument(
   const file = (await getDocumentAsync({ type, base64: false })).assets?.[0];
   if (!file) return null;
   checkSize(file.size ?? 0);
-  return { name: file.name, content: await readPickedUri(file.uri).catch(refuse('fileUnreadable')) };
+  return { name: file.name, content: await takeCached(file.uri).catch(refuse('fileUnreadable')) };
 }

@@ -1,13 +1,11 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import { PAGE_MARGIN, type Paper } from '@/domain/paper';
 
+import { takeCached } from './fileShelf';
+
 export async function printPdf(html: string, { width, height }: Paper): Promise<Uint8Array> {
   // iOS takes its margins from here; Android takes them from the page's own style.
   const margins = { top: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN, right: PAGE_MARGIN };
-  const printed = new File((await printToFileAsync({ html, width, height, margins })).uri);
-  const content = await printed.bytes();
-  printed.delete();
-  return content;
+  return takeCached((await printToFileAsync({ html, width, height, margins })).uri);
 }

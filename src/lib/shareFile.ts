@@ -1,11 +1,13 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { emptiedOutgoingFolder } from './fileShelf';
 
 export type OutgoingFile = { name: string; mimeType: string; content: Uint8Array | string };
 
 export async function shareFile({ name, mimeType, content }: OutgoingFile) {
-  const copy = new File(Paths.cache, name);
-  copy.create({ overwrite: true });
+  const copy = new File(emptiedOutgoingFolder(), name);
+  copy.create();
   copy.write(content);
   await shareAsync(copy.uri, { mimeType });
 }

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { plusMonths } from '@/domain/calendar';
 
 import { twoCars } from '../support/garage';
-import { aFill, aVehicle, km } from '../support/records';
+import { aFill, aReminder, aVehicle, km } from '../support/records';
 import { button, choose, expect, field, fillIn, openTab, openWith, shown, test } from './support/app';
 import { aPhoto, attach, daysAgo, pickFromMenu, save, today } from './support/steps';
 
@@ -26,16 +26,23 @@ test('a new electric car is picked from the list, offered reminders without oil,
   await expect(shown(page, /typical, not the maker's/)).toBeVisible();
   await page.getByRole('switch', { name: 'Brakes' }).click();
   await fillIn(page.getByRole('group', { name: 'Inspection' }), { Every: 36 });
+  await button(page, 'Add reminders').click();
+  await expect(page.getByRole('alert')).toHaveText(/Fill this in/);
+  await fillIn(page, { Odometer: 85_000 });
   await save(page, 'Add reminders');
   await openTab(page, 'Reminders');
-  await expect(page.getByRole('group')).toHaveText([/Service/, /Inspection.*every 36 months/, /Tires/]);
+  await expect(page.getByRole('group')).toHaveText([
+    /Service.*Upcoming.*105,000/,
+    /Inspection.*every 36 months/,
+    /Tires/,
+  ]);
   await expect(shown(page, /^Notifications are off/)).toBeVisible();
   await pickFromMenu(page, 'Service', 'Snooze');
   await button(page, /^7 days/).click();
   await expect(shown(page, /snoozed until/)).toBeVisible();
 
   await openTab(page, 'Fuel');
-  for (const Odometer of [100, 400]) {
+  for (const Odometer of [85_100, 85_400]) {
     await button(page, 'Add fuel').click();
     await fillIn(page, { Odometer, Energy: 48, 'Price per kWh': '0,30' });
     await save(page);
@@ -113,6 +120,10 @@ test("a vehicle's records are searched and filtered; archiving and deleting say 
   await page.getByRole('searchbox').fill('');
   await choose(page, 'Filter', 'Partial');
   await expect(button(page, /^\d+ \w+ · /)).toHaveText([/20.00/]);
+  await openTab(page, 'Maintenance');
+  await page.getByRole('searchbox').fill('brak');
+  await expect(button(page, /^Brakes/)).toBeVisible();
+  await openTab(page, 'Fuel');
   await button(page, 'Close search').click();
 
   await pickFromMenu(page, 'Clio', 'Archive');
@@ -164,4 +175,20 @@ test('the sample vehicle is marked, and units and currency change the display on
     .first()
     .click();
   await expect(field(page, 'Price per gallon')).toBeVisible();
+});
+
+test('only recent work completes a due reminder by default, and a deleted reminder closes its screen', async ({
+  page,
+}) => {
+  const car = aVehicle();
+  await openWith(page, { vehicle: [car], reminder: [aReminder(car, { type: 'service', dueDate: today })] });
+  await button(page, 'Maintenance').click();
+  const offer = page.getByRole('switch', { name: /^Complete the reminder/ });
+  await expect(offer).toBeChecked();
+  await fillIn(page, { Date: '2022-05-01' });
+  await expect(offer).not.toBeChecked();
+  await save(page);
+  await button(page, /^Service Today/).click();
+  await pickFromMenu(page, 'Service', 'Delete');
+  await expect(button(page, 'Set up reminders')).toBeVisible();
 });

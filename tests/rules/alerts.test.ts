@@ -116,3 +116,17 @@ test("a payment alerts a day before, without the renter's name, and a draft's ne
   expect(await log.launch()).toEqual(['2025-12-04 9h']);
   expect(JSON.stringify([...log.scheduled.values()])).not.toContain(contracts[0].renterName);
 });
+
+test('a corrected typo does not use up the distance alerts', async () => {
+  const log = await withAlerts([{ odometer: km(20_000), intervalDistance: km(10_000) }]);
+  const reading = aReading(log.car, { date: '2025-11-28' });
+  for (const odometer of [251_000, 25_100, 29_900, 30_200]) {
+    await log.store({ reading: [{ ...reading, odometer: km(odometer) }] });
+    await log.launch();
+  }
+  expect(log.shown).toEqual([
+    expect.stringMatching(/^221,000/),
+    expect.stringMatching(/^In 100/),
+    expect.stringMatching(/^200/),
+  ]);
+});

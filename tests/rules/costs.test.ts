@@ -177,3 +177,14 @@ test("a period's distance runs from the last reading before it", async () => {
   });
   expect(figures.value.points.at(-1)).toEqual({ key: '2025-02', value: 850_000 });
 });
+
+test('cost per distance leaves out costs from before the first reading', async () => {
+  const log = await withOneCar({ addedOn: '2025-11-20', initialOdometer: km(1000) });
+  await log.store({ series: [aSeries(log.car)], fill: [aFill(log.car, { date: '2025-11-25', odometer: km(1300) })] });
+  const figures = await log.read(trendFigures, {
+    scope: {},
+    period: { kind: 'all', month: '2025-11' },
+    today: '2025-11-28',
+  });
+  expect(figures).toMatchObject({ cost: 7000, leftOut: 55_000, distance: km(300) });
+});

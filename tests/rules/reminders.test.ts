@@ -119,13 +119,20 @@ describe('marking done', () => {
     expect(await log.open()).toEqual([]);
   });
 
+  test('insurance marked done early takes the payment that its series is about to make', async () => {
+    const log = await overdue({ type: 'insurance', dueDate: '2025-12-05', lastDoneDate: '2024-12-05' });
+    await log.run(startSeries, aSeries(log.car, { repeat: 'yearly', startDate: '2024-12-05' }));
+    expect(await log.read(occurrenceFor, log.reminder)).toMatchObject({ date: '2025-12-05', amount: 5000 });
+  });
+
   test('insurance takes the payment that its series has made', async () => {
     const log = await overdue({ type: 'insurance' });
     await log.run(startSeries, aSeries(log.car, { repeat: 'yearly', startDate: '2024-10-01' }));
     expect(await log.read(occurrenceFor, log.reminder)).toMatchObject({ date: '2025-10-01' });
     expect(
       await log.read(occurrenceFor, { ...log.reminder, lastDoneDate: '2025-10-01', dueDate: '2026-10-01' }),
-    ).toBeNull();
+    ).toMatchObject({ date: '2026-10-01' });
+    expect(await log.read(occurrenceFor, { ...log.reminder, type: 'tax' })).toBeNull();
   });
 });
 

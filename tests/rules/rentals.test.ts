@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { deleteContract, moveContract, saveContract, saveReport, setPaid } from '@/db/commands/rentals';
+import { deleteContract, moveContract, reportDraft, saveContract, saveReport, setPaid } from '@/db/commands/rentals';
 import { setArchived } from '@/db/commands/vehicles';
 import { contractPage, incomeTotals, instalmentsOf } from '@/db/reads/rentals';
 import { plusDays } from '@/domain/calendar';
@@ -136,4 +136,22 @@ test("a vehicle with an active contract can't be deleted or archived", async () 
     log.run(deleteContract, log.contract.id),
   ].map(refusalOf);
   expect(await Promise.all(refusals)).toEqual(Array(3).fill({ code: 'activeContract' }));
+});
+
+test('what a signed report shows of its contract is fixed, but the rental can still be extended', async () => {
+  const log = await rentedOut({ renterName: 'Émile', allowance: km(500) });
+  await log.run(saveReport, aReport(log.contract, { signatureId: log.car.id }), NO_FILES);
+  const change = (fields) => refusalOf(log.run(saveContract, { ...log.contract, ...fields }));
+  expect(await change({ allowance: km(100) })).toEqual({ code: 'termsSigned' });
+  expect(await change({ end: '2025-06-09T10:00', price: 30_000 })).toBe('saved');
+  expect(await log.read(contractPage, { state: null, search: 'emile', limit: 9 })).toHaveLength(1);
+});
+
+test("a deleted contract takes its reports' drafts along", async () => {
+  const log = await rentedOut();
+  const draft = reportDraft(aReport(log.contract));
+  await log.run((tx) => draft.write(tx.db, { fuelLevel: '50' }));
+  await log.run(moveContract, log.contract.id, 'cancelled');
+  await log.run(deleteContract, log.contract.id);
+  expect(await log.read(draft.read)).toBeNull();
 });

@@ -51,6 +51,7 @@ export function TypedField<Values extends FieldValues>({
   // With a return key set, iOS puts it on a bar above the number pads, which have none.
   const returnKey: TextInputProps = {
     returnKeyType: onDone ? 'done' : 'next',
+    inputAccessoryViewButtonLabel: t(onDone ? 'common.save' : 'common.next'),
     submitBehavior: 'submit',
     blurOnSubmit: false,
     onSubmitEditing: () => (onDone ? onDone() : ref.current && focusInputBelow(ref.current, inputs)),

@@ -8,6 +8,7 @@ import {
   type RentalState,
   unpaidInstalments,
 } from '@/domain/rentals';
+import { REPORT_PHASES } from '@/domain/vocabulary';
 
 import { deviceValue } from '../deviceState';
 import { instalmentsOf, overlappingContract, reportsOf } from '../reads/rentals';
@@ -15,6 +16,9 @@ import { existingRow, rowById } from '../rows';
 import type { Transaction } from '../transaction';
 import { changeAttachments, type FileChanges, type KeptFile, removeAttachmentsOf } from './attachments';
 import { checkReading, type ReadingOptions } from './checkReading';
+
+// A report's PDF shows these above the renter's signature.
+const SIGNED_TERMS = ['renterName', 'renterLicence', 'renterContact', 'start', 'allowance'] as const;
 
 async function checkFree(tx: Transaction, contract: RentalContract) {
   const other = await overlappingContract(tx.db, contract);
@@ -29,6 +33,13 @@ export async function saveContract(tx: Transaction, entered: Omit<RentalContract
   const before = await rowById(tx.db, 'contract', entered.id);
   if (before && !isOpenContract(before)) throw new Refusal({ code: 'contractClosed' });
   const contract: RentalContract = { ...entered, state: before?.state ?? 'draft', pdfId: null };
+  if (
+    before &&
+    SIGNED_TERMS.some((term) => before[term] !== contract[term]) &&
+    (await reportsOf(tx.db, contract.id)).some(({ signatureId }) => signatureId)
+  ) {
+    throw new Refusal({ code: 'termsSigned' });
+  }
   checkRentalPeriod(contract);
   await checkFree(tx, contract);
   await tx.put('contract', [contract]);
@@ -65,7 +76,9 @@ export async function moveContract(tx: Transaction, id: string, state: RentalSta
 }
 
 export async function deleteContract(tx: Transaction, id: string) {
-  if ((await existingRow(tx.db, 'contract', id)).state === 'active') throw new Refusal({ code: 'activeContract' });
+  const { state, vehicleId } = await existingRow(tx.db, 'contract', id);
+  if (state === 'active') throw new Refusal({ code: 'activeContract' });
+  for (const phase of REPORT_PHASES) await reportDraft({ vehicleId, contractId: id, phase }).write(tx.db, null);
   const reportIds = (await reportsOf(tx.db, id)).map((report) => report.id);
   const removed = [
     await tx.remove('contract', [id]),
@@ -104,6 +117,8 @@ export async function saveReport(
 
   const other = (await reportsOf(tx.db, report.contractId)).find(({ phase }) => phase !== report.phase);
   const isReturn = report.phase === 'return';
+  // A signed return report states the distance since the checkout.
+  if (!isReturn && other?.signatureId) throw new Refusal({ code: 'reportSigned' });
   if (other && (isReturn ? report.odometer < other.odometer : report.odometer > other.odometer)) {
     throw new Refusal({ code: isReturn ? 'odometerLow' : 'odometerHigh', reading: other, sameDay: false });
   }

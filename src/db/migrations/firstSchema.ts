@@ -58,7 +58,7 @@ CREATE INDEX attachmentsOfOwner ON attachments (ownerId);
 CREATE TABLE contracts (
   id TEXT PRIMARY KEY, vehicleId TEXT NOT NULL, renterName TEXT NOT NULL, renterLicence TEXT NOT NULL,
   renterContact TEXT NOT NULL, start TEXT NOT NULL, "end" TEXT NOT NULL, price INTEGER NOT NULL, deposit INTEGER NOT NULL,
-  allowance INTEGER, schedule TEXT NOT NULL, state TEXT NOT NULL, pdfId TEXT
+  allowance INTEGER, schedule TEXT NOT NULL, state TEXT NOT NULL, pdfId TEXT, search TEXT NOT NULL
 );
 CREATE INDEX contractsOfVehicle ON contracts (vehicleId, state, start);
 

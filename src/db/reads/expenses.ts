@@ -1,17 +1,18 @@
-import { and, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { plusMonths } from '@/domain/calendar';
 import type { ReminderRecord } from '@/domain/records';
+import { occurrencesOf } from '@/domain/recurring';
 import type { BillType } from '@/domain/vocabulary';
 
 import type { Db } from '../connection';
 import { expenses, fills, jobs, series } from '../schema';
-import { matchesWords } from './search';
+import { matchesWordsOrTopic } from './search';
 import { type CostScope, inScope } from './totals';
 
-export type ExpenseQuery = CostScope & { limit: number; search?: string };
+export type ExpenseQuery = CostScope & { limit: number; search?: string; topics?: string[] };
 
-export const expensePage = (db: Db, { limit, search, ...scope }: ExpenseQuery) =>
+export const expensePage = (db: Db, { limit, search, topics, ...scope }: ExpenseQuery) =>
   db
     .select({
       ...getTableColumns(expenses),
@@ -24,13 +25,13 @@ export const expensePage = (db: Db, { limit, search, ...scope }: ExpenseQuery) =
     .leftJoin(fills, eq(fills.id, expenses.id))
     .leftJoin(jobs, eq(jobs.id, expenses.id))
     .leftJoin(series, eq(series.id, expenses.seriesId))
-    .where(and(inScope(expenses, scope), matchesWords(expenses.search, search)))
+    .where(and(inScope(expenses, scope), matchesWordsOrTopic(expenses.search, expenses.category, { search, topics })))
     .orderBy(desc(expenses.date), sql`expenses.rowid desc`)
     .limit(limit);
 
 export type ExpenseItem = Awaited<ReturnType<typeof expensePage>>[number];
 
-/** The payment that a recurring series has already made for this reminder, if any. */
+/** The payment that a recurring series has made for this reminder, or is about to. Entering another would count it twice. */
 export async function occurrenceFor(
   db: Db,
   { vehicleId, type, dueDate, lastDoneDate }: ReminderRecord & { type: BillType },
@@ -49,5 +50,18 @@ export async function occurrenceFor(
     )
     .orderBy(expenses.date)
     .limit(1);
-  return paid ?? null;
+  if (paid || !dueDate) return paid ?? null;
+
+  const [running] = await db
+    .select()
+    .from(series)
+    .where(
+      and(
+        eq(series.vehicleId, vehicleId),
+        eq(series.category, type),
+        between(series.nextDate, plusMonths(dueDate, -1), plusMonths(dueDate, 1)),
+        gt(series.nextDate, lastDoneDate ?? ''),
+      ),
+    );
+  return running?.nextDate ? (occurrencesOf(running, running.nextDate).expenses.pop() ?? null) : null;
 }

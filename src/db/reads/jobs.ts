@@ -4,12 +4,12 @@ import type { WorkType } from '@/domain/vocabulary';
 
 import type { Db } from '../connection';
 import { attachments, favourites, jobs } from '../schema';
-import { distinctNames, matchesWords } from './search';
+import { distinctNames, matchesWordsOrTopic } from './search';
 import { type CostScope, inMonths, ofVehiclesIn } from './totals';
 
-type JobQuery = { vehicleId: string; limit: number; search?: string; filter?: WorkType | null };
+type JobQuery = { vehicleId: string; limit: number; search?: string; topics?: string[]; filter?: WorkType | null };
 
-export const jobPage = (db: Db, { vehicleId, limit, search, filter }: JobQuery) =>
+export const jobPage = (db: Db, { vehicleId, limit, filter, ...words }: JobQuery) =>
   db
     .select({
       ...getTableColumns(jobs),
@@ -17,7 +17,11 @@ export const jobPage = (db: Db, { vehicleId, limit, search, filter }: JobQuery) 
     })
     .from(jobs)
     .where(
-      and(eq(jobs.vehicleId, vehicleId), matchesWords(jobs.search, search), filter ? eq(jobs.type, filter) : undefined),
+      and(
+        eq(jobs.vehicleId, vehicleId),
+        matchesWordsOrTopic(jobs.search, jobs.type, words),
+        filter ? eq(jobs.type, filter) : undefined,
+      ),
     )
     .orderBy(desc(jobs.date), desc(jobs.odometer))
     .limit(limit);

@@ -13,6 +13,7 @@ import {
 import type { Db } from '../connection';
 import { rowById } from '../rows';
 import { contracts, instalments, reports, vehicles } from '../schema';
+import { matchesWords } from './search';
 import { ofVehiclesIn } from './totals';
 
 export const contractCount = (db: Db) => db.$count(contracts);
@@ -53,7 +54,7 @@ export async function contractPage(db: Db, { vehicleId, state, search, limit }: 
       and(
         vehicleId ? eq(contracts.vehicleId, vehicleId) : undefined,
         state ? eq(contracts.state, state) : undefined,
-        sql`instr(lower(renterName), lower(${search.trim()}))`,
+        matchesWords(contracts.search, search),
       ),
     )
     .orderBy(desc(contracts.start))

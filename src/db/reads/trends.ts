@@ -6,7 +6,7 @@ import type { Burn } from '@/domain/units';
 import type { Fuel } from '@/domain/vocabulary';
 
 import type { Db } from '../connection';
-import { fills, tankGroups, tankMonths, vehicles } from '../schema';
+import { expenses, fills, tankGroups, tankMonths, vehicles } from '../schema';
 import { fuelSummaries } from './fills';
 import { edgeReading } from './readings';
 import { type CostScope, inMonths, ofVehiclesIn } from './totals';
@@ -69,4 +69,15 @@ export async function odometersOn(db: Db, scope: CostScope, day: Day): Promise<R
     .from(vehicles)
     .where(ofVehiclesIn(vehicles.id, scope));
   return Object.fromEntries(rows.map(({ id, odometer }) => [id, odometer]));
+}
+
+/** Costs from before a vehicle's first reading, which no known distance goes with. */
+export async function costsBeforeReadings(db: Db, scope: CostScope) {
+  const firstDay = sql`min(coalesce(${edgeReading('first')} ->> 'date', '9999'), iif(initialOdometer > 0, addedOn, '9999'))`;
+  const early = sql`select sum(amount) from ${expenses} where vehicleId = vehicles.id and date < ${firstDay} and ${inMonths(sql`+date`, scope)}`;
+  const [row] = await db
+    .select({ amount: sql<number>`coalesce(sum((${early})), 0)` })
+    .from(vehicles)
+    .where(ofVehiclesIn(vehicles.id, scope));
+  return row?.amount ?? 0;
 }

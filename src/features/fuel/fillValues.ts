@@ -3,6 +3,7 @@ import type { InputReader } from '@/domain/inputReader';
 import { LIMITS } from '@/domain/limits';
 import { missingPumpFigure, type PumpFigures, pumpFiguresAgree } from '@/domain/pumpFigures';
 import type { FillRecord } from '@/domain/records';
+import { roundTo } from '@/domain/typedNumber';
 import {
   fromCents,
   fromStoredUnitPrice,
@@ -30,9 +31,10 @@ function figuresAsTyped({ fuel, quantity, total, unitPrice }: FillRecord, format
     total: total ? fromCents(total) : null,
     unitPrice: unitPrice && fromStoredUnitPrice(unitPrice, unit),
   };
-  const workedOut = (['total', 'quantity'] as const).find(
-    (name) => missingPumpFigure({ ...all, [name]: null })?.value === all[name],
-  );
+  // Where either could have been worked out, a volume with three decimals most likely was.
+  const candidates =
+    roundTo(all.quantity, 2) === all.quantity ? (['total', 'quantity'] as const) : (['quantity', 'total'] as const);
+  const workedOut = candidates.find((name) => missingPumpFigure({ ...all, [name]: null })?.value === all[name]);
   return { ...all, [workedOut ?? 'unitPrice']: null };
 }
 

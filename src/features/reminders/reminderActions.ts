@@ -32,8 +32,13 @@ export const markDone = (reminder: ReminderRecord) =>
     const paid = await readLog((db) => occurrenceFor(db, { ...reminder, type }));
     if (!paid) return addEntry('expense', { completes: id });
     await writeLog((tx) => completeReminder(tx, id, paid));
-    const { t, money, nearDay } = currentFormat();
-    flash(t('reminder.paidBySeries', { amount: money(paid.amount), date: nearDay(paid.date) }));
+    const { t, money, nearDay, today } = currentFormat();
+    flash(
+      t(paid.date > today ? 'reminder.paidBySeriesLater' : 'reminder.paidBySeries', {
+        amount: money(paid.amount),
+        date: nearDay(paid.date),
+      }),
+    );
   });
 
 const SNOOZE_DAYS = [1, 3, 7, 14, 30];

@@ -46,7 +46,7 @@ export function reminderDefaults(format: Format, vehicle: VehicleRow, saved: Rem
     title: saved?.title ?? '',
     basis: !saved || countsFromLastDone(saved) ? 'lastDone' : 'nextDue',
     lastDoneDate: saved?.lastDoneDate ?? format.today,
-    lastDoneOdometer: typedDistance(saved?.lastDoneOdometer ?? vehicle.currentOdometer),
+    lastDoneOdometer: typedDistance(saved?.lastDoneOdometer ?? (vehicle.currentOdometer || null)),
     dueDate: saved?.dueDate ?? '',
     dueOdometer: typedDistance(saved?.dueOdometer),
     leadDays: format.typed(leads.leadDays),

@@ -1,6 +1,6 @@
 import type { Db } from '@/db/connection';
 import { type CostScope, totalCost } from '@/db/reads/totals';
-import { burnByMonth, type MonthBurn, odometersOn } from '@/db/reads/trends';
+import { burnByMonth, costsBeforeReadings, type MonthBurn, odometersOn } from '@/db/reads/trends';
 import { allVehicles } from '@/db/reads/vehicles';
 import { type Day, firstDayOf, lastDayOf, monthOf, plusDays } from '@/domain/calendar';
 import { chartRange, chartSlots, type Period } from '@/domain/period';
@@ -62,8 +62,10 @@ export async function trendFigures(db: Db, query: Query) {
   const { scope, today } = query;
   const before = await odometersOn(db, scope, scope.from ? plusDays(firstDayOf(scope.from), -1) : '');
   const after = await odometersOn(db, scope, scope.to ? lastDayOf(scope.to) : today);
+  const leftOut = await costsBeforeReadings(db, scope);
   return {
-    cost: (await totalCost(db, scope)).amount,
+    leftOut,
+    cost: (await totalCost(db, scope)).amount - leftOut,
     distance: sumOf(Object.values(after)) - sumOf(Object.values(before)),
     consumption: await consumptionTrends(db, query),
     value: await valueTrend(db, query, Object.keys(after)),

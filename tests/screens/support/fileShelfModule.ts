@@ -8,3 +8,5 @@ export const fileShelf = () => ({
   remove: async (name) => void files.delete(name),
   clear: async () => files.clear(),
 });
+
+export const takeCached = async () => Buffer.from('%PDF-1.4');

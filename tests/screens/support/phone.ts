@@ -19,3 +19,10 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-sqlite', () => jest.requireActual('./sqliteModule'));
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsModule'));
 jest.mock('@/lib/fileShelf', () => jest.requireActual('./fileShelfModule'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

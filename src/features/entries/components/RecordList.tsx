@@ -10,6 +10,7 @@ import type { Db } from '@/db/connection';
 import { costsByMonth } from '@/db/reads/totals';
 import type { ExpenseSource } from '@/db/schema';
 import { type Day, monthOf } from '@/domain/calendar';
+import { searchText } from '@/domain/searchText';
 import { useFormat } from '@/store/selectors';
 import { useLog } from '@/store/useLog';
 
@@ -17,7 +18,7 @@ import { addEntry } from '../entryActions';
 import type { RecordListProps } from '../recordList';
 
 type Dated = { id: string; date: Day };
-type PageQuery<Filter> = { vehicleId: string; limit: number; search: string; filter: Filter | null };
+type PageQuery<Filter> = { vehicleId: string; limit: number; search: string; topics: string[]; filter: Filter | null };
 
 /** Adds the subtotals of the months on the page. A narrowed list has none, since they would count hidden rows. */
 export const withSubtotals =
@@ -59,7 +60,11 @@ export function RecordList<T extends Dated, Filter>({
   const paging = usePaging();
   const [chosen, setFilter] = useState<Filter | null>(null);
   const filter = search === null ? null : chosen;
-  const page = useLog(read, { vehicleId: vehicle.id, limit: paging.limit, search: search ?? '', filter });
+  const wanted = searchText(search ?? '');
+  const topics = filters
+    .filter(({ label }) => wanted && searchText(label).includes(wanted))
+    .map(({ value }) => String(value));
+  const page = useLog(read, { topics, vehicleId: vehicle.id, limit: paging.limit, search: search ?? '', filter });
 
   const top = (
     <>

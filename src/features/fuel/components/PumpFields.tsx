@@ -12,7 +12,7 @@ import { type FillValues, typedFigures } from '../fillValues';
 const MEASURES = { L: 'litre', usGal: 'gallon', ukGal: 'gallon', kWh: 'kWh', kg: 'kg' } as const;
 
 /** Volume, total and unit price: any two give the third. */
-export function PumpFields({ form: { control, submit } }: { form: EntryForm<FillValues> }) {
+export function PumpFields({ form: { control } }: { form: EntryForm<FillValues> }) {
   const format = useFormat();
   const { t } = format;
   const values = useWatch({ control }) as FillValues;
@@ -24,7 +24,6 @@ export function PumpFields({ form: { control, submit } }: { form: EntryForm<Fill
     name,
     ...(workedOut?.name === name && { placeholder: format.typed(workedOut.value, 2), hint: t('fill.workedOut') }),
   });
-  const onDone = workedOut ? submit : undefined;
 
   return (
     <>
@@ -35,8 +34,8 @@ export function PumpFields({ form: { control, submit } }: { form: EntryForm<Fill
       />
       {values.payment === 'paid' && (
         <>
-          <MoneyField {...figure('total')} label={t('fill.total')} onDone={onDone} />
-          <MoneyField {...figure('unitPrice')} label={t(`fill.pricePer.${measure}`)} onDone={onDone} />
+          <MoneyField {...figure('total')} label={t('fill.total')} />
+          <MoneyField {...figure('unitPrice')} label={t(`fill.pricePer.${measure}`)} />
         </>
       )}
     </>

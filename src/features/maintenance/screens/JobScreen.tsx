@@ -10,6 +10,7 @@ import { fileChanges, type KeptFile } from '@/db/commands/attachments';
 import { saveJob } from '@/db/commands/jobs';
 import { knownGarages } from '@/db/reads/jobs';
 import { type OpenReminder, openReminders } from '@/db/reads/reminders';
+import { type Day, plusMonths } from '@/domain/calendar';
 import { typicalInterval } from '@/domain/reminderSchedule';
 import { fromCents } from '@/domain/units';
 import { isOneOf, JOB_TYPES, type WorkType } from '@/domain/vocabulary';
@@ -53,13 +54,19 @@ type JobValues = ReadingValues &
     acceptsOffer: boolean | null;
   };
 
-/** Older history completes nothing, and work that isn't due yet only on the user's word. */
-function reminderOffer(open: OpenReminder[], values: Pick<JobValues, 'vehicleId' | 'type' | 'date' | 'acceptsOffer'>) {
+/** Accepted by default only for recent work of a specific type that is due. */
+function reminderOffer(
+  open: OpenReminder[],
+  values: Pick<JobValues, 'vehicleId' | 'type' | 'date' | 'acceptsOffer'>,
+  today: Day,
+) {
+  const { vehicleId, type, date, acceptsOffer } = values;
   const reminder = open.find(
-    ({ vehicleId, type, lastDoneDate }) =>
-      vehicleId === values.vehicleId && type === values.type && (lastDoneDate ?? '') <= values.date,
+    (each) => each.vehicleId === vehicleId && each.type === type && (each.lastDoneDate ?? '') <= date,
   );
-  return reminder && { reminder, accepted: values.acceptsOffer ?? reminder.outlook.state !== 'upcoming' };
+  const isLikely =
+    reminder?.outlook.state !== 'upcoming' && date >= plusMonths(today, -1) && type !== 'other' && type !== 'repair';
+  return reminder && { reminder, accepted: acceptsOffer ?? isLikely };
 }
 
 function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, completes }: EntryProps<'job'>) {
@@ -69,12 +76,16 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
   const garages = useLog(knownGarages, undefined);
   const open = useLog(openReminders, { today }) ?? [];
   const offerFor = (values: Parameters<typeof reminderOffer>[1]) =>
-    saved || completes ? undefined : reminderOffer(open, values);
+    saved || completes ? undefined : reminderOffer(open, values, today);
   const firstType = saved?.type ?? (isOneOf(JOB_TYPES, completes?.type) ? completes.type : 'service');
 
   const form = useEntryForm({
     defaults: {
-      ...readingDefaults(format, firstVehicle, saved ?? (completes && { odometer: firstVehicle.currentOdometer })),
+      ...readingDefaults(
+        format,
+        firstVehicle,
+        saved ?? (completes && { odometer: firstVehicle.currentOdometer || null }),
+      ),
       ...intervalValues(format, typicalInterval(firstType, firstVehicle.distanceUnit), firstVehicle.distanceUnit),
       type: firstType,
       cost: format.typed(saved?.cost ? fromCents(saved.cost) : null, 2),
@@ -105,6 +116,10 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
       const completedId = completes?.id ?? (offer?.accepted ? offer.reminder.id : null);
       const next =
         createsReminder && !completedId ? { ...readInterval(input, unit, true), ...defaultLeads(unit) } : null;
+      const countsDistance = (next ?? completes ?? (offer?.accepted ? offer.reminder : null))?.intervalDistance;
+      // With no reading at all, the next reminder would count from 0.
+      if (countsDistance && job.odometer === null && !vehicleOf(vehicleId).currentOdometer)
+        input.reject('odometer', { code: 'required' });
       return { ...job, completedId, next };
     },
     placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),

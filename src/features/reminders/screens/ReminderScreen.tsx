@@ -1,5 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 
+import { leaveScreen } from '@/components/goBack';
 import { MissingPage, Page, ScrollArea } from '@/components/Page';
 import { LinkRow } from '@/components/rows';
 import { Footnote, SectionHeading } from '@/components/sections';
@@ -7,7 +10,7 @@ import type { Db } from '@/db/connection';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
 import { rowById } from '@/db/rows';
 import type { Day } from '@/domain/calendar';
-import { addEntry, editEntry } from '@/features/entries';
+import { addEntry, editEntry, useFirstAnswer } from '@/features/entries';
 import { useFormat } from '@/store/selectors';
 import { useLog } from '@/store/useLog';
 
@@ -33,7 +36,12 @@ export function ReminderScreen() {
   const { t, today } = format;
   const { id } = useLocalSearchParams<{ id: string }>();
   const found = useLog(reminderWithHistory, { id, today });
-  if (!found) return <MissingPage record={found} />;
+  const wasDeleted = !!useFirstAnswer(found) && found === null;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (wasDeleted && isFocused) leaveScreen();
+  }, [wasDeleted, isFocused]);
+  if (!found) return <MissingPage record={wasDeleted ? undefined : found} />;
   const { latest, open, history } = found;
 
   return (

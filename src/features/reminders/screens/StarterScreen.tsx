@@ -6,11 +6,13 @@ import { FormPage } from '@/components/form/FormPage';
 import { MomentField } from '@/components/form/MomentField';
 import { NumberField } from '@/components/form/TypedField';
 import { Band, Footnote } from '@/components/sections';
-import { whereWorkWasDone } from '@/db/commands/reminders';
+import { saveReading } from '@/db/commands/fills';
+import type { VehicleRow } from '@/db/schema';
+import type { Day } from '@/domain/calendar';
 import type { InputReader } from '@/domain/inputReader';
 import { LIMITS } from '@/domain/limits';
 import { newReminder, starterTypes, typicalInterval } from '@/domain/reminderSchedule';
-import type { DistanceUnit, WorkType } from '@/domain/vocabulary';
+import type { WorkType } from '@/domain/vocabulary';
 import { askToNotify } from '@/features/alerts';
 import { EntryLoader, type EntryProps } from '@/features/entries';
 import { useEntryForm } from '@/providers/useEntryForm';
@@ -20,19 +22,25 @@ import { useFormat } from '@/store/selectors';
 import { intervalValues } from '../components/IntervalFields';
 import { defaultLeads } from '../reminderActions';
 
-type StarterValues = Record<`${WorkType}On`, boolean> & Record<`${WorkType}${'Months' | 'Distance' | 'Done'}`, string>;
+type StarterValues = Record<`${WorkType}On`, boolean> &
+  Record<`${WorkType}${'Months' | 'Distance' | 'Done' | 'DoneAt'}` | 'odometer', string>;
 
-function readStarter(input: InputReader<StarterValues>, type: WorkType, unit: DistanceUnit) {
+function readStarter(
+  input: InputReader<StarterValues>,
+  type: WorkType,
+  { distanceUnit, currentOdometer }: VehicleRow,
+  today: Day,
+) {
   const intervalMonths = input.whole(`${type}Months`, { max: LIMITS.intervalMonths });
-  const intervalDistance = input.metres(`${type}Distance`, unit);
+  const intervalDistance = input.metres(`${type}Distance`, distanceUnit);
   if (!intervalMonths && !intervalDistance) input.reject(`${type}Months`, { code: 'intervalMissing' });
-  return {
-    type,
-    intervalDays: null,
-    intervalMonths,
-    intervalDistance,
-    date: input.day(`${type}Done`, { required: true }) ?? '',
-  };
+  const date = input.day(`${type}Done`, { required: true });
+  // Counting earlier work from today's odometer would make the reminder late.
+  const doneAt =
+    date === today ? null : input.metres(`${type}DoneAt`, distanceUnit, { min: 0, required: !!intervalDistance });
+  const odometer =
+    doneAt ?? (currentOdometer || input.metres('odometer', distanceUnit, { min: 0, required: !!intervalDistance }));
+  return { interval: { type, intervalDays: null, intervalMonths, intervalDistance }, done: { date, odometer } };
 }
 
 function StarterForm({ vehicle }: EntryProps<'reminder'>) {
@@ -42,30 +50,41 @@ function StarterForm({ vehicle }: EntryProps<'reminder'>) {
   const types = starterTypes(vehicle);
   const defaults = types.flatMap((type) => {
     const { everyTime, everyDistance } = intervalValues(format, typicalInterval(type, unit), unit);
-    return Object.entries({ On: true, Months: everyTime, Distance: everyDistance, Done: format.today }).map(
+    return Object.entries({ On: true, Months: everyTime, Distance: everyDistance, Done: format.today, DoneAt: '' }).map(
       ([part, value]) => [type + part, value],
     );
   });
 
   const form = useEntryForm({
-    defaults: Object.fromEntries(defaults) as StarterValues,
-    read: (input) => types.filter((type) => input.values[`${type}On`]).map((type) => readStarter(input, type, unit)),
-    async save(chosen) {
+    defaults: { ...Object.fromEntries(defaults), odometer: '' } as StarterValues,
+    read: (input) => ({
+      odometer: input.metres('odometer', unit, { min: 0 }),
+      chosen: types
+        .filter((type) => input.values[`${type}On`])
+        .map((type) => readStarter(input, type, vehicle, format.today)),
+    }),
+    async save({ odometer, chosen }) {
       await writeLog(async (tx) => {
-        for (const { date, ...starter } of chosen) {
-          const basics = { ...starter, ...defaultLeads(unit), id: tx.newId(), vehicleId: vehicle.id };
-          await tx.put('reminder', [newReminder(basics, await whereWorkWasDone(tx, { vehicleId: vehicle.id, date }))]);
-        }
+        const owned = () => ({ id: tx.newId(), vehicleId: vehicle.id });
+        if (odometer) await saveReading(tx, { ...owned(), date: tx.today, odometer });
+        await tx.put(
+          'reminder',
+          chosen.map(({ interval, done }) => newReminder({ ...owned(), ...interval, ...defaultLeads(unit) }, done)),
+        );
       });
       if (chosen.length > 0) askToNotify();
     },
   });
   const { control } = form;
+  const doneOn = useWatch({ control, name: types.map((type) => `${type}Done` as const) });
   const switchedOn = useWatch({ control, name: types.map((type) => `${type}On` as const) });
 
   return (
     <FormPage form={form} title={t('starter.title', { name: vehicle.name })} submitLabel={t('starter.save')}>
       <Footnote className="py-3">{t('starter.intro')}</Footnote>
+      {!vehicle.currentOdometer && (
+        <NumberField control={control} name="odometer" label={t('field.odometer')} suffix={unit} />
+      )}
       {types.map((type, index) => (
         <View key={type} role="group" aria-label={t(`work.${type}`)}>
           <Band />
@@ -88,6 +107,14 @@ function StarterForm({ vehicle }: EntryProps<'reminder'>) {
                 suffix={unit}
               />
               <MomentField control={control} name={`${type}Done`} label={t('reminder.lastDoneDate')} />
+              {doneOn[index] !== format.today && (
+                <NumberField
+                  control={control}
+                  name={`${type}DoneAt`}
+                  label={t('reminder.lastDoneOdometer')}
+                  suffix={unit}
+                />
+              )}
             </>
           )}
         </View>

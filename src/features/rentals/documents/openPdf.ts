@@ -1,6 +1,7 @@
 import { keepPdf } from '@/db/commands/rentals';
 import { rentalById } from '@/db/reads/rentals';
 import { Refusal } from '@/domain/refusal';
+import { isOpenContract } from '@/domain/rentals';
 import { showDocument } from '@/features/documents';
 import { openFile } from '@/features/files';
 import { attempt } from '@/providers/attempt';
@@ -10,7 +11,7 @@ import { currentFormat, isAllowedNow } from '@/store/selectors';
 
 import { contractDocument, reportDocument } from './rentalDocuments';
 
-/** Makes the PDF of a contract, or of one of its reports. After a lapse the last one made still opens. */
+/** Makes the PDF of a contract, or of one of its reports. Once that is final, or after a lapse, the stored one opens. */
 export const openPdf = (contractId: string, reportId?: string) =>
   attempt(async () => {
     const format = currentFormat();
@@ -18,7 +19,9 @@ export const openPdf = (contractId: string, reportId?: string) =>
     if (!rental) throw new Refusal({ code: 'gone' });
     const report = rental.reports.find(({ id }) => id === reportId);
     const { id, pdfId } = report ?? rental.contract;
-    if (pdfId && !isAllowedNow('rentals')) return openFile({ id: pdfId, fileType: 'application/pdf', name: '' });
+    const isFinal = report ? !!report.signatureId : !isOpenContract(rental.contract);
+    if (pdfId && (isFinal || !isAllowedNow('rentals')))
+      return openFile({ id: pdfId, fileType: 'application/pdf', name: '' });
     if (!(await ensurePremium('rentals'))) return;
 
     const printable = report ? await reportDocument(format, rental, report) : contractDocument(format, rental);

@@ -7,6 +7,9 @@ import { allowanceFact, closingFacts, contractTerms, momentText, renterFacts } f
 
 const section = (title: string, content: Markup) => html`<h2>${title}</h2>${content}`;
 
+const reference = ({ t }: Format, { contract }: Rental) =>
+  t('rental.reference', { code: contract.id.slice(0, 8).toUpperCase() });
+
 function parties(format: Format, rental: Rental) {
   const { t } = format;
   const { lessor, vehicle } = rental;
@@ -41,10 +44,7 @@ export function contractDocument(format: Format, rental: Rental): Printable {
   const { contract, instalments, lessor } = rental;
   return {
     title: t('rental.contract'),
-    subtitle: joinDetails(
-      t('rental.reference', { code: contract.id.slice(0, 8).toUpperCase() }),
-      contract.state === 'cancelled' && t('rental.state.cancelled'),
-    ),
+    subtitle: joinDetails(reference(format, rental), contract.state === 'cancelled' && t('rental.state.cancelled')),
     body: html`${parties(format, rental)}${section(t('rental.conditions'), facts(contractTerms(format, rental)))}
     ${section(
       t('rental.payments'),
@@ -79,7 +79,7 @@ export async function reportDocument(format: Format, rental: Rental, report: Con
   ]);
   return {
     title: t(`report.phase.${report.phase}`),
-    subtitle: `${momentText(format, contract.start)} – ${momentText(format, contract.end)}`,
+    subtitle: joinDetails(reference(format, rental), momentText(format, contract.start)),
     body: html`${parties(format, rental)}${section(t('report.state'), state)}${report.phase === 'return' && closing(format, rental)}
     ${section(t('report.zones'), grid([t('report.zoneHeading'), t('report.state'), t('field.note'), t('file.photo')], zones, false))}${signatures(format, rental, signature)}`,
   };

@@ -46,6 +46,9 @@ function Trends() {
               />
               <LabelledFigure label={t('trends.distance')} value={format.distance(figures.distance, unit)} />
             </View>
+            {figures.distance > 0 && figures.leftOut > 0 && (
+              <Footnote>{t('trends.costsLeftOut', { amount: format.money(figures.leftOut) })}</Footnote>
+            )}
             {figures.distance === 0 && <Footnote>{t('trends.noDistance')}</Footnote>}
             <Band />
             <SectionHeading title={t('trends.consumption')} />
