@@ -12,6 +12,8 @@ const ES_MODULES = [
   'uuid',
   'jose',
   'kysely',
+  'ensure-string',
+  '@exodus',
 ];
 
 const shared = {
