@@ -1,0 +1,111 @@
+import Papa from 'papaparse';
+
+import { compareText } from '../calendar';
+import type { Pace } from '../pacing';
+import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records';
+import { fromCents, type QuantityUnit, quantityUnitOf, toMetres, toStoredUnitPrice, toThousandths } from '../units';
+import type { VolumeUnit } from '../vocabulary';
+import * as words from './csvWords';
+
+export type CsvRecord =
+  | ({ kind: 'fill' } & FillRecord)
+  | ({ kind: 'job' } & JobRecord)
+  | ({ kind: 'expense' } & ExpenseRecord)
+  | ({ kind: 'reading' } & RecordOf<'reading'>);
+
+export type CsvContent = { vehicles: VehicleRecord[]; records: CsvRecord[] };
+export type CsvStyle = { language: words.CsvLanguage; locale: string; currency: string; volumeUnit: VolumeUnit };
+
+type Cells = Partial<Record<words.CsvColumn, string>>;
+
+const COLUMNS = Object.keys(words.CSV_HEADERS) as words.CsvColumn[];
+const UNIT_NAMES: Record<QuantityUnit, string> = { L: 'L', usGal: 'US gal', ukGal: 'UK gal', kWh: 'kWh', kg: 'kg' };
+/** Includes texts that begin with the guarding apostrophe, so that the import can always take one off. */
+const FORMULA = /^['\s]*[=+\-@]/;
+/** Tells a spreadsheet that the file is UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+const ROWS_A_TURN = 1000;
+
+/** The shortest figure that is stored as the same value again. */
+function exactFigure(stored: number, toStored: (figure: number) => number, decimals = [0, 1, 2, 3, 4, 5, 6, 7]) {
+  const figure = (stored * 1e6) / toStored(1e6);
+  return figure.toFixed(decimals.find((count) => toStored(Number(figure.toFixed(count))) === stored) ?? 7);
+}
+
+/** Vehicles that share a name and a plate would read back as one. */
+function distinctNames(vehicles: VehicleRecord[]) {
+  const seen = new Map<string, number>();
+  return vehicles.map((vehicle) => {
+    const key = `${vehicle.name}\n${vehicle.plate}`.toLowerCase();
+    const count = (seen.get(key) ?? 0) + 1;
+    seen.set(key, count);
+    return count === 1 ? vehicle : { ...vehicle, name: `${vehicle.name} (${count})` };
+  });
+}
+
+function cellWriter({ language, currency, volumeUnit }: CsvStyle, decimalMark: string) {
+  const place = words.CSV_LANGUAGES.indexOf(language);
+  const word = (spellings: string) => spellings.split('|')[place];
+  const flag = (value: boolean) => word(words.CSV_FLAGS[value ? 'yes' : 'no']);
+  const local = (figure: string) => figure.replace('.', decimalMark);
+  const money = (cents: number | null): Cells =>
+    cents === null ? {} : { total: local(fromCents(cents).toFixed(2)), currency };
+
+  function cellsOf(record: CsvRecord, { name, plate, distanceUnit }: VehicleRecord): Cells {
+    // Three decimals on a distance would read as thousands.
+    const distance = (metres: number) =>
+      local(exactFigure(metres, (figure) => toMetres(figure, distanceUnit), [0, 1, 2, 4]));
+    const common: Cells = {
+      ...{ date: record.date, vehicle: name, plate, kind: word(words.CSV_KINDS[record.kind]) },
+      ...(record.kind !== 'expense' &&
+        record.odometer !== null && { odometer: distance(record.odometer), distanceUnit }),
+    };
+    if (record.kind === 'reading') return common;
+    const { note } = record;
+    if (record.kind === 'expense')
+      return { ...common, ...money(record.amount), type: word(words.CSV_CATEGORIES[record.category]), note };
+    if (record.kind === 'job')
+      return { ...common, ...money(record.cost), type: word(words.CSV_WORK[record.type]), place: record.garage, note };
+
+    const unit = quantityUnitOf(record.fuel, volumeUnit);
+    return {
+      ...common,
+      ...money(record.total),
+      type: word(words.CSV_FUELS[record.fuel]),
+      quantity: local(exactFigure(record.quantity, (figure) => toThousandths(figure, unit))),
+      quantityUnit: UNIT_NAMES[unit],
+      unitPrice: record.unitPrice
+        ? local(exactFigure(record.unitPrice, (figure) => toStoredUnitPrice(figure, unit)))
+        : '',
+      full: flag(record.fullTank),
+      missed: flag(record.missedBefore),
+      confirmed: record.confirmed ? flag(true) : '',
+      excluded: record.excludedDistance ? distance(record.excludedDistance) : '',
+      place: record.station,
+      note,
+    };
+  }
+  return { header: COLUMNS.map((column) => word(words.CSV_HEADERS[column])), cellsOf };
+}
+
+/** One table, oldest first, with the separator and decimal mark that a spreadsheet in that locale expects. */
+export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyle, pace: Pace) {
+  const decimalMark = new Intl.NumberFormat(style.locale).format(0.5).includes(',') ? ',' : '.';
+  const delimiter = decimalMark === ',' || /-(CH|LI)$/.test(style.locale) ? ';' : ',';
+  const { header, cellsOf } = cellWriter(style, decimalMark);
+  const lines = (rows: unknown[][]) => `${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA })}\r\n`;
+  const owners = new Map(distinctNames(vehicles).map((vehicle) => [vehicle.id, vehicle]));
+  const ordered = [...records].sort((a, b) => compareText(a.date, b.date));
+
+  const parts = [BYTE_ORDER_MARK, lines([header])];
+  for (let start = 0; start < ordered.length; start += ROWS_A_TURN) {
+    await pace(start / ordered.length);
+    const rows = ordered.slice(start, start + ROWS_A_TURN).flatMap((record) => {
+      const vehicle = owners.get(record.vehicleId);
+      const cells = vehicle && cellsOf(record, vehicle);
+      return cells ? [COLUMNS.map((column) => cells[column])] : [];
+    });
+    parts.push(lines(rows));
+  }
+  return parts.join('');
+}

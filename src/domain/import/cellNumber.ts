@@ -1,0 +1,37 @@
+import { type LoneMark, readTypedNumber } from '../typedNumber';
+
+export type DecimalMark = '.' | ',';
+
+const MONEY = String.raw`[A-Z]{0,2}\$|[€£¥₹₽₩₺฿]|[A-Z]{3}|(?:kr|zł|Kč|Ft|Fr|euros?)\.?`;
+const MEASURE = String.raw`kms?|mi|miles|[lL]|ltr?|lit(?:er|re|ro)s?|litri|(?:US |UK )?gal(?:lons?)?|kWh|kg`;
+const WITH_UNIT = new RegExp(
+  String.raw`^(?:(?:${MONEY}) ?)?(-?[\d.,][\d.,' ’]*(?:[eE][-+]?\d+)?)(?:-|(?:${MONEY}|${MEASURE})(?: ?/ ?(?:${MEASURE}))?)?$`,
+);
+const BARE = /^[\d.,]+$/;
+const EXPONENT = /^\d+([.,]\d+)?e[-+]?\d+$/i;
+const TWO_READINGS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+/** The number alone, without a currency or unit typed beside it. */
+const figureOf = (cell: string) => (BARE.test(cell) ? cell : WITH_UNIT.exec(cell.normalize('NFKC'))?.[1]?.trim());
+
+/** The decimal mark that this number proves; `1,234` proves none. */
+export function markShownBy(cell: string): DecimalMark | null {
+  const figure = figureOf(cell);
+  if (!figure || TWO_READINGS.test(figure)) return null;
+  const mark = /([.,])\d+$/.exec(figure)?.[1] as DecimalMark | undefined;
+  return mark && figure.indexOf(mark) === figure.lastIndexOf(mark) ? mark : null;
+}
+
+/** `meaningOf` is called only for a number such as `1,234`, with its mark. Null if it can't be read. */
+export function readCellNumber(cell: string, meaningOf: (mark: DecimalMark) => LoneMark): number | null {
+  const signed = figureOf(cell);
+  if (!signed) return null;
+  const figure = signed.replace(/^-/, '');
+  const mark = TWO_READINGS.exec(figure)?.[1] as DecimalMark | undefined;
+  const value = EXPONENT.test(figure)
+    ? Number(figure.replace(',', '.'))
+    : readTypedNumber(figure, mark ? meaningOf(mark) : 'decimal');
+  return value && figure !== signed ? -value : value;
+}
+
+export const plainNumber = (cell: string) => readCellNumber(cell, () => 'decimal');

@@ -1,0 +1,103 @@
+import { LIMITS } from '../../limits';
+import { carFactsOf, expenseOf, fillOf, jobOf } from '../entries';
+import { RowFault } from '../faults';
+import { columnsNamed, matchColumns } from '../matchColumns';
+import type { Columns, Field } from '../model';
+import type { RowReader } from '../rowReader';
+import { distanceUnitIn, flagIn, keyOf } from '../words';
+import { hashedSection, type Layout, type LogFormat } from './format';
+
+const SECTIONS = {
+  fills: /^(refuell?ing|(re)?abastec|repostaje|riforniment|ravitaill|plein|betank|tank|заправк)/,
+  expenses: /^(expense|despesa|gasto|spes[ae]|depense|ausgabe|uitgave|kosten|расход)/,
+  services: /^(servi[cz]|entretien|wartung|onderhoud|сервис)/,
+  vehicles: /^(vehic|veic|fahrzeug|voertuig)/,
+};
+
+const blockOf = (block: '' | 2 | 3) =>
+  (['fuel', 'unitPrice', 'total', 'quantity', 'full'] as const).map((field) => `${field}${block}` as const);
+
+/** The station's place in the layouts that are known, by their width. */
+const stationAt = (width: number) => (width > 29 ? 24 : width > 27 ? 23 : width > 21 ? 19 : 18);
+
+/** Headers are translated and repeat, so columns go by position. The website's files begin with the vehicle. */
+const byPosition =
+  (fields: Field[], extras: (width: number) => Columns = () => ({})) =>
+  (header: string[]): Columns => {
+    const start = /\(.+\)/.test(header[1] ?? '') && !/\(.+\)/.test(header[0] ?? '') ? 1 : 0;
+    const width = header.findLastIndex((name) => keyOf(name) !== '') + 1 - start;
+    const placed = {
+      note: width - 1,
+      ...extras(width),
+      ...Object.fromEntries(fields.map((field, index) => [field, index])),
+    };
+    const columns: Columns = Object.fromEntries(Object.entries(placed).map(([field, index]) => [field, index + start]));
+    const named = matchColumns(header, []);
+    return {
+      ...columns,
+      place: fields.includes('place') ? columns.place : (named.place ?? columns.place),
+      note: named.note ?? columns.note,
+      vehicle: start ? 0 : named.vehicle,
+    };
+  };
+
+/** In a language that isn't known here, an unused fuel's flag shows the word for no. */
+function isFull(row: RowReader, field: Field) {
+  const known = flagIn(row.cell(field));
+  if (known === null && (row.cell('fuel3') || !row.cell('full3'))) throw new RowFault('badWord', row.cell(field));
+  return known ?? row.cell(field) !== row.cell('full3');
+}
+
+const fills: Layout = {
+  section: SECTIONS.fills,
+  holdsFills: true,
+  columns: byPosition(['odometer', 'date', ...blockOf(''), ...blockOf(2), ...blockOf(3)], (width) => ({
+    place: stationAt(width),
+    ...(width === 29 && { note: 27 }),
+  })),
+  read(row) {
+    // The website heads litres with "gal" too, so gallons beside kilometres prove nothing.
+    const isDoubtful =
+      row.statedUnit('quantity') === 'gallons' && distanceUnitIn(row.table.headerOf('odometer')) === 'km';
+    const volumeUnit = isDoubtful ? row.file.ask('volumeUnit', row.cell('quantity')) : null;
+    return (['', 2, 3] as const)
+      .filter((block) => !block || row.code(`quantity${block}`))
+      .map((block) => fillOf(row, { block, volumeUnit, fullTank: isFull(row, `full${block}`) }));
+  },
+};
+
+const costColumns = byPosition(['odometer', 'date', 'total', 'title', 'place']);
+
+const vehicleColumns = columnsNamed({
+  make: 'make|manufacturer|brand|marca|marque|marke|merk',
+  model: 'model|modelo|modele|modello|modell',
+  year: 'year|ano|annee|anno|jahr|baujahr|jaar',
+  code: 'plate|licenseplate|placa|matricula|targa|kennzeichen|kenteken',
+});
+
+export const drivvo: LogFormat = {
+  app: 'Drivvo',
+  opensWith(cells) {
+    const name = keyOf(hashedSection(cells) ?? '');
+    return !cells[0]?.includes(' ') && Object.values(SECTIONS).some((pattern) => pattern.test(name));
+  },
+  sectionName: hashedSection,
+  // Its header has `"name" 2,` and it doesn't double a quote that ends a text.
+  mend: (text) => text.replace(/([^",;])" ([23])(?=[,;]")/g, '$1 $2"').replace(/([^,;\t"\n])""(?=[,;]"|$)/gm, '$1"""'),
+  itemised: true,
+  layouts: [
+    fills,
+    { section: SECTIONS.expenses, columns: costColumns, read: (row) => [expenseOf(row)] },
+    { section: SECTIONS.services, columns: costColumns, read: (row) => [jobOf(row)] },
+    {
+      section: SECTIONS.vehicles,
+      readFirst: true,
+      columns: (header) => ({ ...vehicleColumns(header), vehicle: 0 }),
+      read(row) {
+        const car = Object.assign(row.car, carFactsOf(row), { plate: row.text(['code'], LIMITS.plateLength) });
+        if (row.table.rows.length === 1) row.file.car = car;
+        return [];
+      },
+    },
+  ],
+};

@@ -1,0 +1,44 @@
+import type { Columns, Entry, Row } from '../model';
+import type { RowReader } from '../rowReader';
+import { keyOf } from '../words';
+
+/** One kind of table, and how its rows become entries. */
+export type Layout = {
+  /** Matches the key of its section's name, in a file that has sections. */
+  section?: RegExp;
+  columns: (header: string[], rows: Row[]) => Columns;
+  read: (row: RowReader) => Entry[];
+  /** A row that is left out of such a table is a missed fill-up. */
+  holdsFills?: boolean;
+  /** It says something that the other sections need. */
+  readFirst?: boolean;
+};
+
+export type LogFormat = {
+  /** Null for a table of the user's own. */
+  app: string | null;
+  /** Whether this row is the format's header or, with sections, its first line. */
+  opensWith: (cells: string[]) => boolean;
+  /** The name of the section that this row starts, if it does. */
+  sectionName?: (cells: string[]) => string | null;
+  /** Turns the app's departures from CSV into CSV. */
+  mend?: (text: string) => string;
+  /** A row wider than its header has slipped, as with an unquoted decimal comma. */
+  fixedWidth?: boolean;
+  /** Its jobs are the items of a visit, each in a row. */
+  itemised?: boolean;
+  layouts: Layout[];
+};
+
+/** Each name is a key, or several with `|` between them. */
+export const hasHeaders =
+  (...names: string[]) =>
+  (cells: string[]) => {
+    const keys = cells.map(keyOf);
+    return names.every((name) => name.split('|').some((spelling) => keys.includes(spelling)));
+  };
+
+/** The text of a row that has only a first cell. */
+export const loneCell = (cells: string[]) => (cells.some((cell, index) => index > 0 && cell) ? '' : (cells[0] ?? ''));
+
+export const hashedSection = (cells: string[]) => /^#+ ?(\D.*)$/.exec(loneCell(cells))?.[1] ?? null;

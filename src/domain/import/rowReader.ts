@@ -1,0 +1,154 @@
+import { type Day, yearOf } from '../calendar';
+import { LIMITS } from '../limits';
+import type { LoneMark } from '../typedNumber';
+import { toCents, toMetres } from '../units';
+import type { DistanceUnit, VolumeUnit } from '../vocabulary';
+import { readCellDate } from './cellDate';
+import { type DecimalMark, readCellNumber } from './cellNumber';
+import { type RemarkReason, RowFault } from './faults';
+import type { FileContext, TableContext } from './fileContext';
+import type { Field, Row } from './model';
+import { currencyIn, distanceUnitIn, flagIn, quantityUnitIn } from './words';
+
+const NO_VALUE = /^[-–—]?$/;
+/** The apostrophe that keeps a spreadsheet from running a text as a formula. */
+const FORMULA_GUARD = /^'(?=['\s]*[=+\-@])/;
+
+const unitBeside = (cell: string) => cell.replace(/[\d.,]+/g, ' ').trim();
+
+/** Reads one row's cells by meaning. What can't be read throws a RowFault. */
+export class RowReader {
+  readonly line: number;
+
+  constructor(
+    private readonly row: Row,
+    readonly table: TableContext,
+    readonly file: FileContext,
+  ) {
+    this.line = row.line;
+  }
+
+  get car() {
+    return this.table.has('vehicle') ? this.file.carNamed(this.name('vehicle'), this.cell('plate')) : this.file.car;
+  }
+
+  cell(field: Field) {
+    return this.table.cellIn(this.row, field);
+  }
+
+  remark(reason: RemarkReason, detail = '') {
+    this.file.notices.push({ line: this.line, reason, detail });
+  }
+
+  /** Several fields become lines of one text. */
+  text(fields: Field[], limit: number = LIMITS.noteLength) {
+    const parts = fields.map((field) => this.cell(field).replace(FORMULA_GUARD, '').normalize('NFC'));
+    const text = [...new Set(parts)].filter(Boolean).join('\n');
+    if (text.length <= limit) return text;
+    this.remark('shortened', String(limit));
+    return text.slice(0, limit).replace(/[\ud800-\udbff]$/, '');
+  }
+
+  name(field: Field) {
+    return this.text([field], LIMITS.nameLength);
+  }
+
+  /** Null for an empty cell. */
+  flag(field: Field) {
+    const cell = this.cell(field);
+    if (NO_VALUE.test(cell)) return null;
+    const flag = flagIn(cell);
+    if (flag === null) throw new RowFault('badWord', cell);
+    return flag;
+  }
+
+  anyDay(field: Field): Day {
+    const cell = this.cell(field);
+    if (!cell) throw new RowFault('noDate');
+    const day = readCellDate(cell, () => this.file.dateOrder ?? this.file.ask('dateOrder', cell));
+    if (!day || yearOf(day) < LIMITS.firstYear) throw new RowFault('badDate', cell);
+    return day;
+  }
+
+  date() {
+    const day = this.anyDay('date');
+    if (day > this.file.today) throw new RowFault('futureDate', this.cell('date'));
+    return day;
+  }
+
+  /** An app's number for something, such as a kind of fuel. */
+  code(field: Field) {
+    return readCellNumber(this.cell(field), () => 'decimal');
+  }
+
+  number(field: Field, highest: number, meaningOf: (mark: DecimalMark) => LoneMark = () => 'decimal') {
+    const cell = this.cell(field);
+    if (NO_VALUE.test(cell)) return null;
+    const value = readCellNumber(cell, meaningOf);
+    if (value === null) throw new RowFault('badNumber', cell);
+    if (value < 0 || value > highest) throw new RowFault('outOfRange', cell);
+    return value;
+  }
+
+  metres(field: Field) {
+    const value = this.number(field, LIMITS.odometer, (mark) =>
+      this.table.markOf(field) === mark ? 'decimal' : 'thousands',
+    );
+    return value && toMetres(value, this.distanceUnit(field));
+  }
+
+  /** In whole units of the currency. */
+  price(field: Field) {
+    return this.number(field, LIMITS.amount, (mark) => {
+      const shown = this.table.markOf(field) ?? this.file.decimalMark;
+      const decimal = shown ?? (field.startsWith('unitPrice') ? mark : this.file.ask('decimalMark', this.cell(field)));
+      return decimal === mark ? 'decimal' : 'thousands';
+    });
+  }
+
+  cents(field: Field) {
+    const price = this.price(field);
+    return price && toCents(price);
+  }
+
+  currency() {
+    const named = this.cell('currency').toUpperCase();
+    if (/^[A-Z]{3}$/.test(named)) return named;
+    const { table } = this;
+    return (
+      currencyIn(`${named} ${this.cell('total')} ${this.cell('unitPrice')}`) ??
+      currencyIn(`${table.headerOf('total')} ${table.headerOf('unitPrice')}`) ??
+      this.file.homeCurrency
+    );
+  }
+
+  /** The nearest word on it wins: the cell, its row, the header, the vehicle, and last the user. */
+  private distanceUnit(field: Field): DistanceUnit {
+    const { car, table } = this;
+    const unit =
+      distanceUnitIn(unitBeside(this.cell(field))) ??
+      distanceUnitIn(this.cell('distanceUnit')) ??
+      distanceUnitIn(table.headerOf('odometer')) ??
+      distanceUnitIn(table.headerOf('trip')) ??
+      car.distanceUnit ??
+      this.file.ask('distanceUnit', this.cell(field));
+    car.distanceUnit ??= unit;
+    return unit;
+  }
+
+  /** What the row or its header says that the fuel is measured in. */
+  statedUnit(field: Field) {
+    return (
+      quantityUnitIn(unitBeside(this.cell(field))) ??
+      quantityUnitIn(this.cell('quantityUnit')) ??
+      quantityUnitIn(this.table.headerOf(field)) ??
+      quantityUnitIn(this.table.headerOf('unitPrice'))
+    );
+  }
+
+  volumeUnit(field: Field): VolumeUnit {
+    const stated = this.statedUnit(field);
+    if (stated === 'gallons') return this.file.ask('gallon', this.cell(field));
+    return stated === 'kWh' || stated === 'kg' ? 'L' : (stated ?? this.file.ask('volumeUnit', this.cell(field)));
+  }
+}

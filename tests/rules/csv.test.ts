@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { csvContent } from '@/db/reads/csvContent';
+import { CSV_LANGUAGES } from '@/domain/csv/csvWords';
+import { writeCsv } from '@/domain/csv/writeCsv';
+import { COST_CATEGORIES, FUELS, JOB_TYPES, VOLUME_UNITS } from '@/domain/vocabulary';
+import { LANGUAGES, localeOf } from '@/i18n/languages';
+
+import { importFile, TODAY, unpaced } from '../support/importing';
+import { openTestLog } from '../support/logbook';
+import { aFill, aJob, anExpense, aReading, aVehicle, km, storeRecords } from '../support/records';
+
+const NOTES = ['=1+1', '+33 6', '-5 off', '@home', "'=x", "'quoted", 'a;b, "c"\nd', 'Zoë 🚗', '=A1\nsecond'];
+const clio = aVehicle({ name: '=Clio' });
+const twin = aVehicle({ name: '=Clio', distanceUnit: 'mi' });
+const RECORDS = {
+  vehicle: [clio, twin],
+  fill: [
+    ...FUELS.map((fuel, index) =>
+      aFill(clio, { fuel, odometer: km(1000 + index), quantity: 41_237, note: NOTES[index] }),
+    ),
+    aFill(twin, { odometer: 12_345, total: 0, fullTank: false, station: '-Q8' }),
+    aFill(twin, { date: '2025-02-01', odometer: 1_987_345, total: null, missedBefore: true, excludedDistance: 5000 }),
+    aFill(twin, { date: '2025-03-01', odometer: km(3000), total: 7036, unitPrice: 1_759_000, confirmed: true }),
+  ],
+  job: JOB_TYPES.map((type, index) =>
+    aJob(clio, { type, cost: index * 100_050 || null, garage: 'Müller', note: NOTES[index + 2] }),
+  ),
+  expense: COST_CATEGORIES.map((category, index) =>
+    anExpense(twin, { category, amount: 123_400 + index, note: NOTES[index] }),
+  ),
+  reading: [aReading(clio, { date: '2025-04-01', odometer: 12_345_678 })],
+};
+
+async function exported(records, { language = 'en', volumeUnit = 'L', scope = {} } = {}) {
+  const book = await openTestLog({ today: TODAY });
+  await storeRecords(book.log, records);
+  const style = { language, locale: localeOf(language, []), currency: 'CHF', volumeUnit };
+  return { book, text: await writeCsv(await book.log.read((db) => csvContent(db, scope)), style, unpaced) };
+}
+
+const comparable = (rows) => rows.map(({ id, vehicleId, ...fields }) => JSON.stringify(fields)).sort();
+const tablesOf = ({ database }) =>
+  ['fills', 'jobs', 'expenses', 'readings'].map((table) =>
+    comparable(database.prepare(`select * from ${table}`).all()),
+  );
+
+test('the CSV is written in every language of the app', () => expect(CSV_LANGUAGES).toEqual(LANGUAGES));
+
+test.each(LANGUAGES)('the CSV reads back the same in %s, and adds nothing to its own log', async (language) => {
+  const { book, text } = await exported(RECORDS, {
+    language,
+    volumeUnit: VOLUME_UNITS[LANGUAGES.indexOf(language) % 3],
+  });
+  const result = await importFile(Buffer.from(text));
+  expect([result.app, result.questions, result.notices]).toEqual(['Vehicle Log', [], []]);
+  expect(tablesOf(result.book)).toEqual(tablesOf(book));
+  expect(result.vehicles.map(({ name }) => name)).toEqual(['=Clio', '=Clio (2)']);
+  expect((await importFile(Buffer.from(text), { into: book })).receipt.added).toBe(0);
+});
+
+test('any quantity and odometer reads back as stored', async () => {
+  const figures = fc.record({
+    odometer: fc.integer({ min: 1, max: 9e9 }),
+    quantity: fc.integer({ min: 100, max: 9e6 }),
+    total: fc.nat(1e9),
+  });
+  const property = fc.asyncProperty(
+    figures,
+    fc.constantFrom(clio, twin),
+    fc.constantFrom(...VOLUME_UNITS),
+    fc.constantFrom('en', 'de'),
+    async (fill, vehicle, volumeUnit, language) => {
+      const { text } = await exported({ vehicle: [vehicle], fill: [aFill(vehicle, fill)] }, { language, volumeUnit });
+      expect((await importFile(Buffer.from(text))).fills).toMatchObject([fill]);
+    },
+  );
+  await fc.assert(property, { seed: 6, numRuns: 40 });
+});
+
+test("a spreadsheet gets its locale's marks, the units and currency, and no formula", async () => {
+  const { text } = await exported(RECORDS, { language: 'de' });
+  expect(text).toMatch(/^\ufeffDatum;Fahrzeug;.*\r\n/);
+  expect(text).toContain('Tankung;Benzin;70,00;CHF;1000;km;41,237;L;');
+  const cells = Papa.parse(text, { delimiter: ';' }).data.flat();
+  expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
+});
+
+test('the CSV keeps to the chosen vehicles and months', async () => {
+  const records = { ...RECORDS, vehicle: [{ ...clio, archived: true }, twin] };
+  const days = async (scope) => (await exported(records, { scope })).text.match(/^2025-\d\d/gm);
+  expect(await days({ from: '2025-02' })).toEqual(['2025-02', '2025-03']);
+  expect(await days({ from: '2025-03', withArchived: true })).toEqual(['2025-03', '2025-04']);
+  expect(await days({ vehicleId: twin.id, from: '2025-02', to: '2025-02' })).toEqual(['2025-02']);
+});

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import { SINGLETON_IDS } from '@/domain/ids';
+import { occurrenceOf } from '@/domain/recurring';
+import { successorOf } from '@/domain/reminderSchedule';
+
+import { aFill, aJob, anExpense, aReading, aReminder, aSeries, aVehicle, km, premium } from './records';
+
+export const INVOICE = new TextEncoder().encode('%PDF-1.4\n% An invented invoice\n%%EOF\n');
+
+/** Invented records of every kind, which refer to one another in every way. The one attachment holds INVOICE. */
+export function everyRecord() {
+  const [fileId, contractId, garageId] = [randomUUID(), randomUUID(), randomUUID()];
+  const car = aVehicle();
+  const owned = () => ({ id: randomUUID(), vehicleId: car.id });
+  const job = aJob(car, { date: '2025-02-01', odometer: km(1200), cost: 18_000, garageId });
+  const series = aSeries(car, { endDate: '2025-04-30' });
+  const done = aReminder(car, { intervalMonths: 12, date: '2024-02-01', doneOn: job.date, doneBy: job.id });
+  const rental = {
+    renterName: 'Renter',
+    renterLicence: 'L-1',
+    renterContact: '',
+    price: 9000,
+    deposit: 0,
+    allowance: null,
+  };
+  const zones = [{ zone: 'front', condition: 'scratch', note: '', photoId: fileId }];
+  return {
+    vehicle: [car],
+    fill: [aFill(car, { odometer: km(500) }), aFill(car, { date: '2025-01-20', odometer: km(1000), note: 'Zoë' })],
+    job: [job],
+    reading: [aReading(car, { date: '2025-02-10', odometer: km(1500) })],
+    series: [series],
+    expense: [anExpense(car, { category: 'toll', amount: 350 }), { ...occurrenceOf(series, 1), amount: 5500 }],
+    reminder: [done, successorOf(done, job)],
+    attachment: [
+      {
+        id: fileId,
+        vehicleId: car.id,
+        ownerId: job.id,
+        fileType: 'application/pdf',
+        name: 'invoice.pdf',
+        bytes: INVOICE.length,
+      },
+    ],
+    contract: [
+      {
+        ...owned(),
+        id: contractId,
+        ...rental,
+        start: '2025-03-01T09:00',
+        end: '2025-03-03T09:00',
+        schedule: 'single',
+        state: 'completed',
+        pdfId: fileId,
+      },
+    ],
+    instalment: [{ ...owned(), contractId, dueDate: '2025-03-01', amount: 9000, paidAt: 1_740_820_000_000 }],
+    report: [
+      {
+        ...owned(),
+        contractId,
+        phase: 'return',
+        date: '2025-03-03',
+        odometer: km(1900),
+        fuelLevel: 50,
+        zones,
+        signatureId: fileId,
+        pdfId: fileId,
+        createdAt: 1,
+      },
+    ],
+    favourite: [
+      {
+        id: garageId,
+        providerId: 'node/1',
+        name: 'Garage',
+        lat: 1.5,
+        lng: 2.5,
+        services: ['tires'],
+        hours: '',
+        address: '',
+      },
+    ],
+    currency: [{ id: SINGLETON_IDS.currency, code: 'CHF' }],
+    lessor: [{ id: SINGLETON_IDS.lessor, name: 'Lessor', address: '', terms: 'No smoking' }],
+    entitlement: [premium()],
+  };
+}
