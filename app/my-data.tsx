@@ -1,0 +1,3 @@
+import { lazily } from '@/components/lazily';
+
+export default lazily(async () => (await import('@/features/backup/screens/MyDataScreen')).MyDataScreen);

@@ -1,0 +1,21 @@
+import { csvContent } from '@/db/reads/csvContent';
+import type { CostScope } from '@/db/reads/totals';
+import { writeCsv } from '@/domain/csv/writeCsv';
+import { ExplainedError } from '@/i18n/failureText';
+import { pacer } from '@/lib/pacer';
+import { shareFile } from '@/lib/shareFile';
+import { appStore } from '@/store/appStore';
+import { readLog } from '@/store/openLog';
+import { currentFormat } from '@/store/selectors';
+
+export async function shareCsv(scope: CostScope) {
+  const { t, locale, currency, volumeUnit, today } = currentFormat();
+  const { language } = appStore.getState().settings;
+  const content = await readLog((db) => csvContent(db, scope));
+  if (content.records.length === 0) throw new ExplainedError(t('csv.empty'));
+  await shareFile({
+    name: `vehicle-log-${today}.csv`,
+    mimeType: 'text/csv',
+    content: await writeCsv(content, { language, locale, currency, volumeUnit }, pacer()),
+  });
+}
