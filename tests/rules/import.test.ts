@@ -185,6 +185,14 @@ describe('a file saved again', () => {
     expect([contentOf(result), result.questions, result.notices]).toEqual([contentOf(await importFile(TABLE)), [], []]);
   });
 
+  test.each(['fuelio', 'drivvo', 'roadTrip'])(
+    'with a title in each section of %s gives the same result',
+    async (name) => {
+      const titled = FILES[name].replace(/^("?#.*|FUEL RECORDS|VEHICLE)$/gm, '$1\n# Exported: 2025\nMy log');
+      expect(contentOf(await importFile(titled))).toEqual(contentOf(await importFile(FILES[name])));
+    },
+  );
+
   test('asks where a date or an amount has two readings', async () => {
     const file = 'Date;Km-Stand;Litres;Total\n03/04/2025;100;40;1,234';
     const result = await importFile(file, { answers: { dateOrder: 'monthFirst', decimalMark: '.' } });

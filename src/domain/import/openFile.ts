@@ -35,11 +35,17 @@ export type Table = { layout: Layout; header: string[]; rows: Row[]; columns: Co
 export type OpenedFile = { format: LogFormat; tables: Table[]; notices: RowNotice[] };
 
 const ROWS_ABOVE_HEADER = 40;
+const ROWS_ABOVE_SECTION_HEADER = 8;
 
-const tableOf = (layout: Layout, header: string[], rows: Row[]): Table => ({
-  ...{ layout, header, rows },
-  columns: layout.columns(header, rows),
-});
+/** A row of units under the header belongs to it. */
+function tableOf(layout: Layout, header: string[], rows: Row[]): Table {
+  const columns = layout.columns(header, rows);
+  const units = rows[0]?.cells ?? [];
+  if (columns.date === undefined || units.some((cell) => /\d/.test(cell.replace('100', '')) || cell.length > 12))
+    return { layout, header, rows, columns };
+  const named = header.map((name, index) => (units[index] ? `${name} (${units[index]})` : name));
+  return { layout, header: named, rows: rows.slice(1), columns };
+}
 
 const isDataRow = ({ cells }: Row) =>
   cells.some(looksLikeDate) && cells.filter((cell) => plainNumber(cell) !== null).length >= 2;
@@ -58,11 +64,19 @@ function anyTable(rows: Row[]) {
 function singleTable(format: LogFormat, rows: Row[]) {
   const at = rows.slice(0, ROWS_ABOVE_HEADER).findIndex(({ cells }) => format.opensWith(cells));
   const { header, body } = at < 0 ? anyTable(rows) : { header: rows[at]?.cells ?? [], body: rows.slice(at + 1) };
-  // A row of units under the header belongs to it.
-  const [first] = body;
-  const units = first?.cells.every((cell) => !/\d\d/.test(cell) && cell.length <= 12) ? first.cells : null;
-  const named = header.map((name, index) => (units?.[index] ? `${name} (${units[index]})` : name));
-  return format.layouts.map((layout) => tableOf(layout, named, units ? body.slice(1) : body));
+  return format.layouts.map((layout) => tableOf(layout, header, body));
+}
+
+/** A title may stand above a section's header, which is the row that names the most columns. */
+function sectionTable(layout: Layout, rows: Row[]) {
+  const head = rows.slice(0, ROWS_ABOVE_SECTION_HEADER);
+  const firstData = head.findIndex(isDataRow);
+  const scores = head.slice(0, firstData > 0 ? firstData : undefined).map(({ cells }) => {
+    const named = Object.values(layout.columns(cells, [])).filter((index) => cells[index]);
+    return 100 * named.length + new Set(cells.filter((cell) => /^\D/.test(cell))).size;
+  });
+  const at = scores.indexOf(Math.max(...scores));
+  return tableOf(layout, rows[at]?.cells ?? [], rows.slice(at + 1));
 }
 
 function sectionTables(format: LogFormat, rows: Row[], notices: RowNotice[]) {
@@ -72,10 +86,10 @@ function sectionTables(format: LogFormat, rows: Row[], notices: RowNotice[]) {
     if (name) sections.push({ name, rows: [] });
     else sections.at(-1)?.rows.push(row);
   }
-  return sections.flatMap(({ name, rows: [header, ...body] }) => {
+  return sections.flatMap(({ name, rows: body }) => {
     const layout = format.layouts.find(({ section }) => section?.test(keyOf(name)));
-    if (layout) return header ? [tableOf(layout, header.cells, body)] : [];
-    for (const { line } of body) notices.push({ line, reason: 'notKept', detail: name });
+    if (layout) return [sectionTable(layout, body)];
+    for (const { line } of body.slice(1)) notices.push({ line, reason: 'notKept', detail: name });
     return [];
   });
 }

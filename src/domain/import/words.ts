@@ -8,7 +8,7 @@ export const wordsOf = (text: string) =>
     .replace(/[\s!-/:-@[-`{-~’]+/g, ' ')
     .trim();
 
-export const withoutBrackets = (text: string) => text.replace(/\([^()]*\)|\[[^[\]]*\]/g, ' ');
+export const withoutBrackets = (text: string) => text.normalize('NFKC').replace(/\([^()]*\)|\[[^[\]]*\]/g, ' ');
 
 /** The same for `Odo (km)`, `ODO` and `odo_`. */
 export const keyOf = (text: string) => wordsOf(withoutBrackets(text)).replace(/ /g, '');

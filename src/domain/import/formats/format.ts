@@ -41,4 +41,4 @@ export const hasHeaders =
 /** The text of a row that has only a first cell. */
 export const loneCell = (cells: string[]) => (cells.some((cell, index) => index > 0 && cell) ? '' : (cells[0] ?? ''));
 
-export const hashedSection = (cells: string[]) => /^#+ ?(\D.*)$/.exec(loneCell(cells))?.[1] ?? null;
+export const hashedSection = (cells: string[]) => /^#+ ?([^\d:#]+)$/.exec(loneCell(cells))?.[1] ?? null;

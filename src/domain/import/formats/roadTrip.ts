@@ -5,14 +5,17 @@ import { categoryIn, currencyIn, distanceUnitIn, keyOf, workTypeIn } from '../wo
 import { loneCell, type LogFormat } from './format';
 
 const COMMON = { date: 'date', odometer: 'odometer', note: 'note', place: 'location', currency: 'currencycode' };
-const SECTION_NAME = /^([A-Z][A-Z ]{3,}|fuel records|maintenance records|road trips|vehicle|tire log|valuations)$/;
+const KNOWN_SECTION = /^(FUEL RECORDS|MAINTENANCE RECORDS|ROAD TRIPS|VEHICLE|TIRE LOG|VALUATIONS)$/;
 
 export const roadTrip: LogFormat = {
   app: 'Road Trip',
   opensWith: (cells) => /^road trip csv/i.test(cells[0] ?? ''),
   sectionName(cells) {
     const name = loneCell(cells);
-    return SECTION_NAME.test(name) || SECTION_NAME.test(name.toLowerCase()) ? name : null;
+    if (/^[A-Z][A-Z ]{3,}$/.test(name) || KNOWN_SECTION.test(name.toUpperCase())) return name;
+    // A column that was added in a spreadsheet may put something beside a section's name.
+    const written = cells.filter(Boolean);
+    return (written.length <= 2 && written.find((cell) => KNOWN_SECTION.test(cell))) || null;
   },
   layouts: [
     {
