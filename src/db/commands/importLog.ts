@@ -1,7 +1,7 @@
 import type { ForeignLog } from '@/domain/import/model';
 import { recordCount } from '@/domain/import/plannedVehicle';
 import { IMPORTED_KINDS, type ImportedKind, type Planned } from '@/domain/import/sortRecords';
-import { type Pace, paceBetween } from '@/domain/pacing';
+import { forEachPaced, type Pace, paceBetween } from '@/domain/pacing';
 import type { VehicleRecord } from '@/domain/records';
 
 import { inBatches } from '../bulk';
@@ -52,6 +52,15 @@ export async function importLog(
     formerCurrency: changesCurrency ? settings.currency : null,
   };
 
+  // In order, each id lands beside the last in SQLite's indexes, and a batch touches few pages.
+  const ids: string[] = [];
+  await forEachPaced(
+    Array.from({ length: total }),
+    () => pace(PLANNING_SHARE),
+    () => ids.push(tx.newId()),
+  );
+  ids.sort().reverse();
+
   for (const { existing, vehicle, records, isInOrder } of plan.vehicles.filter(addsAnything)) {
     const vehicleId = existing?.id ?? tx.newId();
     const isChanged = existing && GAINED_FIELDS.some((field) => existing[field] !== vehicle[field]);
@@ -64,7 +73,7 @@ export async function importLog(
     for (const kind of IMPORTED_KINDS) {
       for (const batch of inBatches<Planned<ImportedKind>>(records[kind], RECORDS_A_BATCH)) {
         await paceBetween(pace, PLANNING_SHARE, 1)(receipt.added / total);
-        const placed = batch.map((record) => ({ ...record, id: tx.newId(), vehicleId }));
+        const placed = batch.map((record) => ({ ...record, id: ids.pop() ?? tx.newId(), vehicleId }));
         await tx.put(kind, placed);
         // Figures are worked out in steps too, unless there are marks: those need the whole log each time.
         if (isInOrder) await tx.settle();
