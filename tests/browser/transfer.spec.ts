@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { unzipSync } from 'fflate';
 
+import { twoCars } from '../support/garage';
 import { button, choose, expect, openWith, shown, test } from './support/app';
 import { pickFile } from './support/pickFile';
 
@@ -58,4 +59,18 @@ test('an archive is restored, and downloads again with the same records and file
   await pickFile(page, 'Restore an archive', 'again.zip', again);
   await button(page, 'Restore').click();
   await expect(shown(page, 'Your log already has every record in this archive.')).toBeVisible();
+});
+
+test('the CSV export is behind the Paywall, and then holds the chosen records', async ({ page }) => {
+  await openWith(page, twoCars(), { path: '/settings' });
+  await button(page, 'Export').click();
+  await button(page, 'Get Premium').click();
+  await page.getByRole('radio', { name: 'All' }).click();
+  await choose(page, 'Vehicle', 'Clio');
+  const download = page.waitForEvent('download');
+  await button(page, 'Export CSV').click();
+  const csv = readFileSync(await (await download).path(), 'utf8');
+  expect(csv.match(/Ring road/g)).toHaveLength(7);
+  expect(csv).toContain('EUR');
+  expect(csv).not.toContain('Kangoo');
 });

@@ -109,7 +109,7 @@ function QuestionBody({ text, yes, no, destructive, answer }: Question & { answe
           <Tap
             key={String(agreed)}
             onPress={() => answer(agreed)}
-            className="min-h-[3.25rem] max-w-full grow basis-32 items-center justify-center border-t border-line px-3 py-2"
+            className="min-h-[3.25rem] max-w-full grow items-center justify-center border-t border-line px-3 py-2"
           >
             <Txt
               weight="strong"

@@ -21,7 +21,7 @@ export function everyScreen() {
       '/export',
       '/nowhere',
     ],
-    ...['/garages', '/garages/favourites', '/widgets'],
+    ...['/garages', '/garages/favourites', '/widgets', '/import', '/my-data'],
     ...['fuel', 'maintenance', 'expenses', 'rentals'].map((tab) => `/vehicle/${car.id}?tab=${tab}`),
     ...[
       `/vehicle/form?id=${car.id}`,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActionButton } from '@/components/buttons';
 import { Page, ScrollArea } from '@/components/Page';
 import { Footnote } from '@/components/sections';
+import { exportCsv } from '@/features/csv';
 import { showDocument } from '@/features/documents';
 import { PremiumGate } from '@/features/premium';
 import { attempt } from '@/providers/attempt';
@@ -19,6 +20,7 @@ function ExportChoices() {
   const chosen = useScopeChoice();
   const [running, setRunning] = useState<string | null>(null);
   const exports = {
+    csv: () => exportCsv(chosen.scope),
     pdf: async () =>
       showDocument(await readLog((db) => costReport(db, format, chosen.scope, periodText(format, chosen.period)))),
   };
