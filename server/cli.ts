@@ -1,13 +1,14 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 
+import { resetCodeCommand } from './accounts/passwords';
 import { buildServer } from './app';
 import type { OperatorCommand } from './command';
 import { openServerDb } from './database';
 import { garageCommands } from './garages';
 import { readSettings } from './settings';
 
-const COMMANDS: Record<string, OperatorCommand> = { ...garageCommands };
+const COMMANDS: Record<string, OperatorCommand> = { 'reset-code': resetCodeCommand, ...garageCommands };
 
 async function main([name, ...args]: string[]) {
   const settings = readSettings(process.env);

@@ -2,34 +2,53 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
 import { garageMigrations, type GarageTables } from './garages';
+import { logFailure } from './problems';
 import type { ServerSettings } from './settings';
+import { accountMigrations, type AccountTables } from './tables';
 
-export type ServerDb = Kysely<GarageTables>;
+export type ServerDb = Kysely<AccountTables & GarageTables>;
 
 function sqliteIn(folder: string) {
-  mkdirSync(folder, { recursive: true });
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(folder, 'vehicle-log.db'));
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = ON');
+  // A push touches pages all over an index; rarer checkpoints copy each of them fewer times.
+  database.pragma('wal_autocheckpoint = 10000');
   return new SqliteDialect({ database });
+}
+
+function postgresAt(connectionString: string) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types });
+  // Without listeners a dropped connection would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', (error) => logFailure('database', error)));
+  return new PostgresDialect({ pool });
 }
 
 export async function openServerDb({
   DATABASE_URL,
   DATA_DIR,
 }: Pick<ServerSettings, 'DATABASE_URL' | 'DATA_DIR'>): Promise<ServerDb> {
-  const dialect = DATABASE_URL
-    ? new PostgresDialect({ pool: new pg.Pool({ connectionString: DATABASE_URL }) })
-    : sqliteIn(DATA_DIR);
-  const db: ServerDb = new Kysely({ dialect });
+  const db: ServerDb = new Kysely({ dialect: DATABASE_URL ? postgresAt(DATABASE_URL) : sqliteIn(DATA_DIR) });
   const { error } = await new Migrator({
     db,
-    provider: { getMigrations: async () => ({ ...garageMigrations }) },
+    allowUnorderedMigrations: true,
+    provider: { getMigrations: async () => ({ ...accountMigrations, ...garageMigrations }) },
   }).migrateToLatest();
   if (error) throw error;
   return db;
+}
+
+/** SQLite's log still holds the pages of what was deleted. PostgreSQL vacuums by itself. */
+export async function scrubDeleted(db: ServerDb) {
+  if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -3,6 +3,21 @@ import type { FastifyInstance } from 'fastify';
 
 const HASHED_NAME = /[-.][0-9a-f]{32}\./;
 
+const OWN_CONTENT = ["'self'", 'blob:', 'data:'];
+
+/** What the web build needs beyond helmet's defaults: SQLite's wasm, stored files, and plain HTTP on loopback. */
+export const WEB_APP_POLICY = {
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  workerSrc: ["'self'", 'blob:'],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: OWN_CONTENT,
+  imgSrc: OWN_CONTENT,
+  connectSrc: OWN_CONTENT,
+  frameSrc: ["'self'", 'blob:'],
+  objectSrc: ['blob:'],
+  upgradeInsecureRequests: null,
+};
+
 /** Serves the web build. A page that isn't a file is one of the app's routes. */
 export async function serveWebApp(app: FastifyInstance, root: string) {
   await app.register(fastifyStatic, {

@@ -1,0 +1,57 @@
+import multipart from '@fastify/multipart';
+import type { FastifyError, FastifyPluginAsync, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+
+import { checkedFileType } from '../../src/domain/fileType';
+import { LIMITS } from '../../src/domain/limits';
+import { recordId } from '../../src/domain/records';
+import { pullRequestSchema } from '../../src/domain/syncProtocol';
+import type { Services } from '../accounts/routes';
+import { checked, logFailure, Rejection } from '../problems';
+import { purgeDiscardedFiles, storedFile, storeFile } from './files';
+import { pullChanges } from './pull';
+import { pushChanges } from './push';
+
+const PURGE_EVERY_MS = 3_600_000;
+
+const fileAddress = z.object({ id: recordId });
+const uploadSchema = fileAddress.extend({ file: z.instanceof(Buffer) });
+
+async function readUpload(request: FastifyRequest) {
+  const parts = new Map<string, unknown>();
+  try {
+    for await (const part of request.parts()) parts.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+  } catch (error) {
+    // The parser's own errors have no status, but they are all about the request.
+    throw (error as FastifyError).statusCode ? error : new Rejection('invalid', 'The multipart body is malformed.');
+  }
+  return checked(uploadSchema, Object.fromEntries(parts));
+}
+
+export const syncRoutes: FastifyPluginAsync<Services> = async (app, { db, settings: { QUOTA_MB } }) => {
+  await app.register(multipart, { limits: { fileSize: LIMITS.attachmentBytes, files: 1, fields: 4, fieldSize: 1024 } });
+
+  const purge = () => purgeDiscardedFiles(db).catch((error: unknown) => logFailure('purge', error));
+  await purge();
+  const purging = setInterval(purge, PURGE_EVERY_MS);
+  app.addHook('onClose', async () => clearInterval(purging));
+
+  app.post('/sync/push', { bodyLimit: LIMITS.pushBytes }, async ({ userId, body }, reply) =>
+    reply.type('application/json').send(await pushChanges(db, userId, body, QUOTA_MB)),
+  );
+
+  app.get('/sync/pull', async ({ userId, query }, reply) =>
+    reply.type('application/json').send(await pullChanges(db, userId, checked(pullRequestSchema, query))),
+  );
+
+  app.post('/attachments', async (request) => {
+    const { id, file } = await readUpload(request);
+    await storeFile(db, request.userId, { id, content: file }, QUOTA_MB);
+    return { remotePath: `/attachments/${id}` };
+  });
+
+  app.get('/attachments/:id', async ({ userId, params }, reply) => {
+    const { content } = await storedFile(db, userId, checked(fileAddress, params).id);
+    return reply.type(checkedFileType(content)).header('Content-Disposition', 'attachment').send(content);
+  });
+};

@@ -1,0 +1,103 @@
+import { isObjection, problemCodeOf, RequestFailure } from '@/api/client';
+import { SessionOver } from '@/api/signedIn';
+import { outboxCounts, requeueRefused } from '@/db/outbox';
+
+import { type FileLink, filesToUpload, uploadFile } from './files';
+import { type RecordLink, syncRecords } from './records';
+import { Repeater } from './repeater';
+import type { SyncStatus } from './status';
+
+const EVERY_MS = 60_000;
+// Lets the screen show a save first, and gathers a burst of writes.
+const AFTER_WRITE_MS = 400;
+
+export type Ending = 'sessionOver' | 'accountDeleted';
+
+type Options = FileLink &
+  Pick<RecordLink, 'now'> & { onStatus: (change: Partial<SyncStatus>) => void; onEnded: (ending: Ending) => void };
+
+/** Keeps one logbook in step with its account. Files go by themselves, so that a slow one holds no record up. */
+export function startSync(options: Options) {
+  const { logbook, now, onEnded } = options;
+  const refusedFiles = new Set<string>();
+  let afterWrite: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
+
+  const report = (change: Partial<SyncStatus>) => stopped || options.onStatus(change);
+  const onObjection = (error: unknown) => problemCodeOf(error) === 'quotaExceeded' && report({ overQuota: true });
+
+  async function reportBacklog(change: Partial<SyncStatus> = {}) {
+    const { queued, refused } = await logbook.read(outboxCounts);
+    const files = await filesToUpload(options);
+    const failedFileIds = files.filter(({ uploadState }) => uploadState === 'failed').map(({ id }) => id);
+    const backlog = { unsent: queued + refused + files.length, failed: refused + failedFileIds.length, failedFileIds };
+    report({ ...change, ...backlog });
+    return backlog;
+  }
+
+  function passOnEnding(error: unknown) {
+    if (stopped) return;
+    if (error instanceof SessionOver) onEnded('sessionOver');
+    if (problemCodeOf(error) === 'accountDeleted') onEnded('accountDeleted');
+  }
+
+  const uploads = new Repeater(async () => {
+    // Those that failed go last, so that one bad file can't hold up the rest.
+    const files = (await filesToUpload(options)).sort((a, b) => b.uploadState.localeCompare(a.uploadState));
+    for (const file of files.filter(({ id }) => !refusedFiles.has(id))) {
+      try {
+        await uploadFile(options, file);
+      } catch (error) {
+        passOnEnding(error);
+        if (!isObjection(error)) throw error;
+        refusedFiles.add(file.id);
+        onObjection(error);
+      } finally {
+        await reportBacklog();
+      }
+    }
+  }, EVERY_MS);
+
+  const records = new Repeater(async () => {
+    await reportBacklog({ running: true });
+    const ended = { running: false, progress: null };
+    try {
+      await syncRecords({ ...options, onObjection, onProgress: (progress) => report({ progress }) });
+    } catch (error) {
+      passOnEnding(error);
+      await reportBacklog({ ...ended, trouble: error instanceof RequestFailure && !error.status ? 'offline' : 'server' });
+      throw error;
+    }
+    await reportBacklog({ ...ended, trouble: null, syncedAt: now() });
+    uploads.unlessBackingOff();
+  }, EVERY_MS);
+
+  const stopListening = logbook.onChange(({ origin }) => {
+    if (origin === 'sync') return;
+    clearTimeout(afterWrite);
+    afterWrite = setTimeout(() => {
+      records.unlessBackingOff();
+      reportBacklog().catch(() => report({ trouble: 'server' }));
+    }, AFTER_WRITE_MS);
+  });
+
+  const syncNow = () => records.now().then(() => uploads.now());
+  void records.now();
+
+  return {
+    syncNow,
+    countUnsent: async () => (await reportBacklog()).unsent,
+    async retryFailed() {
+      refusedFiles.clear();
+      report({ overQuota: false });
+      await logbook.write(requeueRefused, 'sync');
+      await syncNow();
+    },
+    async stop() {
+      stopped = true;
+      stopListening();
+      clearTimeout(afterWrite);
+      await Promise.all([records.stop(), uploads.stop()]);
+    },
+  };
+}

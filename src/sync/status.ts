@@ -1,0 +1,23 @@
+export type SyncStatus = {
+  running: boolean;
+  /** From 0 to 1, during a sync of several pages. */
+  progress: number | null;
+  syncedAt: number | null;
+  trouble: 'offline' | 'server' | null;
+  /** Records and files that exist only on this device, the failed ones included. */
+  unsent: number;
+  failed: number;
+  failedFileIds: string[];
+  overQuota: boolean;
+};
+
+export const NOT_SYNCED: SyncStatus = {
+  running: false,
+  progress: null,
+  syncedAt: null,
+  trouble: null,
+  unsent: 0,
+  failed: 0,
+  failedFileIds: [],
+  overQuota: false,
+};
