@@ -1,3 +1,7 @@
 import type { PluginList } from './pluginList';
 
-export const accountPlugins: PluginList = [['expo-secure-store', { faceIDPermission: false }]];
+// Google is offered on Android only, where it needs no plugin.
+export const accountPlugins: PluginList = [
+  ['expo-secure-store', { faceIDPermission: false }],
+  process.env.EXPO_PUBLIC_APPLE_SIGN_IN ? 'expo-apple-authentication' : './plugins/withoutAppleSignIn',
+];

@@ -1,15 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { AccountHolder } from '@/domain/credentials';
+
 export type AccountState = {
   /** Names the database and files in use; null until the first screen has been passed. */
   profileKey: string | null;
+  /** Whose records these are; null while they are on this device only. It outlasts a session that the server ended. */
+  holder: AccountHolder | null;
+  signedIn: boolean;
 };
 
-const initialState: AccountState = { profileKey: null };
+export const NO_ACCOUNT: AccountState = { profileKey: null, holder: null, signedIn: false };
 
 export const accountSlice = createSlice({
   name: 'account',
-  initialState,
+  initialState: NO_ACCOUNT,
   reducers: {
     accountChanged: (state, { payload }: PayloadAction<Partial<AccountState>>) => ({ ...state, ...payload }),
   },

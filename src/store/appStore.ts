@@ -5,12 +5,14 @@ import { accountSlice } from './account';
 import { queryCache } from './queryCache';
 import { runtimeSlice } from './runtime';
 import { settingsSlice } from './settings';
+import { syncSlice } from './syncStatus';
 
 export const appStore = configureStore({
   reducer: {
     settings: settingsSlice.reducer,
     account: accountSlice.reducer,
     runtime: runtimeSlice.reducer,
+    sync: syncSlice.reducer,
     queries: queryCache.reducer,
   },
   // A cached query is named by its function.

@@ -27,17 +27,23 @@ export async function keepFile({ name, content }: PickedFile, id = newId()): Pro
   return file;
 }
 
-export async function fileUri(file: FileRef) {
-  const uri = await currentShelf().uri(shelfName(file));
-  if (!uri) throw new Refusal({ code: 'fileMissing' });
-  return uri;
+/** A file that another device attached is downloaded when it is first wanted. */
+async function fromShelf<T>(file: FileRef, how: (shelf: ReturnType<typeof fileShelf>, name: string) => Promise<T | null>) {
+  const shelf = currentShelf();
+  let found = await how(shelf, shelfName(file));
+  if (!found && appStore.getState().account.signedIn) {
+    await (await import('./accountSync')).fetchFile(file).catch((cause: unknown) => {
+      throw new Refusal({ code: 'fileMissing' }, { cause });
+    });
+    found = await how(shelf, shelfName(file));
+  }
+  if (!found) throw new Refusal({ code: 'fileMissing' });
+  return found;
 }
 
-export async function fileContent(file: FileRef) {
-  const content = await currentShelf().read(shelfName(file));
-  if (!content) throw new Refusal({ code: 'fileMissing' });
-  return content;
-}
+export const fileUri = (file: FileRef) => fromShelf(file, (shelf, name) => shelf.uri(name));
+
+export const fileContent = (file: FileRef) => fromShelf(file, (shelf, name) => shelf.read(name));
 
 const idOf = (name: string) => name.replace(/\.\w+$/, '');
 

@@ -7,7 +7,9 @@ import { newId } from '@/lib/newId';
 import { notifier } from '@/lib/notifier';
 import { deleteSqlite, openSqlite } from '@/lib/sqlite';
 import { onStorageBusy } from '@/lib/storageClaim';
+import { tokenVault } from '@/lib/tokenVault';
 
+import { NO_ACCOUNT } from './account';
 import { appStore } from './appStore';
 import { currentLogbook, setLogbook } from './openLog';
 import { queryCache } from './queryCache';
@@ -62,19 +64,21 @@ export async function startProfile() {
   const profileKey = appStore.getState().account.profileKey ?? newId();
   void openProfile(profileKey);
   await changeAccount({ profileKey });
+  return profileKey;
 }
 
-/** Erases the current user's records, files and alerts from this device. */
+/** Erases the current user's records, files, tokens and alerts from this device. */
 export async function eraseProfile() {
   const { profileKey } = appStore.getState().account;
   if (!profileKey) return;
   const logbook = await currentLogbook();
-  await changeAccount({ profileKey: null });
+  await changeAccount(NO_ACCOUNT);
   await logbook.close();
   setLogbook(null);
   await Promise.all([
     deleteSqlite(profileKey),
     fileShelf(profileKey).clear(),
+    tokenVault(profileKey).clear(),
     notifier.cancelAll(),
     changeSettings({ activeVehicleId: null }),
   ]);

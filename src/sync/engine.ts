@@ -16,6 +16,13 @@ export type Ending = 'sessionOver' | 'accountDeleted';
 type Options = FileLink &
   Pick<RecordLink, 'now'> & { onStatus: (change: Partial<SyncStatus>) => void; onEnded: (ending: Ending) => void };
 
+export async function backlogOf(link: FileLink) {
+  const { queued, refused } = await link.logbook.read(outboxCounts);
+  const files = await filesToUpload(link);
+  const failedFileIds = files.filter(({ uploadState }) => uploadState === 'failed').map(({ id }) => id);
+  return { unsent: queued + refused + files.length, failed: refused + failedFileIds.length, failedFileIds };
+}
+
 /** Keeps one logbook in step with its account. Files go by themselves, so that a slow one holds no record up. */
 export function startSync(options: Options) {
   const { logbook, now, onEnded } = options;
@@ -27,12 +34,7 @@ export function startSync(options: Options) {
   const onObjection = (error: unknown) => problemCodeOf(error) === 'quotaExceeded' && report({ overQuota: true });
 
   async function reportBacklog(change: Partial<SyncStatus> = {}) {
-    const { queued, refused } = await logbook.read(outboxCounts);
-    const files = await filesToUpload(options);
-    const failedFileIds = files.filter(({ uploadState }) => uploadState === 'failed').map(({ id }) => id);
-    const backlog = { unsent: queued + refused + files.length, failed: refused + failedFileIds.length, failedFileIds };
-    report({ ...change, ...backlog });
-    return backlog;
+    report({ ...change, ...(await backlogOf(options)) });
   }
 
   function passOnEnding(error: unknown) {
@@ -86,7 +88,6 @@ export function startSync(options: Options) {
 
   return {
     syncNow,
-    countUnsent: async () => (await reportBacklog()).unsent,
     async retryFailed() {
       refusedFiles.clear();
       report({ overQuota: false });

@@ -1,8 +1,6 @@
-import type { ReactNode } from 'react';
-
-export const AccountCard = (): ReactNode => null;
-export const AccountRows = (): ReactNode => null;
-export const SignInOptions = (): ReactNode => null;
-export const SyncNotice = (): ReactNode => null;
-export const UploadMark = (_: { attachmentId: string }): ReactNode => null;
-export const AccountKeeper = (): ReactNode => null;
+export { AccountCard } from './components/AccountCard';
+export { AccountKeeper } from './components/AccountKeeper';
+export { AccountRows } from './components/AccountRows';
+export { SignInOptions } from './components/SignInOptions';
+export { SyncNotice } from './components/SyncNotice';
+export { UploadMark } from './components/UploadMark';

@@ -1,0 +1,1 @@
+export { LostPasswordScreen as default } from '@/features/account/screens/LostPasswordScreen';

@@ -1,0 +1,1 @@
+export { NewAccountScreen as default } from '@/features/account/screens/CredentialsScreen';

@@ -1,0 +1,73 @@
+import { RequestFailure } from '@/api/client';
+import { SessionOver } from '@/api/signedIn';
+import { askYesNo } from '@/components/overlay/ask';
+import { admissionSchema, type AuthRequest, forgotAnswerSchema } from '@/domain/credentials';
+import { isOneOf } from '@/domain/vocabulary';
+import { ExplainedError } from '@/i18n/failureText';
+import type { PlatformAccount } from '@/lib/platformAccount';
+import { flash } from '@/providers/toast';
+import { askServer, countUnsent, deleteAccount, dropSession, enterAccount, signOut } from '@/store/accountSync';
+import { appStore } from '@/store/appStore';
+import { loadAccount } from '@/store/savedSlices';
+import { currentFormat } from '@/store/selectors';
+
+const EXPLAINED = ['emailTaken', 'wrongCredentials', 'wrongCode', 'tooManyAttempts', 'identityRefused', 'providerOff'] as const;
+
+function explain(error: unknown): never {
+  const { t } = currentFormat();
+  if (error instanceof SessionOver) throw new ExplainedError(t('account.sessionOver'));
+  if (!(error instanceof RequestFailure)) throw error;
+  const { code } = error.problem;
+  const cause = isOneOf(EXPLAINED, code) ? code : error.status ? 'server' : 'noAnswer';
+  throw new ExplainedError(t(`account.problem.${cause}`));
+}
+
+async function askToLeave(question: { title: string; yes: string; text: string }) {
+  const { t } = currentFormat();
+  const count = await countUnsent();
+  const text = count > 0 ? `${t('account.wouldLose', { count })} ${question.text}` : question.text;
+  return askYesNo({ ...question, text, destructive: true });
+}
+
+export async function signInBy<Action extends 'login' | 'register' | 'reset' | 'platform'>(
+  action: Action,
+  request: AuthRequest<Action>,
+) {
+  const { t } = currentFormat();
+  const admission = admissionSchema.parse(await askServer(action, request).catch(explain));
+  // Another tab may have signed in since this one loaded.
+  await loadAccount();
+  const { holder } = appStore.getState().account;
+  if (holder && holder.id !== admission.user.id) {
+    const text = t('account.switch.text', { name: holder.email ?? t('account.unnamed') });
+    if (!(await askToLeave({ title: t('account.switch.title'), yes: t('account.switch.yes'), text }))) {
+      dropSession(admission.refreshToken);
+      throw new ExplainedError(t('account.switch.kept'));
+    }
+  }
+  await enterAccount(admission);
+}
+
+/** Answers whether the user went through with it. */
+export async function signInWithPlatform({ provider, prove }: PlatformAccount) {
+  const proof = await prove();
+  if (proof) await signInBy('platform', { provider, ...proof });
+  return proof !== null;
+}
+
+export const askForResetCode = async (request: AuthRequest<'forgot'>) =>
+  forgotAnswerSchema.parse(await askServer('forgot', request).catch(explain));
+
+export async function confirmSignOut() {
+  const { t } = currentFormat();
+  const question = { title: t('account.signOut.title'), text: t('account.signOut.text'), yes: t('account.signOut.label') };
+  if (await askToLeave(question)) await signOut();
+}
+
+export async function confirmDeletion() {
+  const { t } = currentFormat();
+  const question = { title: t('account.delete.title'), text: t('account.delete.text'), yes: t('common.delete') };
+  if (!(await askYesNo({ ...question, destructive: true }))) return;
+  await deleteAccount().catch(explain);
+  flash(t('account.delete.done'));
+}

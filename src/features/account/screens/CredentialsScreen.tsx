@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/buttons';
+import { FormPage } from '@/components/form/FormPage';
+import { leaveScreen } from '@/components/goBack';
+import { authRequests } from '@/domain/credentials';
+import { useStored } from '@/store/appStore';
+import { useFormat } from '@/store/selectors';
+
+import { AuthIntro } from '../components/AuthIntro';
+import { EmailField, PasswordField } from '../components/credentialFields';
+import { PlatformButton } from '../components/PlatformButton';
+import { loadActions } from '../entrances';
+import { useAuthForm } from '../useAuthForm';
+
+function CredentialsScreen({ action }: { action: 'login' | 'register' }) {
+  const { t } = useFormat();
+  const email = useStored((state) => state.account.holder?.email ?? '');
+  const form = useAuthForm(authRequests[action], { email, password: '' }, async (request) => {
+    await (await loadActions()).signInBy(action, request);
+    leaveScreen();
+  });
+  const isNew = action === 'register';
+  const title = t(isNew ? 'account.register' : 'account.signIn');
+
+  // These screens replace one another, so that signing in leads back to where the user came from.
+  return (
+    <FormPage form={form} title={title} submitLabel={title}>
+      <AuthIntro />
+      <EmailField control={form.control} name="email" />
+      <PasswordField control={form.control} name="password" isNew={isNew} onDone={form.submit} />
+      <View className="gap-1 p-4">
+        <PlatformButton onSignedIn={leaveScreen} />
+        {!isNew && <ActionButton look="plain" label={t('account.forgot')} onPress={() => router.replace('/forgot-password')} />}
+        <ActionButton
+          look="plain"
+          label={t(isNew ? 'account.haveAccount' : 'account.noAccount')}
+          onPress={() => router.replace(isNew ? '/sign-in' : '/register')}
+        />
+      </View>
+    </FormPage>
+  );
+}
+
+export const EmailSignInScreen = () => <CredentialsScreen action="login" />;
+
+export const NewAccountScreen = () => <CredentialsScreen action="register" />;
