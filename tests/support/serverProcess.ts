@@ -7,10 +7,10 @@ import { join } from 'node:path';
 export const CLI = join(__dirname, '../../dist/server/cli.mjs');
 
 /** Runs the built server on a free loopback port, with a data folder of its own. */
-export async function startServerProcess(settings = {}) {
+export async function startServerProcess(settings = {}, program = [CLI]) {
   const dataDir = mkdtempSync(join(tmpdir(), 'vehicle-log-'));
   const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: dataDir, DATABASE_URL: '', ...settings };
-  const child = spawn(process.execPath, [CLI], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, program, { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', (text) => String(text).replace(/is at (\S+)/, (_, address) => resolve(address)));
