@@ -1,16 +1,19 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { useStored } from '@/store/appStore';
 import { type FileRef, fileUri } from '@/store/files';
 
 /** Undefined while it is looked up or fetched; null if it can't be had. */
 export function useFileUri({ id, fileType }: FileRef) {
   const [found, setFound] = useState<{ id: string; uri: string | null }>();
+  // Another device may still have been uploading it, so each sync tries a missing file again.
+  const retry = useStored((state) => found?.uri === null && state.sync.syncedAt);
   useEffect(() => {
     void fileUri({ id, fileType })
       .catch(() => null)
       .then((uri) => setFound({ id, uri }));
-  }, [id, fileType]);
+  }, [id, fileType, retry]);
   return found?.id === id ? found.uri : undefined;
 }
 
