@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, ne } from 'drizzle-orm';
 
 import type { Envelope } from '@/domain/envelope';
 import { type RecordKind, recordSchemas } from '@/domain/records';
@@ -9,6 +9,9 @@ import type { Db } from './connection';
 import { rowsById, versionsById } from './rows';
 import { attachments, versions } from './schema';
 import type { Transaction } from './transaction';
+
+// Far more than an answer takes to arrive.
+const CLOCK_SLACK_MS = 10 * 60_000;
 
 type Row = Record<string, unknown>;
 
@@ -52,6 +55,11 @@ export async function markRefused({ db }: Transaction, refused: Envelope[]) {
   const held = await versionsById(db, refused.map(({ id }) => id));
   const ids = refused.filter(({ id, writeId }) => held.get(id)?.writeId === writeId).map(({ id }) => id);
   await db.update(versions).set({ outbox: 'failed' }).where(isAmong(versions.id, ids));
+}
+
+/** Writes made while the clock ran fast would pass their lead on to every edit that follows them. */
+export async function capQueuedStamps({ db }: Transaction, serverNow: number) {
+  await db.update(versions).set({ updatedAt: serverNow }).where(and(isNotNull(versions.outbox), gt(versions.updatedAt, serverNow + CLOCK_SLACK_MS)));
 }
 
 export async function requeueRefused({ db }: Transaction) {

@@ -4,7 +4,7 @@ import { isObjection, problemCodeOf } from '@/api/client';
 import type { SignedInRequest } from '@/api/signedIn';
 import { deviceValue, serverClockOffset } from '@/db/deviceState';
 import type { Logbook } from '@/db/logbook';
-import { adoptVersions, markRefused, outboxCounts, queuedEnvelopes, requeueEverything } from '@/db/outbox';
+import { adoptVersions, capQueuedStamps, markRefused, outboxCounts, queuedEnvelopes, requeueEverything } from '@/db/outbox';
 import type { Envelope } from '@/domain/envelope';
 import { LIMITS } from '@/domain/limits';
 import { syncAnswerSchema } from '@/domain/syncProtocol';
@@ -35,6 +35,7 @@ async function sendAndAdopt(link: RecordLink, request: AxiosRequestConfig, from:
   const answer = syncAnswerSchema.parse(body);
   await link.logbook.write(async (tx) => {
     await adoptVersions(tx, answer.records, judged);
+    if (judged.length === 0) await capQueuedStamps(tx, answer.serverTime);
     // A push that followed straight on from the cursor need not be pulled back.
     const cursor = answer.since === from.cursor ? answer.cursor : from.cursor;
     await syncPosition.write(tx.db, { cursor, checkpoint: answer.checkpoint });

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import pg from 'pg';
+
+import { buildServer } from '../../server/app';
+import { openServerDb } from '../../server/database';
+import { readSettings } from '../../server/settings';
+
+export const PASSWORD = 'correct horse';
+export const JPEG = Buffer.from('\xff\xd8\xff a small photo', 'latin1');
+
+export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
+
+/** Settings for an empty database: on the PostgreSQL at TEST_DATABASE_URL if that is set, else SQLite. */
+export async function emptyStorage() {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'vehicle-log-'));
+  const remove = () => rmSync(DATA_DIR, { recursive: true, force: true });
+  if (!process.env.TEST_DATABASE_URL) return { storage: { DATA_DIR }, remove };
+  const url = new URL(process.env.TEST_DATABASE_URL);
+  const admin = new pg.Client({ connectionString: url.href });
+  await admin.connect();
+  url.pathname = `test_${randomUUID().slice(0, 8)}`;
+  await admin.query(`create database ${url.pathname.slice(1)}`);
+  await admin.end();
+  return { storage: { DATA_DIR, DATABASE_URL: url.href }, remove };
+}
+
+/** Requests to a running server. Answers are `{ status, body }`. */
+export function apiAt(url) {
+  async function send(method, path, { token = undefined, body = undefined, headers = {} } = {}) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(url + path, {
+      method,
+      headers: { ...(isJson && { 'content-type': 'application/json' }), ...(token && { authorization: `Bearer ${token}` }), ...headers },
+      body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
+    });
+    const text = Buffer.from(await response.arrayBuffer());
+    return { status: response.status, body: response.headers.get('content-type').includes('json') ? JSON.parse(String(text)) : text };
+  }
+  const auth = (action, body, headers = {}) => send('POST', `/auth/${action}`, { body, headers });
+
+  const as = ({ accessToken: token }) => ({
+    push: (records, more = {}) => send('POST', '/sync/push', { token, body: { records, ...more } }),
+    pull: (since = 0) => send('GET', `/sync/pull?since=${since}`, { token }),
+    download: (id) => send('GET', `/attachments/${id}`, { token }),
+    erase: () => send('DELETE', '/account', { token }),
+    upload(id, content = JPEG) {
+      const body = new FormData();
+      body.append('id', id);
+      body.append('file', new Blob([content]));
+      return send('POST', '/attachments', { token, body });
+    },
+  });
+
+  async function newUser(email = newEmail()) {
+    const { body } = await auth('register', { email, password: PASSWORD });
+    return { ...body, ...body.user, ...as(body) };
+  }
+  return { url, send, auth, as, newUser };
+}
+
+/** The real server in this process, on loopback, and a second connection to its database. */
+export async function openTestServer(environment = {}) {
+  const { storage, remove } = await emptyStorage();
+  const settings = readSettings({ SIGN_INS_A_MINUTE: '100000', ...storage, ...environment });
+  const app = await buildServer(settings);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const db = await openServerDb(settings);
+  async function close() {
+    app.server.closeAllConnections();
+    await Promise.all([app.close(), db.destroy()]);
+    remove();
+  }
+  return { ...apiAt(url), app, db, settings, close };
+}
+
+/** One server for a file or a `describe` block. */
+export function serverForTests(environment = () => ({})) {
+  const server = {};
+  beforeAll(async () => void Object.assign(server, await openTestServer(await environment())));
+  afterAll(() => server.close());
+  return server;
+}
+
+export const envelope = (kind, { id, ...data }, fields = {}) => ({
+  id,
+  kind,
+  vehicleId: kind === 'vehicle' ? id : (data.vehicleId ?? null),
+  updatedAt: 1000,
+  writeId: randomUUID(),
+  data,
+  ...fields,
+});
+
+export const rewritten = (before, fields) => ({ ...before, writeId: randomUUID(), updatedAt: before.updatedAt + 1, ...fields });
+
+export const aPhoto = (vehicle) => ({
+  id: randomUUID(),
+  vehicleId: vehicle.id,
+  ownerId: vehicle.id,
+  fileType: 'image/jpeg',
+  name: 'photo.jpg',
+  bytes: JPEG.length,
+});
+
+const USER_TABLES = ['records', 'checkpoints', 'clamped_writes', 'files'];
+
+/** Backs one account up, and returns the function that restores it. */
+export async function backUp(db, userId) {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  const rows = await Promise.all(USER_TABLES.map((table) => db.selectFrom(table).selectAll().where('user_id', '=', userId).execute()));
+  return async () => {
+    await db.updateTable('users').set(user).where('id', '=', userId).execute();
+    for (const [index, table] of USER_TABLES.entries()) {
+      await db.deleteFrom(table).where('user_id', '=', userId).execute();
+      if (rows[index].length > 0) await db.insertInto(table).values(rows[index]).execute();
+    }
+  };
+}
+
+/** Runs `work` with this process's clock moved on. */
+export async function later(milliseconds, work) {
+  const { now } = Date;
+  Date.now = () => now() + milliseconds;
+  try {
+    return await work();
+  } finally {
+    Date.now = now;
+  }
+}
+
+export const problem = (status, code) => ({ status, body: expect.objectContaining({ code, message: expect.any(String) }) });

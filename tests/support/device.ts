@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { AxiosError, getAdapter } from 'axios';
+import Sqlite from 'better-sqlite3';
+
+import { createHttpClient } from '@/api/client';
+import { signedInRequests } from '@/api/signedIn';
+import { Logbook } from '@/db/logbook';
+import { syncRecords } from '@/sync/records';
+
+import { PASSWORD } from './accountServer';
+import { sqliteConnection } from './logbook';
+
+export const noAnswer = () => new AxiosError('Network Error', 'ERR_NETWORK');
+
+export const answerOf = (status, data = '') => new AxiosError('Refused', 'ERR_BAD_REQUEST', undefined, undefined, { status, data });
+
+/** The app's logbook, client and sync code. `network` stands between it and the server; `skew` is its clock's error. */
+export async function openDevice(server, { email }, { skew = 0, newId = randomUUID } = {}) {
+  const shelf = new Map();
+  const device = {
+    skew,
+    shelf,
+    tokens: (await server.auth('login', { email, password: PASSWORD })).body,
+    database: new Sqlite(':memory:'),
+    network: (_request, deliver) => deliver(),
+    now: () => Date.now() + device.skew,
+    files: {
+      held: async (files) => files.filter(({ id }) => shelf.has(id)),
+      formPart: async ({ id }) => new Blob([shelf.get(id)]),
+      write: async ({ id }, content) => void shelf.set(id, Buffer.from(content)),
+    },
+    sync: () => syncRecords(device),
+    rows: (table) => device.database.prepare(`select * from ${table} order by id`).all(),
+    /** Keeps only what is on disk. */
+    async restart() {
+      const before = device.database;
+      device.database = new Sqlite(before.serialize());
+      before.close();
+      await launch();
+    },
+  };
+
+  async function launch() {
+    const http = createHttpClient(server.url);
+    http.defaults.proxy = false;
+    http.defaults.adapter = (request) => device.network(request, () => getAdapter('http')(request));
+    const vault = { read: async () => device.tokens, write: async (tokens) => void (device.tokens = tokens) };
+    device.request = signedInRequests(http, vault);
+    device.logbook = await Logbook.open(sqliteConnection(device.database), { now: device.now, newId });
+  }
+  await launch();
+  return device;
+}
