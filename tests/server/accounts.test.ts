@@ -6,7 +6,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { resetCodeCommand } from '../../server/accounts/passwords';
-import { aPhoto, envelope, later, newEmail, openTestServer, PASSWORD, problem, serverForTests } from '../support/accountServer';
+import { later, openTestServer, problem, serverForTests } from '../support/accountServer';
+import { aPhoto, envelope, newEmail, PASSWORD } from '../support/api';
 import { aVehicle } from '../support/records';
 
 const MINUTE = 60_000;

@@ -8,7 +8,8 @@ import { downloadFile } from '@/sync/files';
 import { Repeater } from '@/sync/repeater';
 import { NOT_SYNCED } from '@/sync/status';
 
-import { aPhoto, backUp, JPEG, later, serverForTests } from '../support/accountServer';
+import { backUp, later, serverForTests } from '../support/accountServer';
+import { aPhoto, JPEG } from '../support/api';
 import { answerOf, noAnswer, openDevice } from '../support/device';
 import { anExpense, aVehicle, premium, storeRecords } from '../support/records';
 

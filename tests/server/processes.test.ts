@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { apiAt, emptyStorage, envelope } from '../support/accountServer';
+import { emptyStorage } from '../support/accountServer';
+import { apiAt, envelope } from '../support/api';
 import { anExpense, aVehicle } from '../support/records';
 import { startServerProcess } from '../support/serverProcess';
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/domain/limits';
 
 import { purgeDiscardedFiles } from '../../server/sync/files';
-import { aPhoto, envelope, JPEG, later, problem, rewritten, serverForTests } from '../support/accountServer';
+import { later, problem, serverForTests } from '../support/accountServer';
+import { aPhoto, envelope, JPEG, rewritten } from '../support/api';
 import { anExpense, aVehicle } from '../support/records';
 
 const DAY = 24 * 3_600_000;

@@ -8,11 +8,7 @@ import pg from 'pg';
 import { buildServer } from '../../server/app';
 import { openServerDb } from '../../server/database';
 import { readSettings } from '../../server/settings';
-
-export const PASSWORD = 'correct horse';
-export const JPEG = Buffer.from('\xff\xd8\xff a small photo', 'latin1');
-
-export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
+import { apiAt } from './api';
 
 /** Settings for an empty database: on the PostgreSQL at TEST_DATABASE_URL if that is set, else SQLite. */
 export async function emptyStorage() {
@@ -26,40 +22,6 @@ export async function emptyStorage() {
   await admin.query(`create database ${url.pathname.slice(1)}`);
   await admin.end();
   return { storage: { DATA_DIR, DATABASE_URL: url.href }, remove };
-}
-
-/** Requests to a running server. Answers are `{ status, body }`. */
-export function apiAt(url) {
-  async function send(method, path, { token = undefined, body = undefined, headers = {} } = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(url + path, {
-      method,
-      headers: { ...(isJson && { 'content-type': 'application/json' }), ...(token && { authorization: `Bearer ${token}` }), ...headers },
-      body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
-    });
-    const text = Buffer.from(await response.arrayBuffer());
-    return { status: response.status, body: response.headers.get('content-type').includes('json') ? JSON.parse(String(text)) : text };
-  }
-  const auth = (action, body, headers = {}) => send('POST', `/auth/${action}`, { body, headers });
-
-  const as = ({ accessToken: token }) => ({
-    push: (records, more = {}) => send('POST', '/sync/push', { token, body: { records, ...more } }),
-    pull: (since = 0) => send('GET', `/sync/pull?since=${since}`, { token }),
-    download: (id) => send('GET', `/attachments/${id}`, { token }),
-    erase: () => send('DELETE', '/account', { token }),
-    upload(id, content = JPEG) {
-      const body = new FormData();
-      body.append('id', id);
-      body.append('file', new Blob([content]));
-      return send('POST', '/attachments', { token, body });
-    },
-  });
-
-  async function newUser(email = newEmail()) {
-    const { body } = await auth('register', { email, password: PASSWORD });
-    return { ...body, ...body.user, ...as(body) };
-  }
-  return { url, send, auth, as, newUser };
 }
 
 /** The real server in this process, on loopback, and a second connection to its database. */
@@ -84,27 +46,6 @@ export function serverForTests(environment = () => ({})) {
   afterAll(() => server.close());
   return server;
 }
-
-export const envelope = (kind, { id, ...data }, fields = {}) => ({
-  id,
-  kind,
-  vehicleId: kind === 'vehicle' ? id : (data.vehicleId ?? null),
-  updatedAt: 1000,
-  writeId: randomUUID(),
-  data,
-  ...fields,
-});
-
-export const rewritten = (before, fields) => ({ ...before, writeId: randomUUID(), updatedAt: before.updatedAt + 1, ...fields });
-
-export const aPhoto = (vehicle) => ({
-  id: randomUUID(),
-  vehicleId: vehicle.id,
-  ownerId: vehicle.id,
-  fileType: 'image/jpeg',
-  name: 'photo.jpg',
-  bytes: JPEG.length,
-});
 
 const USER_TABLES = ['records', 'checkpoints', 'clamped_writes', 'files'];
 

@@ -8,7 +8,7 @@ import { signedInRequests } from '@/api/signedIn';
 import { Logbook } from '@/db/logbook';
 import { syncRecords } from '@/sync/records';
 
-import { PASSWORD } from './accountServer';
+import { PASSWORD } from './api';
 import { sqliteConnection } from './logbook';
 
 export const noAnswer = () => new AxiosError('Network Error', 'ERR_NETWORK');
