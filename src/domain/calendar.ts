@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** `YYYY-MM-DD`: the same day in every time zone, and ordered as text. */
@@ -14,7 +15,8 @@ export const dayOf = (instant: Date | number): Day => lightFormat(instant, 'yyyy
 export const atHour = (day: Day, hour = 12) =>
   new Date(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)), hour);
 
-export const isRealDay = (text: string) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && dayOf(atHour(text)) === text;
+export const isRealDay = (text: string) =>
+  /^[12]\d{3}-\d\d-\d\d$/.test(text) && isExists(yearOf(text), Number(text.slice(5, 7)) - 1, Number(text.slice(8)));
 
 export const plusDays = (day: Day, days: number): Day => dayOf(addDays(atHour(day), days));
 
