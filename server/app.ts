@@ -40,10 +40,22 @@ export async function buildServer(settings: ServerSettings, webRoot?: string) {
   app.addHook('onClose', () => db.destroy());
   app.setErrorHandler(answerProblem);
   await app.register(helmet, { contentSecurityPolicy: { directives: WEB_APP_POLICY } });
-  if (settings.CORS_ORIGINS) await app.register(cors, { origin: settings.CORS_ORIGINS, methods: ['GET', 'POST', 'DELETE'] });
+  if (settings.CORS_ORIGINS)
+    await app.register(cors, { origin: settings.CORS_ORIGINS, methods: ['GET', 'POST', 'DELETE'] });
 
-  app.get('/health', () => db.selectFrom('secrets').select('name').execute().then(() => ({ ok: true })));
-  await app.register(accountApi, { db, settings, sessions: await openSessions(db), platforms: platformAccounts(settings) });
+  app.get('/health', () =>
+    db
+      .selectFrom('secrets')
+      .select('name')
+      .execute()
+      .then(() => ({ ok: true })),
+  );
+  await app.register(accountApi, {
+    db,
+    settings,
+    sessions: await openSessions(db),
+    platforms: platformAccounts(settings),
+  });
   await app.register(garageRoutes, { db });
   if (webRoot) await serveWebApp(app, webRoot);
   return app;

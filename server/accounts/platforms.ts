@@ -16,8 +16,16 @@ const refused = () => new Rejection('identityRefused', 'The identity token or it
 export function platformAccounts(settings: ServerSettings) {
   const { APPLE_URL, APPLE_CLIENT_ID = '', APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY = '' } = settings;
   const providers = {
-    apple: { issuer: APPLE_ISSUER, audience: APPLE_CLIENT_ID, keys: createRemoteJWKSet(new URL('/auth/keys', APPLE_URL)) },
-    google: { issuer: GOOGLE_ISSUERS, audience: settings.GOOGLE_CLIENT_ID, keys: createRemoteJWKSet(new URL(settings.GOOGLE_KEYS_URL)) },
+    apple: {
+      issuer: APPLE_ISSUER,
+      audience: APPLE_CLIENT_ID,
+      keys: createRemoteJWKSet(new URL('/auth/keys', APPLE_URL)),
+    },
+    google: {
+      issuer: GOOGLE_ISSUERS,
+      audience: settings.GOOGLE_CLIENT_ID,
+      keys: createRemoteJWKSet(new URL(settings.GOOGLE_KEYS_URL)),
+    },
   };
 
   async function askApple(path: string, fields: Record<string, string>) {

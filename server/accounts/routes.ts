@@ -20,7 +20,8 @@ const AUTH_BODY_BYTES = 32 * 1024;
 export const authRoutes: FastifyPluginAsync<Services> = async (app, { db, settings, sessions, platforms }) => {
   await app.register(rateLimit, {
     global: false,
-    errorResponseBuilder: (_, { after }) => new Rejection('tooManyAttempts', `Too many attempts. Try again in ${after}.`),
+    errorResponseBuilder: (_, { after }) =>
+      new Rejection('tooManyAttempts', `Too many attempts. Try again in ${after}.`),
   });
 
   function route<Action extends AuthAction>(

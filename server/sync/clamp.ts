@@ -10,7 +10,11 @@ export async function clampStamps(tx: ServerDb, userId: string, pushed: Envelope
     .selectFrom('clamped_writes')
     .selectAll()
     .where('user_id', '=', userId)
-    .where('record_id', 'in', pushed.map(({ id }) => id))
+    .where(
+      'record_id',
+      'in',
+      pushed.map(({ id }) => id),
+    )
     .execute();
   const given = new Map(remembered.map(({ write_id, record_id, stamp }) => [write_id + record_id, stamp]));
 
@@ -20,7 +24,8 @@ export async function clampStamps(tx: ServerDb, userId: string, pushed: Envelope
     const { id, writeId, updatedAt } = envelope;
     const before = given.get(writeId + id);
     const stamp = before ?? Math.min(updatedAt, Math.max(now, (stored.get(id)?.updatedAt ?? 0) + 1));
-    if (before === undefined && stamp < updatedAt) fresh.push({ user_id: userId, write_id: writeId, record_id: id, stamp });
+    if (before === undefined && stamp < updatedAt)
+      fresh.push({ user_id: userId, write_id: writeId, record_id: id, stamp });
     return { ...envelope, updatedAt: stamp };
   });
   if (fresh.length > 0) await tx.insertInto('clamped_writes').values(fresh).execute();

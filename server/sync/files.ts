@@ -21,16 +21,31 @@ export async function followAttachments(tx: ServerDb, userId: string, stored: En
 }
 
 export const purgeDiscardedFiles = (db: ServerDb) =>
-  db.deleteFrom('files').where('discarded_at', '<', Date.now() - DISCARDED_FILE_MS).execute();
+  db
+    .deleteFrom('files')
+    .where('discarded_at', '<', Date.now() - DISCARDED_FILE_MS)
+    .execute();
 
 /** A file needs its attachment record, so that deleting the record or its vehicle always finds it. */
-export function storeFile(db: ServerDb, userId: string, { id, content }: { id: string; content: Buffer }, quotaMb: number) {
+export function storeFile(
+  db: ServerDb,
+  userId: string,
+  { id, content }: { id: string; content: Buffer },
+  quotaMb: number,
+) {
   const fileType = checkedFileType(content);
   return withLedger(db, userId, async (tx, ledger) => {
-    const row = await tx.selectFrom('records').select('envelope').where('user_id', '=', userId).where('id', '=', id).executeTakeFirst();
+    const row = await tx
+      .selectFrom('records')
+      .select('envelope')
+      .where('user_id', '=', userId)
+      .where('id', '=', id)
+      .executeTakeFirst();
     const record = row && (JSON.parse(row.envelope) as Envelope<'attachment'>);
-    if (record?.kind !== 'attachment' || !record.data) throw new Rejection('notFound', 'Push the attachment record before its file.');
-    if (record.data.fileType !== fileType) throw new Rejection('invalid', 'The file is not of the type that its record names.');
+    if (record?.kind !== 'attachment' || !record.data)
+      throw new Rejection('notFound', 'Push the attachment record before its file.');
+    if (record.data.fileType !== fileType)
+      throw new Rejection('invalid', 'The file is not of the type that its record names.');
 
     const file = { vehicle_id: record.data.vehicleId, bytes: content.length, content };
     await tx

@@ -22,12 +22,21 @@ export const withLedger = <T>(db: ServerDb, userId: string, work: (tx: ServerDb,
   });
 
 /** The cursor alone can't tell: after a restore, another device's pushes may take the sequence past it again. */
-export async function checkNotBehind(db: ServerDb, ledger: Ledger, seen: { since?: number; checkpoint?: string | null }) {
+export async function checkNotBehind(
+  db: ServerDb,
+  ledger: Ledger,
+  seen: { since?: number; checkpoint?: string | null },
+) {
   const { since = 0, checkpoint } = seen;
   const isKnown =
     !checkpoint ||
     checkpoint === ledger.checkpoint ||
-    (await db.selectFrom('checkpoints').select('id').where('user_id', '=', ledger.id).where('id', '=', checkpoint).executeTakeFirst());
+    (await db
+      .selectFrom('checkpoints')
+      .select('id')
+      .where('user_id', '=', ledger.id)
+      .where('id', '=', checkpoint)
+      .executeTakeFirst());
   if (!isKnown || since > ledger.seq)
     throw new Rejection('serverBehind', 'The server has lost changes that this device saw. Push all and pull from 0.');
 }
@@ -48,7 +57,11 @@ export async function checkQuota(tx: ServerDb, ledger: Ledger, quotaMb: number, 
 }
 
 /** Envelopes are stored as JSON, and go out without being parsed. */
-export function answerText({ seq, checkpoint }: Ledger, range: Pick<SyncAnswer, 'since' | 'cursor'>, envelopes: string[]) {
+export function answerText(
+  { seq, checkpoint }: Ledger,
+  range: Pick<SyncAnswer, 'since' | 'cursor'>,
+  envelopes: string[],
+) {
   const head: Omit<SyncAnswer, 'records'> = { ...range, latest: seq, checkpoint, serverTime: Date.now() };
   return `${JSON.stringify(head).slice(0, -1)},"records":[${envelopes.join()}]}`;
 }

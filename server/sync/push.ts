@@ -19,7 +19,11 @@ function readPush(body: unknown) {
   const { data, error } = pushRequestSchema.safeParse(body);
   if (!data) {
     const atFault = new Set(error.issues.map(({ path }) => sent?.[Number(path[1])]?.id));
-    throw new Rejection('invalid', describeIssues(error), [...atFault].filter((id) => typeof id === 'string'));
+    throw new Rejection(
+      'invalid',
+      describeIssues(error),
+      [...atFault].filter((id) => typeof id === 'string'),
+    );
   }
   if (new Set(idsOf(data.records)).size < data.records.length)
     throw new Rejection('invalid', 'A push can hold one version of each record.');
@@ -48,7 +52,13 @@ async function eraseWithVehicles(tx: ServerDb, userId: string, vehicleIds: strin
   return sum(erased);
 }
 
-async function storeWinners(tx: ServerDb, before: Ledger, winners: Envelope[], sizes: Map<string, number>, quotaMb: number) {
+async function storeWinners(
+  tx: ServerDb,
+  before: Ledger,
+  winners: Envelope[],
+  sizes: Map<string, number>,
+  quotaMb: number,
+) {
   const user_id = before.id;
   const rows = winners.map((winner, index) => {
     const envelope = JSON.stringify(winner);
@@ -70,7 +80,11 @@ async function storeWinners(tx: ServerDb, before: Ledger, winners: Envelope[], s
   const freed = await eraseWithVehicles(tx, user_id, idsOf(winners.filter(endsVehicle)));
 
   const growth = rows.map(({ id, bytes }) => ({ id, bytes: bytes - (sizes.get(id) ?? 0) }));
-  const change = { seq: before.seq + rows.length, checkpoint: randomUUID(), record_bytes: before.record_bytes + sum(growth) - freed };
+  const change = {
+    seq: before.seq + rows.length,
+    checkpoint: randomUUID(),
+    record_bytes: before.record_bytes + sum(growth) - freed,
+  };
   await tx.updateTable('users').set(change).where('id', '=', user_id).execute();
   await tx.insertInto('checkpoints').values({ user_id, id: change.checkpoint }).execute();
 
@@ -112,7 +126,12 @@ export function pushChanges(db: ServerDb, userId: string, body: unknown, quotaMb
   const { records, checkpoint } = readPush(body);
   return withLedger(db, userId, async (tx, ledger) => {
     await checkNotBehind(tx, ledger, { checkpoint });
-    const { after, standing } = records.length > 0 ? await merge(tx, ledger, records, quotaMb) : { after: ledger, standing: [] };
-    return answerText(after, { since: ledger.seq, cursor: after.seq }, standing.map((envelope) => JSON.stringify(envelope)));
+    const { after, standing } =
+      records.length > 0 ? await merge(tx, ledger, records, quotaMb) : { after: ledger, standing: [] };
+    return answerText(
+      after,
+      { since: ledger.seq, cursor: after.seq },
+      standing.map((envelope) => JSON.stringify(envelope)),
+    );
   });
 }

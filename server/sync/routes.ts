@@ -20,7 +20,8 @@ const uploadSchema = fileAddress.extend({ file: z.instanceof(Buffer) });
 async function readUpload(request: FastifyRequest) {
   const parts = new Map<string, unknown>();
   try {
-    for await (const part of request.parts()) parts.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+    for await (const part of request.parts())
+      parts.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
   } catch (error) {
     // The parser's own errors have no status, but they are all about the request.
     throw (error as FastifyError).statusCode ? error : new Rejection('invalid', 'The multipart body is malformed.');

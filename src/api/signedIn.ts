@@ -27,10 +27,12 @@ export function signedInRequests(http: AxiosInstance, vault: TokenVault, signal?
     const stored = await storedTokens();
     if (stored.accessToken !== refused.accessToken) return stored;
     const data = { refreshToken: stored.refreshToken };
-    const answer = await exchange(http, { method: 'POST', url: '/auth/refresh', data, signal }).catch((error: unknown) => {
-      // An objection to the refresh says nothing about the records that were waiting for it.
-      throw isObjection(error) ? new RequestFailure(null) : error;
-    });
+    const answer = await exchange(http, { method: 'POST', url: '/auth/refresh', data, signal }).catch(
+      (error: unknown) => {
+        // An objection to the refresh says nothing about the records that were waiting for it.
+        throw isObjection(error) ? new RequestFailure(null) : error;
+      },
+    );
     const tokens = tokenPairSchema.parse(answer);
     await vault.write(tokens);
     return tokens;

@@ -37,7 +37,10 @@ export async function queuedEnvelopes(db: Db, limit: number): Promise<Envelope[]
  */
 export async function adoptVersions(tx: Transaction, envelopes: Envelope[], judged: Envelope[]) {
   const judgedWrites = new Map(judged.map(({ id, writeId }) => [id, writeId]));
-  const held = await versionsById(tx.db, envelopes.map(({ id }) => id));
+  const held = await versionsById(
+    tx.db,
+    envelopes.map(({ id }) => id),
+  );
   const confirmed: Row[] = [];
   const replacing: Envelope[] = [];
   for (const envelope of envelopes) {
@@ -52,14 +55,20 @@ export async function adoptVersions(tx: Transaction, envelopes: Envelope[], judg
 
 /** One that was edited since gets another chance. */
 export async function markRefused({ db }: Transaction, refused: Envelope[]) {
-  const held = await versionsById(db, refused.map(({ id }) => id));
+  const held = await versionsById(
+    db,
+    refused.map(({ id }) => id),
+  );
   const ids = refused.filter(({ id, writeId }) => held.get(id)?.writeId === writeId).map(({ id }) => id);
   await db.update(versions).set({ outbox: 'failed' }).where(isAmong(versions.id, ids));
 }
 
 /** Writes made while the clock ran fast would pass their lead on to every edit that follows them. */
 export async function capQueuedStamps({ db }: Transaction, serverNow: number) {
-  await db.update(versions).set({ updatedAt: serverNow }).where(and(isNotNull(versions.outbox), gt(versions.updatedAt, serverNow + CLOCK_SLACK_MS)));
+  await db
+    .update(versions)
+    .set({ updatedAt: serverNow })
+    .where(and(isNotNull(versions.outbox), gt(versions.updatedAt, serverNow + CLOCK_SLACK_MS)));
 }
 
 export async function requeueRefused({ db }: Transaction) {

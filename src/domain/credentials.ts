@@ -3,7 +3,10 @@ import * as z from 'zod/mini';
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
 export const RESET_CODE_DIGITS = 8;
 
-const email = z.pipe(z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)), z.email({ pattern: z.regexes.html5Email }));
+const email = z.pipe(
+  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
+  z.email({ pattern: z.regexes.html5Email }),
+);
 const password = (least: number) => z.string().check(z.minLength(least), z.maxLength(PASSWORD_LENGTH.max));
 const token = z.string().check(z.minLength(1), z.maxLength(8192));
 

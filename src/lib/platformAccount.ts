@@ -13,7 +13,9 @@ export type PlatformAccount = {
 async function proveToApple(): Promise<Proof | null> {
   const { AppleAuthenticationScope, signInAsync } = await import('expo-apple-authentication');
   try {
-    const { identityToken, authorizationCode } = await signInAsync({ requestedScopes: [AppleAuthenticationScope.EMAIL] });
+    const { identityToken, authorizationCode } = await signInAsync({
+      requestedScopes: [AppleAuthenticationScope.EMAIL],
+    });
     return { identityToken: identityToken ?? '', authorizationCode: authorizationCode ?? undefined };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
@@ -33,6 +35,7 @@ async function proveToGoogle(): Promise<Proof | null> {
 
 /** The phone's own kind of account, if this build is set up for it. */
 export function platformAccount(): PlatformAccount | null {
-  if (Platform.OS === 'ios') return process.env.EXPO_PUBLIC_APPLE_SIGN_IN ? { provider: 'apple', prove: proveToApple } : null;
+  if (Platform.OS === 'ios')
+    return process.env.EXPO_PUBLIC_APPLE_SIGN_IN ? { provider: 'apple', prove: proveToApple } : null;
   return process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID ? { provider: 'google', prove: proveToGoogle } : null;
 }

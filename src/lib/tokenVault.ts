@@ -7,7 +7,8 @@ export function tokenVault(profileKey: string) {
   const key = `tokens.${profileKey}`;
   return {
     read: async () => JSON.parse((await secrets.getItem(key)) ?? 'null') as TokenPair | null,
-    write: ({ accessToken, refreshToken }: TokenPair) => secrets.setItem(key, JSON.stringify({ accessToken, refreshToken })),
+    write: ({ accessToken, refreshToken }: TokenPair) =>
+      secrets.setItem(key, JSON.stringify({ accessToken, refreshToken })),
     clear: () => secrets.removeItem(key),
   };
 }

@@ -79,7 +79,8 @@ async function run(onEnded: (ending: Ending) => void): Promise<Running> {
     now: () => Date.now(),
     onStatus: (change) => appStore.dispatch(syncChanged(change)),
     onEnded(ending) {
-      if (!leaving) void withSyncStopped(ending === 'accountDeleted' ? eraseProfile : markSignedOut).then(() => onEnded(ending));
+      if (!leaving)
+        void withSyncStopped(ending === 'accountDeleted' ? eraseProfile : markSignedOut).then(() => onEnded(ending));
     },
   });
   const watchers = [

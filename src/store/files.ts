@@ -28,7 +28,10 @@ export async function keepFile({ name, content }: PickedFile, id = newId()): Pro
 }
 
 /** A file that another device attached is downloaded when it is first wanted. */
-async function fromShelf<T>(file: FileRef, how: (shelf: ReturnType<typeof fileShelf>, name: string) => Promise<T | null>) {
+async function fromShelf<T>(
+  file: FileRef,
+  how: (shelf: ReturnType<typeof fileShelf>, name: string) => Promise<T | null>,
+) {
   const shelf = currentShelf();
   let found = await how(shelf, shelfName(file));
   if (!found && appStore.getState().account.signedIn) {

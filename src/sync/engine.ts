@@ -67,7 +67,10 @@ export function startSync(options: Options) {
       await syncRecords({ ...options, onObjection, onProgress: (progress) => report({ progress }) });
     } catch (error) {
       passOnEnding(error);
-      await reportBacklog({ ...ended, trouble: error instanceof RequestFailure && !error.status ? 'offline' : 'server' });
+      await reportBacklog({
+        ...ended,
+        trouble: error instanceof RequestFailure && !error.status ? 'offline' : 'server',
+      });
       throw error;
     }
     await reportBacklog({ ...ended, trouble: null, syncedAt: now() });

@@ -41,7 +41,11 @@ export async function uploadFile(link: FileLink, file: StoredFile) {
 }
 
 export async function downloadFile(link: FileLink, file: StoredFile) {
-  const body = await link.request({ url: `/attachments/${file.id}`, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
+  const body = await link.request({
+    url: `/attachments/${file.id}`,
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+  });
   const content = new Uint8Array(body as ArrayBuffer);
   if (checkedFileType(content) !== file.fileType) throw new Error('Another file was sent');
   await link.files.write(file, content);

@@ -4,7 +4,14 @@ import { isObjection, problemCodeOf } from '@/api/client';
 import type { SignedInRequest } from '@/api/signedIn';
 import { deviceValue, serverClockOffset } from '@/db/deviceState';
 import type { Logbook } from '@/db/logbook';
-import { adoptVersions, capQueuedStamps, markRefused, outboxCounts, queuedEnvelopes, requeueEverything } from '@/db/outbox';
+import {
+  adoptVersions,
+  capQueuedStamps,
+  markRefused,
+  outboxCounts,
+  queuedEnvelopes,
+  requeueEverything,
+} from '@/db/outbox';
 import type { Envelope } from '@/domain/envelope';
 import { LIMITS } from '@/domain/limits';
 import { syncAnswerSchema } from '@/domain/syncProtocol';
@@ -26,7 +33,8 @@ export type RecordLink = {
   onObjection?: (error: unknown) => void;
 };
 
-const positionOf = async ({ logbook }: RecordLink): Promise<Position> => (await logbook.read(syncPosition.read)) ?? { cursor: 0 };
+const positionOf = async ({ logbook }: RecordLink): Promise<Position> =>
+  (await logbook.read(syncPosition.read)) ?? { cursor: 0 };
 
 /** The answer and the position that it leads to are stored together, so a crash repeats a request and skips nothing. */
 async function sendAndAdopt(link: RecordLink, request: AxiosRequestConfig, from: Position, judged: Envelope[] = []) {
@@ -58,7 +66,9 @@ async function pullAll(link: RecordLink) {
 
 function fittingOnePush(envelopes: Envelope[]) {
   let characters = 0;
-  return envelopes.filter((envelope, index) => (characters += JSON.stringify(envelope).length + 1) <= PUSH_CHARACTERS || index === 0);
+  return envelopes.filter(
+    (envelope, index) => (characters += JSON.stringify(envelope).length + 1) <= PUSH_CHARACTERS || index === 0,
+  );
 }
 
 async function pushAll(link: RecordLink) {

@@ -45,6 +45,7 @@ export class Repeater {
       );
     }
     this.running = null;
-    if (!this.stopped) this.timer = setTimeout(() => void this.now(), this.failures ? retryDelay(this.failures) : this.everyMs);
+    if (!this.stopped)
+      this.timer = setTimeout(() => void this.now(), this.failures ? retryDelay(this.failures) : this.everyMs);
   }
 }

@@ -37,7 +37,10 @@ async function addJobWithPhoto(page) {
   await button(page, 'Save').click();
 }
 
-const openJob = (page) => button(page, /€90\.00/).first().click();
+const openJob = (page) =>
+  button(page, /€90\.00/)
+    .first()
+    .click();
 
 async function inSettings(page, row) {
   await openTab(page, 'More');
@@ -145,7 +148,10 @@ test('deleting the account erases it on both devices', async ({ page, browser, s
   await second.close();
 });
 
-test("a sign-in gives up after 15 s, and a forgotten password is reset with the operator's code", async ({ page, server }) => {
+test("a sign-in gives up after 15 s, and a forgotten password is reset with the operator's code", async ({
+  page,
+  server,
+}) => {
   const { email } = await userWithCar(server);
   await page.addInitScript(() => {
     // The browser's own timer can't be moved on, so 15 s are shortened.

@@ -29,7 +29,9 @@ describe('passwords', () => {
     const { email } = await server.newUser();
     expect(await server.auth('register', { email, password: 'another one' })).toEqual(problem(409, 'emailTaken'));
     expect(await server.auth('login', { email, password: 'another one' })).toEqual(problem(401, 'wrongCredentials'));
-    expect(await server.auth('login', { email: newEmail(), password: PASSWORD })).toEqual(problem(401, 'wrongCredentials'));
+    expect(await server.auth('login', { email: newEmail(), password: PASSWORD })).toEqual(
+      problem(401, 'wrongCredentials'),
+    );
   });
 
   it.each([
@@ -40,7 +42,10 @@ describe('passwords', () => {
     ['{"email":', 400, /JSON/],
     ['null', 400, /body/],
   ])('names what is wrong with registration %#', async (body, status, cause) => {
-    expect(await server.auth('register', body)).toMatchObject({ status, body: { message: expect.stringMatching(cause) } });
+    expect(await server.auth('register', body)).toMatchObject({
+      status,
+      body: { message: expect.stringMatching(cause) },
+    });
   });
 
   it('pauses an account after ten wrong passwords', async () => {
@@ -54,7 +59,8 @@ describe('passwords', () => {
   it('limits the sign-ins of one address', async () => {
     const strict = await openTestServer({ SIGN_INS_A_MINUTE: '2' });
     const statuses = [];
-    for (let count = 0; count < 3; count++) statuses.push((await strict.auth('login', { email: newEmail(), password: 'x' })).status);
+    for (let count = 0; count < 3; count++)
+      statuses.push((await strict.auth('login', { email: newEmail(), password: 'x' })).status);
     await strict.close();
     expect(statuses).toEqual([401, 401, 429]);
   });
@@ -85,7 +91,9 @@ describe('tokens', () => {
     const user = await server.newUser();
     const other = (await server.auth('login', { email: user.email, password: PASSWORD })).body;
     await server.auth('logout', { refreshToken: user.refreshToken });
-    expect([(await user.pull()).status, (await refresh(user)).status, (await refresh(other)).status]).toEqual([401, 401, 200]);
+    expect([(await user.pull()).status, (await refresh(user)).status, (await refresh(other)).status]).toEqual([
+      401, 401, 200,
+    ]);
   });
 
   it('has a signing key of its own', async () => {
@@ -103,7 +111,9 @@ describe('password reset', () => {
     const { email, pull } = await server.newUser();
     const code = codeIn(await resetCodeCommand.run(server.db, [email]));
     expect((await server.auth('forgot', { email })).body).toEqual({ mailed: false });
-    expect(await later(61 * MINUTE, () => server.auth('reset', { email, code, password }))).toEqual(problem(400, 'wrongCode'));
+    expect(await later(61 * MINUTE, () => server.auth('reset', { email, code, password }))).toEqual(
+      problem(400, 'wrongCode'),
+    );
     expect((await server.auth('reset', { email, code, password })).status).toBe(200);
     expect(await server.auth('reset', { email, code, password })).toEqual(problem(400, 'wrongCode'));
     expect((await pull()).status).toBe(401);
@@ -132,7 +142,10 @@ describe('password reset', () => {
       });
     }).listen(0, '127.0.0.1');
     await once(smtp, 'listening');
-    const mailing = await openTestServer({ SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`, MAIL_FROM: 'log@example.com' });
+    const mailing = await openTestServer({
+      SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`,
+      MAIL_FROM: 'log@example.com',
+    });
     const logged = jest.spyOn(console, 'error').mockImplementation();
     try {
       const { email } = await mailing.newUser();
@@ -165,7 +178,9 @@ it('leaves only a hash of the id of a deleted account, and says so to its device
   expect((await user.erase()).status).toBe(200);
 
   const tables = await server.db.introspection.getTables();
-  const everything = JSON.stringify(await Promise.all(tables.map(({ name }) => server.db.selectFrom(name).selectAll().execute())));
+  const everything = JSON.stringify(
+    await Promise.all(tables.map(({ name }) => server.db.selectFrom(name).selectAll().execute())),
+  );
   const { DATA_DIR } = server.settings;
   const onDisk = readdirSync(DATA_DIR).map((name) => readFileSync(join(DATA_DIR, name), 'latin1'));
   const traces = [user.id, user.email, vehicle.id, vehicle.name];

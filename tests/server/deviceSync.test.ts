@@ -31,7 +31,11 @@ afterEach(() => engine?.stop());
 
 function startEngine(device) {
   const seen = { ...NOT_SYNCED, endings: [] };
-  engine = startSync({ ...device, onStatus: (change) => Object.assign(seen, change), onEnded: (ending) => seen.endings.push(ending) });
+  engine = startSync({
+    ...device,
+    onStatus: (change) => Object.assign(seen, change),
+    onEnded: (ending) => seen.endings.push(ending),
+  });
   return seen;
 }
 
@@ -57,7 +61,8 @@ it("keeps the account's currency and the longer entitlement at sign-in", async (
   await storeRecords(tablet.logbook, { entitlement: [premium({ plan: 'monthly', expiresAt: Date.now() + HOUR })] });
   await tablet.sync();
   await phone.sync();
-  for (const device of [phone, tablet]) expect([device.rows('currency')[0].code, device.rows('entitlement')[0].plan]).toEqual(['EUR', 'lifetime']);
+  for (const device of [phone, tablet])
+    expect([device.rows('currency')[0].code, device.rows('entitlement')[0].plan]).toEqual(['EUR', 'lifetime']);
 });
 
 it.each([408, 429, 500, 503, null])('keeps the outbox queued after %s', async (status) => {

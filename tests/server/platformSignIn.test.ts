@@ -28,15 +28,26 @@ const server = serverForTests(async () => {
   await once(provider.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${provider.address().port}`;
   keyUrls = { APPLE_URL: url, GOOGLE_KEYS_URL: url };
-  const apple = { APPLE_TEAM_ID: 'TEAM', APPLE_KEY_ID: 'KEY', APPLE_PRIVATE_KEY: await exportPKCS8(developer.privateKey) };
+  const apple = {
+    APPLE_TEAM_ID: 'TEAM',
+    APPLE_KEY_ID: 'KEY',
+    APPLE_PRIVATE_KEY: await exportPKCS8(developer.privateKey),
+  };
   return { ...keyUrls, ...apple, APPLE_CLIENT_ID: CLAIMS.apple.aud, GOOGLE_CLIENT_ID: CLAIMS.google.aud };
 });
 afterAll(() => provider.close().closeAllConnections());
 
-const claimsOf = (name, claims) => ({ ...CLAIMS[name], sub: 'subject', exp: Math.floor(Date.now() / 1000) + 600, ...claims });
+const claimsOf = (name, claims) => ({
+  ...CLAIMS[name],
+  sub: 'subject',
+  exp: Math.floor(Date.now() / 1000) + 600,
+  ...claims,
+});
 
 async function signIn(name, claims = {}, { key = signing.privateKey, at = server, ...more } = {}) {
-  const identityToken = await new SignJWT(claimsOf(name, claims)).setProtectedHeader({ alg: 'RS256', kid: 'one' }).sign(key);
+  const identityToken = await new SignJWT(claimsOf(name, claims))
+    .setProtectedHeader({ alg: 'RS256', kid: 'one' })
+    .sign(key);
   return at.auth('platform', { provider: name, identityToken, ...more });
 }
 
@@ -68,7 +79,11 @@ it.each(['apple', 'google'])('refuses a %s token with anything wrong', async (na
 });
 
 it('refuses a provider without an audience, and blames no token when the keys are out of reach', async () => {
-  const at = await openTestServer({ ...keyUrls, GOOGLE_KEYS_URL: `${keyUrls.APPLE_URL}/down`, GOOGLE_CLIENT_ID: CLAIMS.google.aud });
+  const at = await openTestServer({
+    ...keyUrls,
+    GOOGLE_KEYS_URL: `${keyUrls.APPLE_URL}/down`,
+    GOOGLE_CLIENT_ID: CLAIMS.google.aud,
+  });
   const logged = jest.spyOn(console, 'error').mockImplementation();
   const answers = [await signIn('apple', {}, { at }), await signIn('google', {}, { at })];
   logged.mockRestore();
@@ -77,7 +92,9 @@ it('refuses a provider without an audience, and blames no token when the keys ar
 });
 
 it("revokes Apple's token when the account is deleted", async () => {
-  expect(await signIn('apple', { sub: 'leaver' }, { authorizationCode: 'used' })).toEqual(problem(401, 'identityRefused'));
+  expect(await signIn('apple', { sub: 'leaver' }, { authorizationCode: 'used' })).toEqual(
+    problem(401, 'identityRefused'),
+  );
   await signIn('apple', { sub: 'leaver' }, { authorizationCode: 'code' });
   await server.as((await signIn('apple', { sub: 'leaver' })).body).erase();
   const revocation = posted.at(-1);

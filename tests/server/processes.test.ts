@@ -18,7 +18,11 @@ afterEach(async () => {
 });
 
 async function start() {
-  const started = await startServerProcess(database.storage, ['--import', 'tsx', join(__dirname, '../../server/cli.ts')]);
+  const started = await startServerProcess(database.storage, [
+    '--import',
+    'tsx',
+    join(__dirname, '../../server/cli.ts'),
+  ]);
   processes.push(started);
   return { ...started, ...apiAt(started.url) };
 }
@@ -58,7 +62,9 @@ it('loses nothing that it acknowledged, and keeps no half of a push, when it is 
 
 it('skips no change in a pull while two processes push at once', async () => {
   // Two first starts at once are PostgreSQL's to settle; SQLite is one process's.
-  const servers = database.storage.DATABASE_URL ? await Promise.all([start(), start()]) : [await start(), await start()];
+  const servers = database.storage.DATABASE_URL
+    ? await Promise.all([start(), start()])
+    : [await start(), await start()];
   const user = await servers[0].newUser();
   const clients = servers.map((server) => server.as(user));
   const pushed = [];

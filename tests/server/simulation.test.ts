@@ -33,7 +33,8 @@ function chanceFrom(seed) {
 
 /** Something that a user might do on one device. */
 function randomEdit({ below, pick, newId }, device) {
-  const any = (table, where = () => true) => pick(device.rows(table).filter((row) => row.source !== 'fill' && row.source !== 'job' && where(row)));
+  const any = (table, where = () => true) =>
+    pick(device.rows(table).filter((row) => row.source !== 'fill' && row.source !== 'job' && where(row)));
   const vehicle = any('vehicles');
   const reading = () => ({ date: plusDays('2025-01-01', below(60)), odometer: km(below(5000)) });
   const add = (kind, make, fields) => (tx) => tx.put(kind, [make(vehicle, { id: newId(), ...fields })]);
@@ -41,7 +42,8 @@ function randomEdit({ below, pick, newId }, device) {
     const row = any(table, where);
     return async (tx) => row && work(tx, row);
   };
-  const change = (kind, fields) => on(`${kind}s`, async (tx, { id }) => tx.put(kind, [{ ...(await rowById(tx.db, kind, id)), ...fields }]));
+  const change = (kind, fields) =>
+    on(`${kind}s`, async (tx, { id }) => tx.put(kind, [{ ...(await rowById(tx.db, kind, id)), ...fields }]));
   const remove = (kind) => on(`${kind}s`, (tx, { id }) => tx.remove(kind, [id]));
 
   if (!vehicle || below(25) === 0) return (tx) => tx.put('vehicle', [aVehicle({ id: newId() })]);
@@ -59,7 +61,12 @@ function randomEdit({ below, pick, newId }, device) {
     () => change('reminder', { title: `Task ${below(999)}` }),
     () => remove(pick(['fill', 'job', 'expense', 'reminder'])),
     () => on('series', (tx, { id }) => changePriceFrom(tx, id, below(4), 1 + below(9999))),
-    () => on('reminders', (tx, { id, vehicleId }) => completeReminder(tx, id, { id: newId(), vehicleId, ...reading() }), (row) => !row.doneOn),
+    () =>
+      on(
+        'reminders',
+        (tx, { id, vehicleId }) => completeReminder(tx, id, { id: newId(), vehicleId, ...reading() }),
+        (row) => !row.doneOn,
+      ),
   ])();
 }
 
@@ -81,7 +88,8 @@ it.each(SEEDS)('seed %i: three devices end equal, with the latest write of each 
     for (const write of await device.logbook.read((db) => queuedEnvelopes(db, 10_000))) {
       const before = latest.get(write.id);
       const isFinal = before?.kind === 'vehicle' && !before.data;
-      if (!noted.has(write.id + write.writeId) && !isFinal && (write.updatedAt > 0 || !before)) latest.set(write.id, write);
+      if (!noted.has(write.id + write.writeId) && !isFinal && (write.updatedAt > 0 || !before))
+        latest.set(write.id, write);
       noted.add(write.id + write.writeId);
     }
   }
@@ -132,7 +140,10 @@ it.each(SEEDS)('seed %i: three devices end equal, with the latest write of each 
     if (roll < 11) await edit(device);
     else if (roll < 17) await device.sync().catch(ignoringLoss);
     else if (roll < 18) await device.restart();
-    else await delayed.splice(below(delayed.length + 1), 1)[0]?.().catch(() => undefined);
+    else
+      await delayed
+        .splice(below(delayed.length + 1), 1)[0]?.()
+        .catch(() => undefined);
     if (seed % 4 === 0 && step === 20) restore = await backUp(server.db, user.id);
     if (step === 50) await restore?.();
     tick();
@@ -159,7 +170,9 @@ it.each(SEEDS)('seed %i: three devices end equal, with the latest write of each 
     expect(await first.logbook.read((db) => rowById(db, kind, id))).toEqual(data && expect.objectContaining(data));
   }
 
-  const occurrences = first.rows('expenses').flatMap(({ seriesId, period }) => (seriesId ? [`${seriesId}/${period}`] : []));
+  const occurrences = first
+    .rows('expenses')
+    .flatMap(({ seriesId, period }) => (seriesId ? [`${seriesId}/${period}`] : []));
   expect(new Set(occurrences).size).toBe(occurrences.length);
   // However many devices marked a reminder done, all generated the one successor that it names.
   const successors = new Set([...latest.values()].map(({ id }) => successorId(id)));

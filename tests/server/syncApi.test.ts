@@ -68,9 +68,13 @@ describe('records', () => {
       [envelope('vehicle', vehicle, { vehicleId: otherId, data: null }), /vehicleId/],
       [rewritten(kept, { vehicleId: otherId, data: null }), /keeps its kind/],
     ]) {
-      expect(await user.push([expense(), bad])).toMatchObject({ status: 400, body: { message: expect.stringMatching(cause), ids: [bad.id] } });
+      expect(await user.push([expense(), bad])).toMatchObject({
+        status: 400,
+        body: { message: expect.stringMatching(cause), ids: [bad.id] },
+      });
     }
-    for (const records of [null, [null], 'text', [kept, rewritten(kept, {})]]) expect(await user.push(records)).toEqual(problem(400, 'invalid'));
+    for (const records of [null, [null], 'text', [kept, rewritten(kept, {})]])
+      expect(await user.push(records)).toEqual(problem(400, 'invalid'));
     expect(await user.push(expenses(501))).toEqual(problem(413, 'tooLarge'));
     expect(await user.push(expenses(450, { note: 'x'.repeat(5000) }))).toEqual(problem(413, 'tooLarge'));
     for (const since of ['-1', 'x', '1.5', '1e30']) expect(await user.pull(since)).toEqual(problem(400, 'invalid'));
@@ -82,7 +86,8 @@ describe('records', () => {
 describe('files', () => {
   it('takes only a photo or a PDF of up to 15 MB, for a known attachment', async () => {
     const { user, car, photo } = await userWithPhoto();
-    for (const content of ['<html>', '', '%PDF-1.7']) expect(await user.upload(photo.id, Buffer.from(content))).toEqual(problem(400, 'invalid'));
+    for (const content of ['<html>', '', '%PDF-1.7'])
+      expect(await user.upload(photo.id, Buffer.from(content))).toEqual(problem(400, 'invalid'));
     expect(await user.upload(photo.id, jpegOf(LIMITS.attachmentBytes + 1))).toEqual(problem(413, 'tooLarge'));
     expect(await user.upload('../up')).toEqual(problem(400, 'invalid'));
     expect(await user.upload(car.id)).toEqual(problem(404, 'notFound'));

@@ -52,7 +52,9 @@ const USER_TABLES = ['records', 'checkpoints', 'clamped_writes', 'files'];
 /** Backs one account up, and returns the function that restores it. */
 export async function backUp(db, userId) {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
-  const rows = await Promise.all(USER_TABLES.map((table) => db.selectFrom(table).selectAll().where('user_id', '=', userId).execute()));
+  const rows = await Promise.all(
+    USER_TABLES.map((table) => db.selectFrom(table).selectAll().where('user_id', '=', userId).execute()),
+  );
   return async () => {
     await db.updateTable('users').set(user).where('id', '=', userId).execute();
     for (const [index, table] of USER_TABLES.entries()) {
@@ -73,4 +75,7 @@ export async function later(milliseconds, work) {
   }
 }
 
-export const problem = (status, code) => ({ status, body: expect.objectContaining({ code, message: expect.any(String) }) });
+export const problem = (status, code) => ({
+  status,
+  body: expect.objectContaining({ code, message: expect.any(String) }),
+});

@@ -11,11 +11,18 @@ export function apiAt(url) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
-      headers: { ...(isJson && { 'content-type': 'application/json' }), ...(token && { authorization: `Bearer ${token}` }), ...headers },
+      headers: {
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
+      },
       body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
     });
     const text = Buffer.from(await response.arrayBuffer());
-    return { status: response.status, body: response.headers.get('content-type').includes('json') ? JSON.parse(String(text)) : text };
+    return {
+      status: response.status,
+      body: response.headers.get('content-type').includes('json') ? JSON.parse(String(text)) : text,
+    };
   }
   const auth = (action, body, headers = {}) => send('POST', `/auth/${action}`, { body, headers });
 
@@ -49,7 +56,12 @@ export const envelope = (kind, { id, ...data }, fields = {}) => ({
   ...fields,
 });
 
-export const rewritten = (before, fields) => ({ ...before, writeId: randomUUID(), updatedAt: before.updatedAt + 1, ...fields });
+export const rewritten = (before, fields) => ({
+  ...before,
+  writeId: randomUUID(),
+  updatedAt: before.updatedAt + 1,
+  ...fields,
+});
 
 export const aPhoto = (vehicle) => ({
   id: randomUUID(),
@@ -59,4 +71,3 @@ export const aPhoto = (vehicle) => ({
   name: 'photo.jpg',
   bytes: JPEG.length,
 });
-

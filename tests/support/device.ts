@@ -13,7 +13,8 @@ import { sqliteConnection } from './logbook';
 
 export const noAnswer = () => new AxiosError('Network Error', 'ERR_NETWORK');
 
-export const answerOf = (status, data = '') => new AxiosError('Refused', 'ERR_BAD_REQUEST', undefined, undefined, { status, data });
+export const answerOf = (status, data = '') =>
+  new AxiosError('Refused', 'ERR_BAD_REQUEST', undefined, undefined, { status, data });
 
 /** The app's logbook, client and sync code. `network` stands between it and the server; `skew` is its clock's error. */
 export async function openDevice(server, { email }, { skew = 0, newId = randomUUID } = {}) {

@@ -11,7 +11,14 @@ import { appStore } from '@/store/appStore';
 import { loadAccount } from '@/store/savedSlices';
 import { currentFormat } from '@/store/selectors';
 
-const EXPLAINED = ['emailTaken', 'wrongCredentials', 'wrongCode', 'tooManyAttempts', 'identityRefused', 'providerOff'] as const;
+const EXPLAINED = [
+  'emailTaken',
+  'wrongCredentials',
+  'wrongCode',
+  'tooManyAttempts',
+  'identityRefused',
+  'providerOff',
+] as const;
 
 function explain(error: unknown): never {
   const { t } = currentFormat();
@@ -60,7 +67,11 @@ export const askForResetCode = async (request: AuthRequest<'forgot'>) =>
 
 export async function confirmSignOut() {
   const { t } = currentFormat();
-  const question = { title: t('account.signOut.title'), text: t('account.signOut.text'), yes: t('account.signOut.label') };
+  const question = {
+    title: t('account.signOut.title'),
+    text: t('account.signOut.text'),
+    yes: t('account.signOut.label'),
+  };
   if (await askToLeave(question)) await signOut();
 }
 

@@ -23,7 +23,9 @@ export function useAuthForm<Values extends Record<string, string>>(
   defaults: NoInfer<Values>,
   send: (request: Values) => Promise<void>,
 ) {
-  const { control, getValues, setError, clearErrors } = useForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
+  const { control, getValues, setError, clearErrors } = useForm<Values>({
+    defaultValues: defaults as DefaultValues<Values>,
+  });
   const [status, setStatus] = useState({ busy: false, failure: null as string | null });
   const sending = useRef(false);
 

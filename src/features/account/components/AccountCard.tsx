@@ -18,7 +18,11 @@ export function AccountCard() {
   const now = useStored((state) => state.runtime.now);
   if (!SERVER_URL) return null;
 
-  const invitation: Summary = { text: t(holder ? 'account.sessionOver' : 'account.invite'), icon: 'chevron-forward', tone: 'muted' };
+  const invitation: Summary = {
+    text: t(holder ? 'account.sessionOver' : 'account.invite'),
+    icon: 'chevron-forward',
+    tone: 'muted',
+  };
   const { text, icon, tone } = signedIn ? syncSummary(format, status, now) : invitation;
   return (
     <Tap

@@ -16,7 +16,11 @@ export function AccountKeeper() {
   // Each tick of the clock starts sync if it isn't running, as after a deletion that failed.
   const tick = useStored(({ account, runtime }) => account.signedIn && runtime.logStatus === 'open' && runtime.now);
   useEffect(() => {
-    if (tick) void loadSync().then(({ keepSyncing }) => keepSyncing(showEnding), () => undefined);
+    if (tick)
+      void loadSync().then(
+        ({ keepSyncing }) => keepSyncing(showEnding),
+        () => undefined,
+      );
   }, [tick]);
   return null;
 }

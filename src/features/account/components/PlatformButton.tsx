@@ -20,5 +20,13 @@ export function PlatformButton({ onSignedIn }: { onSignedIn?: () => void }) {
     if (signedIn) onSignedIn?.();
   };
   const { provider } = account;
-  return <ActionButton look="outline" icon={`logo-${provider}`} label={t(`account.with.${provider}`)} busy={busy} onPress={signIn} />;
+  return (
+    <ActionButton
+      look="outline"
+      icon={`logo-${provider}`}
+      label={t(`account.with.${provider}`)}
+      busy={busy}
+      onPress={signIn}
+    />
+  );
 }

@@ -14,7 +14,9 @@ export function SyncNotice() {
   const { progress, failed, overQuota } = useStored((state) => state.sync);
 
   if (holder && !signedIn)
-    return <NoticeBox text={t('account.sessionOver')} actions={[{ label: t('account.signIn'), onPress: openSignIn }]} />;
+    return (
+      <NoticeBox text={t('account.sessionOver')} actions={[{ label: t('account.signIn'), onPress: openSignIn }]} />
+    );
   if (progress !== null) {
     const label = t('sync.progress', { share: percent(progress) });
     return (

@@ -13,7 +13,11 @@ export function UploadMark({ attachmentId }: { attachmentId: string }) {
   const failed = useStored((state) => state.sync.failedFileIds.includes(attachmentId));
   if (!failed) return null;
   return (
-    <Tap aria-label={t('sync.retryUpload')} onPress={retrySync} className="absolute bottom-0 left-0 min-w-11 items-start justify-end p-1">
+    <Tap
+      aria-label={t('sync.retryUpload')}
+      onPress={retrySync}
+      className="absolute bottom-0 left-0 min-w-11 items-start justify-end p-1"
+    >
       <View className="rounded-full bg-bad p-1">
         <Glyph name="refresh" size={16} tone="surface" />
       </View>

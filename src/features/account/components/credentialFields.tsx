@@ -12,7 +12,16 @@ const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useFormat();
-  return <TypedField label={t('account.email')} inputMode="email" autoComplete="email" textContentType="username" {...AS_TYPED} {...props} />;
+  return (
+    <TypedField
+      label={t('account.email')}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      {...AS_TYPED}
+      {...props}
+    />
+  );
 }
 
 export function PasswordField<Values extends FieldValues>({ isNew, ...props }: Props<Values> & { isNew?: boolean }) {

@@ -32,7 +32,9 @@ function CredentialsScreen({ action }: { action: 'login' | 'register' }) {
       <PasswordField control={form.control} name="password" isNew={isNew} onDone={form.submit} />
       <View className="gap-1 p-4">
         <PlatformButton onSignedIn={leaveScreen} />
-        {!isNew && <ActionButton look="plain" label={t('account.forgot')} onPress={() => router.replace('/forgot-password')} />}
+        {!isNew && (
+          <ActionButton look="plain" label={t('account.forgot')} onPress={() => router.replace('/forgot-password')} />
+        )}
         <ActionButton
           look="plain"
           label={t(isNew ? 'account.haveAccount' : 'account.noAccount')}

@@ -36,7 +36,13 @@ function CodeStep({ email, mailed, onRestart }: Asked & { onRestart: () => void 
   return (
     <FormPage form={form} title={t('account.reset.title')}>
       <AuthIntro text={t(mailed ? 'account.reset.mailed' : 'account.reset.fromOperator', { email })} />
-      <NumberField control={form.control} name="code" label={t('account.reset.code')} autoComplete="one-time-code" whole />
+      <NumberField
+        control={form.control}
+        name="code"
+        label={t('account.reset.code')}
+        autoComplete="one-time-code"
+        whole
+      />
       <PasswordField control={form.control} name="password" isNew onDone={form.submit} />
       <ActionButton look="plain" label={t('account.reset.restart')} onPress={onRestart} className="m-4" />
     </FormPage>
