@@ -21,7 +21,16 @@ export function everyScreen() {
       '/export',
       '/nowhere',
     ],
-    ...['/garages', '/garages/favourites', '/widgets', '/import', '/my-data'],
+    ...[
+      '/garages',
+      '/garages/favourites',
+      '/widgets',
+      '/import',
+      '/my-data',
+      '/sign-in',
+      '/register',
+      '/forgot-password',
+    ],
     ...['fuel', 'maintenance', 'expenses', 'rentals'].map((tab) => `/vehicle/${car.id}?tab=${tab}`),
     ...[
       `/vehicle/form?id=${car.id}`,
