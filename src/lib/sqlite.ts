@@ -5,13 +5,17 @@ import { claimStorage } from './storageClaim';
 
 const fileName = (profileKey: string) => `log-${profileKey}.db`;
 
-const JOURNAL = Platform.select({ web: 'TRUNCATE', default: 'WAL' });
+// The web has no WAL. One tab has the file to itself there, so SQLite need not check it before each read.
+const JOURNAL = Platform.select({
+  web: 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE',
+  default: 'PRAGMA journal_mode = WAL',
+});
 
 export async function openSqlite(profileKey: string) {
   await claimStorage();
   const database = await openDatabaseAsync(fileName(profileKey), { useNewConnection: true });
   await database.execAsync(
-    `PRAGMA journal_mode = ${JOURNAL}; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`,
+    `${JOURNAL}; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`,
   );
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -49,8 +49,7 @@ export function ScreenGuard({ routeName, children }: { routeName: string; childr
   const profileKey = useStored((state) => state.account.profileKey);
   const status = useStored((state) => state.runtime.logStatus);
   if (needsLog && !profileKey) return <Redirect href="/welcome" />;
-  // The tabs are drawn while the log opens. Other screens wait, since their gates need the plan.
-  if (needsLog && status === 'opening' && routeName !== '(tabs)') return null;
+  if (needsLog && status === 'opening') return null;
   if (profileKey && status !== 'open' && status !== 'opening') {
     return (
       <TroublePage trouble={status} onRetry={status === 'failed' ? () => void openProfile(profileKey) : undefined} />
