@@ -12,11 +12,6 @@ export function Band() {
   return <View className="h-2 bg-band" />;
 }
 
-/** Stands on a banded page. */
-export function Panel({ children, className }: Box) {
-  return <View className={clsx('mx-4 mt-3 rounded-xl bg-surface p-4', className)}>{children}</View>;
-}
-
 /** Holds the figures that matter most. */
 export function TintBox({ children, className }: Box) {
   return (

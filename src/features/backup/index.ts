@@ -1,3 +1,3 @@
 export { restoreFrom } from './archiveActions';
 export { JobStatus } from './components/JobStatus';
-export { type FileJob, useFileJob } from './useFileJob';
+export { useFileJob } from './useFileJob';

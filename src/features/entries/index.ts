@@ -7,7 +7,7 @@ export {
   type ReadingValues,
 } from './components/OdometerField';
 export { useChosenVehicle, VehicleField } from './components/VehicleField';
-export { addEntry, DeleteEntryButton, deleteEntry, editEntry, entryMenu, type EntryRef } from './entryActions';
+export { addEntry, DeleteEntryButton, editEntry, entryMenu } from './entryActions';
 export { TOPIC_ICONS } from './icons';
 export type { RecordListProps } from './recordList';
 export { RecordList, withSubtotals } from './components/RecordList';

@@ -1,2 +1,1 @@
 export { FileTiles, openFile } from './components/FileTiles';
-export { askForFile } from './askForFile';

@@ -81,7 +81,7 @@ export function VehiclesScreen() {
     : vehicles;
 
   return (
-    <Page tab banded title={t('tab.vehicles')} actions={vehicles && <FreePlaces />}>
+    <Page tab banded title={t('tab.vehicles')} actions={<FreePlaces />}>
       {searchable && (
         <View className="flex-row bg-surface px-4 py-2">
           <SearchBox label={t('vehicle.search')} value={query} onChange={setQuery} />
