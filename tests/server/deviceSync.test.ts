@@ -3,6 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SessionOver } from '@/api/signedIn';
 import { pinCurrency } from '@/db/commands/vehicles';
 import { outboxCounts } from '@/db/outbox';
+import { RECORD_KINDS, recordTables } from '@/db/schema';
+import { recordSchemas } from '@/domain/records';
 import { startSync } from '@/sync/engine';
 import { downloadFile } from '@/sync/files';
 import { Repeater } from '@/sync/repeater';
@@ -11,6 +13,7 @@ import { NOT_SYNCED } from '@/sync/status';
 import { backUp, later, serverForTests } from '../support/accountServer';
 import { aPhoto, JPEG } from '../support/api';
 import { answerOf, noAnswer, openDevice } from '../support/device';
+import { everyRecord } from '../support/everyRecord';
 import { anExpense, aVehicle, premium, storeRecords } from '../support/records';
 
 const HOUR = 3_600_000;
@@ -38,6 +41,20 @@ function startEngine(device) {
   });
   return seen;
 }
+
+it('carries every kind of record to another device: rentals, favourites and the plan too', async () => {
+  await storeRecords(phone.logbook, everyRecord());
+  await phone.sync();
+  await tablet.sync();
+  for (const kind of RECORD_KINDS) {
+    const recordsOn = async ({ logbook }) => {
+      const rows = await logbook.read((db) => db.select().from(recordTables[kind]).orderBy(recordTables[kind].id));
+      return rows.map((row) => [row.id, recordSchemas[kind].parse(row)]);
+    };
+    expect(await recordsOn(tablet)).not.toEqual([]);
+    expect(await recordsOn(tablet)).toEqual(await recordsOn(phone));
+  }
+});
 
 it('moves many and long records in pages, shows progress, and does not pull back its own', async () => {
   await storeRecords(phone.logbook, { expense: [...expenses(400, { note: '€'.repeat(5000) }), ...expenses(700)] });
