@@ -65,7 +65,8 @@ await build({
   entryPoints: ['server/cli.ts'],
   outfile: 'dist/server/cli.mjs',
   bundle: true,
-  packages: 'external',
+  // An installed package has only its dependencies, so whatever else the shared rules import goes into the bundle.
+  external: Object.keys(JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8')).dependencies),
   platform: 'node',
   format: 'esm',
   target: 'node20',
