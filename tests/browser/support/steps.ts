@@ -7,8 +7,12 @@ export const daysAgo = (days) => plusDays(today, -days);
 
 /** Presses the form's button and waits until the form has gone. */
 export async function save(page, name = 'Save') {
+  await button(page, name).waitFor();
+  const formAddress = page.url();
   await button(page, name).click();
   await expect(button(page, name)).toBeHidden();
+  // The address follows a moment later; a reload before that would open the form again.
+  if (name === 'Save') await page.waitForFunction((address) => location.href !== address, formAddress);
 }
 
 export async function startWithVehicle(page, fields) {
