@@ -6,7 +6,7 @@ import { fuelSummaries } from '@/db/reads/fills';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
-import { RECORD_KINDS, recordTables, versions } from '@/db/schema';
+import { recordTables, versions } from '@/db/schema';
 import { recordSchemas } from '@/domain/records';
 
 import { openTestLog } from '../support/logbook';
@@ -14,10 +14,27 @@ import { aFill, km } from '../support/records';
 
 // Written by release 1.0.0. It never changes: a later version that can't open it needs a migration.
 const STORED = join(__dirname, '../fixtures/release-1/log.sqlite');
+const RELEASE_1_KINDS = [
+  'vehicle',
+  'fill',
+  'job',
+  'reading',
+  'expense',
+  'series',
+  'reminder',
+  'attachment',
+  'contract',
+  'instalment',
+  'report',
+  'favourite',
+  'currency',
+  'lessor',
+  'entitlement',
+];
 
 test("the first release's database opens whole, with its figures and its outbox, and takes new entries", async () => {
   const { log } = await openTestLog({ today: '2025-06-01', file: readFileSync(STORED) });
-  for (const kind of RECORD_KINDS) {
+  for (const kind of RELEASE_1_KINDS) {
     const rows = await log.read((db) => db.select().from(recordTables[kind]));
     expect([kind, rows.length > 0 && rows.every((row) => recordSchemas[kind].safeParse(row).success)]).toEqual([
       kind,
