@@ -43,7 +43,7 @@ const textPlaces = [
 ];
 const literalText = [
   `JSXText[value=${WORDS}]`,
-  `CallExpression[callee.name='flash'] > Literal`,
+  `CallExpression[callee.name='showToastMessage'] > Literal`,
   ...textPlaces.flatMap((place) => [
     `${place} > Literal[value=${WORDS}]:not(.key)`,
     `${place} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
@@ -77,7 +77,7 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,src/features,src/providers,src/components}/**/*.{ts,tsx}'],
-    ignores: ['src/components/Txt.tsx'],
+    ignores: ['src/components/display/AppText.tsx'],
     rules: {
       'no-restricted-syntax': ['error', { selector: literalText.join(', '), message: 'Put text in the catalogues.' }],
     },

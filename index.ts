@@ -1,4 +1,4 @@
 import './global.css';
-import './src/lib/polyfills';
+import './src/lib/runtime/polyfills';
 import './src/store/startEarly';
 import 'expo-router/entry';

@@ -1,1 +1,1 @@
-export { NowhereScreen as default } from '@/features/shell/screens/NowhereScreen';
+export { UnknownRouteScreen as default } from '@/features/shell/screens/UnknownRouteScreen';

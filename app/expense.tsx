@@ -1,1 +1,1 @@
-export { ExpenseScreen as default } from '@/features/expenses/screens/ExpenseScreen';
+export { ExpenseEditorScreen as default } from '@/features/expenses/screens/ExpenseEditorScreen';

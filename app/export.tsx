@@ -1,3 +1,5 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(() => import('@/features/statistics/screens/ExportScreen').then((module) => module.ExportScreen));
+export default lazyComponent(() =>
+  import('@/features/statistics/screens/ExportScreen').then((module) => module.ExportScreen),
+);

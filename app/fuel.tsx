@@ -1,1 +1,1 @@
-export { FillScreen as default } from '@/features/fuel/screens/FillScreen';
+export { FillEditorScreen as default } from '@/features/fuel/screens/FillEditorScreen';

@@ -1,3 +1,3 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(async () => (await import('@/features/import/screens/BringInScreen')).BringInScreen);
+export default lazyComponent(async () => (await import('@/features/import/screens/ImportLogScreen')).ImportLogScreen);

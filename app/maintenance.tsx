@@ -1,1 +1,1 @@
-export { JobScreen as default } from '@/features/maintenance/screens/JobScreen';
+export { JobEditorScreen as default } from '@/features/maintenance/screens/JobEditorScreen';

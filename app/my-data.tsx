@@ -1,3 +1,3 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(async () => (await import('@/features/backup/screens/MyDataScreen')).MyDataScreen);
+export default lazyComponent(async () => (await import('@/features/backup/screens/MyDataScreen')).MyDataScreen);

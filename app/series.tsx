@@ -1,1 +1,1 @@
-export { SeriesScreen as default } from '@/features/expenses/screens/SeriesScreen';
+export { SeriesEditorScreen as default } from '@/features/expenses/screens/SeriesEditorScreen';

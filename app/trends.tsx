@@ -1,3 +1,5 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(() => import('@/features/statistics/screens/TrendsScreen').then((module) => module.TrendsScreen));
+export default lazyComponent(() =>
+  import('@/features/statistics/screens/TrendsScreen').then((module) => module.TrendsScreen),
+);

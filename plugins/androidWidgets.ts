@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withDangerousMod, XML } from 'expo/config-plugins';
 
 import { PALETTES } from '../src/components/theme/palette';
-import { WIDGET_KINDS, type WidgetKind } from '../src/domain/widgets';
+import { WIDGET_KINDS, type WidgetKind } from '../src/domain/widgets/widgets';
 import { LANGUAGES } from '../src/i18n/languages';
 import { WIDGET_COLOURS, widgetTexts, writeGenerated } from './widgetResources';
 

@@ -2,7 +2,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import type { ColourRole } from '../src/components/theme/palette';
-import { WIDGET_KINDS } from '../src/domain/widgets';
+import { WIDGET_KINDS } from '../src/domain/widgets/widgets';
 import type english from '../src/i18n/catalogues/en/widgets.json';
 import type { Language } from '../src/i18n/languages';
 

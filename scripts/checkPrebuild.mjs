@@ -161,7 +161,7 @@ try {
   for (const source of SOURCES) cpSync(join(ROOT, source), join(copy, source), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'), 'junction');
   runInCopy('expo/bin/cli', 'prebuild', '--no-install');
-  const [, scheme] = text('src/domain/widgets.ts').match(/APP_LINK = '(\w+):/);
+  const [, scheme] = text('src/domain/widgets/widgets.ts').match(/APP_LINK = '(\w+):/);
   checkIos(scheme);
   await checkAndroid(scheme);
   console.log('The native projects have their widgets, app group, links and modules, and no unused permission.');

@@ -1,9 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { LIMITS, megabytes } from '../src/domain/limits';
-import { Refusal } from '../src/domain/refusal';
-import type { Problem, ProblemCode } from '../src/domain/syncProtocol';
+import { LIMITS, megabytes } from '@/domain/records/limits';
+import { Refusal } from '@/domain/records/refusal';
+import type { Problem, ProblemCode } from '@/domain/sync/syncProtocol';
 
 const STATUSES: Record<ProblemCode, number> = {
   invalid: 400,

@@ -1,5 +1,5 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(() =>
+export default lazyComponent(() =>
   import('@/features/garages/screens/GarageFinderScreen').then((module) => module.GarageFinderScreen),
 );

@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '@/features/reminders/screens/HistoryScreen';
+export { ReminderHistoryScreen as default } from '@/features/reminders/screens/ReminderHistoryScreen';

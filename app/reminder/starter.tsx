@@ -1,1 +1,1 @@
-export { StarterScreen as default } from '@/features/reminders/screens/StarterScreen';
+export { StarterRemindersScreen as default } from '@/features/reminders/screens/StarterRemindersScreen';

@@ -1,3 +1,5 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(() => import('@/features/rentals/screens/RentalsScreen').then((module) => module.RentalsScreen));
+export default lazyComponent(() =>
+  import('@/features/rentals/screens/RentalsScreen').then((module) => module.RentalsScreen),
+);

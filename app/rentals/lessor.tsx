@@ -1,3 +1,5 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(() => import('@/features/rentals/screens/LessorScreen').then((module) => module.LessorScreen));
+export default lazyComponent(() =>
+  import('@/features/rentals/screens/LessorScreen').then((module) => module.LessorScreen),
+);

@@ -1,3 +1,5 @@
-import { lazily } from '@/components/lazily';
+import { lazyComponent } from '@/components/layout/lazyComponent';
 
-export default lazily(() => import('@/features/rentals/screens/ReportScreen').then((module) => module.ReportScreen));
+export default lazyComponent(() =>
+  import('@/features/rentals/screens/ConditionReportScreen').then((module) => module.ConditionReportScreen),
+);

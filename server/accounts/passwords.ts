@@ -2,7 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
 
-import { type AuthRequest, authRequests, RESET_CODE_DIGITS } from '../../src/domain/credentials';
+import { type AuthRequest, authRequests, RESET_CODE_DIGITS } from '@/domain/account/credentials';
+
 import type { OperatorCommand } from '../command';
 import type { ServerDb } from '../database';
 import { checked, Rejection } from '../problems';

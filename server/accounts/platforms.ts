@@ -1,6 +1,7 @@
 import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from 'jose';
 
-import type { AuthRequest } from '../../src/domain/credentials';
+import type { AuthRequest } from '@/domain/account/credentials';
+
 import { Rejection } from '../problems';
 import type { ServerSettings } from '../settings';
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
 
-import { type Admission, type AuthAction, type AuthRequest, authRequests } from '../../src/domain/credentials';
+import { type AuthAction, type AuthRequest, authRequests, type SignInAnswer } from '@/domain/account/credentials';
+
 import { scrubDeleted, type ServerDb } from '../database';
 import { checked, logFailure, Rejection } from '../problems';
 import type { ServerSettings } from '../settings';
@@ -35,14 +36,14 @@ export const authRoutes: FastifyPluginAsync<Services> = async (app, { db, settin
     );
   }
 
-  const admit = async (id: string, email: string | null): Promise<Admission> => ({
+  const startSession = async (id: string, email: string | null): Promise<SignInAnswer> => ({
     ...(await sessions.begin(id)),
     user: { id, email },
   });
 
-  route('register', async (body) => admit(await createPasswordUser(db, body), body.email));
-  route('login', async (body) => admit(await checkPassword(db, body), body.email));
-  route('reset', async (body) => admit(await replacePassword(db, body), body.email));
+  route('register', async (body) => startSession(await createPasswordUser(db, body), body.email));
+  route('login', async (body) => startSession(await checkPassword(db, body), body.email));
+  route('reset', async (body) => startSession(await replacePassword(db, body), body.email));
   route('refresh', ({ refreshToken }) => sessions.rotate(refreshToken));
   route('logout', ({ refreshToken }) => sessions.end(refreshToken).then(() => ({})));
 
@@ -55,7 +56,7 @@ export const authRoutes: FastifyPluginAsync<Services> = async (app, { db, settin
       .onConflict((conflict) => conflict.column('login').doUpdateSet(known))
       .returning('id')
       .executeTakeFirstOrThrow();
-    return admit(id, email);
+    return startSession(id, email);
   });
 
   route('forgot', async ({ email }, { headers }) => {

@@ -2,7 +2,8 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { jwtVerify, SignJWT } from 'jose';
 
-import type { TokenPair } from '../../src/domain/credentials';
+import type { TokenPair } from '@/domain/account/credentials';
+
 import type { ServerDb } from '../database';
 import { Rejection } from '../problems';
 

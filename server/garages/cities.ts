@@ -1,5 +1,6 @@
-import { nameKey } from '../../src/domain/garages';
-import { metresBetween, type Place } from '../../src/domain/geo';
+import { nameKey } from '@/domain/garages/garages';
+import { metresBetween, type Place } from '@/domain/garages/geo';
+
 import { isWithin } from './distance';
 import type { GarageDb } from './tables';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { EARTH_RADIUS_METRES, METRES_A_DEGREE, type Position, unitVector } from '../../src/domain/geo';
+import { EARTH_RADIUS_METRES, METRES_A_DEGREE, type Position, unitVector } from '@/domain/garages/geo';
 
 /** Larger for a nearer garage. */
 export function nearness(centre: Position) {

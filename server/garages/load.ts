@@ -1,6 +1,7 @@
-import { compareText } from '../../src/domain/calendar';
-import { nameKey, nameWords } from '../../src/domain/garages';
-import { unitVector } from '../../src/domain/geo';
+import { nameKey, nameWords } from '@/domain/garages/garages';
+import { unitVector } from '@/domain/garages/geo';
+import { compareText } from '@/domain/measures/calendar';
+
 import type { OperatorCommand } from '../command';
 import type { ServerDb } from '../database';
 import { bandOf } from './distance';

@@ -1,5 +1,5 @@
-import { GARAGE_SERVICES, type GarageService } from '../../src/domain/garages';
-import { LIMITS } from '../../src/domain/limits';
+import { GARAGE_SERVICES, type GarageService } from '@/domain/garages/garages';
+import { LIMITS } from '@/domain/records/limits';
 
 export type Tags = Record<string, unknown>;
 

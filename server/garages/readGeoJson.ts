@@ -2,7 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 
 import * as z from 'zod';
 
-import type { Position } from '../../src/domain/geo';
+import type { Position } from '@/domain/garages/geo';
+
 import { describeGarage, GARAGE_KINDS, type Tags } from './osmTags';
 
 const LARGEST_FILE_MB = 400;

@@ -1,8 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
 import * as z from 'zod';
 
-import { GARAGE_SERVICES, type GarageAnswer } from '../../src/domain/garages';
-import { LIMITS } from '../../src/domain/limits';
+import { GARAGE_SERVICES, type GarageAnswer } from '@/domain/garages/garages';
+import { LIMITS } from '@/domain/records/limits';
+
 import type { ServerDb } from '../database';
 import { hasGarages, searchGarages } from './search';
 

@@ -1,5 +1,6 @@
-import { type Garage, type GarageQuery, nameWords, NEARBY_METRES } from '../../src/domain/garages';
-import type { Position } from '../../src/domain/geo';
+import { type Garage, type GarageQuery, nameWords, NEARBY_METRES } from '@/domain/garages/garages';
+import type { Position } from '@/domain/garages/geo';
+
 import { findCity } from './cities';
 import { isWithin, nearness } from './distance';
 import { type GarageDb, serviceWord, unspaced } from './tables';

@@ -1,4 +1,5 @@
-import type { Envelope } from '../../src/domain/envelope';
+import type { Envelope } from '@/domain/records/envelope';
+
 import type { ServerDb } from '../database';
 
 /**

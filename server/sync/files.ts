@@ -1,5 +1,6 @@
-import type { Envelope } from '../../src/domain/envelope';
-import { checkedFileType } from '../../src/domain/fileType';
+import { checkedFileType } from '@/domain/files/fileType';
+import type { Envelope } from '@/domain/records/envelope';
+
 import type { ServerDb } from '../database';
 import { Rejection } from '../problems';
 import { checkQuota, withLedger } from './ledger';

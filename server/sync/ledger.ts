@@ -1,4 +1,5 @@
-import type { SyncAnswer } from '../../src/domain/syncProtocol';
+import type { SyncAnswer } from '@/domain/sync/syncProtocol';
+
 import { notSignedIn } from '../accounts/sessions';
 import type { ServerDb } from '../database';
 import { Rejection } from '../problems';

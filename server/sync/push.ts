@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Envelope } from '../../src/domain/envelope';
-import { LIMITS } from '../../src/domain/limits';
-import { endsVehicle, pushRequestSchema, supersedes } from '../../src/domain/syncProtocol';
+import type { Envelope } from '@/domain/records/envelope';
+import { LIMITS } from '@/domain/records/limits';
+import { endsVehicle, pushRequestSchema, supersedes } from '@/domain/sync/syncProtocol';
+
 import type { ServerDb } from '../database';
 import { describeIssues, Rejection } from '../problems';
 import { clampStamps } from './clamp';

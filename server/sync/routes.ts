@@ -2,10 +2,11 @@ import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyPluginAsync, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { checkedFileType } from '../../src/domain/fileType';
-import { LIMITS } from '../../src/domain/limits';
-import { recordId } from '../../src/domain/records';
-import { pullRequestSchema } from '../../src/domain/syncProtocol';
+import { checkedFileType } from '@/domain/files/fileType';
+import { recordId } from '@/domain/records/kinds';
+import { LIMITS } from '@/domain/records/limits';
+import { pullRequestSchema } from '@/domain/sync/syncProtocol';
+
 import type { Services } from '../accounts/routes';
 import { checked, logFailure, Rejection } from '../problems';
 import { purgeDiscardedFiles, storedFile, storeFile } from './files';

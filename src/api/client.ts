@@ -1,6 +1,6 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
-import type { Problem } from '@/domain/syncProtocol';
+import type { Problem } from '@/domain/sync/syncProtocol';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -19,7 +19,7 @@ export class RequestFailure extends Error {
 }
 
 /** Whether the server objects to what was sent, so that sending it again is no use. */
-export const isObjection = (error: unknown): error is RequestFailure =>
+export const isRejectedRequest = (error: unknown): error is RequestFailure =>
   error instanceof RequestFailure &&
   error.status !== null &&
   error.status >= 400 &&
@@ -29,7 +29,7 @@ export const isObjection = (error: unknown): error is RequestFailure =>
 
 export const problemCodeOf = (error: unknown) => (error instanceof RequestFailure ? error.problem.code : undefined);
 
-export const exchange = (http: AxiosInstance, request: AxiosRequestConfig) =>
+export const sendRequest = (http: AxiosInstance, request: AxiosRequestConfig) =>
   http.request<unknown>(request).then(
     ({ data }) => data,
     (error: unknown) => {

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { GarageAnswer, GarageQuery } from '@/domain/garages';
+import type { GarageAnswer, GarageQuery } from '@/domain/garages/garages';
 
 // About 100 m, so the server never learns which house the user is in.
 const blurred = (degrees: number | undefined) => degrees?.toFixed(3);

@@ -1,10 +1,10 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
-import { type TokenPair, tokenPairSchema } from '@/domain/credentials';
+import { type TokenPair, tokenPairSchema } from '@/domain/account/credentials';
 
-import { exchange, isObjection, RequestFailure } from './client';
+import { isRejectedRequest, RequestFailure, sendRequest } from './client';
 
-export type TokenVault = { read(): Promise<TokenPair | null>; write(tokens: TokenPair): Promise<void> };
+export type TokenStorage = { read(): Promise<TokenPair | null>; write(tokens: TokenPair): Promise<void> };
 
 /** The server no longer takes this device's tokens. */
 export class SessionOver extends Error {}
@@ -14,7 +14,7 @@ export type SignedInRequest = (request: AxiosRequestConfig) => Promise<unknown>;
 const isUnauthorized = (error: unknown) => error instanceof RequestFailure && error.status === 401;
 
 /** Sends requests as one user. All that meet a 401 wait for the same refresh, and are repeated once. */
-export function signedInRequests(http: AxiosInstance, vault: TokenVault, signal?: AbortSignal): SignedInRequest {
+export function signedInRequests(http: AxiosInstance, vault: TokenStorage, signal?: AbortSignal): SignedInRequest {
   let renewal: Promise<TokenPair> | null = null;
 
   async function storedTokens() {
@@ -27,10 +27,10 @@ export function signedInRequests(http: AxiosInstance, vault: TokenVault, signal?
     const stored = await storedTokens();
     if (stored.accessToken !== refused.accessToken) return stored;
     const data = { refreshToken: stored.refreshToken };
-    const answer = await exchange(http, { method: 'POST', url: '/auth/refresh', data, signal }).catch(
+    const answer = await sendRequest(http, { method: 'POST', url: '/auth/refresh', data, signal }).catch(
       (error: unknown) => {
         // An objection to the refresh says nothing about the records that were waiting for it.
-        throw isObjection(error) ? new RequestFailure(null) : error;
+        throw isRejectedRequest(error) ? new RequestFailure(null) : error;
       },
     );
     const tokens = tokenPairSchema.parse(answer);
@@ -40,7 +40,11 @@ export function signedInRequests(http: AxiosInstance, vault: TokenVault, signal?
 
   return async (request) => {
     const sendWith = ({ accessToken }: TokenPair) =>
-      exchange(http, { ...request, signal, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
+      sendRequest(http, {
+        ...request,
+        signal,
+        headers: { ...request.headers, Authorization: `Bearer ${accessToken}` },
+      });
     const tokens = await storedTokens();
     try {
       return await sendWith(tokens);

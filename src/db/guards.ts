@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { Envelope } from '@/domain/envelope';
-import { isAllowed, type PremiumNeed } from '@/domain/plan';
-import type { DataOf, RecordKind } from '@/domain/records';
-import { Refusal } from '@/domain/refusal';
+import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
+import type { Envelope } from '@/domain/records/envelope';
+import type { DataOf, RecordKind } from '@/domain/records/kinds';
+import { Refusal } from '@/domain/records/refusal';
 
-import { standingOf } from './reads/account';
+import { planStatusOf } from './reads/account';
 import { rowById, rowsById, versionsById } from './rows';
 import { contracts } from './schema';
 import type { Transaction } from './transaction';
@@ -15,7 +15,7 @@ type Write = Pick<Envelope, 'id' | 'kind' | 'vehicleId' | 'data'>;
 const RENTAL_KINDS: RecordKind[] = ['contract', 'instalment', 'report'];
 
 async function requirePlan(tx: Transaction, need: PremiumNeed, vehiclesJustAdded = 0) {
-  const { entitlement, vehiclesInUse } = await standingOf(tx.db);
+  const { entitlement, vehiclesInUse } = await planStatusOf(tx.db);
   if (!isAllowed(need, { entitlement, vehiclesInUse: vehiclesInUse + vehiclesJustAdded }, tx.now)) {
     throw new Refusal({ code: 'premium', need });
   }

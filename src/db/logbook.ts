@@ -1,10 +1,10 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
-import type { RecordKind } from '@/domain/records';
+import type { RecordKind } from '@/domain/records/kinds';
 
 import type { Db, SqlConnection, SqlValue } from './connection';
 import { migrate } from './migrations';
-import { type Origin, type Surroundings, Transaction } from './transaction';
+import { type ClockAndIds, type Origin, Transaction } from './transaction';
 
 export type LogChange = { origin: Origin; kinds: ReadonlySet<RecordKind> };
 
@@ -16,7 +16,7 @@ export class Logbook {
 
   private constructor(
     private readonly connection: SqlConnection,
-    private readonly surroundings: Surroundings,
+    private readonly surroundings: ClockAndIds,
   ) {
     this.db = drizzle(async (statement, params: SqlValue[], method) => {
       const rows = await connection.query(statement, params);
@@ -24,7 +24,7 @@ export class Logbook {
     });
   }
 
-  static async open(connection: SqlConnection, surroundings: Surroundings) {
+  static async open(connection: SqlConnection, surroundings: ClockAndIds) {
     await migrate(connection);
     return new Logbook(connection, surroundings);
   }

@@ -1,8 +1,8 @@
 import { and, eq, gt, isNotNull, isNull, ne } from 'drizzle-orm';
 
-import type { Envelope } from '@/domain/envelope';
-import { type RecordKind, recordSchemas } from '@/domain/records';
-import { endsVehicle } from '@/domain/syncProtocol';
+import type { Envelope } from '@/domain/records/envelope';
+import { type RecordKind, recordSchemas } from '@/domain/records/kinds';
+import { endsVehicle } from '@/domain/sync/syncProtocol';
 
 import { isAmong, updateRows } from './bulk';
 import type { Db } from './connection';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import type { RecordKind } from '@/domain/records';
-import { Refusal } from '@/domain/refusal';
+import type { RecordKind } from '@/domain/records/kinds';
+import { Refusal } from '@/domain/records/refusal';
 
 import { isAmong } from './bulk';
 import type { Db } from './connection';

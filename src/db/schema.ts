@@ -1,8 +1,8 @@
 import { integer, real, sqliteTable, sqliteView, text } from 'drizzle-orm/sqlite-core';
 
-import type { ReadingKind } from '@/domain/odometer';
-import type { DataOf, RecordKind } from '@/domain/records';
-import type { CostCategory, Fuel } from '@/domain/vocabulary';
+import type { DataOf, RecordKind } from '@/domain/records/kinds';
+import type { CostCategory, Fuel } from '@/domain/records/vocabulary';
+import type { ReadingKind } from '@/domain/vehicles/odometer';
 
 const int = () => integer().notNull();
 const str = <T extends string = string>() => text().$type<T>().notNull();

@@ -1,9 +1,9 @@
 import { and, getTableColumns, ne, sql } from 'drizzle-orm';
 
-import type { Envelope } from '@/domain/envelope';
-import type { DataOf, RecordKind } from '@/domain/records';
-import { successorId } from '@/domain/reminderSchedule';
-import { searchText } from '@/domain/searchText';
+import { searchText } from '@/domain/input/searchText';
+import type { Envelope } from '@/domain/records/envelope';
+import type { DataOf, RecordKind } from '@/domain/records/kinds';
+import { successorId } from '@/domain/reminders/reminderSchedule';
 
 import { deleteRows, isAmong, upsertRows } from './bulk';
 import type { Db } from './connection';

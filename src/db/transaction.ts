@@ -1,7 +1,7 @@
-import { type Day, dayOf } from '@/domain/calendar';
-import { type Envelope, LOWEST_STAMP, owningVehicleId } from '@/domain/envelope';
-import { type DataOf, type RecordKind, type RecordOf, recordSchemas } from '@/domain/records';
-import { Refusal } from '@/domain/refusal';
+import { type Day, dayOf } from '@/domain/measures/calendar';
+import { type Envelope, LOWEST_STAMP, owningVehicleId } from '@/domain/records/envelope';
+import { type DataOf, type RecordKind, type RecordOf, recordSchemas } from '@/domain/records/kinds';
+import { Refusal } from '@/domain/records/refusal';
 
 import type { Db } from './connection';
 import { settleDerived, Touched } from './derive';
@@ -14,7 +14,7 @@ import { storeEnvelopes } from './storeEnvelopes';
 /** Only a user's writes meet the gates: sync, the merge at sign-in and a restore never refuse a record. */
 export type Origin = 'user' | 'sync' | 'restore';
 
-export type Surroundings = { now: () => number; newId: () => string };
+export type ClockAndIds = { now: () => number; newId: () => string };
 
 /** What a delete took, so that it can be put back. */
 export type Removed = { [K in RecordKind]: { kind: K; records: RecordOf<K>[] } }[RecordKind];
@@ -48,7 +48,7 @@ export class Transaction {
   constructor(
     readonly db: Db,
     readonly origin: Origin,
-    surroundings: Surroundings,
+    surroundings: ClockAndIds,
   ) {
     this.now = surroundings.now();
     this.today = dayOf(this.now);

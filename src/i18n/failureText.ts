@@ -1,6 +1,6 @@
-import type { InputFault } from '@/domain/inputReader';
-import { LIMITS, megabytes } from '@/domain/limits';
-import { Refusal } from '@/domain/refusal';
+import type { InputFault } from '@/domain/input/inputReader';
+import { LIMITS, megabytes } from '@/domain/records/limits';
+import { Refusal } from '@/domain/records/refusal';
 
 import type { Format } from './format';
 

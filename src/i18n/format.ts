@@ -1,16 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import { atHour, type Day, daysFrom, firstDayOf, type Month, plusDays, yearOf } from '@/domain/calendar';
+import { atHour, type Day, daysFrom, firstDayOf, type Month, plusDays, yearOf } from '@/domain/measures/calendar';
 import {
-  type Burn,
   economyOf,
   fromCents,
   fromMetres,
   fromThousandths,
+  type FuelUse,
   quantityUnitOf,
   type UnitChoices,
-} from '@/domain/units';
-import type { DistanceUnit, EconomyUnit, Fuel } from '@/domain/vocabulary';
+} from '@/domain/measures/units';
+import type { DistanceUnit, EconomyUnit, Fuel } from '@/domain/records/vocabulary';
 
 export type FormatChoices = Omit<UnitChoices, 'distanceUnit'> & {
   t: TFunction;
@@ -53,7 +53,7 @@ export function createFormat(choices: FormatChoices) {
   const day = (value: Day) => date(value, { day: 'numeric', month: 'short', year: 'numeric' });
   const dayInYear = (value: Day) => date(value, { day: 'numeric', month: 'short' });
   const quantityUnit = (fuel: Fuel) => t(`unit.${quantityUnitOf(fuel, volumeUnit)}`);
-  const economyNumber = (burn: Burn, fuel: Fuel) => number(economyOf(burn, fuel, economyUnit), 1, 2);
+  const economyNumber = (fuelUse: FuelUse, fuel: Fuel) => number(economyOf(fuelUse, fuel, economyUnit), 1, 2);
 
   function economyLabel(fuel: Fuel, unit: EconomyUnit = economyUnit) {
     const measure = t(`unit.${quantityUnitOf(fuel, 'L')}`);
@@ -77,8 +77,8 @@ export function createFormat(choices: FormatChoices) {
       `${number(fromThousandths(stored, quantityUnitOf(fuel, volumeUnit)), 2, 3)}\u00a0${quantityUnit(fuel)}`,
     economyLabel,
     economyNumber,
-    economy: (burn: Burn | null | undefined, fuel: Fuel) =>
-      burn ? `${economyNumber(burn, fuel)} ${economyLabel(fuel)}` : NO_FIGURE,
+    economy: (fuelUse: FuelUse | null | undefined, fuel: Fuel) =>
+      fuelUse ? `${economyNumber(fuelUse, fuel)} ${economyLabel(fuel)}` : NO_FIGURE,
 
     /** As it would be typed: no grouping, and the language's decimal mark. */
     typed: (value: number | null, least = 0) => (value === null ? '' : digits(value, least, 4, { useGrouping: false })),

@@ -1,7 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { appStore, useStored } from '@/store/appStore';
 
 import { OverlayHost } from './OverlayHost';
 import { PlatformRoot } from './PlatformRoot';
-import { FlashHost } from './toast';
+import { ToastHost } from './ToastHost';
 
 function Themed({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font });
@@ -25,7 +25,7 @@ function Themed({ children }: { children: ReactNode }) {
         value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface, card: surface } }}
       >
         <OverlayHost>{children}</OverlayHost>
-        <FlashHost />
+        <ToastHost />
       </ThemeProvider>
     </PlatformRoot>
   );

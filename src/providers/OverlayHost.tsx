@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GlyphButton } from '@/components/buttons';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppText } from '@/components/display/AppText';
 import { OverlayLayer } from '@/components/overlay/OverlayLayer';
 import { type Overlay, useTopOverlay } from '@/components/overlay/overlayStack';
 import { SlidingPanel } from '@/components/overlay/SlidingPanel';
-import { Txt } from '@/components/Txt';
 import { useFormat } from '@/store/selectors';
 
 function SheetFrame({ title, body, dismiss }: Overlay) {
@@ -15,10 +15,10 @@ function SheetFrame({ title, body, dismiss }: Overlay) {
   const { bottom } = useSafeAreaInsets();
   const handle = (
     <View className="min-h-14 flex-row items-center rounded-t-2xl bg-surface pl-4 pr-1 pt-1">
-      <Txt role="heading" size="heading" weight="heavy" className="flex-1 py-2">
+      <AppText role="heading" size="heading" weight="heavy" className="flex-1 py-2">
         {title}
-      </Txt>
-      <GlyphButton icon="close" label={t('common.close')} onPress={dismiss} />
+      </AppText>
+      <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
     </View>
   );
   return (
@@ -35,9 +35,9 @@ function SheetFrame({ title, body, dismiss }: Overlay) {
 function DialogFrame({ title, body }: Overlay) {
   return (
     <View className="w-80 max-w-[90%] shrink overflow-hidden rounded-2xl bg-surface">
-      <Txt role="heading" size="heading" weight="heavy" className="px-5 pb-2 pt-6 text-center">
+      <AppText role="heading" size="heading" weight="heavy" className="px-5 pb-2 pt-6 text-center">
         {title}
-      </Txt>
+      </AppText>
       {body}
     </View>
   );

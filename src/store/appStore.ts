@@ -1,11 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
-import { accountSlice } from './account';
-import { queryCache } from './queryCache';
-import { runtimeSlice } from './runtime';
-import { settingsSlice } from './settings';
-import { syncSlice } from './syncStatus';
+import { accountSlice } from './account/accountSlice';
+import { syncSlice } from './account/syncSlice';
+import { queryCache } from './queries/queryCache';
+import { runtimeSlice } from './runtime/runtimeSlice';
+import { settingsSlice } from './settings/settingsSlice';
 
 export const appStore = configureStore({
   reducer: {

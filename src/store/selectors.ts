@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isAllowed, type PremiumNeed } from '@/domain/plan';
+import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
 import { createFormat } from '@/i18n/format';
 import { localeOf } from '@/i18n/languages';
 import { translator } from '@/i18n/translator';
-import { deviceCurrency, deviceLocales } from '@/lib/deviceLocale';
+import { deviceCurrency, deviceLocales } from '@/lib/device/deviceLocale';
 
 import { appStore, type StoreState, useStored } from './appStore';
 

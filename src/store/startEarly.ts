@@ -1,4 +1,4 @@
-import { startApp } from './session';
+import { startApp } from './profile/profileLifecycle';
 
 // The database opens while the router is still loading.
 void startApp();

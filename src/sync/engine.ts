@@ -1,20 +1,23 @@
-import { isObjection, problemCodeOf, RequestFailure } from '@/api/client';
+import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
 import { SessionOver } from '@/api/signedIn';
 import { outboxCounts, requeueRefused } from '@/db/outbox';
 
 import { type FileLink, filesToUpload, uploadFile } from './files';
 import { type RecordLink, syncRecords } from './records';
-import { Repeater } from './repeater';
+import { RepeatingTask } from './RepeatingTask';
 import type { SyncStatus } from './status';
 
 const EVERY_MS = 60_000;
 // Lets the screen show a save first, and gathers a burst of writes.
 const AFTER_WRITE_MS = 400;
 
-export type Ending = 'sessionOver' | 'accountDeleted';
+export type SyncEndReason = 'sessionOver' | 'accountDeleted';
 
 type Options = FileLink &
-  Pick<RecordLink, 'now'> & { onStatus: (change: Partial<SyncStatus>) => void; onEnded: (ending: Ending) => void };
+  Pick<RecordLink, 'now'> & {
+    onStatus: (change: Partial<SyncStatus>) => void;
+    onEnded: (ending: SyncEndReason) => void;
+  };
 
 export async function backlogOf(link: FileLink) {
   const { queued, refused } = await link.logbook.read(outboxCounts);
@@ -31,7 +34,7 @@ export function startSync(options: Options) {
   let stopped = false;
 
   const report = (change: Partial<SyncStatus>) => stopped || options.onStatus(change);
-  const onObjection = (error: unknown) => problemCodeOf(error) === 'quotaExceeded' && report({ overQuota: true });
+  const onRejected = (error: unknown) => problemCodeOf(error) === 'quotaExceeded' && report({ overQuota: true });
 
   async function reportBacklog(change: Partial<SyncStatus> = {}) {
     report({ ...change, ...(await backlogOf(options)) });
@@ -43,7 +46,7 @@ export function startSync(options: Options) {
     if (problemCodeOf(error) === 'accountDeleted') onEnded('accountDeleted');
   }
 
-  const uploads = new Repeater(async () => {
+  const uploads = new RepeatingTask(async () => {
     // Those that failed go last, so that one bad file can't hold up the rest.
     const files = (await filesToUpload(options)).sort((a, b) => b.uploadState.localeCompare(a.uploadState));
     for (const file of files.filter(({ id }) => !refusedFiles.has(id))) {
@@ -51,20 +54,20 @@ export function startSync(options: Options) {
         await uploadFile(options, file);
       } catch (error) {
         passOnEnding(error);
-        if (!isObjection(error)) throw error;
+        if (!isRejectedRequest(error)) throw error;
         refusedFiles.add(file.id);
-        onObjection(error);
+        onRejected(error);
       } finally {
         await reportBacklog();
       }
     }
   }, EVERY_MS);
 
-  const records = new Repeater(async () => {
+  const records = new RepeatingTask(async () => {
     await reportBacklog({ running: true });
     const ended = { running: false, progress: null };
     try {
-      await syncRecords({ ...options, onObjection, onProgress: (progress) => report({ progress }) });
+      await syncRecords({ ...options, onRejected, onProgress: (progress) => report({ progress }) });
     } catch (error) {
       passOnEnding(error);
       await reportBacklog({

@@ -1,21 +1,21 @@
 import type { SignedInRequest } from '@/api/signedIn';
 import type { Logbook } from '@/db/logbook';
 import { setUploadState, unconfirmedFiles } from '@/db/outbox';
-import { checkedFileType } from '@/domain/fileType';
-import type { AttachmentRecord } from '@/domain/records';
+import { checkedFileType } from '@/domain/files/fileType';
+import type { AttachmentRecord } from '@/domain/records/kinds';
 
 const FILE_TIMEOUT_MS = 5 * 60_000;
 
-type StoredFile = Pick<AttachmentRecord, 'id' | 'fileType'>;
+type FileRef = Pick<AttachmentRecord, 'id' | 'fileType'>;
 
 export type FileLink = {
   logbook: Logbook;
   request: SignedInRequest;
   files: {
     /** Those of them that are on this device. */
-    held<F extends StoredFile>(files: F[]): Promise<F[]>;
-    formPart(file: StoredFile): Promise<Blob>;
-    write(file: StoredFile, content: Uint8Array): Promise<void>;
+    held<F extends FileRef>(files: F[]): Promise<F[]>;
+    formPart(file: FileRef): Promise<Blob>;
+    write(file: FileRef, content: Uint8Array): Promise<void>;
   };
 };
 
@@ -24,7 +24,7 @@ const record = ({ logbook }: FileLink, id: string, state: 'uploaded' | 'failed')
 
 export const filesToUpload = async ({ logbook, files }: FileLink) => files.held(await logbook.read(unconfirmedFiles));
 
-export async function uploadFile(link: FileLink, file: StoredFile) {
+export async function uploadFile(link: FileLink, file: FileRef) {
   try {
     const data = new FormData();
     data.append('id', file.id);
@@ -40,7 +40,7 @@ export async function uploadFile(link: FileLink, file: StoredFile) {
   await record(link, file.id, 'uploaded');
 }
 
-export async function downloadFile(link: FileLink, file: StoredFile) {
+export async function downloadFile(link: FileLink, file: FileRef) {
   const body = await link.request({
     url: `/attachments/${file.id}`,
     responseType: 'arraybuffer',

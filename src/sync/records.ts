@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { isObjection, problemCodeOf } from '@/api/client';
+import { isRejectedRequest, problemCodeOf } from '@/api/client';
 import type { SignedInRequest } from '@/api/signedIn';
 import { deviceValue, serverClockOffset } from '@/db/deviceState';
 import type { Logbook } from '@/db/logbook';
@@ -12,9 +12,9 @@ import {
   queuedEnvelopes,
   requeueEverything,
 } from '@/db/outbox';
-import type { Envelope } from '@/domain/envelope';
-import { LIMITS } from '@/domain/limits';
-import { syncAnswerSchema } from '@/domain/syncProtocol';
+import type { Envelope } from '@/domain/records/envelope';
+import { LIMITS } from '@/domain/records/limits';
+import { syncAnswerSchema } from '@/domain/sync/syncProtocol';
 
 const PAGE_TIMEOUT_MS = 90_000;
 // A character takes up to three bytes, and the request has a little around its records.
@@ -30,7 +30,7 @@ export type RecordLink = {
   now: () => number;
   /** Called only while there is more than one page to go, with a share from 0 to 1. */
   onProgress?: (share: number) => void;
-  onObjection?: (error: unknown) => void;
+  onRejected?: (error: unknown) => void;
 };
 
 const positionOf = async ({ logbook }: RecordLink): Promise<Position> =>
@@ -86,14 +86,14 @@ async function pushAll(link: RecordLink) {
       done += records.length;
       if (done < queued) link.onProgress?.(done / queued);
     } catch (error) {
-      if (!isObjection(error)) throw error;
+      if (!isRejectedRequest(error)) throw error;
       const named = records.filter(({ id }) => error.problem.ids?.includes(id));
       if (named.length === 0 && error.status === 413 && records.length > 1) {
         // A proxy on the way allows less than the server does.
         most = Math.ceil(records.length / 2);
       } else {
         await logbook.write((tx) => markRefused(tx, named.length > 0 ? named : records), 'sync');
-        link.onObjection?.(error);
+        link.onRejected?.(error);
       }
     }
   }

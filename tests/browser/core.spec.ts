@@ -1,4 +1,4 @@
-import { plusMonths } from '@/domain/calendar';
+import { plusMonths } from '@/domain/measures/calendar';
 
 import { aFill, aReminder, aVehicle, km } from '../support/records';
 import { button, choose, expect, field, fillIn, openTab, openWith, shown, test } from './support/app';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { plusMonths } from '@/domain/calendar';
+import { plusMonths } from '@/domain/measures/calendar';
 
 import { twoCars } from '../support/garage';
 import { aFill, aReminder, aVehicle, km } from '../support/records';

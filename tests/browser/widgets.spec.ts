@@ -1,4 +1,4 @@
-import { dayOf, plusDays } from '@/domain/calendar';
+import { dayOf, plusDays } from '@/domain/measures/calendar';
 
 import { anExpense, aReminder, aVehicle, km } from '../support/records';
 import { button, choose, expect, openWith, shown, test } from './support/app';

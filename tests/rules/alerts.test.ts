@@ -1,6 +1,6 @@
 import { snoozeReminder } from '@/db/commands/reminders';
 import { setArchived } from '@/db/commands/vehicles';
-import { atHour, dayOf, plusDays } from '@/domain/calendar';
+import { atHour, dayOf, plusDays } from '@/domain/measures/calendar';
 import { alertSender } from '@/features/alerts/sendAlerts';
 import { reminderAlerts } from '@/features/reminders/reminderAlerts';
 import { paymentAlerts } from '@/features/rentals/paymentAlerts';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { plusDays } from '@/domain/calendar';
+import { plusDays } from '@/domain/measures/calendar';
 
 import { openTestLog } from '../support/logbook';
 import { aFill, aJob, aReading, aVehicle, km, storeRecords } from '../support/records';

@@ -8,11 +8,11 @@ import { restoreArchive } from '@/db/commands/restoreArchive';
 import { logContents } from '@/db/reads/logContents';
 import { RECORD_KINDS, recordTables } from '@/db/schema';
 import { readArchive, writeArchive } from '@/domain/backup/archive';
-import { derivedId, SINGLETON_IDS } from '@/domain/ids';
 import { FileFault } from '@/domain/import/faults';
+import { derivedId, SINGLETON_IDS } from '@/domain/records/ids';
 
 import { everyRecord, INVOICE } from '../support/everyRecord';
-import { TODAY, unpaced } from '../support/importing';
+import { ignoreProgress, TODAY } from '../support/importing';
 import { openTestLog } from '../support/logbook';
 import { aVehicle, storeRecords } from '../support/records';
 
@@ -25,16 +25,16 @@ async function archivedLog() {
   await storeRecords(book.log, records);
   await book.log.write((tx) => tx.remove('expense', [derivedId(records.series[0].id, 2)]));
   const contents = await book.log.read((db) => logContents(db, TODAY));
-  const { content } = await writeArchive(contents, async () => INVOICE, book.clock.now, unpaced);
+  const { content } = await writeArchive(contents, async () => INVOICE, book.clock.now, ignoreProgress);
   book.clock.now += 1000;
   return { book, records, content };
 }
 
 async function restore({ log }, content) {
   const files = new Map();
-  const archive = await readArchive(content, unpaced);
+  const archive = await readArchive(content, ignoreProgress);
   const outcome = await log.write(
-    (tx) => restoreArchive(tx, archive, async ({ id }, bytes) => files.set(id, bytes), unpaced),
+    (tx) => restoreArchive(tx, archive, async ({ id }, bytes) => files.set(id, bytes), ignoreProgress),
     'restore',
   );
   return { ...outcome, files };
@@ -113,21 +113,21 @@ test("the first release's archive restores every kind of record, also past the f
 test("a newer version's archive, and another zip, are refused by name", async () => {
   const entries = unzipSync(RELEASE_1);
   const manifest = strToU8(JSON.stringify({ ...JSON.parse(strFromU8(entries['manifest.json'])), version: 2 }));
-  await expect(readArchive(zipSync({ ...entries, 'manifest.json': manifest }), unpaced)).rejects.toThrow(
+  await expect(readArchive(zipSync({ ...entries, 'manifest.json': manifest }), ignoreProgress)).rejects.toThrow(
     'archiveTooNew',
   );
-  await expect(readArchive(zipSync({ 'a.txt': strToU8('a') }), unpaced)).rejects.toThrow('notAnArchive');
-  await expect(readArchive(RELEASE_1.subarray(0, 2000), unpaced)).rejects.toThrow('archiveDamaged');
+  await expect(readArchive(zipSync({ 'a.txt': strToU8('a') }), ignoreProgress)).rejects.toThrow('notAnArchive');
+  await expect(readArchive(RELEASE_1.subarray(0, 2000), ignoreProgress)).rejects.toThrow('archiveDamaged');
 });
 
 test('a damaged archive is refused, or gives the same records', async () => {
-  const { records } = await readArchive(RELEASE_1, unpaced);
+  const { records } = await readArchive(RELEASE_1, ignoreProgress);
   const property = fc.asyncProperty(
     fc.nat(RELEASE_1.length - 1),
     fc.integer({ min: 1, max: 255 }),
     async (at, flip) => {
       const damaged = Uint8Array.from(RELEASE_1, (byte, index) => (index === at ? byte ^ flip : byte));
-      const outcome = await readArchive(damaged, unpaced).catch((error) => error);
+      const outcome = await readArchive(damaged, ignoreProgress).catch((error) => error);
       if (!(outcome instanceof FileFault)) expect(outcome.records).toEqual(records);
     },
   );

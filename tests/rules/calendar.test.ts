@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
-import { atHour, dayOf, daysFrom, lastDayOf, plusDays, plusMonths, shiftMonth, yearsFrom } from '@/domain/calendar';
+import {
+  atHour,
+  dayOf,
+  daysFrom,
+  lastDayOf,
+  plusDays,
+  plusMonths,
+  shiftMonth,
+  yearsFrom,
+} from '@/domain/measures/calendar';
 import { createFormat } from '@/i18n/format';
 import { translator } from '@/i18n/translator';
 

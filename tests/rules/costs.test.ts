@@ -5,10 +5,10 @@ import { setArchived } from '@/db/commands/vehicles';
 import { expensePage } from '@/db/reads/expenses';
 import { costsBy, costsByMonth, totalCost } from '@/db/reads/totals';
 import { rowById } from '@/db/rows';
-import { atHour } from '@/domain/calendar';
-import { barsOf } from '@/domain/period';
-import { occurrencesOf } from '@/domain/recurring';
-import { residualValue } from '@/domain/residualValue';
+import { barsOf } from '@/domain/costs/period';
+import { occurrencesOf } from '@/domain/costs/recurring';
+import { atHour } from '@/domain/measures/calendar';
+import { residualValue } from '@/domain/vehicles/residualValue';
 import { trendFigures } from '@/features/statistics/trendFigures';
 
 import { withOneCar } from '../support/oneCar';
@@ -173,7 +173,7 @@ test("a period's distance runs from the last reading before it", async () => {
   expect(figures).toMatchObject({ cost: 14_000, distance: km(1100) });
   expect(figures.consumption[0].points.at(-1)).toEqual({
     key: '2025-02',
-    burn: { distance: km(1100), quantity: 80_000 },
+    fuelUse: { distance: km(1100), quantity: 80_000 },
   });
   expect(figures.value.points.at(-1)).toEqual({ key: '2025-02', value: 850_000 });
 });

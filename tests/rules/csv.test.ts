@@ -4,10 +4,10 @@ import Papa from 'papaparse';
 import { csvContent } from '@/db/reads/csvContent';
 import { CSV_LANGUAGES } from '@/domain/csv/csvWords';
 import { writeCsv } from '@/domain/csv/writeCsv';
-import { COST_CATEGORIES, FUELS, JOB_TYPES, VOLUME_UNITS } from '@/domain/vocabulary';
+import { COST_CATEGORIES, FUELS, JOB_TYPES, VOLUME_UNITS } from '@/domain/records/vocabulary';
 import { LANGUAGES, localeOf } from '@/i18n/languages';
 
-import { importFile, TODAY, unpaced } from '../support/importing';
+import { ignoreProgress, importFile, TODAY } from '../support/importing';
 import { openTestLog } from '../support/logbook';
 import { aFill, aJob, anExpense, aReading, aVehicle, km, storeRecords } from '../support/records';
 
@@ -37,7 +37,7 @@ async function exported(records, { language = 'en', volumeUnit = 'L', scope = {}
   const book = await openTestLog({ today: TODAY });
   await storeRecords(book.log, records);
   const style = { language, locale: localeOf(language, []), currency: 'CHF', volumeUnit };
-  return { book, text: await writeCsv(await book.log.read((db) => csvContent(db, scope)), style, unpaced) };
+  return { book, text: await writeCsv(await book.log.read((db) => csvContent(db, scope)), style, ignoreProgress) };
 }
 
 const comparable = (rows) => rows.map(({ id, vehicleId, ...fields }) => JSON.stringify(fields)).sort();

@@ -4,8 +4,8 @@ import { catchUpSeries } from '@/db/commands/expenses';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { widgetFacts } from '@/db/reads/widgets';
-import { atHour, monthOf, plusDays } from '@/domain/calendar';
-import { monthTotalsAhead, remindersAhead } from '@/domain/daysAhead';
+import { atHour, monthOf, plusDays } from '@/domain/measures/calendar';
+import { monthTotalsAhead, remindersAhead } from '@/domain/widgets/daysAhead';
 
 import { openTestLog } from '../support/logbook';
 import { anExpense, aReminder, aSeries, aVehicle, km, storeRecords } from '../support/records';

@@ -1,18 +1,18 @@
 import { answerMissedFill, saveFill } from '@/db/commands/fills';
 import { fillPage, fuelSummaries } from '@/db/reads/fills';
 import { totalCost } from '@/db/reads/totals';
-import { burnByMonth } from '@/db/reads/trends';
-import { plusDays } from '@/domain/calendar';
-import { tankOf } from '@/domain/tanks';
-import { roundTo } from '@/domain/typedNumber';
-import { economyOf } from '@/domain/units';
+import { fuelUseByMonth } from '@/db/reads/trends';
+import { tankOf } from '@/domain/fuel/tanks';
+import { roundTo } from '@/domain/input/typedNumber';
+import { plusDays } from '@/domain/measures/calendar';
+import { economyOf } from '@/domain/measures/units';
 
 import { withOneCar } from '../support/oneCar';
 import { aFill, aVehicle, km, litres } from '../support/records';
 
 const F = (odometer, volume = 40, more = {}) => ({ odometer: km(odometer), quantity: litres(volume), ...more });
 const P = (odometer, volume) => F(odometer, volume, { fullTank: false });
-const per100 = (burn) => burn && roundTo(economyOf(burn, 'petrol', 'per100km'), 2);
+const per100 = (fuelUse) => fuelUse && roundTo(economyOf(fuelUse, 'petrol', 'per100km'), 2);
 
 async function logged(entries, vehicle) {
   const log = await withOneCar(vehicle);
@@ -82,7 +82,7 @@ describe('a tank that went unusually far', () => {
   ])('stays out of the average until the user says missed: %s', async (missed, average) => {
     const log = await logged(entries);
     expect(await log.averages()).toEqual([8]);
-    expect((await log.read(burnByMonth, {})).reduce((sum, { distance }) => sum + distance, 0)).toBe(km(2000));
+    expect((await log.read(fuelUseByMonth, {})).reduce((sum, { distance }) => sum + distance, 0)).toBe(km(2000));
     expect((await log.page({ filter: 'doubtful' })).map(({ id }) => id)).toEqual([log.fills[5].id]);
     await log.run(answerMissedFill, log.fills[5].id, missed);
     expect(await log.averages()).toEqual([average]);

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { favouritesWithCosts } from '@/db/reads/garages';
-import { distinctName, favouriteOf, nameKey } from '@/domain/garages';
-import { metresBetween, offsetFrom } from '@/domain/geo';
-import { LIMITS } from '@/domain/limits';
-import { openingLines } from '@/domain/openingHours';
+import { distinctName, favouriteOf, nameKey } from '@/domain/garages/garages';
+import { metresBetween, offsetFrom } from '@/domain/garages/geo';
+import { openingLines } from '@/domain/garages/openingHours';
+import { LIMITS } from '@/domain/records/limits';
 
 import { openTestLog } from '../support/logbook';
 import { aJob, aVehicle, storeRecords } from '../support/records';

@@ -3,12 +3,12 @@ import { strToU8, zipSync } from 'fflate';
 
 import { undoImport } from '@/db/commands/importLog';
 import { storedCurrency } from '@/db/reads/account';
-import { SINGLETON_IDS } from '@/domain/ids';
 import { FileFault } from '@/domain/import/faults';
 import { openFile } from '@/domain/import/openFile';
-import { LIMITS } from '@/domain/limits';
+import { SINGLETON_IDS } from '@/domain/records/ids';
+import { LIMITS } from '@/domain/records/limits';
 
-import { contentOf, importFile, TODAY, unpaced } from '../support/importing';
+import { contentOf, ignoreProgress, importFile, TODAY } from '../support/importing';
 import { openTestLog } from '../support/logbook';
 import { aFill, aVehicle, km, storeRecords } from '../support/records';
 
@@ -245,7 +245,7 @@ Total,,280,490`);
   test('line numbers hold across a long file with notes that span lines', async () => {
     const row = (index) => `2025-01-01,${index},40,"a ""${index}""\n${'b'.repeat(60)}"\n`;
     const text = `Date,Odometer,Litres,Note\n${Array.from({ length: 9000 }, (_, index) => row(index)).join('')}`;
-    const { tables, notices } = await openFile(text, unpaced);
+    const { tables, notices } = await openFile(text, ignoreProgress);
     expect([notices, tables[0].rows.length]).toEqual([[], 9000]);
     expect(
       tables[0].rows.filter(({ line, cells }, index) => line !== 2 + 2 * index || cells[1] !== String(index)),
@@ -279,7 +279,7 @@ Total,,280,490`);
       const outcome = await importFile(text, { into: book }).catch((error) => error);
       if (!outcome.receipt) return void expect(outcome).toBeInstanceOf(FileFault);
       expect(outcome.fills.length).toBeLessThanOrEqual(outcome.receipt.added);
-      await book.log.write((tx) => undoImport(tx, outcome.receipt, unpaced));
+      await book.log.write((tx) => undoImport(tx, outcome.receipt, ignoreProgress));
     });
     await fc.assert(property, { seed: 8, numRuns: 400 });
   });
@@ -305,10 +305,10 @@ describe('writing', () => {
 
   test('a failure half way stores nothing', async () => {
     const book = await logWith({});
-    const pace = () => {
+    const reportProgress = () => {
       if (count(book, 'fills') > 0) throw new Error('disk full');
     };
-    await expect(importFile(FILES.fuelio, { into: book, pace })).rejects.toThrow('disk full');
+    await expect(importFile(FILES.fuelio, { into: book, reportProgress })).rejects.toThrow('disk full');
     expect([count(book, 'vehicles'), count(book, 'fills')]).toEqual([0, 0]);
   });
 
@@ -330,7 +330,7 @@ describe('writing', () => {
     const book = await logWith({ vehicle: [uno], fill: [aFill(uno)] });
     const { receipt, vehicles } = await importFile(FILES.drivvo, { into: book });
     expect([vehicles[0].secondFuel, count(book, 'fills')]).toEqual(['cng', 4]);
-    await book.log.write((tx) => undoImport(tx, receipt, unpaced));
+    await book.log.write((tx) => undoImport(tx, receipt, ignoreProgress));
     expect(book.database.prepare('select secondFuel, currentOdometer from vehicles').all()).toEqual([
       { secondFuel: null, currentOdometer: 0 },
     ]);

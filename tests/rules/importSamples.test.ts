@@ -2,9 +2,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { fuelSummaries } from '@/db/reads/fills';
-import { tankOf } from '@/domain/tanks';
-import { roundTo } from '@/domain/typedNumber';
-import { economyOf, fromMetres, fromThousandths } from '@/domain/units';
+import { tankOf } from '@/domain/fuel/tanks';
+import { roundTo } from '@/domain/input/typedNumber';
+import { economyOf, fromMetres, fromThousandths } from '@/domain/measures/units';
 
 import { contentOf, importFile } from '../support/importing';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { InputReader, keepingUntouched } from '@/domain/inputReader';
-import { missingPumpFigure, pumpFiguresAgree } from '@/domain/pumpFigures';
+import { missingPumpFigure, pumpFiguresAgree } from '@/domain/fuel/pumpFigures';
+import { InputReader, keepingUntouched } from '@/domain/input/inputReader';
 import {
   economyOf,
   fromMetres,
@@ -11,7 +11,7 @@ import {
   toStoredUnitPrice,
   toThousandths,
   unitsOfRegion,
-} from '@/domain/units';
+} from '@/domain/measures/units';
 
 const reading = (typed, read) => {
   const input = new InputReader({ typed }, '2025-06-01');
@@ -84,13 +84,13 @@ test('any two of volume, unit price and total give the third', () => {
 });
 
 test('consumption in every unit', () => {
-  const burn = (miles, quantity, unit) => ({
+  const fuelUse = (miles, quantity, unit) => ({
     distance: toMetres(miles, 'mi'),
     quantity: toThousandths(quantity, unit),
   });
-  expect(economyOf(burn(421, 53.8, 'L'), 'petrol', 'ukMpg')).toBeCloseTo(35.6, 1);
-  expect(economyOf(burn(240, 10.65, 'usGal'), 'petrol', 'usMpg')).toBeCloseTo(22.5, 1);
-  expect(economyOf(burn(200, 50, 'kWh'), 'electricity', 'usMpg')).toBeCloseTo(4, 4);
+  expect(economyOf(fuelUse(421, 53.8, 'L'), 'petrol', 'ukMpg')).toBeCloseTo(35.6, 1);
+  expect(economyOf(fuelUse(240, 10.65, 'usGal'), 'petrol', 'usMpg')).toBeCloseTo(22.5, 1);
+  expect(economyOf(fuelUse(200, 50, 'kWh'), 'electricity', 'usMpg')).toBeCloseTo(4, 4);
   expect(economyOf({ distance: 500_000, quantity: 40_000 }, 'petrol', 'kmPer')).toBe(12.5);
   expect(['US', 'GB', 'FR', null].map((region) => unitsOfRegion(region).economyUnit)).toEqual([
     'usMpg',

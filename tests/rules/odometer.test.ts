@@ -6,8 +6,8 @@ import { saveVehicle } from '@/db/commands/vehicles';
 import { markedReadings } from '@/db/reads/readings';
 import { openReminders } from '@/db/reads/reminders';
 import { rowById } from '@/db/rows';
-import { plusDays } from '@/domain/calendar';
-import { isUnlikelyJump, readingsOutOfOrder } from '@/domain/odometer';
+import { plusDays } from '@/domain/measures/calendar';
+import { isUnlikelyJump, readingsOutOfOrder } from '@/domain/vehicles/odometer';
 
 import { refusalOf, withOneCar } from '../support/oneCar';
 import { aFill, aJob, aReading, aReminder, km } from '../support/records';

@@ -2,9 +2,9 @@ import { saveFill } from '@/db/commands/fills';
 import { saveContract } from '@/db/commands/rentals';
 import { saveVehicle, setArchived } from '@/db/commands/vehicles';
 import { allVehicles } from '@/db/reads/vehicles';
-import { atHour, dayOf } from '@/domain/calendar';
-import { isPremium } from '@/domain/plan';
-import { localBilling, verifiedEntitlement } from '@/lib/billing';
+import { isPremium } from '@/domain/account/plan';
+import { atHour, dayOf } from '@/domain/measures/calendar';
+import { localBilling, verifiedEntitlement } from '@/lib/account/billing';
 
 import { refusalOf, withOneCar } from '../support/oneCar';
 import { aContract, aFill, aVehicle, premium } from '../support/records';

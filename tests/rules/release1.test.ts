@@ -7,7 +7,7 @@ import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
 import { recordTables, versions } from '@/db/schema';
-import { recordSchemas } from '@/domain/records';
+import { recordSchemas } from '@/domain/records/kinds';
 
 import { openTestLog } from '../support/logbook';
 import { aFill, km } from '../support/records';

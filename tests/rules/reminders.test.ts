@@ -2,9 +2,9 @@ import { saveExpense, startSeries } from '@/db/commands/expenses';
 import { saveJob } from '@/db/commands/jobs';
 import { occurrenceFor } from '@/db/reads/expenses';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
-import { outlookOf, paceOf } from '@/domain/reminderOutlook';
-import { starterTypes, successorOf } from '@/domain/reminderSchedule';
-import { toMetres } from '@/domain/units';
+import { toMetres } from '@/domain/measures/units';
+import { drivingPaceOf, outlookOf } from '@/domain/reminders/reminderOutlook';
+import { starterTypes, successorOf } from '@/domain/reminders/reminderSchedule';
 
 import { withOneCar } from '../support/oneCar';
 import { aJob, anExpense, aReading, aReminder, aSeries, aVehicle, km } from '../support/records';
@@ -140,9 +140,9 @@ describe('the forecast', () => {
   test('needs two readings at least 14 days apart', () => {
     const first = { date: '2025-11-01', odometer: 0 };
     expect([
-      paceOf([first]),
-      paceOf([first, { date: '2025-11-14', odometer: 1300 }]),
-      paceOf([first, { date: '2025-11-15', odometer: 1400 }]).metresADay,
+      drivingPaceOf([first]),
+      drivingPaceOf([first, { date: '2025-11-14', odometer: 1300 }]),
+      drivingPaceOf([first, { date: '2025-11-15', odometer: 1400 }]).metresADay,
     ]).toEqual([null, null, 100]);
   });
 

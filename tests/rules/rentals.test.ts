@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { deleteContract, moveContract, reportDraft, saveContract, saveReport, setPaid } from '@/db/commands/rentals';
 import { setArchived } from '@/db/commands/vehicles';
 import { contractPage, incomeTotals, instalmentsOf } from '@/db/reads/rentals';
-import { plusDays } from '@/domain/calendar';
-import { rentalDistance, unpaidInstalments } from '@/domain/rentals';
+import { plusDays } from '@/domain/measures/calendar';
+import { rentalDistance, unpaidInstalments } from '@/domain/rentals/contracts';
 
 import { refusalOf, withOneCar } from '../support/oneCar';
 import { aContract, aReport, aVehicle, km, premium } from '../support/records';

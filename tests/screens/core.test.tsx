@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { fills, jobs, vehicles } from '@/db/schema';
-import { atHour, dayOf, plusDays, plusMonths } from '@/domain/calendar';
-import { readLog } from '@/store/openLog';
+import { atHour, dayOf, plusDays, plusMonths } from '@/domain/measures/calendar';
+import { readLog } from '@/store/profile/currentProfile';
 
 import { aFill, anExpense, aReminder, aVehicle, km, premium } from '../support/records';
 import { fillIn, openWith, press, see, settle } from './support/app';

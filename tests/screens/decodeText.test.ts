@@ -1,4 +1,4 @@
-import { decodeText } from '@/lib/decodeText';
+import { decodeText } from '@/lib/runtime/decodeText';
 
 test('a phone reads UTF-8, UTF-16 and Windows-1252', () => {
   const text = 'Währung €';

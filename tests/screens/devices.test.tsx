@@ -5,7 +5,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { attachments, expenses } from '@/db/schema';
-import { readLog } from '@/store/openLog';
+import { readLog } from '@/store/profile/currentProfile';
 
 import { aContract, aVehicle, premium } from '../support/records';
 import { fillIn, openWith, press, see, settle } from './support/app';

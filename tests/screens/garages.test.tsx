@@ -2,7 +2,7 @@ import * as location from 'expo-location';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { favouriteOf } from '@/domain/garages';
+import { favouriteOf } from '@/domain/garages/garages';
 
 import { aVehicle } from '../support/records';
 import { openWith, press, see, settle } from './support/app';

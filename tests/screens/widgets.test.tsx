@@ -1,9 +1,9 @@
 import { act } from 'expo-router/testing-library';
 
-import { atHour, dayOf, firstDayOf, monthOf, plusDays, shiftMonth } from '@/domain/calendar';
-import { writeLog } from '@/store/openLog';
-import { changeSettings } from '@/store/savedSlices';
-import { eraseProfile } from '@/store/session';
+import { atHour, dayOf, firstDayOf, monthOf, plusDays, shiftMonth } from '@/domain/measures/calendar';
+import { writeLog } from '@/store/profile/currentProfile';
+import { eraseProfile } from '@/store/profile/profileLifecycle';
+import { changeSettings } from '@/store/settings/savedSettings';
 
 import { anExpense, aReminder, aVehicle, km } from '../support/records';
 import { openWith, settle } from './support/app';

@@ -4,10 +4,10 @@ import { SessionOver } from '@/api/signedIn';
 import { pinCurrency } from '@/db/commands/vehicles';
 import { outboxCounts } from '@/db/outbox';
 import { RECORD_KINDS, recordTables } from '@/db/schema';
-import { recordSchemas } from '@/domain/records';
+import { recordSchemas } from '@/domain/records/kinds';
 import { startSync } from '@/sync/engine';
 import { downloadFile } from '@/sync/files';
-import { Repeater } from '@/sync/repeater';
+import { RepeatingTask } from '@/sync/RepeatingTask';
 import { NOT_SYNCED } from '@/sync/status';
 
 import { backUp, later, serverForTests } from '../support/accountServer';
@@ -145,7 +145,7 @@ it('syncs after a write, retries a failed upload, and refills a restored server'
   phone.network = failing('/attachments', noAnswer());
   const status = startEngine(phone);
   await engine.syncNow();
-  phone.shelf.set(photo.id, JPEG);
+  phone.storage.set(photo.id, JPEG);
   await phone.logbook.write((tx) => tx.put('attachment', [photo]));
   while (status.failed === 0) await pause(20);
   expect(status.failedFileIds).toEqual([photo.id]);
@@ -159,7 +159,7 @@ it('syncs after a write, retries a failed upload, and refills a restored server'
   await engine.syncNow();
   await tablet.sync();
   await downloadFile(tablet, photo);
-  expect(tablet.shelf.get(photo.id)).toEqual(JPEG);
+  expect(tablet.storage.get(photo.id)).toEqual(JPEG);
   expect(phone.rows('expenses')).toHaveLength(10);
   expect(tablet.rows('versions')).toEqual(phone.rows('versions'));
 });
@@ -167,7 +167,7 @@ it('syncs after a write, retries a failed upload, and refills a restored server'
 it('backs off up to five minutes while a task fails, and then returns to its timer', async () => {
   jest.useFakeTimers({ now: 0 });
   const runs = [];
-  const repeater = new Repeater(async () => {
+  const repeater = new RepeatingTask(async () => {
     if (runs.push(Date.now()) <= 10) throw noAnswer();
   }, 60_000);
   await repeater.now();

@@ -6,9 +6,9 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import pg from 'pg';
 
-import { favouriteOf, NEARBY_METRES } from '@/domain/garages';
-import { metresBetween } from '@/domain/geo';
-import { recordSchemas } from '@/domain/records';
+import { favouriteOf, NEARBY_METRES } from '@/domain/garages/garages';
+import { metresBetween } from '@/domain/garages/geo';
+import { recordSchemas } from '@/domain/records/kinds';
 
 import { buildServer } from '../../server/app';
 import { openServerDb } from '../../server/database';

@@ -26,7 +26,7 @@ it("gives a new device the first release's records and file, and takes new ones"
 
   const [invoice] = device.rows('attachments');
   await downloadFile(device, invoice);
-  expect(device.shelf.get(invoice.id)).toEqual(Buffer.from(INVOICE));
+  expect(device.storage.get(invoice.id)).toEqual(Buffer.from(INVOICE));
 
   await storeRecords(device.logbook, { expense: [anExpense(device.rows('vehicles')[0])] });
   await device.sync();

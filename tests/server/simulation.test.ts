@@ -8,9 +8,9 @@ import { completeReminder } from '@/db/commands/reminders';
 import { queuedEnvelopes } from '@/db/outbox';
 import { rowById } from '@/db/rows';
 import { recordTables } from '@/db/schema';
-import { plusDays } from '@/domain/calendar';
-import { derivedId } from '@/domain/ids';
-import { successorId } from '@/domain/reminderSchedule';
+import { plusDays } from '@/domain/measures/calendar';
+import { derivedId } from '@/domain/records/ids';
+import { successorId } from '@/domain/reminders/reminderSchedule';
 
 import { backUp, serverForTests } from '../support/accountServer';
 import { answerOf, noAnswer, openDevice } from '../support/device';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 
 import { purgeDiscardedFiles } from '../../server/sync/files';
 import { later, problem, serverForTests } from '../support/accountServer';

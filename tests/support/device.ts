@@ -18,18 +18,18 @@ export const answerOf = (status, data = '') =>
 
 /** The app's logbook, client and sync code. `network` stands between it and the server; `skew` is its clock's error. */
 export async function openDevice(server, { email }, { skew = 0, newId = randomUUID } = {}) {
-  const shelf = new Map();
+  const storage = new Map();
   const device = {
     skew,
-    shelf,
+    storage,
     tokens: (await server.auth('login', { email, password: PASSWORD })).body,
     database: new Sqlite(':memory:'),
     network: (_request, deliver) => deliver(),
     now: () => Date.now() + device.skew,
     files: {
-      held: async (files) => files.filter(({ id }) => shelf.has(id)),
-      formPart: async ({ id }) => new Blob([shelf.get(id)]),
-      write: async ({ id }, content) => void shelf.set(id, Buffer.from(content)),
+      held: async (files) => files.filter(({ id }) => storage.has(id)),
+      formPart: async ({ id }) => new Blob([storage.get(id)]),
+      write: async ({ id }, content) => void storage.set(id, Buffer.from(content)),
     },
     sync: () => syncRecords(device),
     rows: (table) => device.database.prepare(`select * from ${table} order by id`).all(),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { SINGLETON_IDS } from '@/domain/ids';
-import { occurrenceOf } from '@/domain/recurring';
-import { successorOf } from '@/domain/reminderSchedule';
+import { occurrenceOf } from '@/domain/costs/recurring';
+import { SINGLETON_IDS } from '@/domain/records/ids';
+import { successorOf } from '@/domain/reminders/reminderSchedule';
 
 import { aFill, aJob, anExpense, aReading, aReminder, aSeries, aVehicle, km, premium } from './records';
 

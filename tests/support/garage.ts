@@ -1,4 +1,4 @@
-import { dayOf, plusDays, plusMonths } from '@/domain/calendar';
+import { dayOf, plusDays, plusMonths } from '@/domain/measures/calendar';
 
 import { aFill, aJob, anExpense, aReminder, aSeries, aVehicle, km, litres } from './records';
 

@@ -8,7 +8,7 @@ import { tableBytesOf } from '@/domain/import/unpack';
 import { openTestLog } from './logbook';
 
 export const TODAY = '2026-06-15';
-export const unpaced = () => undefined;
+export const ignoreProgress = () => undefined;
 
 const ANSWERS = { distanceUnit: 'km', volumeUnit: 'L', gallon: 'usGal', dateOrder: 'dayFirst', decimalMark: '.' };
 const SETTINGS = {
@@ -17,12 +17,18 @@ const SETTINGS = {
 };
 
 /** Imports a text or bytes, into a new logbook unless one is given, and returns what is stored afterwards. */
-export async function importFile(content, { into = undefined, answers = {}, choices = {}, pace = unpaced } = {}) {
-  const opened = await openFile(typeof content === 'string' ? content : ensureString(tableBytesOf(content)), unpaced);
-  const read = await readEntries(opened, { ...ANSWERS, ...answers }, TODAY, unpaced);
+export async function importFile(
+  content,
+  { into = undefined, answers = {}, choices = {}, reportProgress = ignoreProgress } = {},
+) {
+  const opened = await openFile(
+    typeof content === 'string' ? content : ensureString(tableBytesOf(content)),
+    ignoreProgress,
+  );
+  const read = await readEntries(opened, { ...ANSWERS, ...answers }, TODAY, ignoreProgress);
   const book = into ?? (await openTestLog({ today: TODAY }));
   const receipt = await book.log.write((tx) =>
-    importLog(tx, read, { targets: [], keepAmounts: false, ...choices }, SETTINGS, pace),
+    importLog(tx, read, { targets: [], keepAmounts: false, ...choices }, SETTINGS, reportProgress),
   );
   const all = (table, order = 'date, odometer') =>
     book.database.prepare(`select * from ${table} order by ${order}`).all();

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 
 import { Logbook } from '@/db/logbook';
-import { atHour } from '@/domain/calendar';
+import { atHour } from '@/domain/measures/calendar';
 
 export function sqliteConnection(database) {
   const prepared = new Map();

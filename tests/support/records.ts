@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { SINGLETON_IDS } from '@/domain/ids';
-import { newReminder } from '@/domain/reminderSchedule';
+import { SINGLETON_IDS } from '@/domain/records/ids';
+import { newReminder } from '@/domain/reminders/reminderSchedule';
 
 export const km = (value) => Math.round(value * 1000);
 export const litres = km;

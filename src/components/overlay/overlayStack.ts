@@ -18,7 +18,7 @@ function subscribe(listener: () => void) {
 export const useTopOverlay = () => useSyncExternalStore(subscribe, () => stack[stack.length - 1]);
 
 /** Shows a sheet or dialog until its body answers. Dismissing it answers null. */
-export function present<T>(
+export function showOverlay<T>(
   kind: Overlay['kind'],
   title: string,
   body: (answer: (value: T | null) => void) => ReactNode,

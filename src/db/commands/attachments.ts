@@ -1,15 +1,15 @@
-import type { AttachmentRecord } from '@/domain/records';
+import type { AttachmentRecord } from '@/domain/records/kinds';
 
 import { attachmentsOf } from '../reads/attachments';
 import type { Transaction } from '../transaction';
 
 /** A file that is on the device, and becomes an attachment when its owner is saved. */
-export type KeptFile = Omit<AttachmentRecord, 'vehicleId' | 'ownerId'>;
+export type StoredFile = Omit<AttachmentRecord, 'vehicleId' | 'ownerId'>;
 
 /** Names only what the user changed, so a file that synced in while the form was open stays. */
-export type FileChanges = { added: KeptFile[]; removedIds: string[] };
+export type FileChanges = { added: StoredFile[]; removedIds: string[] };
 
-export const fileChanges = (before: KeptFile[], after: KeptFile[]): FileChanges => ({
+export const fileChanges = (before: StoredFile[], after: StoredFile[]): FileChanges => ({
   added: after.filter((file) => !before.some(({ id }) => id === file.id)),
   removedIds: before.filter((file) => !after.some(({ id }) => id === file.id)).map(({ id }) => id),
 });

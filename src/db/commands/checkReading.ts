@@ -1,6 +1,6 @@
-import type { Day } from '@/domain/calendar';
-import { odometerFault, type ReadingKind } from '@/domain/odometer';
-import { Refusal } from '@/domain/refusal';
+import type { Day } from '@/domain/measures/calendar';
+import { Refusal } from '@/domain/records/refusal';
+import { odometerFault, type ReadingKind } from '@/domain/vehicles/odometer';
 
 import { readingsAround } from '../reads/readings';
 import { rowById } from '../rows';

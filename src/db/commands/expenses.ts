@@ -1,8 +1,8 @@
 import { and, eq, gte, isNotNull, lte } from 'drizzle-orm';
 
-import { plusDays } from '@/domain/calendar';
-import type { ExpenseRecord, SeriesRecord } from '@/domain/records';
-import { endedBy, occurrenceOf, periodDate, withPriceFrom } from '@/domain/recurring';
+import { endedBy, occurrenceOf, periodDate, withPriceFrom } from '@/domain/costs/recurring';
+import { plusDays } from '@/domain/measures/calendar';
+import type { ExpenseRecord, SeriesRecord } from '@/domain/records/kinds';
 
 import { rowById, versionsById } from '../rows';
 import { expenses, series } from '../schema';

@@ -1,4 +1,4 @@
-import type { FillRecord, RecordOf } from '@/domain/records';
+import type { FillRecord, RecordOf } from '@/domain/records/kinds';
 
 import { rowById } from '../rows';
 import type { Transaction } from '../transaction';

@@ -1,8 +1,8 @@
+import { forEachWithProgress, progressBetween, type ReportProgress } from '@/domain/files/progress';
 import type { ForeignLog } from '@/domain/import/model';
 import { recordCount } from '@/domain/import/plannedVehicle';
 import { IMPORTED_KINDS, type ImportedKind, type Planned } from '@/domain/import/sortRecords';
-import { forEachPaced, type Pace, paceBetween } from '@/domain/pacing';
-import type { VehicleRecord } from '@/domain/records';
+import type { VehicleRecord } from '@/domain/records/kinds';
 
 import { inBatches } from '../bulk';
 import { storedCurrency } from '../reads/account';
@@ -42,9 +42,9 @@ export async function importLog(
   log: ForeignLog,
   choices: ImportChoices,
   settings: ImportSettings,
-  pace: Pace,
+  reportProgress: ReportProgress,
 ) {
-  const plan = await planImport(tx.db, log, choices, settings, paceBetween(pace, 0, PLANNING_SHARE));
+  const plan = await planImport(tx.db, log, choices, settings, progressBetween(reportProgress, 0, PLANNING_SHARE));
   const total = plan.vehicles.reduce((sum, { records }) => sum + recordCount(records), 0);
   const changesCurrency = !(await storedCurrency(tx.db)) && plan.currency !== settings.currency;
   const receipt: ImportReceipt = {
@@ -54,9 +54,9 @@ export async function importLog(
 
   // In order, each id lands beside the last in SQLite's indexes, and a batch touches few pages.
   const ids: string[] = [];
-  await forEachPaced(
+  await forEachWithProgress(
     Array.from({ length: total }),
-    () => pace(PLANNING_SHARE),
+    () => reportProgress(PLANNING_SHARE),
     () => ids.push(tx.newId()),
   );
   ids.sort().reverse();
@@ -72,7 +72,7 @@ export async function importLog(
 
     for (const kind of IMPORTED_KINDS) {
       for (const batch of inBatches<Planned<ImportedKind>>(records[kind], RECORDS_A_BATCH)) {
-        await paceBetween(pace, PLANNING_SHARE, 1)(receipt.added / total);
+        await progressBetween(reportProgress, PLANNING_SHARE, 1)(receipt.added / total);
         const placed = batch.map((record) => ({ ...record, id: ids.pop() ?? tx.newId(), vehicleId }));
         await tx.put(kind, placed);
         // Figures are worked out in steps too, unless there are marks: those need the whole log each time.
@@ -85,9 +85,9 @@ export async function importLog(
   return receipt;
 }
 
-export async function undoImport(tx: Transaction, receipt: ImportReceipt, pace: Pace) {
+export async function undoImport(tx: Transaction, receipt: ImportReceipt, reportProgress: ReportProgress) {
   for (const [index, { kind, ids }] of receipt.recordIds.entries()) {
-    await pace(index / receipt.recordIds.length);
+    await reportProgress(index / receipt.recordIds.length);
     await tx.remove(kind, ids);
   }
   for (const before of receipt.changedVehicles) {

@@ -1,5 +1,5 @@
-import type { JobRecord } from '@/domain/records';
-import { type Interval, type Leads, newReminder } from '@/domain/reminderSchedule';
+import type { JobRecord } from '@/domain/records/kinds';
+import { type Interval, type Leads, newReminder } from '@/domain/reminders/reminderSchedule';
 
 import type { Transaction } from '../transaction';
 import { changeAttachments, type FileChanges, removeAttachmentsOf } from './attachments';

@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
-import { previousReading } from '@/domain/odometer';
-import { successorOf } from '@/domain/reminderSchedule';
+import type { Day } from '@/domain/measures/calendar';
+import { successorOf } from '@/domain/reminders/reminderSchedule';
+import { previousReading } from '@/domain/vehicles/odometer';
 
 import { readingsAround } from '../reads/readings';
 import { existingRow, rowById } from '../rows';

@@ -1,4 +1,5 @@
-import { Refusal } from '@/domain/refusal';
+import { Refusal } from '@/domain/records/refusal';
+import { REPORT_PHASES } from '@/domain/records/vocabulary';
 import {
   checkRentalPeriod,
   type ConditionReport,
@@ -7,14 +8,13 @@ import {
   type RentalContract,
   type RentalState,
   unpaidInstalments,
-} from '@/domain/rentals';
-import { REPORT_PHASES } from '@/domain/vocabulary';
+} from '@/domain/rentals/contracts';
 
 import { deviceValue } from '../deviceState';
 import { instalmentsOf, overlappingContract, reportsOf } from '../reads/rentals';
 import { existingRow, rowById } from '../rows';
 import type { Transaction } from '../transaction';
-import { changeAttachments, type FileChanges, type KeptFile, removeAttachmentsOf } from './attachments';
+import { changeAttachments, type FileChanges, removeAttachmentsOf, type StoredFile } from './attachments';
 import { checkReading, type ReadingOptions } from './checkReading';
 
 // A report's PDF shows these above the renter's signature.
@@ -129,7 +129,7 @@ export async function saveReport(
   await reportDraft(report).write(tx.db, null);
 }
 
-export async function keepPdf(tx: Transaction, kind: 'contract' | 'report', id: string, pdf: KeptFile) {
+export async function attachPdf(tx: Transaction, kind: 'contract' | 'report', id: string, pdf: StoredFile) {
   const owner = await existingRow(tx.db, kind, id);
   await tx.put(kind, [{ ...owner, pdfId: pdf.id }]);
   await changeAttachments(tx, owner, { added: [pdf], removedIds: owner.pdfId ? [owner.pdfId] : [] });

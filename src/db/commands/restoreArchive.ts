@@ -1,12 +1,12 @@
 import { not, sql } from 'drizzle-orm';
 
+import { longerEntitlement } from '@/domain/account/plan';
 import type { Archive, Stamped } from '@/domain/backup/archive';
 import { idRenewal } from '@/domain/backup/renewIds';
-import { type Envelope, owningVehicleId } from '@/domain/envelope';
-import { derivedId } from '@/domain/ids';
-import type { Pace } from '@/domain/pacing';
-import { longerEntitlement } from '@/domain/plan';
-import type { AttachmentRecord, RecordKind } from '@/domain/records';
+import type { ReportProgress } from '@/domain/files/progress';
+import { type Envelope, owningVehicleId } from '@/domain/records/envelope';
+import { derivedId } from '@/domain/records/ids';
+import type { AttachmentRecord, RecordKind } from '@/domain/records/kinds';
 
 import { inBatches } from '../bulk';
 import type { Db } from '../connection';
@@ -46,10 +46,15 @@ async function storeUnlessNewer(tx: Transaction, envelopes: Envelope[]) {
   return winners.filter(({ data }) => data).length;
 }
 
-export type FileKeeper = (file: AttachmentRecord, content: Uint8Array) => Promise<unknown>;
+export type FileWriter = (file: AttachmentRecord, content: Uint8Array) => Promise<unknown>;
 
 /** Adds an archive to the log, and removes nothing from it. Write it with origin 'restore'. */
-export async function restoreArchive(tx: Transaction, archive: Archive, keep: FileKeeper, pace: Pace) {
+export async function restoreArchive(
+  tx: Transaction,
+  archive: Archive,
+  keep: FileWriter,
+  reportProgress: ReportProgress,
+) {
   const { records, skippedPeriods } = archive;
   const deleted = await pagedRows<{ id: string }>(tx.db, versions, ['id'], sql`deleted`);
   const { idOf, renew } = idRenewal(archive, new Set(deleted.map(({ id }) => id)));
@@ -64,14 +69,14 @@ export async function restoreArchive(tx: Transaction, archive: Archive, keep: Fi
   const steps = kinds.reduce((sum, kind) => sum + records[kind].length, records.attachment.length);
   let [done, restored, missingFiles] = [0, 0, 0];
   for (const file of records.attachment) {
-    await pace(done++ / steps);
+    await reportProgress(done++ / steps);
     const content = archive.fileOf(file);
     if (content) await keep(renew(file), content);
     else missingFiles++;
   }
   for (const kind of kinds) {
     for (const batch of inBatches<Stamped>(records[kind], RECORDS_A_BATCH)) {
-      await pace(done / steps);
+      await reportProgress(done / steps);
       restored += await storeUnlessNewer(
         tx,
         batch.map((record) => envelopeOf(kind, record)),

@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { SINGLETON_IDS } from '@/domain/ids';
-import type { VehicleRecord } from '@/domain/records';
-import { endedBy } from '@/domain/recurring';
-import { Refusal } from '@/domain/refusal';
+import { endedBy } from '@/domain/costs/recurring';
+import { SINGLETON_IDS } from '@/domain/records/ids';
+import type { VehicleRecord } from '@/domain/records/kinds';
+import { Refusal } from '@/domain/records/refusal';
 
 import { storedCurrency } from '../reads/account';
 import { edgeReading } from '../reads/readings';

@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/calendar';
+import type { Day } from '@/domain/measures/calendar';
 
 import type { Db } from '../connection';
 import { settleMarks } from './marks';

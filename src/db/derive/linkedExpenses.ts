@@ -1,7 +1,7 @@
-import type { Envelope } from '@/domain/envelope';
-import { expenseOfFill, expenseOfJob, type LinkedExpense } from '@/domain/linkedExpense';
-import type { RecordKind, RecordOf } from '@/domain/records';
-import { searchText } from '@/domain/searchText';
+import { expenseOfFill, expenseOfJob, type LinkedExpense } from '@/domain/costs/linkedExpense';
+import { searchText } from '@/domain/input/searchText';
+import type { Envelope } from '@/domain/records/envelope';
+import type { RecordKind, RecordOf } from '@/domain/records/kinds';
 
 import { deleteRows, upsertRows } from '../bulk';
 import type { Db } from '../connection';

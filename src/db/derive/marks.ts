@@ -1,6 +1,6 @@
 import { and, between, eq } from 'drizzle-orm';
 
-import { byReadingOrder, READING_KINDS, readingsOutOfOrder } from '@/domain/odometer';
+import { byReadingOrder, READING_KINDS, readingsOutOfOrder } from '@/domain/vehicles/odometer';
 
 import { updateRows } from '../bulk';
 import type { Db } from '../connection';

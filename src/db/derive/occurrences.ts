@@ -1,8 +1,8 @@
 import { and, isNotNull, sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
-import { occurrencesOf } from '@/domain/recurring';
-import { searchText } from '@/domain/searchText';
+import { occurrencesOf } from '@/domain/costs/recurring';
+import { searchText } from '@/domain/input/searchText';
+import type { Day } from '@/domain/measures/calendar';
 
 import { isAmong, updateRows, upsertRows } from '../bulk';
 import type { Db } from '../connection';

@@ -1,4 +1,4 @@
-import { reachOf, tanksOf } from '@/domain/tanks';
+import { reachOf, tanksOf } from '@/domain/fuel/tanks';
 
 import { updateRows } from '../bulk';
 import type { Db } from '../connection';

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
-import type { Envelope } from '@/domain/envelope';
-import { READING_KINDS } from '@/domain/odometer';
-import type { RecordKind } from '@/domain/records';
-import { type Fuel, isOneOf } from '@/domain/vocabulary';
+import type { Day } from '@/domain/measures/calendar';
+import type { Envelope } from '@/domain/records/envelope';
+import type { RecordKind } from '@/domain/records/kinds';
+import { type Fuel, isOneOf } from '@/domain/records/vocabulary';
+import { READING_KINDS } from '@/domain/vehicles/odometer';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

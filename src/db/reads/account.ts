@@ -1,7 +1,7 @@
 import { not } from 'drizzle-orm';
 
-import { SINGLETON_IDS } from '@/domain/ids';
-import type { Standing } from '@/domain/plan';
+import type { PlanStatus } from '@/domain/account/plan';
+import { SINGLETON_IDS } from '@/domain/records/ids';
 
 import type { Db } from '../connection';
 import { rowById } from '../rows';
@@ -11,7 +11,7 @@ export const storedEntitlement = (db: Db) => rowById(db, 'entitlement', SINGLETO
 
 export const storedCurrency = async (db: Db) => (await rowById(db, 'currency', SINGLETON_IDS.currency))?.code ?? null;
 
-export const standingOf = async (db: Db): Promise<Standing> => ({
+export const planStatusOf = async (db: Db): Promise<PlanStatus> => ({
   entitlement: await storedEntitlement(db),
   vehiclesInUse: await db.$count(vehicles, not(vehicles.archived)),
 });

@@ -1,8 +1,8 @@
 import { and, asc, between, desc, eq, gt, gte, lt, lte, ne, not, type SQL } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
-import { byChainOrder } from '@/domain/tanks';
-import type { Fuel } from '@/domain/vocabulary';
+import { byChainOrder } from '@/domain/fuel/tanks';
+import type { Day } from '@/domain/measures/calendar';
+import type { Fuel } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { fills } from '../schema';

@@ -1,9 +1,9 @@
 import { and, between, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 
-import { plusMonths } from '@/domain/calendar';
-import type { ReminderRecord } from '@/domain/records';
-import { occurrencesOf } from '@/domain/recurring';
-import type { BillType } from '@/domain/vocabulary';
+import { occurrencesOf } from '@/domain/costs/recurring';
+import { plusMonths } from '@/domain/measures/calendar';
+import type { ReminderRecord } from '@/domain/records/kinds';
+import type { BillType } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { expenses, fills, jobs, series } from '../schema';

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, not } from 'drizzle-orm';
 
-import { byChainOrder, summariseTanks, type TankSummary } from '@/domain/tanks';
-import type { Fuel } from '@/domain/vocabulary';
+import { byChainOrder, summariseTanks, type TankSummary } from '@/domain/fuel/tanks';
+import type { Fuel } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { rowById } from '../rows';

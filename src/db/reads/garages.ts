@@ -1,7 +1,7 @@
 import { desc, isNotNull, ne, or, sql } from 'drizzle-orm';
 
-import { nameKey } from '@/domain/garages';
-import type { Place } from '@/domain/geo';
+import { nameKey } from '@/domain/garages/garages';
+import type { Place } from '@/domain/garages/geo';
 
 import type { Db } from '../connection';
 import { deviceValue } from '../deviceState';

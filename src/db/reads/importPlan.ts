@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
+import { isAllowed } from '@/domain/account/plan';
+import type { ReportProgress } from '@/domain/files/progress';
 import type { RowNotice } from '@/domain/import/faults';
 import { groupedBy } from '@/domain/import/mendChains';
 import type { Car, Entry, ForeignLog } from '@/domain/import/model';
@@ -14,17 +15,16 @@ import {
   sortRecords,
 } from '@/domain/import/sortRecords';
 import { wordsOf } from '@/domain/import/words';
-import { READING_KINDS } from '@/domain/odometer';
-import type { Pace } from '@/domain/pacing';
-import { isAllowed } from '@/domain/plan';
-import type { DataOf, VehicleRecord } from '@/domain/records';
-import { Refusal } from '@/domain/refusal';
-import { toMetres } from '@/domain/units';
-import type { DistanceUnit, Fuel } from '@/domain/vocabulary';
+import type { Day } from '@/domain/measures/calendar';
+import { toMetres } from '@/domain/measures/units';
+import type { DataOf, VehicleRecord } from '@/domain/records/kinds';
+import { Refusal } from '@/domain/records/refusal';
+import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
+import { READING_KINDS } from '@/domain/vehicles/odometer';
 
 import type { Db } from '../connection';
 import { expenses, fills, odometerLog, recordTables, type VehicleRow } from '../schema';
-import { standingOf, storedCurrency } from './account';
+import { planStatusOf, storedCurrency } from './account';
 import { pagedRows } from './pagedRows';
 import { allVehicles } from './vehicles';
 
@@ -130,7 +130,7 @@ async function placeCars(
   settings: ImportSettings,
   known: VehicleRow[],
 ) {
-  const standing = await standingOf(db);
+  const standing = await planStatusOf(db);
   const cars: CarPlan[] = [];
   for (const [car, entries] of groupedBy(log.entries, (entry) => entry.car)) {
     const target = choices.targets[cars.length] ?? {
@@ -150,7 +150,7 @@ export async function planImport(
   log: ForeignLog,
   choices: ImportChoices,
   settings: ImportSettings,
-  pace: Pace,
+  reportProgress: ReportProgress,
 ): Promise<ImportPlan> {
   const known = await allVehicles(db);
   const cars = await placeCars(db, log, choices, settings, known);
@@ -169,7 +169,12 @@ export async function planImport(
     };
     const entries = group.flatMap((each) => each.entries);
     const fuel = existing?.fuel ?? target.fuel;
-    const sorted = await sortRecords(entries, await holdingsOf(db, existing?.id), { fuel, leads, currencies }, pace);
+    const sorted = await sortRecords(
+      entries,
+      await holdingsOf(db, existing?.id),
+      { fuel, leads, currencies },
+      reportProgress,
+    );
     if (sorted.purchase && existing?.purchaseDate) {
       sorted.notices.push({ line: sorted.purchase.line, reason: 'alreadyStored', detail: '' });
       sorted.purchase = null;

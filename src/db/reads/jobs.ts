@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
-import type { WorkType } from '@/domain/vocabulary';
+import type { WorkType } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { attachments, favourites, jobs } from '../schema';

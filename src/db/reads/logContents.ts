@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
 import { emptyRecords, type LogContents } from '@/domain/backup/archive';
-import type { Day } from '@/domain/calendar';
-import { occurrencesOf } from '@/domain/recurring';
+import { occurrencesOf } from '@/domain/costs/recurring';
+import type { Day } from '@/domain/measures/calendar';
 
 import type { Db } from '../connection';
 import { RECORD_KINDS, versions } from '../schema';

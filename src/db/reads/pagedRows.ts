@@ -1,7 +1,7 @@
 import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { type RecordKind, type RecordOf, recordSchemas } from '@/domain/records';
+import { type RecordKind, type RecordOf, recordSchemas } from '@/domain/records/kinds';
 
 import type { Db } from '../connection';
 import { recordTables, versions } from '../schema';

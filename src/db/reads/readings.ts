@@ -1,7 +1,7 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
-import type { Neighbours, Reading } from '@/domain/odometer';
+import type { Day } from '@/domain/measures/calendar';
+import type { Neighbours, Reading } from '@/domain/vehicles/odometer';
 
 import type { Db } from '../connection';
 import { odometerLog, readings, vehicles } from '../schema';

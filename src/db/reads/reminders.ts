@@ -1,8 +1,8 @@
 import { and, desc, eq, getTableColumns, isNotNull, isNull, not, sql } from 'drizzle-orm';
 
-import { type Day, plusMonths } from '@/domain/calendar';
-import { byUrgency, outlookOf, PACE_MONTHS, paceOf } from '@/domain/reminderOutlook';
-import type { ReminderType } from '@/domain/vocabulary';
+import { type Day, plusMonths } from '@/domain/measures/calendar';
+import type { ReminderType } from '@/domain/records/vocabulary';
+import { byUrgency, drivingPaceOf, outlookOf, PACE_MONTHS } from '@/domain/reminders/reminderOutlook';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';
@@ -31,7 +31,7 @@ async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
       const readings = [first, last, added.date >= since && fitsLog ? added : null].filter(
         (reading) => reading !== null,
       );
-      return [vehicle.id, { vehicle, pace: paceOf(readings) }];
+      return [vehicle.id, { vehicle, pace: drivingPaceOf(readings) }];
     }),
   );
 }

@@ -1,14 +1,14 @@
 import { and, desc, eq, getTableColumns, gt, gte, inArray, isNotNull, isNull, lt, ne, sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/calendar';
-import { SINGLETON_IDS } from '@/domain/ids';
+import type { Day } from '@/domain/measures/calendar';
+import { SINGLETON_IDS } from '@/domain/records/ids';
 import {
   BINDING_STATES,
   PAYMENT_STATES,
   type PaymentState,
   type RentalContract,
   type RentalState,
-} from '@/domain/rentals';
+} from '@/domain/rentals/contracts';
 
 import type { Db } from '../connection';
 import { rowById } from '../rows';

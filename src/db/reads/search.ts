@@ -1,6 +1,6 @@
 import { and, or, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { searchText } from '@/domain/searchText';
+import { searchText } from '@/domain/input/searchText';
 
 import { isAmong } from '../bulk';
 

@@ -1,7 +1,7 @@
 import { and, between, eq, max, min, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Month } from '@/domain/calendar';
-import type { CostCategory } from '@/domain/vocabulary';
+import type { Month } from '@/domain/measures/calendar';
+import type { CostCategory } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { type expenses, type ExpenseSource, monthTotals, vehicles } from '../schema';

@@ -1,9 +1,9 @@
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 
-import type { Day, Month } from '@/domain/calendar';
-import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/tanks';
-import type { Burn } from '@/domain/units';
-import type { Fuel } from '@/domain/vocabulary';
+import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/fuel/tanks';
+import type { Day, Month } from '@/domain/measures/calendar';
+import type { FuelUse } from '@/domain/measures/units';
+import type { Fuel } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { expenses, fills, tankGroups, tankMonths, vehicles } from '../schema';
@@ -11,10 +11,10 @@ import { fuelSummaries } from './fills';
 import { edgeReading } from './readings';
 import { type CostScope, inMonths, ofVehiclesIn } from './totals';
 
-export type MonthBurn = Burn & { month: Month; fuel: Fuel };
+export type MonthFuelUse = FuelUse & { month: Month; fuel: Fuel };
 
 /** As negative amounts, to be added to the months that count them. */
-async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthBurn[]> {
+async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
   const mayHaveSome = await db
     .select({ vehicleId: tankGroups.vehicleId })
     .from(tankGroups)
@@ -22,7 +22,7 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthBurn[]> {
     .groupBy(tankGroups.vehicleId)
     .having(sql`max(reach) > ${DOUBTFUL_TIMES_MEDIAN} * min(reach)`);
 
-  const tanks: MonthBurn[] = [];
+  const tanks: MonthFuelUse[] = [];
   for (const { vehicleId } of mayHaveSome) {
     const doubtAbove = (await fuelSummaries(db, vehicleId))[0]?.doubtAbove;
     if (!doubtAbove) continue;
@@ -48,7 +48,7 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthBurn[]> {
 }
 
 /** A tank counts in the month that it ended. Rows of one month and fuel add up. */
-export async function burnByMonth(db: Db, scope: CostScope): Promise<MonthBurn[]> {
+export async function fuelUseByMonth(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
   const { month, fuel } = tankMonths;
   const all = await db
     .select({ month, fuel, distance: sql<number>`sum(distance)`, quantity: sql<number>`sum(quantity)` })

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNotNull, not } from 'drizzle-orm';
 
-import { type Day, monthOf } from '@/domain/calendar';
+import { type Day, monthOf } from '@/domain/measures/calendar';
 
 import type { Db } from '../connection';
 import { series, vehicles } from '../schema';

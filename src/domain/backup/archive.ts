@@ -1,11 +1,11 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import * as z from 'zod/mini';
 
-import { FILE_EXTENSIONS } from '../fileType';
+import { FILE_EXTENSIONS } from '../files/fileType';
+import { progressBetween, type ReportProgress } from '../files/progress';
 import { FileFault } from '../import/faults';
-import { LIMITS } from '../limits';
-import { type Pace, paceBetween } from '../pacing';
-import { type AttachmentRecord, recordId, type RecordKind, type RecordOf, recordSchemas } from '../records';
+import { type AttachmentRecord, recordId, type RecordKind, type RecordOf, recordSchemas } from '../records/kinds';
+import { LIMITS } from '../records/limits';
 
 const FORMAT = 'vehicle-log';
 export const ARCHIVE_VERSION = 1;
@@ -61,7 +61,7 @@ export async function writeArchive(
   { records, skippedPeriods }: LogContents,
   contentOf: (file: FileRef) => Promise<Uint8Array | null>,
   createdAt: number,
-  pace: Pace,
+  reportProgress: ReportProgress,
 ) {
   const chunks: Uint8Array[] = [];
   const checksums: Record<string, number> = {};
@@ -78,13 +78,13 @@ export async function writeArchive(
 
   for (const [index, kind] of KINDS.entries()) {
     for (let start = 0; start < records[kind].length; start += RECORDS_A_PART) {
-      await pace((index + start / records[kind].length) / KINDS.length / 2);
+      await reportProgress((index + start / records[kind].length) / KINDS.length / 2);
       addJson(`records/${kind}-${start / RECORDS_A_PART + 1}.json`, records[kind].slice(start, start + RECORDS_A_PART));
     }
   }
   let missingFiles = 0;
   for (const [index, file] of records.attachment.entries()) {
-    await paceBetween(pace, 0.5, 1)(index / records.attachment.length);
+    await progressBetween(reportProgress, 0.5, 1)(index / records.attachment.length);
     const content = await contentOf(file);
     if (content) add(new ZipPassThrough(pathOf(file)), content);
     else missingFiles++;
@@ -124,7 +124,7 @@ export const manifestPath = (listing: Map<string, number>) =>
   [...listing.keys()].find((path) => /^([^/]+\/)?manifest\.json$/.test(path));
 
 /** Checks every record and every file, so that a damaged archive changes nothing. */
-export async function readArchive(bytes: Uint8Array, pace: Pace): Promise<Archive> {
+export async function readArchive(bytes: Uint8Array, reportProgress: ReportProgress): Promise<Archive> {
   const found = isZip(bytes) && manifestPath(zipListing(bytes));
   if (!found) throw new FileFault('notAnArchive');
   const entry = (path: string) =>
@@ -141,7 +141,7 @@ export async function readArchive(bytes: Uint8Array, pace: Pace): Promise<Archiv
   const records = emptyRecords();
   const paths = Object.keys(checksums);
   for (const [index, path] of paths.entries()) {
-    await pace(index / paths.length);
+    await reportProgress(index / paths.length);
     const content = entry(path);
     if (checksumOf(content) !== checksums[path]) throw new FileFault('archiveDamaged', path);
     const kind = KINDS.find((each) => path.startsWith(`records/${each}-`));

@@ -1,6 +1,6 @@
-import { derivedId } from '../ids';
-import type { RecordKind } from '../records';
-import { successorId } from '../reminderSchedule';
+import { derivedId } from '../records/ids';
+import type { RecordKind } from '../records/kinds';
+import { successorId } from '../reminders/reminderSchedule';
 import type { LogContents, Stamped } from './archive';
 
 const REFERENCES = [

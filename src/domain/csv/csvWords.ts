@@ -1,4 +1,4 @@
-import type { CostCategory, Fuel, WorkType } from '../vocabulary';
+import type { CostCategory, Fuel, WorkType } from '../records/vocabulary';
 
 // These words are part of the file format, not of the screens: a file in any of the languages must read back
 // whichever one the app speaks, and after any rewording of the app.

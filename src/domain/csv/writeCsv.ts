@@ -1,10 +1,17 @@
 import Papa from 'papaparse';
 
-import { compareText } from '../calendar';
-import type { Pace } from '../pacing';
-import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records';
-import { fromCents, type QuantityUnit, quantityUnitOf, toMetres, toStoredUnitPrice, toThousandths } from '../units';
-import type { VolumeUnit } from '../vocabulary';
+import type { ReportProgress } from '../files/progress';
+import { compareText } from '../measures/calendar';
+import {
+  fromCents,
+  type QuantityUnit,
+  quantityUnitOf,
+  toMetres,
+  toStoredUnitPrice,
+  toThousandths,
+} from '../measures/units';
+import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records/kinds';
+import type { VolumeUnit } from '../records/vocabulary';
 import * as words from './csvWords';
 
 export type CsvRecord =
@@ -89,7 +96,7 @@ function cellWriter({ language, currency, volumeUnit }: CsvStyle, decimalMark: s
 }
 
 /** One table, oldest first, with the separator and decimal mark that a spreadsheet in that locale expects. */
-export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyle, pace: Pace) {
+export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyle, reportProgress: ReportProgress) {
   const decimalMark = new Intl.NumberFormat(style.locale).format(0.5).includes(',') ? ',' : '.';
   const delimiter = decimalMark === ',' || /-(CH|LI)$/.test(style.locale) ? ';' : ',';
   const { header, cellsOf } = cellWriter(style, decimalMark);
@@ -99,7 +106,7 @@ export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyl
 
   const parts = [BYTE_ORDER_MARK, lines([header])];
   for (let start = 0; start < ordered.length; start += ROWS_A_TURN) {
-    await pace(start / ordered.length);
+    await reportProgress(start / ordered.length);
     const rows = ordered.slice(start, start + ROWS_A_TURN).flatMap((record) => {
       const vehicle = owners.get(record.vehicleId);
       const cells = vehicle && cellsOf(record, vehicle);

@@ -1,5 +1,5 @@
-import { type Day, isRealDay, plusDays } from '../calendar';
-import { LIMITS } from '../limits';
+import { type Day, isRealDay, plusDays } from '../measures/calendar';
+import { LIMITS } from '../records/limits';
 import { wordsOf } from './words';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

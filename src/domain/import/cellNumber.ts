@@ -1,4 +1,4 @@
-import { type LoneMark, readTypedNumber } from '../typedNumber';
+import { type LoneMark, readTypedNumber } from '../input/typedNumber';
 
 export type DecimalMark = '.' | ',';
 

@@ -1,7 +1,7 @@
-import { LIMITS } from '../limits';
-import { missingPumpFigure, pumpFiguresAgree } from '../pumpFigures';
-import { quantityUnitOf, toCents } from '../units';
-import type { CostCategory, Fuel, VolumeUnit, WorkType } from '../vocabulary';
+import { missingPumpFigure, pumpFiguresAgree } from '../fuel/pumpFigures';
+import { quantityUnitOf, toCents } from '../measures/units';
+import { LIMITS } from '../records/limits';
+import type { CostCategory, Fuel, VolumeUnit, WorkType } from '../records/vocabulary';
 import { RowFault } from './faults';
 import type { Car, ExpenseEntry, FillEntry, JobEntry, PurchaseEntry } from './model';
 import type { RowReader } from './rowReader';

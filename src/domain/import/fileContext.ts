@@ -1,5 +1,5 @@
-import type { Day } from '../calendar';
-import { LIMITS } from '../limits';
+import type { Day } from '../measures/calendar';
+import { LIMITS } from '../records/limits';
 import { type DateOrder, orderShownBy } from './cellDate';
 import { type DecimalMark, markShownBy } from './cellNumber';
 import type { RowNotice } from './faults';

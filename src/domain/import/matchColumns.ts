@@ -119,12 +119,12 @@ export function matchColumns(header: string[], rows: Row[]): Columns {
 /** What a table of fill-ups can't do without. */
 export function missingFields(columns: Columns): MatchableField[] {
   const has = (field: Field) => columns[field] !== undefined;
-  const present = {
+  const showOverlay = {
     date: has('date'),
     odometer: has('odometer') || has('trip'),
     quantity: has('quantity') || (has('total') && has('unitPrice')),
   };
-  return (['date', 'odometer', 'quantity'] as const).filter((field) => !present[field]);
+  return (['date', 'odometer', 'quantity'] as const).filter((field) => !showOverlay[field]);
 }
 
 /** Finds columns by an app's own names for them, written as keys with `|` between them. */

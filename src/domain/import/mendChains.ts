@@ -1,6 +1,6 @@
-import { compareText } from '../calendar';
-import { LIMITS } from '../limits';
-import { toMetres } from '../units';
+import { compareText } from '../measures/calendar';
+import { toMetres } from '../measures/units';
+import { LIMITS } from '../records/limits';
 import type { RowNotice } from './faults';
 import type { Car, Entry, FillEntry } from './model';
 

@@ -1,6 +1,6 @@
-import type { Day } from '../calendar';
-import type { FillRecord, JobRecord, ReminderRecord, VehicleRecord } from '../records';
-import type { CostCategory, DistanceUnit, Fuel, VolumeUnit } from '../vocabulary';
+import type { Day } from '../measures/calendar';
+import type { FillRecord, JobRecord, ReminderRecord, VehicleRecord } from '../records/kinds';
+import type { CostCategory, DistanceUnit, Fuel, VolumeUnit } from '../records/vocabulary';
 import type { DateOrder } from './cellDate';
 import type { DecimalMark } from './cellNumber';
 import type { RowNotice } from './faults';

@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import type { Pace } from '../pacing';
+import type { ReportProgress } from '../files/progress';
+import { LIMITS } from '../records/limits';
 import { looksLikeDate } from './cellDate';
 import { plainNumber } from './cellNumber';
 import { fillOf } from './entries';
@@ -95,7 +95,7 @@ function sectionTables(format: LogFormat, rows: Row[], notices: RowNotice[]) {
 }
 
 /** Recognises which app wrote a text, and finds its tables. */
-export async function openFile(content: string, pace: Pace): Promise<OpenedFile> {
+export async function openFile(content: string, reportProgress: ReportProgress): Promise<OpenedFile> {
   const text = withPlainLines(content);
   if (!text.trim()) throw new FileFault('empty');
   if (text.startsWith('%PDF-') || /\0.*\0.*\0/.test(content.slice(0, 100))) throw new FileFault('notText');
@@ -103,7 +103,7 @@ export async function openFile(content: string, pace: Pace): Promise<OpenedFile>
   const format = FORMATS.find(({ opensWith }) => head.some((cells) => opensWith(cells))) ?? ANY_TABLE;
   if (format === ANY_TABLE) anyTable(head.map((cells) => ({ line: 0, cells })));
 
-  const { rows, broken } = await splitRows(format.mend?.(text) ?? text, separator, pace);
+  const { rows, broken } = await splitRows(format.mend?.(text) ?? text, separator, reportProgress);
   const notices = broken.map(({ from, to }): RowNotice => ({ line: from, reason: 'brokenQuote', detail: String(to) }));
   const tables = format.sectionName ? sectionTables(format, rows, notices) : singleTable(format, rows);
   const count = tables.reduce((sum, table) => sum + table.rows.length, notices.length);

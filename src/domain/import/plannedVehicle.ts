@@ -1,6 +1,6 @@
-import type { Day } from '../calendar';
-import type { DataOf } from '../records';
-import type { DistanceUnit, Fuel } from '../vocabulary';
+import type { Day } from '../measures/calendar';
+import type { DataOf } from '../records/kinds';
+import type { DistanceUnit, Fuel } from '../records/vocabulary';
 import { groupedBy } from './mendChains';
 import type { Car, Entry } from './model';
 import { IMPORTED_KINDS, type PlannedRecords, type SortedRecords } from './sortRecords';

@@ -1,7 +1,7 @@
-import type { Day } from '../calendar';
-import { LIMITS } from '../limits';
-import { forEachPaced, type Pace } from '../pacing';
-import { toCents } from '../units';
+import { forEachWithProgress, type ReportProgress } from '../files/progress';
+import type { Day } from '../measures/calendar';
+import { toCents } from '../measures/units';
+import { LIMITS } from '../records/limits';
 import { looksLikeDate } from './cellDate';
 import { RowFault } from './faults';
 import { FileContext, mostVoted, TableContext } from './fileContext';
@@ -44,7 +44,12 @@ const mayBeFill = (row: RowReader) =>
   !(row.table.has('kind') && !row.cell('quantity'));
 
 /** Reads every row: each becomes entries or a notice. */
-export async function readEntries(opened: OpenedFile, answers: Answers, today: Day, pace: Pace): Promise<ForeignLog> {
+export async function readEntries(
+  opened: OpenedFile,
+  answers: Answers,
+  today: Day,
+  reportProgress: ReportProgress,
+): Promise<ForeignLog> {
   const { fixedWidth, itemised } = opened.format;
   const tables = [...opened.tables]
     .sort((a, b) => Number(b.layout.readFirst ?? false) - Number(a.layout.readFirst ?? false))
@@ -58,7 +63,7 @@ export async function readEntries(opened: OpenedFile, answers: Answers, today: D
   const gaps: Gap[] = [];
 
   for (const { layout, table } of tables) {
-    await forEachPaced(table.rows, pace, (row) => {
+    await forEachWithProgress(table.rows, reportProgress, (row) => {
       const reader = new RowReader(row, table, file);
       const noticesBefore = file.notices.length;
       try {

@@ -1,8 +1,8 @@
-import { type Day, yearOf } from '../calendar';
-import { LIMITS } from '../limits';
-import type { LoneMark } from '../typedNumber';
-import { toCents, toMetres } from '../units';
-import type { DistanceUnit, VolumeUnit } from '../vocabulary';
+import type { LoneMark } from '../input/typedNumber';
+import { type Day, yearOf } from '../measures/calendar';
+import { toCents, toMetres } from '../measures/units';
+import { LIMITS } from '../records/limits';
+import type { DistanceUnit, VolumeUnit } from '../records/vocabulary';
 import { readCellDate } from './cellDate';
 import { type DecimalMark, readCellNumber } from './cellNumber';
 import { type RemarkReason, RowFault } from './faults';

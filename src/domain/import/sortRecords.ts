@@ -1,11 +1,11 @@
-import type { Day } from '../calendar';
-import { LIMITS } from '../limits';
-import { byReadingOrder, type Reading, type ReadingKind, readingsOutOfOrder } from '../odometer';
-import { forEachPaced, type Pace } from '../pacing';
-import type { DataOf, VehicleRecord } from '../records';
-import { type Leads, UNTOUCHED } from '../reminderSchedule';
-import { fromCents, quantityUnitOf, toStoredUnitPrice, toThousandths } from '../units';
-import { type Fuel, VOLUME_UNITS } from '../vocabulary';
+import { forEachWithProgress, type ReportProgress } from '../files/progress';
+import type { Day } from '../measures/calendar';
+import { fromCents, quantityUnitOf, toStoredUnitPrice, toThousandths } from '../measures/units';
+import type { DataOf, VehicleRecord } from '../records/kinds';
+import { LIMITS } from '../records/limits';
+import { type Fuel, VOLUME_UNITS } from '../records/vocabulary';
+import { type Leads, UNTOUCHED } from '../reminders/reminderSchedule';
+import { byReadingOrder, type Reading, type ReadingKind, readingsOutOfOrder } from '../vehicles/odometer';
 import type { RowNotice } from './faults';
 import type { Entry, FillEntry, PricedEntry, PurchaseEntry } from './model';
 
@@ -159,13 +159,13 @@ export async function sortRecords(
   entries: Entry[],
   held: Holdings,
   settings: PlanSettings,
-  pace: Pace,
+  reportProgress: ReportProgress,
 ): Promise<SortedRecords> {
   const sorter = new RecordSorter(held.records, settings);
-  await forEachPaced(entries, pace, (entry) => sorter.take(entry));
+  await forEachWithProgress(entries, reportProgress, (entry) => sorter.take(entry));
   const { records, notices, purchase } = sorter;
   for (const kind of ['fill', 'job', 'reading'] as const) records[kind].sort(byDate);
-  await pace(1);
+  await reportProgress(1);
 
   const added = (['fill', 'job', 'reading'] as const).flatMap((kind) =>
     records[kind].flatMap(({ line, date, odometer }, index) =>
@@ -173,7 +173,7 @@ export async function sortRecords(
     ),
   );
   const all = [...held.readings, ...added].sort(byReadingOrder);
-  await pace(1);
+  await reportProgress(1);
   const isInOrder = all.every(({ odometer }, index) => odometer >= (all[index - 1]?.odometer ?? 0));
   const marked = isInOrder ? new Set<string>() : readingsOutOfOrder(all);
   for (const { id, line } of added) if (marked.has(id)) sorter.note(line, 'marked');

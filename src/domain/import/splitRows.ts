@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { LIMITS } from '../limits';
-import type { Pace } from '../pacing';
+import type { ReportProgress } from '../files/progress';
+import { LIMITS } from '../records/limits';
 import { FileFault } from './faults';
 import { headerScore } from './matchColumns';
 import type { Row } from './model';
@@ -43,7 +43,7 @@ const linesIn = (cells: string[]) =>
   cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 1);
 
 /** `broken` are the line ranges that a stray quote has run together. Empty rows are skipped. */
-export function splitRows(text: string, separator: string, pace: Pace) {
+export function splitRows(text: string, separator: string, reportProgress: ReportProgress) {
   const rows: Row[] = [];
   const broken: { from: number; to: number }[] = [];
   let line = 1;
@@ -69,7 +69,7 @@ export function splitRows(text: string, separator: string, pace: Pace) {
         parser.pause();
         Promise.resolve()
           .then(() => take(results))
-          .then(() => pace(results.meta.cursor / text.length))
+          .then(() => reportProgress(results.meta.cursor / text.length))
           .then(() => parser.resume())
           .catch(reject);
       },

@@ -1,5 +1,5 @@
 import { isZip, manifestPath, zipEntry, zipListing } from '../backup/archive';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import { FileFault } from './faults';
 
 const OLD_WORKBOOK = [0xd0, 0xcf, 0x11, 0xe0];

@@ -1,6 +1,6 @@
-import { CURRENCIES } from '../currencies';
-import { searchText } from '../searchText';
-import type { CostCategory, DistanceUnit, Fuel, WorkType } from '../vocabulary';
+import { searchText } from '../input/searchText';
+import { CURRENCIES } from '../measures/currencies';
+import type { CostCategory, DistanceUnit, Fuel, WorkType } from '../records/vocabulary';
 
 /** Lower-case words without accents or punctuation. */
 export const wordsOf = (text: string) =>

@@ -1,14 +1,21 @@
 import { RequestFailure } from '@/api/client';
 import { SessionOver } from '@/api/signedIn';
-import { askYesNo } from '@/components/overlay/ask';
-import { admissionSchema, type AuthRequest, forgotAnswerSchema } from '@/domain/credentials';
-import { isOneOf } from '@/domain/vocabulary';
+import { askYesNo } from '@/components/overlay/askYesNo';
+import { type AuthRequest, forgotAnswerSchema, signInAnswerSchema } from '@/domain/account/credentials';
+import { isOneOf } from '@/domain/records/vocabulary';
 import { ExplainedError } from '@/i18n/failureText';
-import type { PlatformAccount } from '@/lib/platformAccount';
-import { flash } from '@/providers/toast';
-import { askServer, countUnsent, deleteAccount, dropSession, enterAccount, signOut } from '@/store/accountSync';
+import type { PlatformAccount } from '@/lib/account/platformAccount';
+import { showToastMessage } from '@/providers/ToastHost';
+import {
+  countUnsent,
+  deleteAccount,
+  dropSession,
+  enterAccount,
+  sendAuthRequest,
+  signOut,
+} from '@/store/account/accountSync';
+import { loadAccount } from '@/store/account/savedAccount';
 import { appStore } from '@/store/appStore';
-import { loadAccount } from '@/store/savedSlices';
 import { currentFormat } from '@/store/selectors';
 
 const EXPLAINED = [
@@ -41,18 +48,18 @@ export async function signInBy<Action extends 'login' | 'register' | 'reset' | '
   request: AuthRequest<Action>,
 ) {
   const { t } = currentFormat();
-  const admission = admissionSchema.parse(await askServer(action, request).catch(explain));
+  const signInAnswer = signInAnswerSchema.parse(await sendAuthRequest(action, request).catch(explain));
   // Another tab may have signed in since this one loaded.
   await loadAccount();
   const { holder } = appStore.getState().account;
-  if (holder && holder.id !== admission.user.id) {
+  if (holder && holder.id !== signInAnswer.user.id) {
     const text = t('account.switch.text', { name: holder.email ?? t('account.unnamed') });
     if (!(await askToLeave({ title: t('account.switch.title'), yes: t('account.switch.yes'), text }))) {
-      dropSession(admission.refreshToken);
+      dropSession(signInAnswer.refreshToken);
       throw new ExplainedError(t('account.switch.kept'));
     }
   }
-  await enterAccount(admission);
+  await enterAccount(signInAnswer);
 }
 
 /** Answers whether the user went through with it. */
@@ -63,7 +70,7 @@ export async function signInWithPlatform({ provider, prove }: PlatformAccount) {
 }
 
 export const askForResetCode = async (request: AuthRequest<'forgot'>) =>
-  forgotAnswerSchema.parse(await askServer('forgot', request).catch(explain));
+  forgotAnswerSchema.parse(await sendAuthRequest('forgot', request).catch(explain));
 
 export async function confirmSignOut() {
   const { t } = currentFormat();
@@ -80,5 +87,5 @@ export async function confirmDeletion() {
   const question = { title: t('account.delete.title'), text: t('account.delete.text'), yes: t('common.delete') };
   if (!(await askYesNo({ ...question, destructive: true }))) return;
   await deleteAccount().catch(explain);
-  flash(t('account.delete.done'));
+  showToastMessage(t('account.delete.done'));
 }

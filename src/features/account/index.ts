@@ -1,6 +1,6 @@
 export { AccountCard } from './components/AccountCard';
-export { AccountKeeper } from './components/AccountKeeper';
+export { SyncStarter } from './components/SyncStarter';
 export { AccountRows } from './components/AccountRows';
 export { SignInOptions } from './components/SignInOptions';
 export { SyncNotice } from './components/SyncNotice';
-export { UploadMark } from './components/UploadMark';
+export { UploadRetryButton } from './components/UploadRetryButton';

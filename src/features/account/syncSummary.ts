@@ -1,9 +1,9 @@
-import type { GlyphName } from '@/components/Glyph';
-import type { Tone } from '@/components/Txt';
+import type { IconName } from '@/components/display/AppIcon';
+import type { Tone } from '@/components/display/AppText';
 import type { Format } from '@/i18n/format';
 import type { SyncStatus } from '@/sync/status';
 
-export type Summary = { text: string; icon: GlyphName; tone: Tone };
+export type Summary = { text: string; icon: IconName; tone: Tone };
 
 export function syncSummary({ t, percent }: Format, status: SyncStatus, now: number): Summary {
   const { progress, failed, unsent, trouble, running, syncedAt } = status;

@@ -3,7 +3,7 @@ import { type DefaultValues, type Path, useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import type * as z from 'zod/mini';
 
-import { PASSWORD_LENGTH, RESET_CODE_DIGITS } from '@/domain/credentials';
+import { PASSWORD_LENGTH, RESET_CODE_DIGITS } from '@/domain/account/credentials';
 import { failureText } from '@/i18n/failureText';
 import { currentFormat } from '@/store/selectors';
 

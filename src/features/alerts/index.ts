@@ -1,3 +1,3 @@
-export { AlertKeeper } from './AlertKeeper';
+export { AlertScheduler } from './AlertScheduler';
 export { askToNotify, PermissionNotice } from './permission';
 export type { AlertSource } from './sendAlerts';

@@ -1,8 +1,8 @@
-import { NoticeBox } from '@/components/messages';
-import { notifier } from '@/lib/notifier';
-import { attempt } from '@/providers/attempt';
+import { tryAction } from '@/components/actions/tryAction';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { notifier } from '@/lib/notifications/notifier';
 import { appStore, useStored } from '@/store/appStore';
-import { runtimeChanged } from '@/store/runtime';
+import { runtimeChanged } from '@/store/runtime/runtimeSlice';
 import { currentFormat, useFormat } from '@/store/selectors';
 
 export const checkPermission = async () =>
@@ -10,7 +10,7 @@ export const checkPermission = async () =>
 
 /** Asked when there is first something to be reminded of, so that the question makes sense. */
 export function askToNotify() {
-  void attempt(async () =>
+  void tryAction(async () =>
     appStore.dispatch(
       runtimeChanged({ notifications: await notifier.askPermission(currentFormat().t('tab.reminders')) }),
     ),

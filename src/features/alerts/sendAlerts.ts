@@ -1,9 +1,9 @@
 import type { Db } from '@/db/connection';
 import { deviceValue } from '@/db/deviceState';
 import type { Logbook } from '@/db/logbook';
-import { alertKey, type AlertLedger, arrangeAlerts, type PlannedAlert } from '@/domain/alerts';
+import { alertKey, type AlertLedger, arrangeAlerts, type PlannedAlert } from '@/domain/reminders/alerts';
 import type { Format } from '@/i18n/format';
-import type { Notifier } from '@/lib/notifierContract';
+import type { Notifier } from '@/lib/notifications/notifierContract';
 
 type AlertMoment = { format: Format; hour: number; now: number };
 type WordedAlert = PlannedAlert & { path: string; words: () => { title: string; body: string } };

@@ -1,15 +1,15 @@
-import { askYesNo } from '@/components/overlay/ask';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { restoreArchive, settledCurrency } from '@/db/commands/restoreArchive';
 import { logContents } from '@/db/reads/logContents';
 import { ARCHIVE_BYTES, readArchive, writeArchive } from '@/domain/backup/archive';
-import { dayOf } from '@/domain/calendar';
+import type { ReportProgress } from '@/domain/files/progress';
 import { FileFault } from '@/domain/import/faults';
-import type { Pace } from '@/domain/pacing';
-import { Refusal } from '@/domain/refusal';
-import { pickDocument } from '@/lib/pickFile';
-import { shareFile } from '@/lib/shareFile';
-import { fileContent, type FileRef, keepFile } from '@/store/files';
-import { readLog, writeLog } from '@/store/openLog';
+import { dayOf } from '@/domain/measures/calendar';
+import { Refusal } from '@/domain/records/refusal';
+import { pickDocument } from '@/lib/files/pickFile';
+import { shareFile } from '@/lib/files/shareFile';
+import { readLog, writeLog } from '@/store/profile/currentProfile';
+import { fileContent, type FileRef, storeOnDevice } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
 function checkArchiveSize(bytes: number) {
@@ -22,11 +22,11 @@ const contentIfHere = (file: FileRef) =>
     throw error;
   });
 
-export async function shareArchive(pace: Pace) {
+export async function shareArchive(reportProgress: ReportProgress) {
   const { t, today } = currentFormat();
   const contents = await readLog((db) => logContents(db, today));
   checkArchiveSize(contents.records.attachment.reduce((sum, { bytes }) => sum + bytes, 0));
-  const { content, missingFiles } = await writeArchive(contents, contentIfHere, Date.now(), pace);
+  const { content, missingFiles } = await writeArchive(contents, contentIfHere, Date.now(), reportProgress);
   checkArchiveSize(content.length);
   const incomplete = {
     title: t('myData.incompleteTitle'),
@@ -41,9 +41,9 @@ export async function shareArchive(pace: Pace) {
 export const pickArchive = () => pickDocument('*/*', checkArchiveSize);
 
 /** Asks first. Answers with what it did, unless the user said no. */
-export async function restoreFrom(bytes: Uint8Array, pace: Pace) {
+export async function restoreFrom(bytes: Uint8Array, reportProgress: ReportProgress) {
   const { t, day, number } = currentFormat();
-  const archive = await readArchive(bytes, pace);
+  const archive = await readArchive(bytes, reportProgress);
   const { vehicle, attachment, currency } = archive.records;
   const [theirs, ours] = [currency[0]?.code, await readLog(settledCurrency)];
   const paragraphs = [
@@ -55,7 +55,8 @@ export async function restoreFrom(bytes: Uint8Array, pace: Pace) {
   if (!(await askYesNo({ title, text: paragraphs.filter(Boolean).join('\n\n'), yes: t('myData.restoreNow') }))) return;
 
   const { restored, missingFiles } = await writeLog(
-    (tx) => restoreArchive(tx, archive, ({ id, name }, content) => keepFile({ name, content }, id), pace),
+    (tx) =>
+      restoreArchive(tx, archive, ({ id, name }, content) => storeOnDevice({ name, content }, id), reportProgress),
     'restore',
   );
   const outcome =

@@ -1,3 +1,3 @@
 export { restoreFrom } from './archiveActions';
-export { JobStatus } from './components/JobStatus';
-export { useFileJob } from './useFileJob';
+export { FileTaskStatus } from './components/FileTaskStatus';
+export { useFileTask } from './useFileTask';

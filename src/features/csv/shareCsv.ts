@@ -2,10 +2,10 @@ import { csvContent } from '@/db/reads/csvContent';
 import type { CostScope } from '@/db/reads/totals';
 import { writeCsv } from '@/domain/csv/writeCsv';
 import { ExplainedError } from '@/i18n/failureText';
-import { pacer } from '@/lib/pacer';
-import { shareFile } from '@/lib/shareFile';
+import { shareFile } from '@/lib/files/shareFile';
+import { progressReporter } from '@/lib/runtime/progressReporter';
 import { appStore } from '@/store/appStore';
-import { readLog } from '@/store/openLog';
+import { readLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
 export async function shareCsv(scope: CostScope) {
@@ -16,6 +16,6 @@ export async function shareCsv(scope: CostScope) {
   await shareFile({
     name: `vehicle-log-${today}.csv`,
     mimeType: 'text/csv',
-    content: await writeCsv(content, { language, locale, currency, volumeUnit }, pacer()),
+    content: await writeCsv(content, { language, locale, currency, volumeUnit }, progressReporter()),
   });
 }

@@ -1,9 +1,9 @@
 import { fromByteArray } from 'base64-js';
 
 import { PALETTES } from '@/components/theme/palette';
-import { PAGE_MARGIN, paperOfRegion } from '@/domain/paper';
-import { deviceRegion } from '@/lib/deviceLocale';
-import { fileContent, type FileRef } from '@/store/files';
+import { PAGE_MARGIN, pageSizeOfRegion } from '@/domain/files/pageSize';
+import { deviceRegion } from '@/lib/device/deviceLocale';
+import { fileContent, type FileRef } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
 export type Markup = { readonly markup: string };
@@ -63,7 +63,7 @@ const STYLE: Markup = {
 
 export function pageOf({ title, subtitle, body }: Printable) {
   const { t, locale, day, today } = currentFormat();
-  const paper = paperOfRegion(deviceRegion());
+  const paper = pageSizeOfRegion(deviceRegion());
   const page = html`<!doctype html><html lang="${locale}"><head><meta charset="utf-8" /><title>${title}</title>
     <style>@page { size: ${paper.width}pt ${paper.height}pt; margin: ${PAGE_MARGIN}pt; }${STYLE}</style></head>
     <body><h1>${title}</h1><p class="quiet">${subtitle}</p>${body}<p class="quiet">${t('export.createdOn', { date: day(today) })}</p></body></html>`;

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
-import { present } from '@/components/overlay/overlayStack';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { showOverlay } from '@/components/overlay/overlayStack';
 import { useFormat } from '@/store/selectors';
 
 import { pageOf } from './markup';
@@ -29,5 +29,7 @@ function PrintPreview({ title, page }: { title: string; page: string }) {
 
 /** A browser makes the PDF in its print dialog and doesn't hand it back, so there is none to keep. */
 export const showDocument: typeof Phone.showDocument = async (printable) => {
-  void present('sheet', printable.title, () => <PrintPreview title={printable.title} page={pageOf(printable).html} />);
+  void showOverlay('sheet', printable.title, () => (
+    <PrintPreview title={printable.title} page={pageOf(printable).html} />
+  ));
 };

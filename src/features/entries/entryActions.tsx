@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import { GlyphButton } from '@/components/buttons';
-import { leaveScreen } from '@/components/goBack';
-import { type MenuAction, showMenu } from '@/components/overlay/ask';
+import { deleteWithUndo } from '@/components/actions/tryAction';
+import { IconButton } from '@/components/controls/IconButton';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { type MenuAction, showMenu } from '@/components/overlay/askChoice';
 import { deleteJob } from '@/db/commands/jobs';
-import { deleteWithUndo } from '@/providers/attempt';
 import { currentFormat, useFormat } from '@/store/selectors';
 
 const FORMS = {
@@ -43,5 +43,5 @@ export function DeleteEntryButton({ entry, form }: { entry: EntryRef; form: { re
     form.release();
     leaveScreen();
   };
-  return <GlyphButton icon="trash-outline" label={t('common.delete')} onPress={remove} />;
+  return <IconButton icon="trash-outline" label={t('common.delete')} onPress={remove} />;
 }

@@ -1,7 +1,7 @@
-import type { GlyphName } from '@/components/Glyph';
-import type { CostCategory, ReminderType } from '@/domain/vocabulary';
+import type { IconName } from '@/components/display/AppIcon';
+import type { CostCategory, ReminderType } from '@/domain/records/vocabulary';
 
-export const TOPIC_ICONS: Record<CostCategory | ReminderType, GlyphName> = {
+export const TOPIC_ICONS: Record<CostCategory | ReminderType, IconName> = {
   fuel: 'speedometer-outline',
   insurance: 'shield-checkmark-outline',
   repair: 'build-outline',

@@ -1,4 +1,4 @@
-import { COST_CATEGORIES } from '@/domain/vocabulary';
+import { COST_CATEGORIES } from '@/domain/records/vocabulary';
 import { TOPIC_ICONS } from '@/features/entries';
 import type { Format } from '@/i18n/format';
 

@@ -1,7 +1,7 @@
-import { askChoice } from '@/components/overlay/ask';
-import { checkFileSize } from '@/domain/fileType';
-import { pickDocument, pickPhoto } from '@/lib/pickFile';
-import { keepFile } from '@/store/files';
+import { askChoice } from '@/components/overlay/askChoice';
+import { checkFileSize } from '@/domain/files/fileType';
+import { pickDocument, pickPhoto } from '@/lib/files/pickFile';
+import { storeOnDevice } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
 const ICONS = { camera: 'camera-outline', library: 'images-outline', pdf: 'document-outline' } as const;
@@ -18,5 +18,5 @@ export async function askForFile(title: string, withPdf: boolean) {
   )?.value;
   if (!source) return null;
   const picked = await (source === 'pdf' ? pickDocument('application/pdf', checkFileSize) : pickPhoto(source));
-  return picked && keepFile(picked);
+  return picked && storeOnDevice(picked);
 }

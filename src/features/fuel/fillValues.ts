@@ -1,9 +1,7 @@
 import type { VehicleRow } from '@/db/schema';
-import type { InputReader } from '@/domain/inputReader';
-import { LIMITS } from '@/domain/limits';
-import { missingPumpFigure, type PumpFigures, pumpFiguresAgree } from '@/domain/pumpFigures';
-import type { FillRecord } from '@/domain/records';
-import { roundTo } from '@/domain/typedNumber';
+import { missingPumpFigure, type PumpFigures, pumpFiguresAgree } from '@/domain/fuel/pumpFigures';
+import type { InputReader } from '@/domain/input/inputReader';
+import { roundTo } from '@/domain/input/typedNumber';
 import {
   fromCents,
   fromStoredUnitPrice,
@@ -12,8 +10,10 @@ import {
   toCents,
   toStoredUnitPrice,
   toThousandths,
-} from '@/domain/units';
-import type { Fuel } from '@/domain/vocabulary';
+} from '@/domain/measures/units';
+import type { FillRecord } from '@/domain/records/kinds';
+import { LIMITS } from '@/domain/records/limits';
+import type { Fuel } from '@/domain/records/vocabulary';
 import { readingDefaults, type ReadingValues, readReading } from '@/features/entries';
 import type { Format } from '@/i18n/format';
 

@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
 import { fetchGarages } from '@/api/garages';
-import type { GarageAnswer, GarageQuery } from '@/domain/garages';
-import { deviceRegion } from '@/lib/deviceLocale';
-import { http, SERVER_URL } from '@/store/http';
-import { queryCache } from '@/store/queryCache';
+import { http, SERVER_URL } from '@/api/http';
+import type { GarageAnswer, GarageQuery } from '@/domain/garages/garages';
+import { deviceRegion } from '@/lib/device/deviceLocale';
+import { queryCache } from '@/store/queries/queryCache';
 
 const { useGaragesQuery } = queryCache.injectEndpoints({
   endpoints: (build) => ({

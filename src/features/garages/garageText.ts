@@ -1,6 +1,6 @@
-import { plusDays } from '@/domain/calendar';
-import { type Garage, GARAGE_SERVICES } from '@/domain/garages';
-import { openingLines } from '@/domain/openingHours';
+import { type Garage, GARAGE_SERVICES } from '@/domain/garages/garages';
+import { openingLines } from '@/domain/garages/openingHours';
+import { plusDays } from '@/domain/measures/calendar';
 import type { Format } from '@/i18n/format';
 
 const A_SUNDAY = '2023-01-01';

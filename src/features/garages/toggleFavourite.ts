@@ -1,6 +1,6 @@
 import { favouriteGarages } from '@/db/reads/garages';
 import type { Transaction } from '@/db/transaction';
-import { distinctName, favouriteIdOf, favouriteOf, type Garage } from '@/domain/garages';
+import { distinctName, favouriteIdOf, favouriteOf, type Garage } from '@/domain/garages/garages';
 import type { Format } from '@/i18n/format';
 
 import { garageName } from './garageText';

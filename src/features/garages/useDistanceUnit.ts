@@ -1,5 +1,5 @@
+import { useActiveVehicle } from '@/store/queries/useLog';
 import { useSettings } from '@/store/selectors';
-import { useActiveVehicle } from '@/store/useLog';
 
 export function useDistanceUnit() {
   const { distanceUnit } = useSettings();

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
+import { SERVER_URL } from '@/api/http';
 import { favouriteGarages, lastGaragePlace } from '@/db/reads/garages';
-import { garageOf, type GarageQuery } from '@/domain/garages';
-import { metresBetween, type Position } from '@/domain/geo';
-import { SERVER_URL } from '@/store/http';
-import { writeLog } from '@/store/openLog';
+import { garageOf, type GarageQuery } from '@/domain/garages/garages';
+import { metresBetween, type Position } from '@/domain/garages/geo';
+import { writeLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { useGarageAnswer } from './garageQueries';
 import { useHomeArea } from './useHomeArea';

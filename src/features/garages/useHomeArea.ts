@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { lastGaragePlace } from '@/db/reads/garages';
-import type { Place, Position } from '@/domain/geo';
-import { cityOfRegion, cityOfTimeZone, LAST_RESORT } from '@/domain/regionCities';
-import { deviceRegion } from '@/lib/deviceLocale';
-import { devicePosition } from '@/lib/devicePosition';
-import { readLog } from '@/store/openLog';
-import { useActiveVehicle, useVehicles } from '@/store/useLog';
+import type { Place, Position } from '@/domain/garages/geo';
+import { cityOfRegion, cityOfTimeZone, LAST_RESORT } from '@/domain/garages/regionCities';
+import { deviceRegion } from '@/lib/device/deviceLocale';
+import { devicePosition } from '@/lib/device/devicePosition';
+import { readLog } from '@/store/profile/currentProfile';
+import { useActiveVehicle, useVehicles } from '@/store/queries/useLog';
 
 import { useGarageAnswer } from './garageQueries';
 

@@ -1,12 +1,12 @@
 import { type ImportChoices, type ImportPlan, type ImportSettings, planImport } from '@/db/reads/importPlan';
+import { progressBetween, type ReportProgress } from '@/domain/files/progress';
 import { missingFields } from '@/domain/import/matchColumns';
 import type { Answers, ForeignLog, MatchableField, Question } from '@/domain/import/model';
 import { type OpenedFile, openFile } from '@/domain/import/openFile';
 import { readEntries } from '@/domain/import/readEntries';
-import { type Pace, paceBetween } from '@/domain/pacing';
-import { decodeText } from '@/lib/decodeText';
+import { decodeText } from '@/lib/runtime/decodeText';
 import { appStore } from '@/store/appStore';
-import { readLog } from '@/store/openLog';
+import { readLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
 /** What the user has picked and answered so far. */
@@ -36,21 +36,23 @@ export function isUnanswered({ log, answers }: ImportDraft) {
 
 const NOTHING_READ: ForeignLog = { entries: [], notices: [], questions: {}, currency: null };
 
-export async function draftOf(input: DraftInput, pace: Pace): Promise<ImportDraft> {
+export async function draftOf(input: DraftInput, reportProgress: ReportProgress): Promise<ImportDraft> {
   const { opened, choices } = input;
   const settings = importSettings();
   const missing = opened.format.app ? [] : missingFields(opened.tables[0]?.columns ?? {});
   const answers: Answers = { dateOrder: 'dayFirst', decimalMark: '.', ...presumedAnswers(), ...input.answers };
   const log =
-    missing.length > 0 ? NOTHING_READ : await readEntries(opened, answers, settings.today, paceBetween(pace, 0, 0.7));
-  const plan = await readLog((db) => planImport(db, log, choices, settings, paceBetween(pace, 0.7, 1)));
+    missing.length > 0
+      ? NOTHING_READ
+      : await readEntries(opened, answers, settings.today, progressBetween(reportProgress, 0, 0.7));
+  const plan = await readLog((db) => planImport(db, log, choices, settings, progressBetween(reportProgress, 0.7, 1)));
   return { ...input, log, plan, missing };
 }
 
-export async function firstDraftOf(fileName: string, bytes: Uint8Array, pace: Pace) {
-  const opened = await openFile(decodeText(bytes), paceBetween(pace, 0, 0.3));
+export async function firstDraftOf(fileName: string, bytes: Uint8Array, reportProgress: ReportProgress) {
+  const opened = await openFile(decodeText(bytes), progressBetween(reportProgress, 0, 0.3));
   return draftOf(
     { fileName, opened, answers: {}, choices: { targets: [], keepAmounts: false } },
-    paceBetween(pace, 0.3, 1),
+    progressBetween(reportProgress, 0.3, 1),
   );
 }

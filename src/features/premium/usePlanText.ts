@@ -1,5 +1,5 @@
-import { dayOf } from '@/domain/calendar';
-import { isPremium } from '@/domain/plan';
+import { isPremium } from '@/domain/account/plan';
+import { dayOf } from '@/domain/measures/calendar';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 

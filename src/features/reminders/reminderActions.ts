@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 
-import { askChoice } from '@/components/overlay/ask';
+import { tryAction, tryWrite } from '@/components/actions/tryAction';
+import { askChoice } from '@/components/overlay/askChoice';
 import { completeReminder, snoozeReminder } from '@/db/commands/reminders';
 import { occurrenceFor } from '@/db/reads/expenses';
-import { plusDays } from '@/domain/calendar';
-import type { ReminderRecord } from '@/domain/records';
-import type { Leads } from '@/domain/reminderSchedule';
-import { toMetres } from '@/domain/units';
-import { BILL_TYPES, type DistanceUnit, isOneOf } from '@/domain/vocabulary';
+import { plusDays } from '@/domain/measures/calendar';
+import { toMetres } from '@/domain/measures/units';
+import type { ReminderRecord } from '@/domain/records/kinds';
+import { BILL_TYPES, type DistanceUnit, isOneOf } from '@/domain/records/vocabulary';
+import type { Leads } from '@/domain/reminders/reminderSchedule';
 import { addEntry, entryMenu } from '@/features/entries';
-import { attempt, attemptWrite } from '@/providers/attempt';
-import { flash } from '@/providers/toast';
+import { showToastMessage } from '@/providers/ToastHost';
 import { appStore } from '@/store/appStore';
-import { readLog, writeLog } from '@/store/openLog';
+import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
 import { reminderTitle } from './reminderText';
@@ -26,14 +26,14 @@ export const openReminder = (id: string) => router.navigate({ pathname: '/remind
 
 /** Nothing changes until the form that this opens is saved. */
 export const markDone = (reminder: ReminderRecord) =>
-  attempt(async () => {
+  tryAction(async () => {
     const { id, type } = reminder;
     if (!isOneOf(BILL_TYPES, type)) return addEntry('job', { completes: id });
     const paid = await readLog((db) => occurrenceFor(db, { ...reminder, type }));
     if (!paid) return addEntry('expense', { completes: id });
     await writeLog((tx) => completeReminder(tx, id, paid));
     const { t, money, nearDay, today } = currentFormat();
-    flash(
+    showToastMessage(
       t(paid.date > today ? 'reminder.paidBySeriesLater' : 'reminder.paidBySeries', {
         amount: money(paid.amount),
         date: nearDay(paid.date),
@@ -52,7 +52,7 @@ export async function snooze({ id, snoozedUntil }: ReminderRecord) {
   }));
   const wake = snoozedUntil && snoozedUntil > today ? [{ value: null, label: t('reminder.endSnooze') }] : [];
   const picked = await askChoice<string | null>(t('reminder.snooze'), [...later, ...wake]);
-  if (picked) await attemptWrite((tx) => snoozeReminder(tx, id, picked.value));
+  if (picked) await tryWrite((tx) => snoozeReminder(tx, id, picked.value));
 }
 
 export function reminderMenu(reminder: ReminderRecord) {

@@ -1,5 +1,5 @@
 import { type OpenReminder, openReminders } from '@/db/reads/reminders';
-import { alertsOfReminder, type ReminderAlert } from '@/domain/alerts';
+import { alertsOfReminder, type ReminderAlert } from '@/domain/reminders/alerts';
 import type { AlertSource } from '@/features/alerts';
 import { type Format, joinDetails } from '@/i18n/format';
 

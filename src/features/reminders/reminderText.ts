@@ -1,7 +1,7 @@
 import type { OpenReminder } from '@/db/reads/reminders';
-import type { ReminderRecord } from '@/domain/records';
-import type { Interval } from '@/domain/reminderSchedule';
-import type { DistanceUnit } from '@/domain/vocabulary';
+import type { ReminderRecord } from '@/domain/records/kinds';
+import type { DistanceUnit } from '@/domain/records/vocabulary';
+import type { Interval } from '@/domain/reminders/reminderSchedule';
 import { type Format, joinDetails } from '@/i18n/format';
 
 export const reminderTitle = ({ t }: Format, { title, type }: Pick<ReminderRecord, 'title' | 'type'>) =>

@@ -1,13 +1,13 @@
 import type { VehicleRow } from '@/db/schema';
-import type { InputReader } from '@/domain/inputReader';
-import { LIMITS } from '@/domain/limits';
-import type { ReminderRecord } from '@/domain/records';
-import { countedFrom, type Interval, typicalInterval, UNTOUCHED } from '@/domain/reminderSchedule';
-import { fromMetres } from '@/domain/units';
-import type { DistanceUnit, ReminderType } from '@/domain/vocabulary';
+import type { InputReader } from '@/domain/input/inputReader';
+import { fromMetres } from '@/domain/measures/units';
+import type { ReminderRecord } from '@/domain/records/kinds';
+import { LIMITS } from '@/domain/records/limits';
+import type { DistanceUnit, ReminderType } from '@/domain/records/vocabulary';
+import { countedFrom, type Interval, typicalInterval, UNTOUCHED } from '@/domain/reminders/reminderSchedule';
 import type { Format } from '@/i18n/format';
 
-import { intervalValues, type IntervalValues, readInterval } from './components/IntervalFields';
+import { type IntervalValues, intervalValues, readInterval } from './components/IntervalFields';
 import { defaultLeads } from './reminderActions';
 
 export const BASES = ['lastDone', 'nextDue'] as const;

@@ -1,5 +1,5 @@
 import { paymentPage } from '@/db/reads/rentals';
-import { alertOfInstalment } from '@/domain/rentals';
+import { alertOfInstalment } from '@/domain/rentals/contracts';
 import type { AlertSource } from '@/features/alerts';
 import { joinDetails } from '@/i18n/format';
 

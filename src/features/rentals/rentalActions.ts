@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { showMenu } from '@/components/overlay/ask';
+import { deleteWithUndo } from '@/components/actions/tryAction';
+import { showMenu } from '@/components/overlay/askChoice';
 import { deleteContract } from '@/db/commands/rentals';
-import { isOpenContract, type RentalContract } from '@/domain/rentals';
-import { deleteWithUndo } from '@/providers/attempt';
+import { isOpenContract, type RentalContract } from '@/domain/rentals/contracts';
 import { currentFormat } from '@/store/selectors';
 
 export const openRental = (id: string) => router.navigate({ pathname: '/rentals/[id]', params: { id } });

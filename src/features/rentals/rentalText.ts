@@ -1,14 +1,15 @@
 import type { Rental } from '@/db/reads/rentals';
-import { dayPart, rentalDistance, type RentalContract, timePart } from '@/domain/rentals';
+import { dayPart, type RentalContract, rentalDistance, timePart } from '@/domain/rentals/contracts';
 import type { Format } from '@/i18n/format';
 
-export const momentText = ({ day, clockTime }: Format, wallTime: string) =>
+export const dateTimeText = ({ day, clockTime }: Format, wallTime: string) =>
   `${day(dayPart(wallTime))}, ${clockTime(timePart(wallTime))}`;
 
 export const overlapText = (
   format: Format,
   { renterName, start, end }: Pick<RentalContract, 'renterName' | 'start' | 'end'>,
-) => format.t('rental.overlap', { name: renterName, start: momentText(format, start), end: momentText(format, end) });
+) =>
+  format.t('rental.overlap', { name: renterName, start: dateTimeText(format, start), end: dateTimeText(format, end) });
 
 type Fact = [label: string, value: string];
 
@@ -22,8 +23,8 @@ export function contractTerms(format: Format, rental: Rental): Fact[] {
   const { t, money } = format;
   const { contract } = rental;
   return [
-    [t('rental.start'), momentText(format, contract.start)],
-    [t('rental.end'), momentText(format, contract.end)],
+    [t('rental.start'), dateTimeText(format, contract.start)],
+    [t('rental.end'), dateTimeText(format, contract.end)],
     [t('rental.price'), money(contract.price)],
     [t('rental.deposit'), money(contract.deposit)],
     allowanceFact(format, rental),

@@ -1,9 +1,8 @@
-import type { KeptFile } from '@/db/commands/attachments';
+import type { StoredFile } from '@/db/commands/attachments';
 import type { VehicleRow } from '@/db/schema';
-import type { InputReader } from '@/domain/inputReader';
-import type { ConditionReport } from '@/domain/rentals';
-import type { DistanceUnit } from '@/domain/vocabulary';
-import { BODY_ZONES } from '@/domain/vocabulary';
+import type { InputReader } from '@/domain/input/inputReader';
+import { BODY_ZONES, type DistanceUnit } from '@/domain/records/vocabulary';
+import type { ConditionReport } from '@/domain/rentals/contracts';
 import { readingDefaults, type ReadingValues, readReading } from '@/features/entries';
 import type { Format } from '@/i18n/format';
 
@@ -13,13 +12,13 @@ export type Zone = ZoneItem['zone'];
 export type ReportValues = ReadingValues &
   Record<`${Zone}Condition`, ZoneItem['condition']> &
   Record<`${Zone}Note` | 'fuelLevel', string> &
-  Record<`${Zone}Photos`, KeptFile[]> & { signature: KeptFile | null };
+  Record<`${Zone}Photos`, StoredFile[]> & { signature: StoredFile | null };
 
 export function reportDefaults(
   format: Format,
   vehicle: VehicleRow,
   saved: ConditionReport | null,
-  files: KeptFile[],
+  files: StoredFile[],
 ): ReportValues {
   const zones = BODY_ZONES.flatMap((zone) => {
     const item = saved?.zones.find((each) => each.zone === zone);

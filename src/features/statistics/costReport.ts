@@ -2,7 +2,7 @@ import type { Db } from '@/db/connection';
 import { jobHistory } from '@/db/reads/jobs';
 import { costsBy, type CostScope } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
-import { compareText } from '@/domain/calendar';
+import { compareText } from '@/domain/measures/calendar';
 import { grid, html, type Printable } from '@/features/documents';
 import { type Format, joinDetails, NO_FIGURE } from '@/i18n/format';
 

@@ -1,33 +1,33 @@
 import type { Db } from '@/db/connection';
 import { type CostScope, totalCost } from '@/db/reads/totals';
-import { burnByMonth, costsBeforeReadings, type MonthBurn, odometersOn } from '@/db/reads/trends';
+import { costsBeforeReadings, fuelUseByMonth, type MonthFuelUse, odometersOn } from '@/db/reads/trends';
 import { allVehicles } from '@/db/reads/vehicles';
-import { type Day, firstDayOf, lastDayOf, monthOf, plusDays } from '@/domain/calendar';
-import { chartRange, chartSlots, type Period } from '@/domain/period';
-import { residualValue } from '@/domain/residualValue';
-import type { Burn } from '@/domain/units';
+import { chartRange, chartSlots, type Period } from '@/domain/costs/period';
+import { type Day, firstDayOf, lastDayOf, monthOf, plusDays } from '@/domain/measures/calendar';
+import type { FuelUse } from '@/domain/measures/units';
+import { residualValue } from '@/domain/vehicles/residualValue';
 
 type Query = { scope: CostScope; period: Period; today: Day };
 
 const sumOf = (numbers: number[]) => numbers.reduce((sum, each) => sum + each, 0);
 
-function combined(burns: MonthBurn[]): Burn | null {
-  const distance = sumOf(burns.map((burn) => burn.distance));
-  return distance > 0 ? { distance, quantity: sumOf(burns.map((burn) => burn.quantity)) } : null;
+function combined(fuelUses: MonthFuelUse[]): FuelUse | null {
+  const distance = sumOf(fuelUses.map((fuelUse) => fuelUse.distance));
+  return distance > 0 ? { distance, quantity: sumOf(fuelUses.map((fuelUse) => fuelUse.quantity)) } : null;
 }
 
 async function consumptionTrends(db: Db, { scope, period, today }: Query) {
-  const burns = await burnByMonth(db, { ...scope, ...chartRange(period) });
+  const fuelUses = await fuelUseByMonth(db, { ...scope, ...chartRange(period) });
   const slots = chartSlots(
     period,
-    burns.map(({ month }) => month),
+    fuelUses.map(({ month }) => month),
     monthOf(today),
   );
-  return [...new Set(burns.map(({ fuel }) => fuel))].map((fuel) => ({
+  return [...new Set(fuelUses.map(({ fuel }) => fuel))].map((fuel) => ({
     fuel,
     points: slots.map(({ key, months }) => ({
       key,
-      burn: combined(burns.filter((burn) => burn.fuel === fuel && months.includes(burn.month))),
+      fuelUse: combined(fuelUses.filter((fuelUse) => fuelUse.fuel === fuel && months.includes(fuelUse.month))),
     })),
   }));
 }

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { CostScope } from '@/db/reads/totals';
-import { firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/calendar';
-import { monthRange, type Period, PERIOD_KINDS } from '@/domain/period';
-import { isOneOf } from '@/domain/vocabulary';
+import { monthRange, type Period, PERIOD_KINDS } from '@/domain/costs/period';
+import { firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/measures/calendar';
+import { isOneOf } from '@/domain/records/vocabulary';
 import type { Format } from '@/i18n/format';
+import { useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicles } from '@/store/useLog';
 
 type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean };
 

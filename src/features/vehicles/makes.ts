@@ -1,4 +1,4 @@
-import { searchText } from '@/domain/searchText';
+import { searchText } from '@/domain/input/searchText';
 
 import modelsByMake from './makes.json';
 

@@ -1,21 +1,22 @@
 import { router } from 'expo-router';
 
-import { leaveScreen } from '@/components/goBack';
-import { askYesNo, showMenu } from '@/components/overlay/ask';
+import { tryAction, tryWrite } from '@/components/actions/tryAction';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { showMenu } from '@/components/overlay/askChoice';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { setArchived } from '@/db/commands/vehicles';
 import { recordCounts } from '@/db/reads/vehicles';
 import type { VehicleRow } from '@/db/schema';
 import { addEntry } from '@/features/entries';
-import { attempt, attemptWrite } from '@/providers/attempt';
-import { flash } from '@/providers/toast';
-import { readLog, writeLog } from '@/store/openLog';
+import { showToastMessage } from '@/providers/ToastHost';
+import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
 export const addVehicle = () => router.navigate('/vehicle/form');
 
 export const editVehicle = (id: string) => router.navigate({ pathname: '/vehicle/form', params: { id } });
 
-export const unarchive = (id: string) => attemptWrite((tx) => setArchived(tx, id, false));
+export const unarchive = (id: string) => tryWrite((tx) => setArchived(tx, id, false));
 
 async function archive({ id, name }: VehicleRow) {
   const { t } = currentFormat();
@@ -26,7 +27,7 @@ async function archive({ id, name }: VehicleRow) {
       yes: t('vehicle.archive'),
     })
   ) {
-    await attemptWrite((tx) => setArchived(tx, id, true));
+    await tryWrite((tx) => setArchived(tx, id, true));
   }
 }
 
@@ -43,7 +44,7 @@ async function deleteVehicle({ id, name }: VehicleRow) {
     return;
   await writeLog((tx) => tx.remove('vehicle', [id]));
   leaveScreen();
-  flash(t('common.deleted'));
+  showToastMessage(t('common.deleted'));
 }
 
 export function vehicleMenu(vehicle: VehicleRow) {
@@ -64,7 +65,7 @@ export function vehicleMenu(vehicle: VehicleRow) {
       icon: 'trash-outline',
       label: t('vehicle.delete'),
       destructive: true,
-      run: () => attempt(() => deleteVehicle(vehicle)),
+      run: () => tryAction(() => deleteVehicle(vehicle)),
     },
   ]);
 }

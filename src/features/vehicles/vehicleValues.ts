@@ -1,10 +1,10 @@
-import type { KeptFile } from '@/db/commands/attachments';
-import { type Day, yearOf } from '@/domain/calendar';
-import type { InputReader } from '@/domain/inputReader';
-import { LIMITS } from '@/domain/limits';
-import type { VehicleRecord } from '@/domain/records';
-import { fromCents, fromMetres } from '@/domain/units';
-import type { DistanceUnit, Fuel } from '@/domain/vocabulary';
+import type { StoredFile } from '@/db/commands/attachments';
+import type { InputReader } from '@/domain/input/inputReader';
+import { type Day, yearOf } from '@/domain/measures/calendar';
+import { fromCents, fromMetres } from '@/domain/measures/units';
+import type { VehicleRecord } from '@/domain/records/kinds';
+import { LIMITS } from '@/domain/records/limits';
+import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
 import type { Format } from '@/i18n/format';
 
 import { specIdOf } from './makes';
@@ -25,13 +25,13 @@ export type VehicleValues = Record<TypedName, string> & {
   fuel: Fuel;
   secondFuel: Fuel | null;
   distanceUnit: DistanceUnit;
-  photos: KeptFile[];
+  photos: StoredFile[];
 };
 
 export function vehicleDefaults(
   { typed }: Format,
   saved: VehicleRecord | null,
-  photos: KeptFile[],
+  photos: StoredFile[],
   usualUnit: DistanceUnit,
 ): VehicleValues {
   const distanceUnit = saved?.distanceUnit ?? usualUnit;

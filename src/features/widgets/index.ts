@@ -1,1 +1,1 @@
-export { WidgetKeeper } from './components/WidgetKeeper';
+export { WidgetUpdater } from './components/WidgetUpdater';

@@ -1,7 +1,7 @@
 import { widgetFacts } from '@/db/reads/widgets';
-import { storeForWidgets } from '@/lib/widgetStorage';
+import { storeForWidgets } from '@/lib/device/widgetStorage';
 import { appStore } from '@/store/appStore';
-import { readLog } from '@/store/openLog';
+import { readLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
 import { widgetTimelines } from './widgetCards';

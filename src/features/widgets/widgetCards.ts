@@ -1,11 +1,17 @@
 import type { OpenReminder } from '@/db/reads/reminders';
 import type { WidgetFacts } from '@/db/reads/widgets';
-import { type Day, lastDayOf, monthOf, plusDays, shiftMonth } from '@/domain/calendar';
-import { type DaySpan, monthTotalsAhead, remindersAhead } from '@/domain/daysAhead';
-import { APP_LINK, type WidgetCard, type WidgetKind, type WidgetRow, type WidgetTimelines } from '@/domain/widgets';
+import { type Day, lastDayOf, monthOf, plusDays, shiftMonth } from '@/domain/measures/calendar';
+import { type DaySpan, monthTotalsAhead, remindersAhead } from '@/domain/widgets/daysAhead';
+import {
+  APP_LINK,
+  type WidgetCard,
+  type WidgetKind,
+  type WidgetRow,
+  type WidgetTimelines,
+} from '@/domain/widgets/widgets';
 import { reminderStatus, reminderTitle } from '@/features/reminders';
 import { type Format, joinDetails } from '@/i18n/format';
-import { activeAmong } from '@/store/useLog';
+import { activeAmong } from '@/store/queries/useLog';
 
 const MONTHS_AHEAD = 12;
 const TONES = { upcoming: 'muted', due: 'due', overdue: 'bad' } as const;

@@ -1,4 +1,4 @@
-import { dayOf, plusDays } from '@/domain/calendar';
+import { dayOf, plusDays } from '@/domain/measures/calendar';
 
 import { button, expect, fillIn } from './app';
 

@@ -1,8 +1,8 @@
 import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { currentLogbook } from '@/store/openLog';
-import { changeSettings } from '@/store/savedSlices';
-import { eraseProfile, startApp, startProfile } from '@/store/session';
+import { currentLogbook } from '@/store/profile/currentProfile';
+import { eraseProfile, startApp, startProfile } from '@/store/profile/profileLifecycle';
+import { changeSettings } from '@/store/settings/savedSettings';
 
 import { storeRecords } from '../../support/records';
 import { tray } from './notificationsModule';

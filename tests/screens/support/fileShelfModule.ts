@@ -1,6 +1,6 @@
 const files = new Map();
 
-export const fileShelf = () => ({
+export const fileStorage = () => ({
   write: async (name, content) => void files.set(name, content),
   read: async (name) => files.get(name) ?? null,
   uri: async (name) => (files.has(name) ? `file:///${name}` : null),

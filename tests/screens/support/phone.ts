@@ -4,7 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 // Hermes lacks these, so code that relies on them must fail here too.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale']) delete Intl[name];
 delete Intl.NumberFormat.prototype.formatToParts;
-jest.requireActual('@/lib/polyfills');
+jest.requireActual('@/lib/runtime/polyfills');
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -18,7 +18,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-sqlite', () => jest.requireActual('./sqliteModule'));
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsModule'));
-jest.mock('@/lib/fileShelf', () => jest.requireActual('./fileShelfModule'));
+jest.mock('@/lib/files/fileStorage', () => jest.requireActual('./fileShelfModule'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

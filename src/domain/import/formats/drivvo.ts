@@ -1,4 +1,4 @@
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../records/limits';
 import { carFactsOf, expenseOf, fillOf, jobOf } from '../entries';
 import { RowFault } from '../faults';
 import { columnsNamed, matchColumns } from '../matchColumns';

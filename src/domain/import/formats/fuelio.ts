@@ -1,12 +1,19 @@
-import { LIMITS } from '../../limits';
-import { BILL_TYPES, type CostCategory, type Fuel, isOneOf, type VolumeUnit, type WorkType } from '../../vocabulary';
+import { LIMITS } from '../../records/limits';
+import {
+  BILL_TYPES,
+  type CostCategory,
+  type Fuel,
+  isOneOf,
+  type VolumeUnit,
+  type WorkType,
+} from '../../records/vocabulary';
 import { carFactsOf, expenseOf, fillOf, jobOf } from '../entries';
 import { RowFault } from '../faults';
 import { columnsNamed } from '../matchColumns';
 import type { Entry, ReminderEntry } from '../model';
 import type { RowReader } from '../rowReader';
 import { categoryIn, workTypeIn } from '../words';
-import { hashedSection, loneCell, type LogFormat } from './format';
+import { hashedSection, type LogFormat, loneCell } from './format';
 
 const FUEL_BY_HUNDREDS: (Fuel | null)[] = [null, 'petrol', 'diesel', 'ethanol', 'lpg', 'cng', 'electricity'];
 const AD_BLUE_CODES = [216, 217];

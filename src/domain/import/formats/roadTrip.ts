@@ -2,7 +2,7 @@ import { expenseOf, fillOf, jobOf, purchaseOf } from '../entries';
 import { RowFault } from '../faults';
 import { columnsNamed } from '../matchColumns';
 import { categoryIn, currencyIn, distanceUnitIn, keyOf, workTypeIn } from '../words';
-import { loneCell, type LogFormat } from './format';
+import { type LogFormat, loneCell } from './format';
 
 const COMMON = { date: 'date', odometer: 'odometer', note: 'note', place: 'location', currency: 'currencycode' };
 const KNOWN_SECTION = /^(FUEL RECORDS|MAINTENANCE RECORDS|ROAD TRIPS|VEHICLE|TIRE LOG|VALUATIONS)$/;

@@ -1,4 +1,4 @@
-import type { Fuel } from '../../vocabulary';
+import type { Fuel } from '../../records/vocabulary';
 import { fillOf } from '../entries';
 import { columnsNamed } from '../matchColumns';
 import { hasHeaders, type LogFormat } from './format';

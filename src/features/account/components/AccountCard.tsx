@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { SERVER_URL } from '@/api/serverUrl';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
-import { SERVER_URL } from '@/store/serverUrl';
 
-import { openSignIn, retrySync } from '../entrances';
+import { openSignIn, retrySync } from '../lazyAccount';
 import { type Summary, syncSummary } from '../syncSummary';
 
 export function AccountCard() {
@@ -25,18 +25,18 @@ export function AccountCard() {
   };
   const { text, icon, tone } = signedIn ? syncSummary(format, status, now) : invitation;
   return (
-    <Tap
+    <TouchTarget
       onPress={signedIn ? retrySync : openSignIn}
       accessibilityHint={signedIn ? t('sync.now') : undefined}
       className="mx-4 mt-3 flex-row items-center gap-3 rounded-xl border border-line p-4"
     >
       <View className="flex-1">
-        <Txt weight="heavy">{holder ? (holder.email ?? t('account.unnamed')) : t('account.deviceOnly')}</Txt>
-        <Txt size="small" tone="muted">
+        <AppText weight="heavy">{holder ? (holder.email ?? t('account.unnamed')) : t('account.deviceOnly')}</AppText>
+        <AppText size="small" tone="muted">
           {text}
-        </Txt>
+        </AppText>
       </View>
-      <Glyph name={icon} size={signedIn ? 24 : 20} tone={tone} />
-    </Tap>
+      <AppIcon name={icon} size={signedIn ? 24 : 20} tone={tone} />
+    </TouchTarget>
   );
 }

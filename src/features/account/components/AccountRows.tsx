@@ -1,14 +1,14 @@
-import { askYesNo } from '@/components/overlay/ask';
-import { LinkRow } from '@/components/rows';
-import { attempt } from '@/providers/attempt';
+import { tryAction } from '@/components/actions/tryAction';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { useStored } from '@/store/appStore';
+import { eraseProfile } from '@/store/profile/profileLifecycle';
 import { useFormat } from '@/store/selectors';
-import { eraseProfile } from '@/store/session';
 
-import { loadActions, openSignIn } from '../entrances';
+import { loadActions, openSignIn } from '../lazyAccount';
 
-const signOut = () => attempt(async () => (await loadActions()).confirmSignOut());
-const deleteAccount = () => attempt(async () => (await loadActions()).confirmDeletion());
+const signOut = () => tryAction(async () => (await loadActions()).confirmSignOut());
+const deleteAccount = () => tryAction(async () => (await loadActions()).confirmDeletion());
 
 export function AccountRows() {
   const { t } = useFormat();
@@ -16,7 +16,7 @@ export function AccountRows() {
 
   async function erase() {
     const question = { title: t('account.erase.title'), text: t('account.erase.text'), yes: t('common.delete') };
-    if (await askYesNo({ ...question, destructive: true })) await attempt(eraseProfile);
+    if (await askYesNo({ ...question, destructive: true })) await tryAction(eraseProfile);
   }
 
   if (!holder) return <LinkRow tone="bad" label={t('account.erase.label')} onPress={erase} />;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { GlyphDisc } from '@/components/marks';
-import { Txt } from '@/components/Txt';
+import { AppText } from '@/components/display/AppText';
+import { IconCircle } from '@/components/display/IconCircle';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
@@ -11,10 +11,10 @@ export function AuthIntro({ text }: { text?: string }) {
   const { profileKey, holder } = useStored((state) => state.account);
   return (
     <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
-      <GlyphDisc icon={text ? 'key-outline' : 'cloud-outline'} />
-      <Txt size="small" tone="muted" className="flex-1">
+      <IconCircle icon={text ? 'key-outline' : 'cloud-outline'} />
+      <AppText size="small" tone="muted" className="flex-1">
         {text ?? t(holder ? 'account.sessionOver' : profileKey ? 'account.joins' : 'account.pitch')}
-      </Txt>
+      </AppText>
     </View>
   );
 }

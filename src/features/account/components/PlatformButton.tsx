@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { platformAccount } from '@/lib/platformAccount';
-import { attempt } from '@/providers/attempt';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { platformAccount } from '@/lib/account/platformAccount';
 import { useFormat } from '@/store/selectors';
 
-import { loadActions } from '../entrances';
+import { loadActions } from '../lazyAccount';
 
 export function PlatformButton({ onSignedIn }: { onSignedIn?: () => void }) {
   const { t } = useFormat();
@@ -15,7 +15,7 @@ export function PlatformButton({ onSignedIn }: { onSignedIn?: () => void }) {
 
   const signIn = async () => {
     setBusy(true);
-    const signedIn = await attempt(async () => (await loadActions()).signInWithPlatform(account));
+    const signedIn = await tryAction(async () => (await loadActions()).signInWithPlatform(account));
     setBusy(false);
     if (signedIn) onSignedIn?.();
   };

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import { ActionButton } from '@/components/buttons';
+import { SERVER_URL } from '@/api/serverUrl';
+import { ActionButton } from '@/components/controls/ActionButton';
 import { useFormat } from '@/store/selectors';
-import { SERVER_URL } from '@/store/serverUrl';
 
-import { openSignIn } from '../entrances';
+import { openSignIn } from '../lazyAccount';
 import { PlatformButton } from './PlatformButton';
 
 export function SignInOptions() {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Meter } from '@/components/marks';
-import { NoticeBox } from '@/components/messages';
-import { Txt } from '@/components/Txt';
+import { AppText } from '@/components/display/AppText';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { ProgressBar } from '@/components/display/ProgressBar';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
-import { openSignIn, retrySync } from '../entrances';
+import { openSignIn, retrySync } from '../lazyAccount';
 
 export function SyncNotice() {
   const { t, percent } = useFormat();
@@ -21,10 +21,10 @@ export function SyncNotice() {
     const label = t('sync.progress', { share: percent(progress) });
     return (
       <View className="gap-2 px-4 py-3">
-        <Txt aria-hidden size="small" tone="muted">
+        <AppText aria-hidden size="small" tone="muted">
           {label}
-        </Txt>
-        <Meter share={progress} label={label} />
+        </AppText>
+        <ProgressBar share={progress} label={label} />
       </View>
     );
   }

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { GlyphButton } from '@/components/buttons';
-import { type Bound, TypedField } from '@/components/form/TypedField';
-import { PASSWORD_LENGTH } from '@/domain/credentials';
+import { IconButton } from '@/components/controls/IconButton';
+import { type BoundField, TextField } from '@/components/form/TextField';
+import { PASSWORD_LENGTH } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
-type Props<Values extends FieldValues> = Bound<Values> & { onDone?: () => void };
+type Props<Values extends FieldValues> = BoundField<Values> & { onDone?: () => void };
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useFormat();
   return (
-    <TypedField
+    <TextField
       label={t('account.email')}
       inputMode="email"
       autoComplete="email"
@@ -28,7 +28,7 @@ export function PasswordField<Values extends FieldValues>({ isNew, ...props }: P
   const { t } = useFormat();
   const [visible, setVisible] = useState(false);
   const toggle = (
-    <GlyphButton
+    <IconButton
       icon={visible ? 'eye-off-outline' : 'eye-outline'}
       tone="muted"
       label={t(visible ? 'account.hidePassword' : 'account.showPassword')}
@@ -36,7 +36,7 @@ export function PasswordField<Values extends FieldValues>({ isNew, ...props }: P
     />
   );
   return (
-    <TypedField
+    <TextField
       label={t('account.password')}
       hint={isNew ? t('account.input.password', { least: PASSWORD_LENGTH.min }) : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}

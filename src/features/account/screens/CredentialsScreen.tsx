@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
+import { ActionButton } from '@/components/controls/ActionButton';
 import { FormPage } from '@/components/form/FormPage';
-import { leaveScreen } from '@/components/goBack';
-import { authRequests } from '@/domain/credentials';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { authRequests } from '@/domain/account/credentials';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
 import { AuthIntro } from '../components/AuthIntro';
 import { EmailField, PasswordField } from '../components/credentialFields';
 import { PlatformButton } from '../components/PlatformButton';
-import { loadActions } from '../entrances';
+import { loadActions } from '../lazyAccount';
 import { useAuthForm } from '../useAuthForm';
 
 function CredentialsScreen({ action }: { action: 'login' | 'register' }) {

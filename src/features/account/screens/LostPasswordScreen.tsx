@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/buttons';
+import { ActionButton } from '@/components/controls/ActionButton';
 import { FormPage } from '@/components/form/FormPage';
-import { NumberField } from '@/components/form/TypedField';
-import { leaveScreen } from '@/components/goBack';
-import { authRequests } from '@/domain/credentials';
+import { NumberField } from '@/components/form/NumberField';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { authRequests } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
 import { AuthIntro } from '../components/AuthIntro';
 import { EmailField, PasswordField } from '../components/credentialFields';
-import { loadActions } from '../entrances';
+import { loadActions } from '../lazyAccount';
 import { useAuthForm } from '../useAuthForm';
 
 type Asked = { email: string; mailed: boolean };

@@ -1,28 +1,30 @@
-import { ActionButton } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
-import { Page, PageFooter, ScrollArea } from '@/components/Page';
-import { Footnote } from '@/components/sections';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/display/EmptyState';
+import { Footnote } from '@/components/display/Footnote';
+import { Page } from '@/components/layout/Page';
+import { PageFooter } from '@/components/layout/PageFooter';
+import { ScrollArea } from '@/components/layout/ScrollArea';
 import { useFormat } from '@/store/selectors';
 
 import { pickArchive, restoreFrom, shareArchive } from '../archiveActions';
-import { JobStatus } from '../components/JobStatus';
-import { useFileJob } from '../useFileJob';
+import { FileTaskStatus } from '../components/FileTaskStatus';
+import { useFileTask } from '../useFileTask';
 
 export function MyDataScreen() {
   const { t } = useFormat();
-  const job = useFileJob();
+  const job = useFileTask();
   const restore = async () => {
     const file = await pickArchive().catch(job.fail);
-    if (file) await job.run((pace) => restoreFrom(file.content, pace));
+    if (file) await job.run((reportProgress) => restoreFrom(file.content, reportProgress));
   };
   return (
     <Page title={t('settings.myData')}>
       <ScrollArea>
-        <NothingHere icon="archive-outline" title={t('myData.title')} text={t('myData.intro')} />
+        <EmptyState icon="archive-outline" title={t('myData.title')} text={t('myData.intro')} />
         <Footnote className="text-center">{t('myData.private')}</Footnote>
       </ScrollArea>
       <PageFooter>
-        <JobStatus job={job} />
+        <FileTaskStatus job={job} />
         <ActionButton label={t('myData.download')} disabled={job.isBusy} onPress={() => job.run(shareArchive)} />
         <ActionButton look="tint" label={t('myData.restore')} disabled={job.isBusy} onPress={restore} />
       </PageFooter>

@@ -1,17 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, useState } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
-import { MissingPage, Page } from '@/components/Page';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/display/EmptyState';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
 import type { Db } from '@/db/connection';
 import { attachmentsOf } from '@/db/reads/attachments';
 import { rowById } from '@/db/rows';
 import type { RowOf, VehicleRow } from '@/db/schema';
-import { newId } from '@/lib/newId';
+import { newId } from '@/lib/runtime/newId';
 import { useStored } from '@/store/appStore';
+import { activeAmong, useLog, useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { activeAmong, useLog, useVehicles } from '@/store/useLog';
 
 type EntryKind = 'fill' | 'job' | 'expense' | 'reading' | 'reminder' | 'series' | 'contract';
 
@@ -62,11 +63,11 @@ export function EntryLoader<K extends EntryKind>({ kind, Form }: { kind: K; Form
   return (
     <Page title={vehicle?.name ?? t('app.name')}>
       {vehicle ? (
-        <NothingHere icon="archive-outline" title={t('vehicle.archived')} text={t('refusal.archived')} />
+        <EmptyState icon="archive-outline" title={t('vehicle.archived')} text={t('refusal.archived')} />
       ) : (
-        <NothingHere icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
+        <EmptyState icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
           <ActionButton label={t('vehicle.add')} onPress={() => router.replace('/vehicle/form')} />
-        </NothingHere>
+        </EmptyState>
       )}
     </Page>
   );

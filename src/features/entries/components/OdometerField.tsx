@@ -1,19 +1,20 @@
 import { useController, useWatch } from 'react-hook-form';
 
-import { ChipWrap, PillChip } from '@/components/chips';
-import { NumberField } from '@/components/form/TypedField';
+import { ChipWrap } from '@/components/controls/ChipWrap';
+import { PillChip } from '@/components/controls/PillChip';
+import { NumberField } from '@/components/form/NumberField';
+import type { EntryForm } from '@/components/form/useEntryForm';
 import { readingsAround } from '@/db/reads/readings';
 import type { VehicleRow } from '@/db/schema';
-import type { Day } from '@/domain/calendar';
-import { InputReader } from '@/domain/inputReader';
-import { isUnlikelyJump, previousReading } from '@/domain/odometer';
-import type { RefusalReason } from '@/domain/refusal';
-import { fromMetres } from '@/domain/units';
-import type { DistanceUnit } from '@/domain/vocabulary';
+import { InputReader } from '@/domain/input/inputReader';
+import type { Day } from '@/domain/measures/calendar';
+import { fromMetres } from '@/domain/measures/units';
+import type { RefusalReason } from '@/domain/records/refusal';
+import type { DistanceUnit } from '@/domain/records/vocabulary';
+import { isUnlikelyJump, previousReading } from '@/domain/vehicles/odometer';
 import type { Format } from '@/i18n/format';
-import type { EntryForm } from '@/providers/useEntryForm';
+import { useLog } from '@/store/queries/useLog';
 import { currentFormat, useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 export type ReadingValues = { vehicleId: string; date: string; odometer: string; earlierThatDay: boolean };
 

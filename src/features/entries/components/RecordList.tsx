@@ -1,18 +1,20 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { FloatingPill } from '@/components/buttons';
-import { ChipWrap, type Choice } from '@/components/chips';
-import { FilterChip } from '@/components/FilterChip';
-import type { GlyphName } from '@/components/Glyph';
-import { NothingHere } from '@/components/messages';
-import { MonthlyList, usePaging } from '@/components/PagedList';
+import type { Choice } from '@/components/controls/ChipChoice';
+import { ChipWrap } from '@/components/controls/ChipWrap';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { FloatingPill } from '@/components/controls/FloatingPill';
+import type { IconName } from '@/components/display/AppIcon';
+import { EmptyState } from '@/components/display/EmptyState';
+import { MonthlyList } from '@/components/lists/MonthlyList';
+import { usePaging } from '@/components/lists/PagedList';
 import type { Db } from '@/db/connection';
 import { costsByMonth } from '@/db/reads/totals';
 import type { ExpenseSource } from '@/db/schema';
-import { type Day, monthOf } from '@/domain/calendar';
-import { searchText } from '@/domain/searchText';
+import { searchText } from '@/domain/input/searchText';
+import { type Day, monthOf } from '@/domain/measures/calendar';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { addEntry } from '../entryActions';
 import type { RecordListProps } from '../recordList';
@@ -37,7 +39,7 @@ export const withSubtotals =
 
 type Props<T extends Dated, Filter> = RecordListProps & {
   kind: 'fill' | 'job' | 'expense';
-  icon: GlyphName;
+  icon: IconName;
   read: ReturnType<typeof withSubtotals<T, Filter>>;
   filters: Choice<Filter>[];
   row: (item: T) => ReactNode;
@@ -86,9 +88,9 @@ export function RecordList<T extends Dated, Filter>({
   );
   const empty =
     search || filter ? (
-      <NothingHere icon="search-outline" title={t('common.noMatches')} text={t('common.noMatchesText')} />
+      <EmptyState icon="search-outline" title={t('common.noMatches')} text={t('common.noMatchesText')} />
     ) : (
-      <NothingHere icon={icon} title={t(`${kind}.emptyTitle`)} text={t(`${kind}.emptyText`)} />
+      <EmptyState icon={icon} title={t(`${kind}.emptyTitle`)} text={t(`${kind}.emptyText`)} />
     );
 
   return (

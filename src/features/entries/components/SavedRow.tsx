@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { StateTag } from '@/components/marks';
-import type { MenuAction } from '@/components/overlay/ask';
-import { EntryRow } from '@/components/rows';
+import { StateTag } from '@/components/display/StateTag';
+import { EntryRow } from '@/components/lists/EntryRow';
+import type { MenuAction } from '@/components/overlay/askChoice';
 import { useFormat } from '@/store/selectors';
 
 import { editEntry, entryMenu, type EntryRef } from '../entryActions';

@@ -1,9 +1,9 @@
-import { type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { Control, FieldValues, Path } from 'react-hook-form';
 
-import { SheetField } from '@/components/form/choiceFields';
+import { SheetField } from '@/components/form/SheetField';
 import type { VehicleRow } from '@/db/schema';
+import { useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicles } from '@/store/useLog';
 
 type Props<Values extends FieldValues> = {
   control: Control<Values>;

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { Meter } from '@/components/marks';
-import { EntryRow } from '@/components/rows';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { EntryRow } from '@/components/lists/EntryRow';
 import type { CostScope } from '@/db/reads/totals';
-import type { CostCategory } from '@/domain/vocabulary';
+import type { CostCategory } from '@/domain/records/vocabulary';
 import { TOPIC_ICONS } from '@/features/entries';
 import { useFormat } from '@/store/selectors';
 
@@ -27,7 +27,7 @@ export function CategoryShares({ shares, scope: { vehicleId, withArchived, from,
       figure={money(amount)}
       onPress={() => open(key)}
     >
-      <Meter share={amount / total} />
+      <ProgressBar share={amount / total} />
     </EntryRow>
   ));
 }

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
-import { LabelledFigure } from '@/components/marks';
+import { LabelledFigure } from '@/components/display/LabelledFigure';
 import type { Db } from '@/db/connection';
 import { type ExpenseItem, expensePage } from '@/db/reads/expenses';
 import { costsBy, totalCost } from '@/db/reads/totals';
 import type { VehicleRow } from '@/db/schema';
-import { monthsFrom } from '@/domain/calendar';
-import type { CostCategory } from '@/domain/vocabulary';
+import { monthsFrom } from '@/domain/measures/calendar';
+import type { CostCategory } from '@/domain/records/vocabulary';
 import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { categoryChoices } from '../categoryChoices';
 import { CategoryShares } from './CategoryShares';

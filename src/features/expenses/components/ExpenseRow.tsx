@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
+import { deleteWithUndo } from '@/components/actions/tryAction';
 import { stopSeriesAt } from '@/db/commands/expenses';
 import type { ExpenseItem } from '@/db/reads/expenses';
 import { SavedRow, TOPIC_ICONS } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
-import { deleteWithUndo } from '@/providers/attempt';
 import { useFormat } from '@/store/selectors';
 
 type Props = { expense: ExpenseItem; date: string; vehicleName?: string; readOnly?: boolean; lined?: boolean };

@@ -1,14 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NothingHere } from '@/components/messages';
-import { MissingPage, Page } from '@/components/Page';
-import { MonthlyList, usePaging } from '@/components/PagedList';
+import { EmptyState } from '@/components/display/EmptyState';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
+import { MonthlyList } from '@/components/lists/MonthlyList';
+import { usePaging } from '@/components/lists/PagedList';
 import type { Db } from '@/db/connection';
 import { expensePage, type ExpenseQuery } from '@/db/reads/expenses';
 import { costsByMonth } from '@/db/reads/totals';
-import { COST_CATEGORIES, isOneOf } from '@/domain/vocabulary';
+import { COST_CATEGORIES, isOneOf } from '@/domain/records/vocabulary';
+import { useLog, useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog, useVehicles } from '@/store/useLog';
 
 import { ExpenseRow } from '../components/ExpenseRow';
 
@@ -32,9 +34,7 @@ export function CategoryCostsScreen() {
         items={page?.items}
         totals={page?.totals}
         paging={paging}
-        empty={
-          <NothingHere icon="wallet-outline" title={t('statistics.emptyTitle')} text={t('statistics.emptyText')} />
-        }
+        empty={<EmptyState icon="wallet-outline" title={t('statistics.emptyTitle')} text={t('statistics.emptyText')} />}
         row={(expense) => {
           const vehicle = vehicles?.find(({ id }) => id === expense.vehicleId);
           return (

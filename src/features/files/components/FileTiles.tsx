@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { NoticeBox } from '@/components/messages';
-import { StoredImage } from '@/components/StoredImage';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
-import type { KeptFile } from '@/db/commands/attachments';
-import { UploadMark } from '@/features/account';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { StoredImage } from '@/components/display/StoredImage';
+import type { StoredFile } from '@/db/commands/attachments';
+import { UploadRetryButton } from '@/features/account';
 import { failureText } from '@/i18n/failureText';
 import { useFormat } from '@/store/selectors';
 
 import { askForFile } from '../askForFile';
 
-type Shown = Pick<KeptFile, 'id' | 'fileType' | 'name'>;
+type Shown = Pick<StoredFile, 'id' | 'fileType' | 'name'>;
 
 export const openFile = ({ id, fileType, name }: Shown) =>
   router.push({ pathname: '/file', params: { id, fileType, name } });
@@ -25,41 +25,41 @@ function FileTile({ file, onRemove }: { file: Shown; onRemove?: () => void }) {
   const name = file.name || t(isPdf ? 'file.pdf' : 'file.photo');
   const caption = (
     <>
-      <Glyph name={isPdf ? 'document-text-outline' : 'image-outline'} size={28} tone="accent" />
-      <Txt size="tiny" tone="muted" numberOfLines={1} className="max-w-full px-1">
+      <AppIcon name={isPdf ? 'document-text-outline' : 'image-outline'} size={28} tone="accent" />
+      <AppText size="tiny" tone="muted" numberOfLines={1} className="max-w-full px-1">
         {name}
-      </Txt>
+      </AppText>
     </>
   );
   return (
     <View>
-      <Tap
+      <TouchTarget
         aria-label={t('file.open', { name })}
         onPress={() => openFile(file)}
         className="h-24 w-24 items-center justify-center overflow-hidden rounded-lg bg-accent-tint"
       >
         {isPdf ? caption : <StoredImage file={file} standIn={caption} />}
-      </Tap>
-      <UploadMark attachmentId={file.id} />
+      </TouchTarget>
+      <UploadRetryButton attachmentId={file.id} />
       {onRemove && (
-        <Tap
+        <TouchTarget
           aria-label={t('file.remove', { name })}
           onPress={onRemove}
           className="absolute right-0 top-0 min-w-11 items-end p-1"
         >
           <View className="rounded-full bg-ink p-0.5">
-            <Glyph name="close" size={16} tone="surface" />
+            <AppIcon name="close" size={16} tone="surface" />
           </View>
-        </Tap>
+        </TouchTarget>
       )}
     </View>
   );
 }
 
 type Props = {
-  files: KeptFile[];
+  files: StoredFile[];
   /** Without it the files can only be opened. */
-  onChange?: (files: KeptFile[]) => void;
+  onChange?: (files: StoredFile[]) => void;
   addLabel?: string;
   withPdf?: boolean;
   most?: number;
@@ -87,15 +87,15 @@ export function FileTiles({ files, onChange, addLabel = '', withPdf = false, mos
           />
         ))}
         {onChange && files.length < most && (
-          <Tap
+          <TouchTarget
             onPress={add}
             className="min-h-16 max-w-full grow basis-28 flex-row items-center justify-center gap-2 rounded-lg border border-dashed border-muted bg-band p-3"
           >
-            <Glyph name="camera-outline" />
-            <Txt size="small" tone="muted" className="shrink">
+            <AppIcon name="camera-outline" />
+            <AppText size="small" tone="muted" className="shrink">
               {addLabel}
-            </Txt>
-          </Tap>
+            </AppText>
+          </TouchTarget>
         )}
       </View>
       {failure && <NoticeBox mood="bad" text={failure} />}

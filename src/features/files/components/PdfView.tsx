@@ -3,9 +3,9 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { ActionButton } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
-import { attempt } from '@/providers/attempt';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/display/EmptyState';
 import { useFormat } from '@/store/selectors';
 
 export type PdfViewProps = { uri: string; name: string };
@@ -32,8 +32,8 @@ export function PdfView({ uri, name }: PdfViewProps) {
       flags: GRANT_READ_URI_PERMISSION,
     });
   return (
-    <NothingHere icon="document-text-outline" title={name}>
-      <ActionButton label={t('file.open', { name: t('file.pdf') })} onPress={() => attempt(open)} />
-    </NothingHere>
+    <EmptyState icon="document-text-outline" title={name}>
+      <ActionButton label={t('file.open', { name: t('file.pdf') })} onPress={() => tryAction(open)} />
+    </EmptyState>
   );
 }

@@ -1,18 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
-import { MissingPage, Page } from '@/components/Page';
-import { StoredImage, useFileUri } from '@/components/StoredImage';
-import { FILE_EXTENSIONS } from '@/domain/fileType';
-import { recordId } from '@/domain/records';
-import { FILE_TYPES, isOneOf } from '@/domain/vocabulary';
-import { saveToPhotoLibrary } from '@/lib/photoLibrary';
-import { shareFile } from '@/lib/shareFile';
-import { attempt } from '@/providers/attempt';
-import { flash } from '@/providers/toast';
-import { fileContent, type FileRef } from '@/store/files';
+import { tryAction } from '@/components/actions/tryAction';
+import { IconButton } from '@/components/controls/IconButton';
+import { EmptyState } from '@/components/display/EmptyState';
+import { StoredImage, useFileUri } from '@/components/display/StoredImage';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
+import { FILE_EXTENSIONS } from '@/domain/files/fileType';
+import { recordId } from '@/domain/records/kinds';
+import { FILE_TYPES, isOneOf } from '@/domain/records/vocabulary';
+import { saveToPhotoLibrary } from '@/lib/files/photoLibrary';
+import { shareFile } from '@/lib/files/shareFile';
+import { showToastMessage } from '@/providers/ToastHost';
+import { fileContent, type FileRef } from '@/store/profile/storedFiles';
 import { useFormat } from '@/store/selectors';
 
 import { PdfView } from '../components/PdfView';
@@ -37,21 +38,21 @@ function FileViewer({ file, name }: { file: FileRef; name?: string }) {
     });
   const saveCopy = async () => {
     if (uri) await saveToPhotoLibrary?.(uri);
-    flash(t('file.savedToLibrary'));
+    showToastMessage(t('file.savedToLibrary'));
   };
   const actions = uri && (
     <>
       {!isPdf && saveToPhotoLibrary && (
-        <GlyphButton icon="download-outline" label={t('file.saveToLibrary')} onPress={() => attempt(saveCopy)} />
+        <IconButton icon="download-outline" label={t('file.saveToLibrary')} onPress={() => tryAction(saveCopy)} />
       )}
-      <GlyphButton icon="share-outline" label={t('common.share')} onPress={() => attempt(share)} />
+      <IconButton icon="share-outline" label={t('common.share')} onPress={() => tryAction(share)} />
     </>
   );
 
   return (
     <Page title={title} actions={actions} banded>
       {uri === undefined && <ActivityIndicator aria-label={t('common.loading')} className="mt-10" />}
-      {uri === null && <NothingHere icon="cloud-offline-outline" title={title} text={t('refusal.fileMissing')} />}
+      {uri === null && <EmptyState icon="cloud-offline-outline" title={title} text={t('refusal.fileMissing')} />}
       {uri && isPdf && <PdfView uri={uri} name={title} />}
       {uri && !isPdf && (
         <ScrollView maximumZoomScale={5} contentContainerClassName="flex-1">

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
-import { LabelledFigure } from '@/components/marks';
+import { tryWrite } from '@/components/actions/tryAction';
+import { LabelledFigure } from '@/components/display/LabelledFigure';
 import { answerMissedFill } from '@/db/commands/fills';
-import { type FillFilter, fillPage, type FuelSummary, fuelSummaries } from '@/db/reads/fills';
+import { type FillFilter, fillPage, fuelSummaries, type FuelSummary } from '@/db/reads/fills';
 import type { RowOf, VehicleRow } from '@/db/schema';
-import { isDoubtful, tankOf } from '@/domain/tanks';
+import { isDoubtful, tankOf } from '@/domain/fuel/tanks';
 import { RecordList, type RecordListProps, SavedRow, TOPIC_ICONS, withSubtotals } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
-import { attemptWrite } from '@/providers/attempt';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { MissedQuestion } from './MissedQuestion';
 
@@ -46,7 +46,7 @@ function FillRow({
         subFigure={format.economy(tankOf(fill), fuel)}
       />
       {reach !== null && !vehicle.archived && isDoubtful({ reach, confirmed }, { doubtAbove }) && (
-        <MissedQuestion onAnswer={(missed) => attemptWrite((tx) => answerMissedFill(tx, id, missed))} />
+        <MissedQuestion onAnswer={(missed) => tryWrite((tx) => answerMissedFill(tx, id, missed))} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { NoticeBox } from '@/components/messages';
+import { NoticeBox } from '@/components/display/NoticeBox';
 import { useFormat } from '@/store/selectors';
 
 export function MissedQuestion({ onAnswer }: { onAnswer: (missed: boolean) => void }) {

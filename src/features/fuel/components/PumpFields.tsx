@@ -1,10 +1,11 @@
 import { useWatch } from 'react-hook-form';
 
-import { MoneyField, NumberField } from '@/components/form/TypedField';
-import { InputReader } from '@/domain/inputReader';
-import { missingPumpFigure, type PumpFigures } from '@/domain/pumpFigures';
-import { quantityUnitOf } from '@/domain/units';
-import type { EntryForm } from '@/providers/useEntryForm';
+import { MoneyField } from '@/components/form/MoneyField';
+import { NumberField } from '@/components/form/NumberField';
+import type { EntryForm } from '@/components/form/useEntryForm';
+import { missingPumpFigure, type PumpFigures } from '@/domain/fuel/pumpFigures';
+import { InputReader } from '@/domain/input/inputReader';
+import { quantityUnitOf } from '@/domain/measures/units';
 import { useFormat } from '@/store/selectors';
 
 import { type FillValues, typedFigures } from '../fillValues';

@@ -1,22 +1,23 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { Footnote, TintBox } from '@/components/sections';
-import { Txt } from '@/components/Txt';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { Footnote } from '@/components/display/Footnote';
+import { TintBox } from '@/components/display/TintBox';
+import type { EntryForm } from '@/components/form/useEntryForm';
 import type { Db } from '@/db/connection';
 import { chainAround, type ChainSpan } from '@/db/reads/chain';
 import { fuelSummaries } from '@/db/reads/fills';
-import { InputReader } from '@/domain/inputReader';
-import type { FillRecord } from '@/domain/records';
-import { byChainOrder, isDoubtful, reachOf, tanksOf } from '@/domain/tanks';
-import { roundTo } from '@/domain/typedNumber';
-import { type Burn, economyOf } from '@/domain/units';
-import type { DistanceUnit, Fuel } from '@/domain/vocabulary';
+import { byChainOrder, isDoubtful, reachOf, tanksOf } from '@/domain/fuel/tanks';
+import { InputReader } from '@/domain/input/inputReader';
+import { roundTo } from '@/domain/input/typedNumber';
+import { economyOf, type FuelUse } from '@/domain/measures/units';
+import type { FillRecord } from '@/domain/records/kinds';
+import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
 import { joinDetails } from '@/i18n/format';
-import type { EntryForm } from '@/providers/useEntryForm';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import type { FillValues } from '../fillValues';
 import { MissedQuestion } from './MissedQuestion';
@@ -26,19 +27,19 @@ const surroundings = async (db: Db, span: ChainSpan) => ({
   summary: (await fuelSummaries(db, span.vehicleId)).find(({ fuel }) => fuel === span.fuel),
 });
 
-function AgainstAverage({ tank, average, fuel }: { tank: Burn; average: Burn; fuel: Fuel }) {
+function AgainstAverage({ tank, average, fuel }: { tank: FuelUse; average: FuelUse; fuel: Fuel }) {
   const { t, number, economyUnit } = useFormat();
   const gap = roundTo(economyOf(tank, fuel, economyUnit) - economyOf(average, fuel, economyUnit), 1);
   const tone =
     gap === 0 ? 'muted' : tank.distance / tank.quantity > average.distance / average.quantity ? 'good' : 'due';
   return (
     <View className="max-w-full flex-row items-center gap-1">
-      {gap !== 0 && <Glyph name={gap < 0 ? 'arrow-down' : 'arrow-up'} size={16} tone={tone} />}
-      <Txt size="small" weight="strong" tone={tone} className="shrink">
+      {gap !== 0 && <AppIcon name={gap < 0 ? 'arrow-down' : 'arrow-up'} size={16} tone={tone} />}
+      <AppText size="small" weight="strong" tone={tone} className="shrink">
         {gap === 0
           ? t('fill.onAverage')
           : t(gap < 0 ? 'fill.belowAverage' : 'fill.aboveAverage', { gap: number(Math.abs(gap), 1) })}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -68,12 +69,12 @@ export function TankPreview({ form, read, unit }: Props) {
     <>
       <TintBox className="mx-4 mt-2">
         <View accessible className="max-w-full">
-          <Txt size="caption" tone="muted">
+          <AppText size="caption" tone="muted">
             {joinDetails(t('fill.thisTank'), format.distance(tank.distance, unit))}
-          </Txt>
-          <Txt size="title" weight="heavy" tone="accent">
+          </AppText>
+          <AppText size="title" weight="heavy" tone="accent">
             {format.economy(tank, fuel)}
-          </Txt>
+          </AppText>
         </View>
         {summary?.average && <AgainstAverage tank={tank} average={summary.average} fuel={fuel} />}
       </TintBox>

@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
-import { attempt } from '@/providers/attempt';
+import { tryAction } from '@/components/actions/tryAction';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppText } from '@/components/display/AppText';
 import { useFormat } from '@/store/selectors';
 
 const LICENCE = 'https://www.openstreetmap.org/copyright';
@@ -10,10 +10,10 @@ const LICENCE = 'https://www.openstreetmap.org/copyright';
 export function Attribution() {
   const { t } = useFormat();
   return (
-    <Tap role="link" onPress={() => attempt(() => Linking.openURL(LICENCE))} className="justify-center px-4">
-      <Txt size="tiny" tone="muted" className="text-center">
+    <TouchTarget role="link" onPress={() => tryAction(() => Linking.openURL(LICENCE))} className="justify-center px-4">
+      <AppText size="tiny" tone="muted" className="text-center">
         {t('garages.attribution')}
-      </Txt>
-    </Tap>
+      </AppText>
+    </TouchTarget>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
-import type { Garage } from '@/domain/garages';
-import { attemptWrite } from '@/providers/attempt';
+import { tryWrite } from '@/components/actions/tryAction';
+import { IconButton } from '@/components/controls/IconButton';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppText } from '@/components/display/AppText';
+import type { Garage } from '@/domain/garages/garages';
 import { useFormat } from '@/store/selectors';
 
 import { garageName } from '../garageText';
@@ -15,11 +15,11 @@ import { ServiceTags } from './ServiceTags';
 export function StarButton({ garage, starred }: { garage: Garage; starred: boolean }) {
   const format = useFormat();
   return (
-    <GlyphButton
+    <IconButton
       icon={starred ? 'star' : 'star-outline'}
       tone={starred ? 'due' : 'muted'}
       label={format.t(starred ? 'garages.unstarNamed' : 'garages.starNamed', { name: garageName(format, garage) })}
-      onPress={() => attemptWrite((tx) => toggleFavourite(tx, format, garage))}
+      onPress={() => tryWrite((tx) => toggleFavourite(tx, format, garage))}
     />
   );
 }
@@ -31,17 +31,17 @@ export function GarageCard({ garage, detail, onPress, children }: Props) {
   const format = useFormat();
   return (
     <View className="mx-4 mt-3 flex-row items-start rounded-xl bg-surface">
-      <Tap onPress={() => onPress()} className="flex-1 gap-1.5 py-3.5 pl-4">
+      <TouchTarget onPress={() => onPress()} className="flex-1 gap-1.5 py-3.5 pl-4">
         <View>
-          <Txt weight="strong">{garageName(format, garage)}</Txt>
+          <AppText weight="strong">{garageName(format, garage)}</AppText>
           {!!detail && (
-            <Txt size="caption" tone="muted">
+            <AppText size="caption" tone="muted">
               {detail}
-            </Txt>
+            </AppText>
           )}
         </View>
         <ServiceTags garage={garage} />
-      </Tap>
+      </TouchTarget>
       <View className="p-1">{children}</View>
     </View>
   );

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
-import { present } from '@/components/overlay/overlayStack';
-import { Txt } from '@/components/Txt';
+import { tryWrite } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/display/AppText';
+import { showOverlay } from '@/components/overlay/overlayStack';
 import { favouriteGarages } from '@/db/reads/garages';
-import type { Garage } from '@/domain/garages';
-import { attemptWrite } from '@/providers/attempt';
+import type { Garage } from '@/domain/garages/garages';
+import { useLog } from '@/store/queries/useLog';
 import { currentFormat, useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { garageName, hoursText } from '../garageText';
 import { toggleFavourite } from '../toggleFavourite';
@@ -17,9 +17,9 @@ import { ServiceTags } from './ServiceTags';
 function Fact({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View className="gap-1">
-      <Txt size="caption" tone="muted">
+      <AppText size="caption" tone="muted">
         {label}
-      </Txt>
+      </AppText>
       {children}
     </View>
   );
@@ -33,24 +33,24 @@ function GarageSheet({ garage }: { garage: Garage }) {
     <ScrollView contentContainerClassName="gap-4 px-4 pb-1">
       {!!garage.address && (
         <Fact label={t('garages.address')}>
-          <Txt selectable>{garage.address}</Txt>
+          <AppText selectable>{garage.address}</AppText>
         </Fact>
       )}
       <Fact label={t('garages.servicesTitle')}>
         <ServiceTags garage={garage} />
       </Fact>
       <Fact label={t('garages.hours.title')}>
-        <Txt>{hoursText(format, garage)}</Txt>
+        <AppText>{hoursText(format, garage)}</AppText>
       </Fact>
       <ActionButton
         look={starred ? 'outline' : 'main'}
         icon={starred ? 'star' : 'star-outline'}
         label={t(starred ? 'garages.unstar' : 'garages.star')}
-        onPress={() => attemptWrite((tx) => toggleFavourite(tx, format, garage))}
+        onPress={() => tryWrite((tx) => toggleFavourite(tx, format, garage))}
       />
     </ScrollView>
   );
 }
 
 export const showGarage = (garage: Garage) =>
-  void present('sheet', garageName(currentFormat(), garage), () => <GarageSheet garage={garage} />);
+  void showOverlay('sheet', garageName(currentFormat(), garage), () => <GarageSheet garage={garage} />);

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { askChoice } from '@/components/overlay/ask';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
-import type { Garage } from '@/domain/garages';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { askChoice } from '@/components/overlay/askChoice';
+import type { Garage } from '@/domain/garages/garages';
 import { useFormat } from '@/store/selectors';
 
 import { garageName } from '../garageText';
@@ -32,7 +32,7 @@ export function PlottedPin({ pin: { box, garages }, starredIds, onPick }: Props)
   }
 
   return (
-    <Tap
+    <TouchTarget
       aria-label={options.map(({ label }) => label).join(', ')}
       onPress={pick}
       className="absolute items-center justify-center rounded-full"
@@ -45,13 +45,13 @@ export function PlottedPin({ pin: { box, garages }, starredIds, onPick }: Props)
         )}
       >
         {garages.length === 1 ? (
-          <Glyph name={starred ? 'star' : 'build'} size={14} tone="surface" />
+          <AppIcon name={starred ? 'star' : 'build'} size={14} tone="surface" />
         ) : (
-          <Txt size="small" weight="heavy" tone="surface" allowFontScaling={false}>
+          <AppText size="small" weight="heavy" tone="surface" allowFontScaling={false}>
             {garages.length}
-          </Txt>
+          </AppText>
         )}
       </View>
-    </Tap>
+    </TouchTarget>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { Glyph } from '@/components/Glyph';
-import { Txt } from '@/components/Txt';
-import { offsetFrom, type Position } from '@/domain/geo';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { offsetFrom, type Position } from '@/domain/garages/geo';
 import { useFormat } from '@/store/selectors';
 
 import { useDistanceUnit } from '../useDistanceUnit';
@@ -50,25 +50,25 @@ export function PlottedPins({ centre, garages, starredIds, device, onPick }: Gar
         <View key={index} className="absolute rounded-full border border-accent-soft" style={boxAt(centre, size)} />
       ))}
       <View pointerEvents="none" className="absolute items-center justify-center" style={boxAt(centre, 24)}>
-        <Glyph name="add" tone="muted" />
+        <AppIcon name="add" tone="muted" />
       </View>
       {device && <View className="absolute rounded-full border-2 border-surface bg-good" style={boxAt(device, 16)} />}
       {pins.map((pin) => (
         <PlottedPin key={pin.garages[0].id} {...{ pin, starredIds, onPick }} />
       ))}
       <View pointerEvents="none" className="absolute bottom-3 left-3 max-w-[70%] rounded-md bg-surface px-2 py-1">
-        <Txt size="tiny" tone="muted">
+        <AppText size="tiny" tone="muted">
           {t('garages.scale', { distance: format.distance(reach / 2, unit) })}
-        </Txt>
+        </AppText>
       </View>
       <View className="absolute bottom-3 right-3 rounded-lg border border-line bg-surface">
-        <GlyphButton
+        <IconButton
           icon="add"
           label={t('garages.zoomIn')}
           disabled={zoom === MOST_ZOOM_STEPS || reach < 600}
           onPress={() => setZoom(zoom + 1)}
         />
-        <GlyphButton
+        <IconButton
           icon="remove"
           label={t('garages.zoomOut')}
           disabled={zoom === -MOST_ZOOM_STEPS}

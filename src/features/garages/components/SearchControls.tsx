@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { ChipWrap, PillChip } from '@/components/chips';
-import { FilterChip } from '@/components/FilterChip';
-import { SearchBox } from '@/components/SearchBox';
+import { ChipWrap } from '@/components/controls/ChipWrap';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { IconButton } from '@/components/controls/IconButton';
+import { PillChip } from '@/components/controls/PillChip';
+import { SearchBox } from '@/components/controls/SearchBox';
+import { AppText } from '@/components/display/AppText';
 import { usePalette } from '@/components/theme/useScheme';
-import { Txt } from '@/components/Txt';
-import { GARAGE_SERVICES } from '@/domain/garages';
-import { flash } from '@/providers/toast';
+import { GARAGE_SERVICES } from '@/domain/garages/garages';
+import { showToastMessage } from '@/providers/ToastHost';
 import { useFormat } from '@/store/selectors';
 
 import type { GarageSearch } from '../useGarageSearch';
@@ -31,7 +32,7 @@ export function SearchControls({ search }: { search: GarageSearch }) {
   }
 
   async function centreOnDevice() {
-    if (!(await search.locate())) return flash(t('garages.noLocation'));
+    if (!(await search.locate())) return showToastMessage(t('garages.noLocation'));
     setTyped('');
     change({ q: undefined, by: undefined, area: undefined });
   }
@@ -41,16 +42,16 @@ export function SearchControls({ search }: { search: GarageSearch }) {
       <View className="flex-row items-center gap-1">
         <SearchBox label={t('garages.search')} value={typed} onChange={type} onSubmit={submit} />
         {text && text !== criteria.q ? (
-          <GlyphButton icon="arrow-forward" tone="accent" label={t('common.search')} onPress={submit} />
+          <IconButton icon="arrow-forward" tone="accent" label={t('common.search')} onPress={submit} />
         ) : (
-          <GlyphButton icon="locate-outline" tone="accent" label={t('garages.locate')} onPress={centreOnDevice} />
+          <IconButton icon="locate-outline" tone="accent" label={t('garages.locate')} onPress={centreOnDevice} />
         )}
       </View>
       <ChipWrap className="justify-between pr-3 pt-1">
         <View aria-live="polite" className="max-w-full flex-row items-center gap-2">
-          <Txt size="small" weight="strong" className="shrink">
+          <AppText size="small" weight="strong" className="shrink">
             {search.caption}
-          </Txt>
+          </AppText>
           {search.isLoading && <ActivityIndicator aria-label={t('common.loading')} color={palette.accent} />}
         </View>
         <FilterChip

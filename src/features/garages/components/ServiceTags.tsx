@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { StateTag } from '@/components/marks';
-import type { Garage } from '@/domain/garages';
+import { StateTag } from '@/components/display/StateTag';
+import type { Garage } from '@/domain/garages/garages';
 import { useFormat } from '@/store/selectors';
 
 import { serviceNames } from '../garageText';

@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
-import { PillChip } from '@/components/chips';
+import { PillChip } from '@/components/controls/PillChip';
 import { PALETTES } from '@/components/theme/palette';
 import { useScheme } from '@/components/theme/useScheme';
-import { METRES_A_DEGREE, metresBetween, type Position } from '@/domain/geo';
+import { METRES_A_DEGREE, metresBetween, type Position } from '@/domain/garages/geo';
 import { useFormat } from '@/store/selectors';
 
 import { garageName } from '../garageText';

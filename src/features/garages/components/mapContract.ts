@@ -1,5 +1,5 @@
-import type { Garage } from '@/domain/garages';
-import { metresBetween, type Position } from '@/domain/geo';
+import type { Garage } from '@/domain/garages/garages';
+import { metresBetween, type Position } from '@/domain/garages/geo';
 
 export type GarageMapProps = {
   centre: Position;

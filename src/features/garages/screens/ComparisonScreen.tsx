@@ -1,14 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { MissingPage, Page, ScrollArea } from '@/components/Page';
-import { Footnote } from '@/components/sections';
-import { Txt } from '@/components/Txt';
+import { AppText } from '@/components/display/AppText';
+import { Footnote } from '@/components/display/Footnote';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
 import { type CostedFavourite, favouritesWithCosts } from '@/db/reads/garages';
-import { MOST_COMPARED } from '@/domain/garages';
+import { MOST_COMPARED } from '@/domain/garages/garages';
 import { type Format, NO_FIGURE } from '@/i18n/format';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { Attribution } from '../components/Attribution';
 import { hoursText, serviceNames } from '../garageText';
@@ -51,25 +53,25 @@ export function ComparisonScreen() {
           <View className="grow" style={{ width: garages.length * NARROWEST_COLUMN * fontScale }}>
             <View className="flex-row gap-2 border-b border-line py-4">
               {garages.map(({ id, name }) => (
-                <Txt key={id} role="heading" size="small" weight="heavy" tone="accent" className="min-w-0 flex-1">
+                <AppText key={id} role="heading" size="small" weight="heavy" tone="accent" className="min-w-0 flex-1">
                   {name}
-                </Txt>
+                </AppText>
               ))}
             </View>
             {topicsIn(format).map(({ label, text, isFigure }) => (
               <View key={label} className="gap-1 border-b border-line py-3">
-                <Txt size="caption" tone="muted">
+                <AppText size="caption" tone="muted">
                   {label}
-                </Txt>
+                </AppText>
                 <View className="flex-row gap-2">
                   {garages.map((garage) => {
                     const value = text(garage) || NO_FIGURE;
                     const spoken = `${garage.name}, ${label}: ${value}`;
                     return (
                       <View key={garage.id} accessible role="group" aria-label={spoken} className="flex-1">
-                        <Txt size={isFigure ? 'body' : 'small'} weight={isFigure ? 'heavy' : 'regular'}>
+                        <AppText size={isFigure ? 'body' : 'small'} weight={isFigure ? 'heavy' : 'regular'}>
                           {withWholeRanges(value)}
-                        </Txt>
+                        </AppText>
                       </View>
                     );
                   })}

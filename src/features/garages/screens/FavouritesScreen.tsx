@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { Glyph } from '@/components/Glyph';
-import { NothingHere } from '@/components/messages';
-import { Page, PageFooter } from '@/components/Page';
-import { PagedList } from '@/components/PagedList';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { EmptyState } from '@/components/display/EmptyState';
+import { Page } from '@/components/layout/Page';
+import { PageFooter } from '@/components/layout/PageFooter';
+import { PagedList } from '@/components/lists/PagedList';
 import { favouriteGarages } from '@/db/reads/garages';
-import { garageOf, MOST_COMPARED } from '@/domain/garages';
+import { garageOf, MOST_COMPARED } from '@/domain/garages/garages';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { Attribution } from '../components/Attribution';
 import { GarageCard } from '../components/GarageCard';
@@ -30,7 +31,7 @@ export function FavouritesScreen() {
     const garage = garageOf(favourite);
     return (
       <GarageCard garage={garage} detail={address} onPress={() => showGarage(garage)}>
-        <Tap
+        <TouchTarget
           role="checkbox"
           aria-checked={checked}
           aria-label={t('garages.compareNamed', { name })}
@@ -38,8 +39,8 @@ export function FavouritesScreen() {
           onPress={() => setTicked(checked ? chosen.filter((other) => other !== id) : [...chosen, id])}
           className="min-w-11 items-center justify-center"
         >
-          <Glyph name={checked ? 'checkbox' : 'square-outline'} size={24} tone={checked ? 'accent' : 'muted'} />
-        </Tap>
+          <AppIcon name={checked ? 'checkbox' : 'square-outline'} size={24} tone={checked ? 'accent' : 'muted'} />
+        </TouchTarget>
       </GarageCard>
     );
   };
@@ -51,14 +52,14 @@ export function FavouritesScreen() {
         row={row}
         footer={ids.length > 0 ? <Attribution /> : undefined}
         empty={
-          <NothingHere icon="star-outline" title={t('garages.noFavourites')} text={t('garages.noFavouritesText')} />
+          <EmptyState icon="star-outline" title={t('garages.noFavourites')} text={t('garages.noFavouritesText')} />
         }
       />
       {ids.length > 0 && (
         <PageFooter>
-          <Txt size="small" tone="muted" className="text-center">
+          <AppText size="small" tone="muted" className="text-center">
             {t('garages.compareHint')}
-          </Txt>
+          </AppText>
           <ActionButton
             label={t('garages.compare')}
             disabled={chosen.length < 2}

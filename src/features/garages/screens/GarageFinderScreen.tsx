@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { NoticeBox } from '@/components/messages';
-import { Page } from '@/components/Page';
-import { PagedList } from '@/components/PagedList';
+import { IconButton } from '@/components/controls/IconButton';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { Page } from '@/components/layout/Page';
+import { PagedList } from '@/components/lists/PagedList';
 import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
@@ -26,12 +26,12 @@ export function GarageFinderScreen() {
 
   const actions = (
     <>
-      <GlyphButton
+      <IconButton
         icon="star-outline"
         label={t('garages.favourites')}
         onPress={() => router.navigate('/garages/favourites')}
       />
-      <GlyphButton
+      <IconButton
         icon={asList ? 'map-outline' : 'list-outline'}
         label={t(asList ? 'garages.showMap' : 'garages.showList')}
         onPress={() => setAsList(!asList)}

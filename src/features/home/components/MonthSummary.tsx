@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { PillChip } from '@/components/chips';
-import { Txt } from '@/components/Txt';
+import { PillChip } from '@/components/controls/PillChip';
+import { AppText } from '@/components/display/AppText';
 import type { FuelSummary } from '@/db/reads/fills';
 import type { VehicleRow } from '@/db/schema';
-import { monthOf } from '@/domain/calendar';
+import { monthOf } from '@/domain/measures/calendar';
 import { addEntry } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
@@ -18,19 +18,19 @@ export function MonthSummary({ vehicle, total, fuel }: { vehicle: VehicleRow; to
     <View className="gap-1.5 px-4 pb-2 pt-3">
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
         <View accessible className="max-w-full">
-          <Txt size="small" tone="muted">
+          <AppText size="small" tone="muted">
             {joinDetails(format.monthName(monthOf(format.today)), t('home.allVehicles'))}
-          </Txt>
-          <Txt size="hero" weight="heavy">
+          </AppText>
+          <AppText size="hero" weight="heavy">
             {format.money(total)}
-          </Txt>
+          </AppText>
         </View>
         {fuel?.average && (
           <View accessible className="max-w-full items-end pb-0.5">
-            <Txt weight="heavy">{format.economy(fuel.average, fuel.fuel)}</Txt>
-            <Txt size="caption" tone="muted">
+            <AppText weight="heavy">{format.economy(fuel.average, fuel.fuel)}</AppText>
+            <AppText size="caption" tone="muted">
               {t('home.average', { name: vehicle.name })}
-            </Txt>
+            </AppText>
           </View>
         )}
       </View>

@@ -1,12 +1,12 @@
-import { Glyph } from '@/components/Glyph';
-import { askChoice } from '@/components/overlay/ask';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { tryAction } from '@/components/actions/tryAction';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { askChoice } from '@/components/overlay/askChoice';
 import type { VehicleRow } from '@/db/schema';
-import { attempt } from '@/providers/attempt';
-import { changeSettings } from '@/store/savedSlices';
+import { useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicles } from '@/store/useLog';
+import { changeSettings } from '@/store/settings/savedSettings';
 
 export function VehicleSwitch({ vehicle }: { vehicle: VehicleRow }) {
   const { t } = useFormat();
@@ -16,18 +16,18 @@ export function VehicleSwitch({ vehicle }: { vehicle: VehicleRow }) {
       .filter(({ archived }) => !archived)
       .map(({ id, name, plate }) => ({ value: id, label: name, detail: plate }));
     const picked = await askChoice(t('home.activeVehicle'), options, { value: vehicle.id });
-    if (picked) await attempt(() => changeSettings({ activeVehicleId: picked.value }));
+    if (picked) await tryAction(() => changeSettings({ activeVehicleId: picked.value }));
   };
   return (
-    <Tap
+    <TouchTarget
       aria-label={`${t('home.activeVehicle')}, ${vehicle.name}`}
       onPress={pick}
       className="max-w-full grow basis-28 flex-row items-center gap-2"
     >
-      <Txt size="title" weight="heavy" className="shrink">
+      <AppText size="title" weight="heavy" className="shrink">
         {vehicle.name}
-      </Txt>
-      <Glyph name="chevron-down" tone="ink" />
-    </Tap>
+      </AppText>
+      <AppIcon name="chevron-down" tone="ink" />
+    </TouchTarget>
   );
 }

@@ -1,21 +1,24 @@
 import { router } from 'expo-router';
 
-import { FloatingPill } from '@/components/buttons';
-import { Glyph } from '@/components/Glyph';
-import { NoticeBox } from '@/components/messages';
-import { showMenu } from '@/components/overlay/ask';
-import { Page, ScrollArea } from '@/components/Page';
-import { EntryRow } from '@/components/rows';
-import { Band, Footnote, SectionHeading } from '@/components/sections';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { FloatingPill } from '@/components/controls/FloatingPill';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { Footnote } from '@/components/display/Footnote';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionDivider } from '@/components/layout/SectionDivider';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { EntryRow } from '@/components/lists/EntryRow';
+import { showMenu } from '@/components/overlay/askChoice';
 import type { Db } from '@/db/connection';
 import { expensePage } from '@/db/reads/expenses';
 import { fuelSummaries } from '@/db/reads/fills';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
-import { type Day, monthOf } from '@/domain/calendar';
+import { type Day, monthOf } from '@/domain/measures/calendar';
 import { SyncNotice } from '@/features/account';
 import { PermissionNotice } from '@/features/alerts';
 import { addEntry, TOPIC_ICONS } from '@/features/entries';
@@ -23,8 +26,8 @@ import { ExpenseRow } from '@/features/expenses';
 import { openReminder, reminderOutline, ReminderTag, reminderTitle, StarterOffer } from '@/features/reminders';
 import { FirstVehicle } from '@/features/vehicles';
 import { useStored } from '@/store/appStore';
+import { activeAmong, useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { activeAmong, useLog } from '@/store/useLog';
 
 import { MonthSummary, QUICK_KINDS } from '../components/MonthSummary';
 import { VehicleSwitch } from '../components/VehicleSwitch';
@@ -75,16 +78,16 @@ export function DashboardScreen() {
       { icon: 'trending-up-outline', label: t('odometer.update'), run: () => addEntry('reading', { vehicleId }) },
     ]);
   const odometer = (
-    <Tap
+    <TouchTarget
       aria-label={`${t('odometer.update')}, ${reading}`}
       onPress={() => addEntry('reading', { vehicleId })}
       className="flex-row items-center gap-1.5 pr-3"
     >
-      <Glyph name="speedometer-outline" size={16} />
-      <Txt size="small" tone="muted">
+      <AppIcon name="speedometer-outline" size={16} />
+      <AppText size="small" tone="muted">
         {reading}
-      </Txt>
-    </Tap>
+      </AppText>
+    </TouchTarget>
   );
 
   return (
@@ -100,7 +103,7 @@ export function DashboardScreen() {
             actions={[{ label: t('home.openSample'), onPress: () => openVehicle('fuel') }]}
           />
         )}
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('home.comingUp')} onPress={() => router.navigate('/reminders')} />
         {reminders.length === 0 && <StarterOffer vehicleId={vehicleId} />}
         {reminders.map((reminder) => (
@@ -114,7 +117,7 @@ export function DashboardScreen() {
           />
         ))}
         {reminders.length > 0 && <PermissionNotice />}
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('home.latestExpenses')} onPress={() => openVehicle('expenses')} />
         {expenses.length === 0 && <Footnote>{t('home.noExpenses')}</Footnote>}
         {expenses.map((expense) => (

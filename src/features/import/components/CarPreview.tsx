@@ -1,13 +1,15 @@
-import { askChoice } from '@/components/overlay/ask';
-import { EntryRow, LinkRow } from '@/components/rows';
-import { Footnote, SectionHeading } from '@/components/sections';
+import { Footnote } from '@/components/display/Footnote';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { EntryRow } from '@/components/lists/EntryRow';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { askChoice } from '@/components/overlay/askChoice';
 import type { CarPlan, VehiclePlan } from '@/db/reads/importPlan';
 import { summaryOf, type Target } from '@/domain/import/plannedVehicle';
-import { quantityUnitOf } from '@/domain/units';
-import { FUELS } from '@/domain/vocabulary';
+import { quantityUnitOf } from '@/domain/measures/units';
+import { FUELS } from '@/domain/records/vocabulary';
 import { createFormat, joinDetails } from '@/i18n/format';
+import { useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicles } from '@/store/useLog';
 
 import type { DraftProps } from '../importDraft';
 

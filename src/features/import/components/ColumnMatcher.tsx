@@ -1,6 +1,6 @@
-import { askChoice } from '@/components/overlay/ask';
-import { LinkRow } from '@/components/rows';
-import { SectionHeading } from '@/components/sections';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { askChoice } from '@/components/overlay/askChoice';
 import { MATCHABLE_FIELDS, type MatchableField } from '@/domain/import/model';
 import { withColumns } from '@/domain/import/openFile';
 import { useFormat } from '@/store/selectors';

@@ -1,5 +1,5 @@
-import { NoticeBox } from '@/components/messages';
-import { EntryRow } from '@/components/rows';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { EntryRow } from '@/components/lists/EntryRow';
 import { addsAnything } from '@/db/commands/importLog';
 import { useFormat } from '@/store/selectors';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { ChipChoice, type Choice } from '@/components/chips';
-import { Txt } from '@/components/Txt';
+import { ChipChoice, type Choice } from '@/components/controls/ChipChoice';
+import { AppText } from '@/components/display/AppText';
 import type { Answers, Question } from '@/domain/import/model';
-import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/vocabulary';
+import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/records/vocabulary';
 import { useFormat } from '@/store/selectors';
 
 import { type DraftProps, presumedAnswers } from '../importDraft';
@@ -13,7 +13,7 @@ type AskProps<T> = { label: string; options: Choice<T>[]; value: T; onChange: (v
 function Ask<T>(props: AskProps<T>) {
   return (
     <View className="mx-4 gap-1 border-b border-line pb-2 pt-3">
-      <Txt weight="strong">{props.label}</Txt>
+      <AppText weight="strong">{props.label}</AppText>
       <ChipChoice {...props} />
     </View>
   );

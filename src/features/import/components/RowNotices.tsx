@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { EntryRow } from '@/components/rows';
-import { SectionHeading } from '@/components/sections';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { EntryRow } from '@/components/lists/EntryRow';
 import { LEFT_OUT_REASONS, type RowNotice } from '@/domain/import/faults';
-import { isOneOf } from '@/domain/vocabulary';
+import { isOneOf } from '@/domain/records/vocabulary';
 import { useFormat } from '@/store/selectors';
 
 const FIRST_SHOWN = 10;

@@ -1,13 +1,13 @@
-import { askChoice } from '@/components/overlay/ask';
+import { tryAction } from '@/components/actions/tryAction';
+import { askChoice } from '@/components/overlay/askChoice';
 import { attachmentsOf } from '@/db/reads/attachments';
 import { jobPage } from '@/db/reads/jobs';
 import type { VehicleRow } from '@/db/schema';
-import { JOB_TYPES, type WorkType } from '@/domain/vocabulary';
+import { JOB_TYPES, type WorkType } from '@/domain/records/vocabulary';
 import { RecordList, type RecordListProps, SavedRow, TOPIC_ICONS, withSubtotals } from '@/features/entries';
 import { openFile } from '@/features/files';
 import { joinDetails, NO_FIGURE } from '@/i18n/format';
-import { attempt } from '@/providers/attempt';
-import { readLog } from '@/store/openLog';
+import { readLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 type JobItem = Awaited<ReturnType<typeof jobPage>>[number];
@@ -18,7 +18,7 @@ function JobRow({ job, vehicle }: { job: JobItem; vehicle: VehicleRow }) {
   const { t, dayInYear, distance, money } = useFormat();
   const fileCount = job.files > 0 && t('job.files', { count: job.files });
   const showFiles = () =>
-    attempt(async () => {
+    tryAction(async () => {
       const files = await readLog((db) => attachmentsOf(db, job.id));
       const options = files.map((file, value) => ({ value, label: file.name || t('file.photo') }));
       const file = files[files.length === 1 ? 0 : ((await askChoice(t('job.showFiles'), options))?.value ?? -1)];

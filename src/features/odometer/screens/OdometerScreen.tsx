@@ -1,10 +1,11 @@
 import { useWatch } from 'react-hook-form';
 
-import { ActionButton } from '@/components/buttons';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
-import { MomentField } from '@/components/form/MomentField';
-import { usePaging } from '@/components/PagedList';
-import { GroupHeading } from '@/components/sections';
+import { useEntryForm } from '@/components/form/useEntryForm';
+import { GroupHeading } from '@/components/lists/GroupHeading';
+import { usePaging } from '@/components/lists/PagedList';
 import { saveReading } from '@/db/commands/fills';
 import { odometerUpdates } from '@/db/reads/readings';
 import type { VehicleRow } from '@/db/schema';
@@ -20,11 +21,10 @@ import {
   useChosenVehicle,
   VehicleField,
 } from '@/features/entries';
-import { flash } from '@/providers/toast';
-import { useEntryForm } from '@/providers/useEntryForm';
-import { writeLog } from '@/store/openLog';
+import { showToastMessage } from '@/providers/ToastHost';
+import { writeLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 function EarlierUpdates({ vehicle }: { vehicle: VehicleRow }) {
   const { t, distance, day } = useFormat();
@@ -60,7 +60,7 @@ function ReadingForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reading'>
     placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),
     async save(reading, values) {
       await writeLog((tx) => saveReading(tx, { ...reading, id, odometer: reading.odometer ?? 0 }, values));
-      flash(t('common.saved'));
+      showToastMessage(t('common.saved'));
     },
   });
   const { control } = form;
@@ -73,7 +73,7 @@ function ReadingForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reading'>
       actions={saved && <DeleteEntryButton entry={{ kind: 'reading', id }} form={form} />}
     >
       <VehicleField control={control} fixed={!!saved} />
-      <MomentField control={control} name="date" label={t('field.date')} />
+      <DateTimeField control={control} name="date" label={t('field.date')} />
       <OdometerField form={form} entryId={id} unit={vehicle.distanceUnit} autoFocus onDone={form.submit} />
       {!saved && <EarlierUpdates vehicle={vehicle} />}
     </FormPage>

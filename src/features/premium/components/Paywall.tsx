@@ -3,27 +3,30 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
-import { Glyph } from '@/components/Glyph';
-import { NoticeBox } from '@/components/messages';
-import { Page, PageFooter, ScrollArea } from '@/components/Page';
-import { EntryRow, LinkRow } from '@/components/rows';
-import { Footnote } from '@/components/sections';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { Footnote } from '@/components/display/Footnote';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { Page } from '@/components/layout/Page';
+import { PageFooter } from '@/components/layout/PageFooter';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { EntryRow } from '@/components/lists/EntryRow';
+import { LinkRow } from '@/components/lists/LinkRow';
 import { contractCount } from '@/db/reads/rentals';
-import { LIMITS } from '@/domain/limits';
-import { isPremium, PREMIUM_NEEDS, type PremiumNeed } from '@/domain/plan';
-import type { Entitlement } from '@/domain/records';
-import type { Plan } from '@/domain/vocabulary';
-import type { PlanOffer } from '@/lib/billing';
-import { attempt } from '@/providers/attempt';
-import { flash } from '@/providers/toast';
+import { isPremium, PREMIUM_NEEDS, type PremiumNeed } from '@/domain/account/plan';
+import type { Entitlement } from '@/domain/records/kinds';
+import { LIMITS } from '@/domain/records/limits';
+import type { Plan } from '@/domain/records/vocabulary';
+import type { PlanOffer } from '@/lib/account/billing';
+import { showToastMessage } from '@/providers/ToastHost';
+import { billing } from '@/store/account/billing';
 import { appStore, useStored } from '@/store/appStore';
-import { billing } from '@/store/entitlement';
-import { runtimeChanged } from '@/store/runtime';
+import { useLog } from '@/store/queries/useLog';
+import { runtimeChanged } from '@/store/runtime/runtimeSlice';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { usePlanText } from '../usePlanText';
 
@@ -45,7 +48,7 @@ function PlanOption({
 }) {
   const { t } = useFormat();
   return (
-    <Tap
+    <TouchTarget
       role="radio"
       aria-checked={checked}
       onPress={onPress}
@@ -54,15 +57,15 @@ function PlanOption({
         checked ? 'border-accent bg-accent-tint' : 'border-line',
       )}
     >
-      <Glyph name={checked ? 'radio-button-on' : 'radio-button-off'} tone={checked ? 'accent' : 'muted'} />
+      <AppIcon name={checked ? 'radio-button-on' : 'radio-button-off'} tone={checked ? 'accent' : 'muted'} />
       <View className="flex-1">
-        <Txt weight="strong">{t(`premium.plan.${plan}`)}</Txt>
-        <Txt size="caption" tone="muted">
+        <AppText weight="strong">{t(`premium.plan.${plan}`)}</AppText>
+        <AppText size="caption" tone="muted">
           {t(`premium.lasts.${plan}`)}
-        </Txt>
+        </AppText>
       </View>
-      {price && <Txt weight="heavy">{price}</Txt>}
-    </Tap>
+      {price && <AppText weight="heavy">{price}</AppText>}
+    </TouchTarget>
   );
 }
 
@@ -87,27 +90,27 @@ export function Paywall({ need, onUnlocked }: { need?: PremiumNeed; onUnlocked?:
   const [offers, setOffers] = useState<PlanOffer[]>([]);
   const [plan, setPlan] = useState<Plan>('yearly');
   const waiting = useRef(false);
-  useEffect(() => void attempt(() => billing.getProducts().then(setOffers)), []);
+  useEffect(() => void tryAction(() => billing.getProducts().then(setOffers)), []);
 
   async function unlockWith(obtain: () => Promise<Entitlement | null>) {
     if (waiting.current) return;
     waiting.current = true;
-    const entitlement = await attempt(obtain);
+    const entitlement = await tryAction(obtain);
     if (entitlement && isPremium(entitlement, Date.now())) {
       appStore.dispatch(runtimeChanged({ entitlement }));
-      flash(t('premium.unlocked'));
+      showToastMessage(t('premium.unlocked'));
       return onUnlocked?.();
     }
     waiting.current = false;
-    if (entitlement !== undefined) flash(t('premium.nothingToRestore'), { failed: true });
+    if (entitlement !== undefined) showToastMessage(t('premium.nothingToRestore'), { failed: true });
   }
 
   return (
     <Page title={t('premium.title')}>
       <ScrollArea>
-        <Txt role="heading" size="title" weight="heavy" className="px-4 pb-1 pt-4">
+        <AppText role="heading" size="title" weight="heavy" className="px-4 pb-1 pt-4">
           {t(`premium.reason.${need ?? 'none'}`, { limit: LIMITS.freeVehicles })}
-        </Txt>
+        </AppText>
         {hadPlan && <NoticeBox mood={current.active ? 'good' : 'due'} icon="ribbon-outline" text={current.text} />}
         {need === 'rentals' && <ExistingContracts />}
         {PREMIUM_NEEDS.map((each) => (

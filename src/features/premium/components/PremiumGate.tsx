@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import type { PremiumNeed } from '@/domain/plan';
+import type { PremiumNeed } from '@/domain/account/plan';
 import { useIsAllowed } from '@/store/selectors';
 
 import { Paywall } from './Paywall';

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
-import { leaveScreen } from '@/components/goBack';
-import { PREMIUM_NEEDS } from '@/domain/plan';
-import { isOneOf } from '@/domain/vocabulary';
-import { paywallClosed } from '@/providers/premiumOffer';
+import { paywallClosed } from '@/components/actions/premiumOffer';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { PREMIUM_NEEDS } from '@/domain/account/plan';
+import { isOneOf } from '@/domain/records/vocabulary';
 
 import { Paywall } from '../components/Paywall';
 

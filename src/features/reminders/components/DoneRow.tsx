@@ -1,9 +1,9 @@
-import { EntryRow } from '@/components/rows';
+import { EntryRow } from '@/components/lists/EntryRow';
 import type { DoneReminder } from '@/db/reads/reminders';
 import { editEntry, TOPIC_ICONS } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
+import { useVehicle } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicle } from '@/store/useLog';
 
 import { reminderTitle } from '../reminderText';
 

@@ -1,15 +1,15 @@
 import { useWatch } from 'react-hook-form';
 
-import { PillChip } from '@/components/chips';
-import { NumberField } from '@/components/form/TypedField';
-import { askChoice } from '@/components/overlay/ask';
-import type { InputReader } from '@/domain/inputReader';
-import { LIMITS } from '@/domain/limits';
-import { type Interval, typicalInterval } from '@/domain/reminderSchedule';
-import { fromMetres } from '@/domain/units';
-import type { DistanceUnit, ReminderType } from '@/domain/vocabulary';
+import { PillChip } from '@/components/controls/PillChip';
+import { NumberField } from '@/components/form/NumberField';
+import type { EntryForm } from '@/components/form/useEntryForm';
+import { askChoice } from '@/components/overlay/askChoice';
+import type { InputReader } from '@/domain/input/inputReader';
+import { fromMetres } from '@/domain/measures/units';
+import { LIMITS } from '@/domain/records/limits';
+import type { DistanceUnit, ReminderType } from '@/domain/records/vocabulary';
+import { type Interval, typicalInterval } from '@/domain/reminders/reminderSchedule';
 import type { Format } from '@/i18n/format';
-import type { EntryForm } from '@/providers/useEntryForm';
 import { currentFormat, useFormat } from '@/store/selectors';
 
 const TIME_UNITS = ['months', 'days'] as const;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
-import { Meter } from '@/components/marks';
-import { EntryRow } from '@/components/rows';
-import { Txt } from '@/components/Txt';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/display/AppText';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { EntryRow } from '@/components/lists/EntryRow';
 import type { OpenReminder } from '@/db/reads/reminders';
 import { TOPIC_ICONS } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
@@ -32,15 +32,15 @@ export function ReminderCard({ reminder, opens = true }: { reminder: OpenReminde
         onMenu={vehicle.archived ? undefined : () => reminderMenu(reminder)}
       />
       <View className="gap-3 px-4">
-        <Meter share={outlook.progress} mood={MOODS[outlook.state]} />
+        <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />
         <View className="flex-row flex-wrap items-center gap-2">
           <View accessible className="max-w-full grow basis-32">
-            <Txt size="small" weight="strong">
+            <AppText size="small" weight="strong">
               {reminderStatus(format, reminder)}
-            </Txt>
-            <Txt size="caption" tone="muted">
+            </AppText>
+            <AppText size="caption" tone="muted">
               {joinDetails(duePoint(format, reminder), snoozed)}
-            </Txt>
+            </AppText>
           </View>
           {!vehicle.archived && (
             <ActionButton

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ActionButton, FloatingPill } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
-import { PagedList } from '@/components/PagedList';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { FloatingPill } from '@/components/controls/FloatingPill';
+import { EmptyState } from '@/components/display/EmptyState';
+import { PagedList } from '@/components/lists/PagedList';
 import { openReminders } from '@/db/reads/reminders';
 import type { VehicleRow } from '@/db/schema';
-import { searchText } from '@/domain/searchText';
+import { searchText } from '@/domain/input/searchText';
 import { PermissionNotice } from '@/features/alerts';
 import { addEntry } from '@/features/entries';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { reminderTitle } from '../reminderText';
 import { ReminderCard } from './ReminderCard';
@@ -29,7 +30,7 @@ export function ReminderList({ vehicle, header, search }: Props) {
     : open;
 
   const empty = (
-    <NothingHere
+    <EmptyState
       icon="notifications-outline"
       title={t(search ? 'common.noMatches' : 'reminder.emptyTitle')}
       text={t(search ? 'common.noMatchesText' : 'reminder.emptyText')}
@@ -37,7 +38,7 @@ export function ReminderList({ vehicle, header, search }: Props) {
       {!search && !vehicle?.archived && (
         <ActionButton look="tint" label={t('starter.open')} onPress={() => openStarter(vehicleId)} />
       )}
-    </NothingHere>
+    </EmptyState>
   );
   const top = (
     <>

@@ -1,5 +1,5 @@
-import { StateTag } from '@/components/marks';
-import type { Urgency } from '@/domain/reminderOutlook';
+import { StateTag } from '@/components/display/StateTag';
+import type { Urgency } from '@/domain/reminders/reminderOutlook';
 import { useFormat } from '@/store/selectors';
 
 export const MOODS = { upcoming: 'muted', due: 'due', overdue: 'bad' } as const;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { NoticeBox } from '@/components/messages';
+import { NoticeBox } from '@/components/display/NoticeBox';
 import { useFormat } from '@/store/selectors';
 
 export const openStarter = (vehicleId?: string) =>

@@ -1,11 +1,15 @@
 import { useWatch } from 'react-hook-form';
 
-import { ChipField, SheetField, ToggleField } from '@/components/form/choiceFields';
+import { ChipField } from '@/components/form/ChipField';
+import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
-import { MomentField } from '@/components/form/MomentField';
-import { NumberField, TypedField } from '@/components/form/TypedField';
+import { NumberField } from '@/components/form/NumberField';
+import { SheetField } from '@/components/form/SheetField';
+import { TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/ToggleField';
+import { useEntryForm } from '@/components/form/useEntryForm';
 import type { VehicleRow } from '@/db/schema';
-import { REMINDER_TYPES } from '@/domain/vocabulary';
+import { REMINDER_TYPES } from '@/domain/records/vocabulary';
 import { askToNotify } from '@/features/alerts';
 import {
   DeleteEntryButton,
@@ -15,8 +19,7 @@ import {
   useChosenVehicle,
   VehicleField,
 } from '@/features/entries';
-import { useEntryForm } from '@/providers/useEntryForm';
-import { writeLog } from '@/store/openLog';
+import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { IntervalFields, setTypicalInterval } from '../components/IntervalFields';
@@ -57,7 +60,7 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
         options={REMINDER_TYPES.map((value) => ({ value, label: t(`work.${value}`), icon: TOPIC_ICONS[value] }))}
         onPicked={(picked) => setTypicalInterval(form, picked, unit)}
       />
-      <TypedField control={control} name="title" label={t('reminder.title')} optional />
+      <TextField control={control} name="title" label={t('reminder.title')} optional />
       <IntervalFields form={form} unit={unit} />
       <ChipField
         control={control}
@@ -65,12 +68,14 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
         label={t('reminder.basis.label')}
         options={BASES.map((value) => ({ value, label: t(`reminder.basis.${value}`) }))}
       />
-      {basis === 'lastDone' && <MomentField control={control} name="lastDoneDate" label={t('reminder.lastDoneDate')} />}
+      {basis === 'lastDone' && (
+        <DateTimeField control={control} name="lastDoneDate" label={t('reminder.lastDoneDate')} />
+      )}
       {basis === 'lastDone' && (
         <NumberField control={control} name="lastDoneOdometer" label={t('reminder.lastDoneOdometer')} suffix={unit} />
       )}
       {basis === 'nextDue' && (
-        <MomentField control={control} name="dueDate" label={t('reminder.dueDate')} optional future />
+        <DateTimeField control={control} name="dueDate" label={t('reminder.dueDate')} optional future />
       )}
       {basis === 'nextDue' && (
         <NumberField control={control} name="dueOdometer" label={t('reminder.dueOdometer')} suffix={unit} optional />

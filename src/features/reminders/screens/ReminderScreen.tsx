@@ -2,17 +2,20 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
-import { leaveScreen } from '@/components/goBack';
-import { MissingPage, Page, ScrollArea } from '@/components/Page';
-import { LinkRow } from '@/components/rows';
-import { Footnote, SectionHeading } from '@/components/sections';
+import { Footnote } from '@/components/display/Footnote';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { LinkRow } from '@/components/lists/LinkRow';
 import type { Db } from '@/db/connection';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
 import { rowById } from '@/db/rows';
-import type { Day } from '@/domain/calendar';
+import type { Day } from '@/domain/measures/calendar';
 import { addEntry, editEntry, useFirstAnswer } from '@/features/entries';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { DoneRow } from '../components/DoneRow';
 import { ReminderCard } from '../components/ReminderCard';

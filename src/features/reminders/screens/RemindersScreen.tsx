@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ChipChoice } from '@/components/chips';
-import { FilterChip } from '@/components/FilterChip';
-import { Page } from '@/components/Page';
+import { ChipChoice } from '@/components/controls/ChipChoice';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { Page } from '@/components/layout/Page';
+import { useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicles } from '@/store/useLog';
 
 import { ReminderList } from '../components/ReminderList';
 

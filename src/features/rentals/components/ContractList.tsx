@@ -1,20 +1,21 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { FloatingPill } from '@/components/buttons';
-import { ChipWrap, PillChip } from '@/components/chips';
-import { FilterChip } from '@/components/FilterChip';
-import { StateTag } from '@/components/marks';
-import { NothingHere } from '@/components/messages';
-import { PagedList, usePaging } from '@/components/PagedList';
-import { EntryRow } from '@/components/rows';
+import { ChipWrap } from '@/components/controls/ChipWrap';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { FloatingPill } from '@/components/controls/FloatingPill';
+import { PillChip } from '@/components/controls/PillChip';
+import { EmptyState } from '@/components/display/EmptyState';
+import { StateTag } from '@/components/display/StateTag';
+import { EntryRow } from '@/components/lists/EntryRow';
+import { PagedList, usePaging } from '@/components/lists/PagedList';
 import { contractPage } from '@/db/reads/rentals';
-import { dayPart, type RentalState } from '@/domain/rentals';
-import { CONTRACT_STATES } from '@/domain/vocabulary';
+import { CONTRACT_STATES } from '@/domain/records/vocabulary';
+import { dayPart, type RentalState } from '@/domain/rentals/contracts';
 import type { RecordListProps } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { contractMenu, openRental } from '../rentalActions';
 
@@ -56,7 +57,7 @@ export function ContractList({ vehicle, header, search }: Partial<RecordListProp
         paging={paging}
         header={top}
         empty={
-          <NothingHere
+          <EmptyState
             icon="key-outline"
             title={t(narrowed ? 'common.noMatches' : 'rental.emptyTitle')}
             text={t(narrowed ? 'common.noMatchesText' : 'rental.emptyText')}

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { PillChip } from '@/components/chips';
-import { StateTag } from '@/components/marks';
-import { EntryRow } from '@/components/rows';
+import { tryWrite } from '@/components/actions/tryAction';
+import { PillChip } from '@/components/controls/PillChip';
+import { StateTag } from '@/components/display/StateTag';
+import { EntryRow } from '@/components/lists/EntryRow';
 import { setPaid } from '@/db/commands/rentals';
-import { BINDING_STATES, type Instalment, paymentStateOf, type RentalState } from '@/domain/rentals';
+import { BINDING_STATES, type Instalment, paymentStateOf, type RentalState } from '@/domain/rentals/contracts';
 import { joinDetails } from '@/i18n/format';
-import { attemptWrite } from '@/providers/attempt';
 import { useFormat } from '@/store/selectors';
 
 const MOODS = { paid: 'good', due: 'muted', late: 'bad' } as const;
@@ -32,7 +32,7 @@ export function PaymentRow({ instalment, contractState, detail, onPress }: Props
         <PillChip
           highlighted={!isPaid}
           label={t(isPaid ? 'rental.markUnpaid' : 'rental.markPaid')}
-          onPress={() => attemptWrite((tx) => setPaid(tx, instalment.id, !isPaid))}
+          onPress={() => tryWrite((tx) => setPaid(tx, instalment.id, !isPaid))}
         />
       )}
     </View>

@@ -1,19 +1,20 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 
-import { StateTag } from '@/components/marks';
-import { showMenu } from '@/components/overlay/ask';
-import { EntryRow, LinkRow } from '@/components/rows';
-import { Footnote } from '@/components/sections';
+import { Footnote } from '@/components/display/Footnote';
+import { StateTag } from '@/components/display/StateTag';
+import { EntryRow } from '@/components/lists/EntryRow';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { showMenu } from '@/components/overlay/askChoice';
 import type { Db } from '@/db/connection';
 import type { Rental } from '@/db/reads/rentals';
 import { rowsById } from '@/db/rows';
-import type { ConditionReport } from '@/domain/rentals';
-import { REPORT_PHASES } from '@/domain/vocabulary';
+import { REPORT_PHASES } from '@/domain/records/vocabulary';
+import type { ConditionReport } from '@/domain/rentals/contracts';
 import { FileTiles } from '@/features/files';
 import { joinDetails } from '@/i18n/format';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { openPdf } from '../documents/openPdf';
 

@@ -2,13 +2,13 @@ import { toByteArray } from 'base64-js';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
-import { present } from '@/components/overlay/overlayStack';
-import { Footnote } from '@/components/sections';
-import { StoredImage } from '@/components/StoredImage';
-import type { KeptFile } from '@/db/commands/attachments';
-import { attempt } from '@/providers/attempt';
-import { keepFile } from '@/store/files';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { Footnote } from '@/components/display/Footnote';
+import { StoredImage } from '@/components/display/StoredImage';
+import { showOverlay } from '@/components/overlay/overlayStack';
+import type { StoredFile } from '@/db/commands/attachments';
+import { storeOnDevice } from '@/store/profile/storedFiles';
 import { useFormat } from '@/store/selectors';
 
 import { SignatureSurface } from './SignatureSurface';
@@ -40,16 +40,16 @@ export function SignatureField({
   signature,
   onChange,
 }: {
-  signature: KeptFile | null;
-  onChange: (signature: KeptFile | null) => void;
+  signature: StoredFile | null;
+  onChange: (signature: StoredFile | null) => void;
 }) {
   const { t } = useFormat();
   const label = t('report.signature');
   const sign = async () => {
-    const drawing = await present<string>('sheet', label, (answer) => <SigningSheet onDone={answer} />);
+    const drawing = await showOverlay<string>('sheet', label, (answer) => <SigningSheet onDone={answer} />);
     if (drawing)
-      await attempt(async () =>
-        onChange(await keepFile({ name: '', content: toByteArray(drawing.slice(drawing.indexOf(',') + 1)) })),
+      await tryAction(async () =>
+        onChange(await storeOnDevice({ name: '', content: toByteArray(drawing.slice(drawing.indexOf(',') + 1)) })),
       );
   };
   return (

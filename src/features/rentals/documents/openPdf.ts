@@ -1,19 +1,19 @@
-import { keepPdf } from '@/db/commands/rentals';
+import { ensurePremium } from '@/components/actions/premiumOffer';
+import { tryAction } from '@/components/actions/tryAction';
+import { attachPdf } from '@/db/commands/rentals';
 import { rentalById } from '@/db/reads/rentals';
-import { Refusal } from '@/domain/refusal';
-import { isOpenContract } from '@/domain/rentals';
+import { Refusal } from '@/domain/records/refusal';
+import { isOpenContract } from '@/domain/rentals/contracts';
 import { showDocument } from '@/features/documents';
 import { openFile } from '@/features/files';
-import { attempt } from '@/providers/attempt';
-import { ensurePremium } from '@/providers/premiumOffer';
-import { readLog, writeLog } from '@/store/openLog';
+import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { currentFormat, isAllowedNow } from '@/store/selectors';
 
 import { contractDocument, reportDocument } from './rentalDocuments';
 
 /** Makes the PDF of a contract, or of one of its reports. Once that is final, or after a lapse, the stored one opens. */
 export const openPdf = (contractId: string, reportId?: string) =>
-  attempt(async () => {
+  tryAction(async () => {
     const format = currentFormat();
     const rental = await readLog((db) => rentalById(db, contractId));
     if (!rental) throw new Refusal({ code: 'gone' });
@@ -29,6 +29,6 @@ export const openPdf = (contractId: string, reportId?: string) =>
       printable,
       rental.vehicle.archived
         ? undefined
-        : (pdf) => writeLog((tx) => keepPdf(tx, report ? 'report' : 'contract', id, pdf)),
+        : (pdf) => writeLog((tx) => attachPdf(tx, report ? 'report' : 'contract', id, pdf)),
     );
   });

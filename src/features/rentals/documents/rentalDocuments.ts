@@ -1,9 +1,9 @@
 import type { Rental } from '@/db/reads/rentals';
-import type { ConditionReport } from '@/domain/rentals';
+import type { ConditionReport } from '@/domain/rentals/contracts';
 import { facts, grid, html, inlineImage, type Markup, type Printable } from '@/features/documents';
 import { type Format, joinDetails } from '@/i18n/format';
 
-import { allowanceFact, closingFacts, contractTerms, momentText, renterFacts } from '../rentalText';
+import { allowanceFact, closingFacts, contractTerms, dateTimeText, renterFacts } from '../rentalText';
 
 const section = (title: string, content: Markup) => html`<h2>${title}</h2>${content}`;
 
@@ -79,7 +79,7 @@ export async function reportDocument(format: Format, rental: Rental, report: Con
   ]);
   return {
     title: t(`report.phase.${report.phase}`),
-    subtitle: joinDetails(reference(format, rental), momentText(format, contract.start)),
+    subtitle: joinDetails(reference(format, rental), dateTimeText(format, contract.start)),
     body: html`${parties(format, rental)}${section(t('report.state'), state)}${report.phase === 'return' && closing(format, rental)}
     ${section(t('report.zones'), grid([t('report.zoneHeading'), t('report.state'), t('field.note'), t('file.photo')], zones, false))}${signatures(format, rental, signature)}`,
   };

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ChipChoice } from '@/components/chips';
-import { LabelledFigure } from '@/components/marks';
-import { NothingHere } from '@/components/messages';
-import { Page } from '@/components/Page';
-import { PagedList, usePaging } from '@/components/PagedList';
-import { ToggleRow } from '@/components/rows';
-import { TintBox } from '@/components/sections';
+import { ChipChoice } from '@/components/controls/ChipChoice';
+import { EmptyState } from '@/components/display/EmptyState';
+import { LabelledFigure } from '@/components/display/LabelledFigure';
+import { TintBox } from '@/components/display/TintBox';
+import { Page } from '@/components/layout/Page';
+import { PagedList, usePaging } from '@/components/lists/PagedList';
+import { ToggleRow } from '@/components/lists/ToggleRow';
 import type { Db } from '@/db/connection';
 import { incomeTotals, paymentPage } from '@/db/reads/rentals';
-import type { Day } from '@/domain/calendar';
-import { PAYMENT_STATES, type PaymentState } from '@/domain/rentals';
+import type { Day } from '@/domain/measures/calendar';
+import { PAYMENT_STATES, type PaymentState } from '@/domain/rentals/contracts';
 import { joinDetails } from '@/i18n/format';
+import { useLog, useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog, useVehicles } from '@/store/useLog';
 
 import { PaymentRow } from '../components/PaymentRow';
 import { openRental } from '../rentalActions';
@@ -60,9 +60,7 @@ export function IncomeScreen() {
         items={income?.payments}
         paging={paging}
         header={header}
-        empty={
-          <NothingHere icon="cash-outline" title={t('rental.noPaymentsTitle')} text={t('rental.noPaymentsText')} />
-        }
+        empty={<EmptyState icon="cash-outline" title={t('rental.noPaymentsTitle')} text={t('rental.noPaymentsText')} />}
         row={(payment) => (
           <PaymentRow
             instalment={payment}

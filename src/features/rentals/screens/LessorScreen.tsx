@@ -1,14 +1,15 @@
+import { Footnote } from '@/components/display/Footnote';
 import { FormPage } from '@/components/form/FormPage';
-import { NoteField, TypedField } from '@/components/form/TypedField';
-import { MissingPage } from '@/components/Page';
-import { Footnote } from '@/components/sections';
+import { NoteField } from '@/components/form/NoteField';
+import { TextField } from '@/components/form/TextField';
+import { useEntryForm } from '@/components/form/useEntryForm';
+import { MissingPage } from '@/components/layout/MissingPage';
 import { lessorDetails } from '@/db/reads/rentals';
-import type { RecordOf } from '@/domain/records';
+import type { RecordOf } from '@/domain/records/kinds';
 import { useFirstAnswer } from '@/features/entries';
-import { useEntryForm } from '@/providers/useEntryForm';
-import { writeLog } from '@/store/openLog';
+import { writeLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 function LessorForm({ saved }: { saved: RecordOf<'lessor'> }) {
   const { t } = useFormat();
@@ -25,7 +26,7 @@ function LessorForm({ saved }: { saved: RecordOf<'lessor'> }) {
   return (
     <FormPage form={form} title={t('settings.lessor')}>
       <Footnote className="pt-3">{t('rental.lessor.intro')}</Footnote>
-      <TypedField control={form.control} name="name" label={t('rental.lessor.name')} optional />
+      <TextField control={form.control} name="name" label={t('rental.lessor.name')} optional />
       <NoteField control={form.control} name="address" label={t('rental.lessor.address')} />
       <NoteField control={form.control} name="terms" label={t('rental.lessor.terms')} numberOfLines={10} />
     </FormPage>

@@ -1,23 +1,25 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
-import { SheetField } from '@/components/form/choiceFields';
+import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
-import { MomentField } from '@/components/form/MomentField';
-import { MoneyField, NumberField, TypedField } from '@/components/form/TypedField';
-import { leaveScreen } from '@/components/goBack';
+import { MoneyField } from '@/components/form/MoneyField';
+import { NumberField } from '@/components/form/NumberField';
+import { SheetField } from '@/components/form/SheetField';
+import { TextField } from '@/components/form/TextField';
+import { useEntryForm } from '@/components/form/useEntryForm';
+import { leaveScreen } from '@/components/layout/leaveScreen';
 import { saveContract } from '@/db/commands/rentals';
-import { plusDays } from '@/domain/calendar';
-import { Refusal, type RefusalReason } from '@/domain/refusal';
-import { dayPart, timePart } from '@/domain/rentals';
-import { fromCents, fromMetres } from '@/domain/units';
-import { PAYMENT_SCHEDULES } from '@/domain/vocabulary';
+import { plusDays } from '@/domain/measures/calendar';
+import { fromCents, fromMetres } from '@/domain/measures/units';
+import { Refusal, type RefusalReason } from '@/domain/records/refusal';
+import { PAYMENT_SCHEDULES } from '@/domain/records/vocabulary';
+import { dayPart, timePart } from '@/domain/rentals/contracts';
 import { EntryLoader, type EntryProps, useChosenVehicle, VehicleField } from '@/features/entries';
 import { PremiumGate } from '@/features/premium';
 import { failureText } from '@/i18n/failureText';
 import type { Format } from '@/i18n/format';
-import { useEntryForm } from '@/providers/useEntryForm';
-import { writeLog } from '@/store/openLog';
+import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { overlapText } from '../rentalText';
@@ -79,8 +81,8 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
 
   return (
     <FormPage form={form} title={t(saved ? 'rental.edit' : 'rental.add')}>
-      <TypedField control={control} name="renterName" label={t('rental.renterName')} autoCapitalize="words" />
-      <TypedField
+      <TextField control={control} name="renterName" label={t('rental.renterName')} autoCapitalize="words" />
+      <TextField
         control={control}
         name="renterLicence"
         label={t('rental.renterLicence')}
@@ -88,7 +90,7 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TypedField
+      <TextField
         control={control}
         name="renterContact"
         label={t('rental.renterContact')}
@@ -97,10 +99,10 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
         autoCorrect={false}
       />
       <VehicleField control={control} fixed={!!saved} />
-      <MomentField control={control} name="startDay" label={t('rental.startDay')} future />
-      <MomentField control={control} name="startTime" label={t('rental.startTime')} mode="time" />
-      <MomentField control={control} name="endDay" label={t('rental.endDay')} future />
-      <MomentField control={control} name="endTime" label={t('rental.endTime')} mode="time" />
+      <DateTimeField control={control} name="startDay" label={t('rental.startDay')} future />
+      <DateTimeField control={control} name="startTime" label={t('rental.startTime')} mode="time" />
+      <DateTimeField control={control} name="endDay" label={t('rental.endDay')} future />
+      <DateTimeField control={control} name="endTime" label={t('rental.endTime')} mode="time" />
       <MoneyField control={control} name="price" label={t('rental.price')} hint={t('rental.priceHint')} />
       <MoneyField control={control} name="deposit" label={t('rental.deposit')} optional />
       <NumberField

@@ -1,24 +1,29 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { ActionButton, GlyphButton } from '@/components/buttons';
-import { leaveScreen } from '@/components/goBack';
-import { NoticeBox } from '@/components/messages';
-import { askYesNo } from '@/components/overlay/ask';
-import { MissingPage, Page, PageFooter, ScrollArea } from '@/components/Page';
-import { EntryRow } from '@/components/rows';
-import { Band, SectionHeading } from '@/components/sections';
-import { Txt } from '@/components/Txt';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppText } from '@/components/display/AppText';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
+import { PageFooter } from '@/components/layout/PageFooter';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionDivider } from '@/components/layout/SectionDivider';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { EntryRow } from '@/components/lists/EntryRow';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { moveContract } from '@/db/commands/rentals';
 import { rentalById } from '@/db/reads/rentals';
-import { Refusal } from '@/domain/refusal';
-import { isOpenContract, type RentalState } from '@/domain/rentals';
+import { Refusal } from '@/domain/records/refusal';
+import { isOpenContract, type RentalState } from '@/domain/rentals/contracts';
 import { askToNotify } from '@/features/alerts';
 import { ExplainedError } from '@/i18n/failureText';
-import { attempt } from '@/providers/attempt';
-import { writeLog } from '@/store/openLog';
+import { writeLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { ContractTag } from '../components/ContractList';
 import { PaymentRow } from '../components/PaymentRow';
@@ -33,10 +38,10 @@ function FactRow({ label, value }: { label: string; value: string }) {
       accessible
       className="mx-4 flex-row flex-wrap items-center justify-between gap-x-4 border-t border-line py-2.5"
     >
-      <Txt size="small" tone="muted" className="shrink">
+      <AppText size="small" tone="muted" className="shrink">
         {label}
-      </Txt>
-      <Txt className="shrink">{value}</Txt>
+      </AppText>
+      <AppText className="shrink">{value}</AppText>
     </View>
   );
 }
@@ -60,7 +65,7 @@ export function RentalScreen() {
       : error;
   };
   const move = (state: RentalState) =>
-    attempt(() =>
+    tryAction(() =>
       writeLog((tx) => moveContract(tx, id, state)).then(() => state === 'active' && askToNotify(), nameTheOther),
     );
   const cancel = async () => {
@@ -80,7 +85,7 @@ export function RentalScreen() {
     <Page
       title={t('rental.contract')}
       actions={
-        <GlyphButton
+        <IconButton
           icon="ellipsis-vertical"
           size={20}
           label={t('common.optionsFor', { name: contract.renterName })}
@@ -113,10 +118,10 @@ export function RentalScreen() {
           label={t('rental.generate')}
           onPress={() => openPdf(id)}
         />
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('report.reports')} />
         <ReportRows rental={rental} />
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('rental.payments')} />
         {rental.instalments.map((instalment) => (
           <PaymentRow key={instalment.id} instalment={instalment} contractState={contract.state} />

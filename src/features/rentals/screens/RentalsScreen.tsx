@@ -1,4 +1,4 @@
-import { Page } from '@/components/Page';
+import { Page } from '@/components/layout/Page';
 import { PremiumGate } from '@/features/premium';
 import { useFormat } from '@/store/selectors';
 

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { Page, ScrollArea } from '@/components/Page';
-import { LinkRow } from '@/components/rows';
-import { Band } from '@/components/sections';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionDivider } from '@/components/layout/SectionDivider';
+import { LinkRow } from '@/components/lists/LinkRow';
 import { AccountCard } from '@/features/account';
 import { usePlanText } from '@/features/premium';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
@@ -22,25 +23,25 @@ export function MoreMenuScreen() {
     <Page tab title={t('tab.more')}>
       <ScrollArea>
         <AccountCard />
-        <Tap
+        <TouchTarget
           onPress={() => router.navigate('/premium')}
           className="mx-4 my-3 flex-row items-center gap-3 rounded-xl bg-accent-tint p-4"
         >
           <View className="flex-1">
-            <Txt weight="heavy" tone="accent">
+            <AppText weight="heavy" tone="accent">
               {t('premium.title')}
-            </Txt>
-            <Txt size="small" tone="muted">
+            </AppText>
+            <AppText size="small" tone="muted">
               {plan.active ? plan.text : t('more.premiumPitch')}
-            </Txt>
+            </AppText>
           </View>
-          <Glyph name="chevron-forward" />
-        </Tap>
-        <Band />
+          <AppIcon name="chevron-forward" />
+        </TouchTarget>
+        <SectionDivider />
         <LinkRow icon="key-outline" label={t('more.rentals')} onPress={() => router.navigate('/rentals')} />
         <LinkRow icon="map-outline" label={t('more.garages')} onPress={() => router.navigate('/garages')} />
         <LinkRow icon="download-outline" label={t('more.import')} onPress={() => router.navigate('/import')} />
-        <Band />
+        <SectionDivider />
         <LinkRow
           icon="language-outline"
           label={t('settings.language')}

@@ -1,21 +1,24 @@
 import { router } from 'expo-router';
 
-import { askYesNo } from '@/components/overlay/ask';
-import { Page, ScrollArea } from '@/components/Page';
-import { LinkRow } from '@/components/rows';
-import { Band, Footnote, SectionHeading } from '@/components/sections';
+import { Footnote } from '@/components/display/Footnote';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionDivider } from '@/components/layout/SectionDivider';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { setCurrency } from '@/db/commands/vehicles';
-import { CURRENCIES } from '@/domain/currencies';
-import { toMetres } from '@/domain/units';
-import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/vocabulary';
+import { CURRENCIES } from '@/domain/measures/currencies';
+import { toMetres } from '@/domain/measures/units';
+import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/records/vocabulary';
 import { AccountRows } from '@/features/account';
 import { PermissionNotice } from '@/features/alerts';
 import { usePlanText } from '@/features/premium';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
-import { writeLog } from '@/store/openLog';
-import { changeSettings } from '@/store/savedSlices';
+import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat, useSettings } from '@/store/selectors';
-import { type Preferences, THEMES } from '@/store/settings';
+import { changeSettings } from '@/store/settings/savedSettings';
+import { type Preferences, THEMES } from '@/store/settings/settingsSlice';
 
 import { ChoiceRow } from '../components/ChoiceRow';
 import { pickLanguage } from '../pickLanguage';
@@ -59,7 +62,7 @@ export function PreferencesScreen() {
           {...setting('theme', THEMES, (value) => t(`settings.theme.${value}`))}
         />
         <LinkRow label={t('settings.widgets')} onPress={() => router.navigate('/widgets')} />
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('settings.units')} />
         <ChoiceRow
           label={t('settings.distance.label')}
@@ -79,7 +82,7 @@ export function PreferencesScreen() {
           value={currency}
           onChange={changeCurrency}
         />
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('settings.notifications')} />
         <PermissionNotice />
         <ChoiceRow
@@ -97,7 +100,7 @@ export function PreferencesScreen() {
           onChange={(value) => changeSettings({ leadDistance: { ...settings.leadDistance, [unit]: value } })}
         />
         <Footnote>{t('settings.leadHint')}</Footnote>
-        <Band />
+        <SectionDivider />
         <SectionHeading title={t('settings.data')} />
         <LinkRow label={t('settings.export')} onPress={() => router.navigate('/export')} />
         <LinkRow label={t('settings.lessor')} onPress={() => router.navigate('/rentals/lessor')} />

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import { Page, ScrollArea } from '@/components/Page';
-import { SectionHeading } from '@/components/sections';
-import { Txt } from '@/components/Txt';
+import { AppText } from '@/components/display/AppText';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useFormat } from '@/store/selectors';
 
 const TOPICS = ['device', 'account', 'location', 'others', 'rights'] as const;
@@ -15,9 +16,9 @@ export function PrivacyScreen() {
         {TOPICS.map((topic) => (
           <View key={topic}>
             <SectionHeading title={t(`privacy.${topic}.title`)} />
-            <Txt tone="muted" className="px-4">
+            <AppText tone="muted" className="px-4">
               {t(`privacy.${topic}.text`)}
-            </Txt>
+            </AppText>
           </View>
         ))}
       </ScrollArea>

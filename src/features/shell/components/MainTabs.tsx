@@ -4,10 +4,10 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { GradientGlyph } from '@/components/GradientGlyph';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { BrandGradientIcon } from '@/components/display/BrandGradientIcon';
 import { useFormat } from '@/store/selectors';
 
 import { FailureBoundary } from './ScreenGuard';
@@ -31,15 +31,15 @@ function TabRow({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map(({ name, icon }) => {
         const selected = state.routes[state.index]?.name === name;
         return (
-          <Tap
+          <TouchTarget
             key={name}
             role="tab"
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             className="min-h-14 min-w-11 grow items-center justify-center py-1.5"
           >
-            {selected ? <GradientGlyph name={icon} size={24} /> : <Glyph name={icon} size={24} />}
-            <Txt
+            {selected ? <BrandGradientIcon name={icon} size={24} /> : <AppIcon name={icon} size={24} />}
+            <AppText
               size="tiny"
               weight="strong"
               tone={selected ? 'accent' : 'muted'}
@@ -47,8 +47,8 @@ function TabRow({ state, navigation, insets }: BottomTabBarProps) {
               className="min-w-14 text-center tracking-tight"
             >
               {t(`tab.${name}`)}
-            </Txt>
-          </Tap>
+            </AppText>
+          </TouchTarget>
         );
       })}
     </View>

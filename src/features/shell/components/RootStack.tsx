@@ -1,25 +1,25 @@
 import { Stack } from 'expo-router';
 
-import { AccountKeeper } from '@/features/account';
-import { AlertKeeper } from '@/features/alerts';
+import { SyncStarter } from '@/features/account';
+import { AlertScheduler } from '@/features/alerts';
 import { reminderAlerts } from '@/features/reminders';
 import { paymentAlerts } from '@/features/rentals';
-import { WidgetKeeper } from '@/features/widgets';
+import { WidgetUpdater } from '@/features/widgets';
 import { AppFrame } from '@/providers/AppFrame';
 import { useStored } from '@/store/appStore';
 
 import { useReducesMotion } from '../useReducesMotion';
-import { LogKeeper } from './LogKeeper';
+import { ClockWatcher } from './ClockWatcher';
 import { ScreenGuard } from './ScreenGuard';
 
-function Keepers() {
+function BackgroundTasks() {
   const isOpen = useStored(({ runtime, account }) => runtime.logStatus === 'open' && account.profileKey !== null);
   return (
     <>
-      {isOpen && <LogKeeper />}
-      {isOpen && <AlertKeeper sources={[reminderAlerts, paymentAlerts]} />}
-      <AccountKeeper />
-      <WidgetKeeper />
+      {isOpen && <ClockWatcher />}
+      {isOpen && <AlertScheduler sources={[reminderAlerts, paymentAlerts]} />}
+      <SyncStarter />
+      <WidgetUpdater />
     </>
   );
 }
@@ -32,7 +32,7 @@ export function RootStack() {
         screenOptions={{ headerShown: false, animation: reducesMotion ? 'none' : 'default' }}
         screenLayout={({ route, children }) => <ScreenGuard routeName={route.name}>{children}</ScreenGuard>}
       />
-      <Keepers />
+      <BackgroundTasks />
     </AppFrame>
   );
 }

@@ -1,13 +1,14 @@
 import { Redirect } from 'expo-router';
 import { Component, type ReactNode } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
-import { Page, ScrollArea } from '@/components/Page';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/display/EmptyState';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
 import { appStore, useStored } from '@/store/appStore';
-import { logChanged } from '@/store/runtime';
+import { openProfile } from '@/store/profile/profileLifecycle';
+import { logChanged } from '@/store/runtime/runtimeSlice';
 import { useFormat } from '@/store/selectors';
-import { openProfile } from '@/store/session';
 
 type Trouble = 'otherTab' | 'tooNew' | 'failed' | 'screen';
 
@@ -16,13 +17,13 @@ function TroublePage({ trouble, onRetry }: { trouble: Trouble; onRetry?: () => v
   return (
     <Page tab={trouble !== 'screen'} title={t('app.name')}>
       <ScrollArea>
-        <NothingHere
+        <EmptyState
           icon={trouble === 'otherTab' ? 'copy-outline' : 'warning-outline'}
           title={t(`trouble.${trouble}.title`)}
           text={t(`trouble.${trouble}.text`)}
         >
           {onRetry && <ActionButton label={t('common.retry')} onPress={onRetry} />}
-        </NothingHere>
+        </EmptyState>
       </ScrollArea>
     </Page>
   );

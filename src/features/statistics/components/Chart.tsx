@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/buttons';
-import { lazily } from '@/components/lazily';
-import { GroupHeading } from '@/components/sections';
-import { Txt } from '@/components/Txt';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/display/AppText';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+import { GroupHeading } from '@/components/lists/GroupHeading';
 import { useFormat } from '@/store/selectors';
 
 import type { PlotPoint, PlotProps } from './Plot';
 
-const Plot = lazily(() => import('./Plot').then((module) => module.Plot));
+const Plot = lazyComponent(() => import('./Plot').then((module) => module.Plot));
 
 /** `key` is a month or a year; `text` is the exact figure. */
 export type ChartPoint = PlotPoint & { key: string; text: string };
@@ -47,7 +47,7 @@ export function Chart({ title, shape, points }: { title: string; shape: PlotProp
         </View>
         <View className="flex-row justify-between pt-1.5">
           {ticks.map(({ key, strong }) => (
-            <Txt
+            <AppText
               key={key}
               size="tiny"
               weight={strong ? 'heavy' : 'regular'}
@@ -56,7 +56,7 @@ export function Chart({ title, shape, points }: { title: string; shape: PlotProp
               className={ticks === points ? 'flex-1 text-center' : ''}
             >
               {isYearly ? key : monthName(key, points.length > MOST_NAMED_MONTHS ? 'narrow' : 'short')}
-            </Txt>
+            </AppText>
           ))}
         </View>
       </View>

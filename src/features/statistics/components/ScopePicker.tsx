@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { ChipChoice } from '@/components/chips';
-import { FilterChip } from '@/components/FilterChip';
-import { ToggleRow } from '@/components/rows';
-import { TintBox } from '@/components/sections';
-import { Txt } from '@/components/Txt';
+import { ChipChoice } from '@/components/controls/ChipChoice';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppText } from '@/components/display/AppText';
+import { TintBox } from '@/components/display/TintBox';
+import { ToggleRow } from '@/components/lists/ToggleRow';
 import { totalCost } from '@/db/reads/totals';
-import { monthOf } from '@/domain/calendar';
-import { monthRange, PERIOD_KINDS, stepped } from '@/domain/period';
+import { monthRange, PERIOD_KINDS, stepped } from '@/domain/costs/period';
+import { monthOf } from '@/domain/measures/calendar';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { type ChosenScope, periodText } from '../useScopeChoice';
 
@@ -48,22 +48,22 @@ export function ScopePicker({ chosen: { period, scope, vehicles, vehicle, change
       </View>
       <TintBox className="mx-4">
         <View accessible className="max-w-full">
-          <Txt size="caption" tone="muted">
+          <AppText size="caption" tone="muted">
             {t('statistics.total')}
-          </Txt>
-          <Txt size="title" weight="heavy">
+          </AppText>
+          <AppText size="title" weight="heavy">
             {total === undefined ? ' ' : format.money(total)}
-          </Txt>
+          </AppText>
         </View>
         {period.kind === 'all' ? (
-          <Txt weight="strong">{periodText(format, period)}</Txt>
+          <AppText weight="strong">{periodText(format, period)}</AppText>
         ) : (
           <View className="-mr-3 max-w-full flex-row items-center">
-            <GlyphButton icon="chevron-back" size={18} label={t('statistics.previous')} onPress={() => step(-1)} />
-            <Txt aria-live="polite" weight="strong" className="shrink text-center">
+            <IconButton icon="chevron-back" size={18} label={t('statistics.previous')} onPress={() => step(-1)} />
+            <AppText aria-live="polite" weight="strong" className="shrink text-center">
               {periodText(format, period)}
-            </Txt>
-            <GlyphButton
+            </AppText>
+            <IconButton
               icon="chevron-forward"
               size={18}
               label={t('statistics.next')}

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { Page, ScrollArea } from '@/components/Page';
-import { Footnote } from '@/components/sections';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { Footnote } from '@/components/display/Footnote';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
 import { exportCsv } from '@/features/csv';
 import { showDocument } from '@/features/documents';
 import { PremiumGate } from '@/features/premium';
-import { attempt } from '@/providers/attempt';
-import { readLog } from '@/store/openLog';
+import { readLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { ScopePicker } from '../components/ScopePicker';
@@ -26,7 +27,7 @@ function ExportChoices() {
   };
   const run = async (kind: keyof typeof exports) => {
     setRunning(kind);
-    await attempt(exports[kind]);
+    await tryAction(exports[kind]);
     setRunning(null);
   };
 

@@ -1,21 +1,24 @@
 import { router } from 'expo-router';
 
-import { GlyphButton } from '@/components/buttons';
-import { Glyph } from '@/components/Glyph';
-import { Meter } from '@/components/marks';
-import { NothingHere } from '@/components/messages';
-import { Page, ScrollArea } from '@/components/Page';
-import { EntryRow } from '@/components/rows';
-import { Band, Footnote, SectionHeading } from '@/components/sections';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppIcon } from '@/components/display/AppIcon';
+import { EmptyState } from '@/components/display/EmptyState';
+import { Footnote } from '@/components/display/Footnote';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionDivider } from '@/components/layout/SectionDivider';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { EntryRow } from '@/components/lists/EntryRow';
 import type { Db } from '@/db/connection';
 import { costsBy, costsByMonth, type CostScope } from '@/db/reads/totals';
-import { monthOf } from '@/domain/calendar';
-import { barsOf, chartRange, type Period } from '@/domain/period';
-import { fromCents } from '@/domain/units';
+import { barsOf, chartRange, type Period } from '@/domain/costs/period';
+import { monthOf } from '@/domain/measures/calendar';
+import { fromCents } from '@/domain/measures/units';
 import { CategoryShares } from '@/features/expenses';
 import { joinDetails } from '@/i18n/format';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat, useIsAllowed } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { Chart } from '../components/Chart';
 import { ScopePicker } from '../components/ScopePicker';
@@ -47,7 +50,7 @@ export function StatisticsScreen() {
       tab
       title={t('tab.statistics')}
       actions={
-        <GlyphButton
+        <IconButton
           icon="share-outline"
           label={t('settings.export')}
           onPress={() => router.navigate({ pathname: '/export', params: chosen.params })}
@@ -70,11 +73,11 @@ export function StatisticsScreen() {
           />
         )}
         {total === 0 && (
-          <NothingHere icon="bar-chart-outline" title={t('statistics.emptyTitle')} text={t('statistics.emptyText')} />
+          <EmptyState icon="bar-chart-outline" title={t('statistics.emptyTitle')} text={t('statistics.emptyText')} />
         )}
         {figures && !!total && (
           <>
-            <Band />
+            <SectionDivider />
             <SectionHeading title={t('statistics.byCategory')} />
             <CategoryShares shares={figures.categories} scope={scope} />
             {shares.length > 0 && <SectionHeading title={t('statistics.byVehicle')} />}
@@ -87,7 +90,7 @@ export function StatisticsScreen() {
                 figure={money(amount)}
                 onPress={() => chosen.change({ vehicleId: key })}
               >
-                <Meter share={amount / total} />
+                <ProgressBar share={amount / total} />
               </EntryRow>
             ))}
             {rest.length > 0 && (
@@ -100,12 +103,12 @@ export function StatisticsScreen() {
             )}
           </>
         )}
-        <Band />
+        <SectionDivider />
         <EntryRow
           icon={unlocked ? 'trending-up-outline' : 'lock-closed-outline'}
           title={t('trends.title')}
           detail={joinDetails(t('premium.adds.statistics.text'), !unlocked && t('trends.withPremium'))}
-          figure={<Glyph name="chevron-forward" />}
+          figure={<AppIcon name="chevron-forward" />}
           onPress={() => router.navigate({ pathname: '/trends', params: chosen.params })}
         />
       </ScrollArea>

@@ -1,14 +1,17 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { LabelledFigure } from '@/components/marks';
-import { Page, ScrollArea } from '@/components/Page';
-import { Band, Footnote, SectionHeading } from '@/components/sections';
-import { costPerDistance, economyOf, fromCents } from '@/domain/units';
+import { Footnote } from '@/components/display/Footnote';
+import { LabelledFigure } from '@/components/display/LabelledFigure';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionDivider } from '@/components/layout/SectionDivider';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { costPerDistance, economyOf, fromCents } from '@/domain/measures/units';
 import { PremiumGate } from '@/features/premium';
 import { joinDetails, NO_FIGURE } from '@/i18n/format';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat, useSettings } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { Chart } from '../components/Chart';
 import { ScopePicker } from '../components/ScopePicker';
@@ -50,7 +53,7 @@ function Trends() {
               <Footnote>{t('trends.costsLeftOut', { amount: format.money(figures.leftOut) })}</Footnote>
             )}
             {figures.distance === 0 && <Footnote>{t('trends.noDistance')}</Footnote>}
-            <Band />
+            <SectionDivider />
             <SectionHeading title={t('trends.consumption')} />
             {figures.consumption.length === 0 && <Footnote>{t('trends.noConsumption')}</Footnote>}
             {figures.consumption.map(({ fuel, points }) => (
@@ -59,16 +62,16 @@ function Trends() {
                 <Chart
                   title={t('trends.consumption')}
                   shape="line"
-                  points={points.map(({ key, burn }) => ({
+                  points={points.map(({ key, fuelUse }) => ({
                     key,
-                    y: burn && economyOf(burn, fuel, economyUnit),
-                    figure: burn ? format.economyNumber(burn, fuel) : '',
-                    text: format.economy(burn, fuel),
+                    y: fuelUse && economyOf(fuelUse, fuel, economyUnit),
+                    figure: fuelUse ? format.economyNumber(fuelUse, fuel) : '',
+                    text: format.economy(fuelUse, fuel),
                   }))}
                 />
               </Fragment>
             ))}
-            <Band />
+            <SectionDivider />
             <SectionHeading title={t('trends.value')} />
             {hasValue && (
               <Chart

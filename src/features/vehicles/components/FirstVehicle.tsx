@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
-import { ActionButton } from '@/components/buttons';
-import { NothingHere } from '@/components/messages';
+import { tryWrite } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/display/EmptyState';
 import { saveVehicle } from '@/db/commands/vehicles';
-import { sampleLog } from '@/domain/sampleLog';
+import { sampleLog } from '@/domain/vehicles/sampleLog';
 import { defaultLeads } from '@/features/reminders';
-import { attemptWrite } from '@/providers/attempt';
 import { useFormat, useSettings } from '@/store/selectors';
 
 import { addVehicle } from '../vehicleActions';
@@ -19,7 +19,7 @@ export function FirstVehicle() {
   async function addSample() {
     if (sampling.current) return;
     sampling.current = true;
-    sampling.current = await attemptWrite(async (tx) => {
+    sampling.current = await tryWrite(async (tx) => {
       const sample = sampleLog({
         name: t('vehicle.sampleName'),
         distanceUnit,
@@ -36,10 +36,10 @@ export function FirstVehicle() {
   }
 
   return (
-    <NothingHere icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
+    <EmptyState icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
       <ActionButton label={t('vehicle.add')} onPress={addVehicle} />
       <ActionButton look="tint" label={t('more.import')} onPress={() => router.navigate('/import')} />
       <ActionButton look="plain" label={t('vehicle.trySample')} onPress={addSample} />
-    </NothingHere>
+    </EmptyState>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { StateTag } from '@/components/marks';
-import { StoredImage } from '@/components/StoredImage';
-import { Txt } from '@/components/Txt';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { StateTag } from '@/components/display/StateTag';
+import { StoredImage } from '@/components/display/StoredImage';
 import type { VehicleRow } from '@/db/schema';
-import { residualValue } from '@/domain/residualValue';
+import { residualValue } from '@/domain/vehicles/residualValue';
 import { type Format, NO_FIGURE } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
@@ -31,7 +31,7 @@ export function VehicleIdentity({
   children?: ReactNode;
 }) {
   const { t } = useFormat();
-  const drawing = <Glyph name="car-sport" size={40} tone="accent" />;
+  const drawing = <AppIcon name="car-sport" size={40} tone="accent" />;
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3.5 gap-y-2">
       <View className="h-[68px] w-[88px] items-center justify-center overflow-hidden rounded-xl bg-accent-tint">
@@ -42,13 +42,13 @@ export function VehicleIdentity({
         )}
       </View>
       <View className="max-w-full grow basis-28 gap-0.5">
-        <Txt size="heading" weight="heavy">
+        <AppText size="heading" weight="heavy">
           {fullName(vehicle)}
-        </Txt>
+        </AppText>
         {!!detail && (
-          <Txt size="small" tone="muted">
+          <AppText size="small" tone="muted">
             {detail}
-          </Txt>
+          </AppText>
         )}
         <View className="flex-row flex-wrap gap-1">
           {vehicle.sample && <StateTag mood="accent" label={t('vehicle.sample')} />}

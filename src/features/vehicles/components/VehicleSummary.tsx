@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 
-import { LabelledFigure } from '@/components/marks';
-import { NoticeBox } from '@/components/messages';
-import { showMenu } from '@/components/overlay/ask';
-import { TintBox } from '@/components/sections';
+import { LabelledFigure } from '@/components/display/LabelledFigure';
+import { NoticeBox } from '@/components/display/NoticeBox';
+import { TintBox } from '@/components/display/TintBox';
+import { showMenu } from '@/components/overlay/askChoice';
 import type { Db } from '@/db/connection';
 import { markedReadings } from '@/db/reads/readings';
 import { totalCost } from '@/db/reads/totals';
 import type { VehicleRow } from '@/db/schema';
 import { editEntry } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { unarchive } from '../vehicleActions';
 import { fullName, makeAndModel, valueText, VehicleIdentity } from './VehicleIdentity';

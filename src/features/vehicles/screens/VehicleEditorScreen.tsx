@@ -2,30 +2,35 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { GlyphButton } from '@/components/buttons';
-import { ChipField, SheetField, Suggestions } from '@/components/form/choiceFields';
-import { FormPage, MoreFields } from '@/components/form/FormPage';
-import { MomentField } from '@/components/form/MomentField';
-import { MoneyField, NumberField, TypedField } from '@/components/form/TypedField';
-import { leaveScreen } from '@/components/goBack';
-import { askChoice } from '@/components/overlay/ask';
-import { MissingPage } from '@/components/Page';
-import { fileChanges, type KeptFile } from '@/db/commands/attachments';
+import { tryAction } from '@/components/actions/tryAction';
+import { IconButton } from '@/components/controls/IconButton';
+import { ChipField } from '@/components/form/ChipField';
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { FormPage } from '@/components/form/FormPage';
+import { MoneyField } from '@/components/form/MoneyField';
+import { MoreFields } from '@/components/form/MoreFields';
+import { NumberField } from '@/components/form/NumberField';
+import { SheetField } from '@/components/form/SheetField';
+import { Suggestions } from '@/components/form/Suggestions';
+import { TextField } from '@/components/form/TextField';
+import { type EntryForm, useEntryForm } from '@/components/form/useEntryForm';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { askChoice } from '@/components/overlay/askChoice';
+import { fileChanges, type StoredFile } from '@/db/commands/attachments';
 import { saveVehicle } from '@/db/commands/vehicles';
 import type { Db } from '@/db/connection';
 import { rowById, rowsById } from '@/db/rows';
-import type { VehicleRecord } from '@/domain/records';
-import { DISTANCE_UNITS, FUELS } from '@/domain/vocabulary';
+import type { VehicleRecord } from '@/domain/records/kinds';
+import { DISTANCE_UNITS, FUELS } from '@/domain/records/vocabulary';
 import { placeOdometerRefusal, useFirstAnswer } from '@/features/entries';
 import { FileTiles } from '@/features/files';
 import { PremiumGate } from '@/features/premium';
-import { newId } from '@/lib/newId';
-import { attempt } from '@/providers/attempt';
-import { type EntryForm, useEntryForm } from '@/providers/useEntryForm';
-import { writeLog } from '@/store/openLog';
-import { changeSettings } from '@/store/savedSlices';
+import { newId } from '@/lib/runtime/newId';
+import { writeLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat, useSettings } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
+import { changeSettings } from '@/store/settings/savedSettings';
 
 import { completionsOf, MAKES, modelsOf } from '../makes';
 import { readVehicle, vehicleDefaults, type VehicleValues } from '../vehicleValues';
@@ -52,7 +57,7 @@ function ListedField({
     if (picked) form.set(name, picked.value);
   };
   return (
-    <TypedField
+    <TextField
       control={form.control}
       name={name}
       label={label}
@@ -60,7 +65,7 @@ function ListedField({
       autoCorrect={false}
       suffix={
         names.length > 0 && (
-          <GlyphButton icon="list-outline" tone="accent" label={t(`vehicle.pick.${name}`)} onPress={pick} />
+          <IconButton icon="list-outline" tone="accent" label={t(`vehicle.pick.${name}`)} onPress={pick} />
         )
       }
       below={<Suggestions names={completionsOf(names, typed)} onPick={(value) => form.set(name, value)} />}
@@ -68,7 +73,7 @@ function ListedField({
   );
 }
 
-function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | null; photos: KeptFile[] }) {
+function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | null; photos: StoredFile[] }) {
   const format = useFormat();
   const { t, today, currency } = format;
   const [id] = useState(() => saved?.id ?? newId());
@@ -81,7 +86,7 @@ function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | nu
       writeLog((tx) => saveVehicle(tx, vehicle, { currency, files: fileChanges(savedPhotos, photos) })),
     onSaved() {
       if (saved) return leaveScreen();
-      void attempt(() => changeSettings({ activeVehicleId: id }));
+      void tryAction(() => changeSettings({ activeVehicleId: id }));
       router.replace({ pathname: '/vehicle/[id]', params: { id, added: '1' } });
     },
   });
@@ -95,7 +100,7 @@ function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | nu
       <ListedField form={form} name="make" names={MAKES} />
       <ListedField form={form} name="model" names={modelsOf(make)} />
       <NumberField control={control} name="year" whole label={t('vehicle.year')} optional />
-      <TypedField
+      <TextField
         control={control}
         name="plate"
         label={t('vehicle.plate')}
@@ -118,7 +123,7 @@ function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | nu
         optional
         hint={saved ? t('vehicle.odometerWhenAdded', { date: format.day(saved.addedOn) }) : undefined}
       />
-      <MomentField control={control} name="purchaseDate" label={t('vehicle.purchaseDate')} optional />
+      <DateTimeField control={control} name="purchaseDate" label={t('vehicle.purchaseDate')} optional />
       <MoneyField
         control={control}
         name="purchasePrice"
@@ -133,7 +138,7 @@ function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | nu
         most={1}
       />
       <MoreFields needed={!!saved}>
-        <TypedField control={control} name="name" label={t('vehicle.name')} optional />
+        <TextField control={control} name="name" label={t('vehicle.name')} optional />
         <SheetField
           control={control}
           name="secondFuel"
@@ -147,7 +152,7 @@ function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | nu
           suffix={unit}
           optional
         />
-        <TypedField control={control} name="city" label={t('vehicle.city')} optional hint={t('vehicle.cityHint')} />
+        <TextField control={control} name="city" label={t('vehicle.city')} optional hint={t('vehicle.cityHint')} />
       </MoreFields>
     </FormPage>
   );

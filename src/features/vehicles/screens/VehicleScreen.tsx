@@ -2,19 +2,20 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/buttons';
-import { TabStrip } from '@/components/chips';
-import { MissingPage, Page } from '@/components/Page';
-import { SearchBox } from '@/components/SearchBox';
-import { isOneOf } from '@/domain/vocabulary';
+import { ensurePremium } from '@/components/actions/premiumOffer';
+import { IconButton } from '@/components/controls/IconButton';
+import { SearchBox } from '@/components/controls/SearchBox';
+import { TabStrip } from '@/components/controls/TabStrip';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { Page } from '@/components/layout/Page';
+import { isOneOf } from '@/domain/records/vocabulary';
 import { ExpenseList } from '@/features/expenses';
 import { FillList } from '@/features/fuel';
 import { JobList } from '@/features/maintenance';
 import { ReminderList, StarterOffer } from '@/features/reminders';
 import { ContractList } from '@/features/rentals';
-import { ensurePremium } from '@/providers/premiumOffer';
+import { useVehicle } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useVehicle } from '@/store/useLog';
 
 import { VehicleSummary } from '../components/VehicleSummary';
 import { editVehicle, vehicleMenu } from '../vehicleActions';
@@ -54,13 +55,11 @@ export function VehicleScreen() {
   );
   const actions = (
     <>
-      {search === null && (
-        <GlyphButton icon="search-outline" label={t('common.search')} onPress={() => setSearch('')} />
-      )}
+      {search === null && <IconButton icon="search-outline" label={t('common.search')} onPress={() => setSearch('')} />}
       {!vehicle.archived && (
-        <GlyphButton icon="create-outline" label={t('vehicle.edit')} onPress={() => editVehicle(vehicle.id)} />
+        <IconButton icon="create-outline" label={t('vehicle.edit')} onPress={() => editVehicle(vehicle.id)} />
       )}
-      <GlyphButton
+      <IconButton
         icon="ellipsis-vertical"
         size={20}
         label={t('common.optionsFor', { name: vehicle.name })}
@@ -74,7 +73,7 @@ export function VehicleScreen() {
       {search !== null && (
         <View className="flex-row pl-4 pr-1 pt-2">
           <SearchBox autoFocus label={t('vehicle.searchRecords')} value={search} onChange={setSearch} />
-          <GlyphButton icon="close" label={t('vehicle.closeSearch')} onPress={() => setSearch(null)} />
+          <IconButton icon="close" label={t('vehicle.closeSearch')} onPress={() => setSearch(null)} />
         </View>
       )}
       <List vehicle={vehicle} header={header} search={search} />

@@ -2,24 +2,24 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { FloatingPill } from '@/components/buttons';
-import { Glyph } from '@/components/Glyph';
-import { LabelledFigure } from '@/components/marks';
-import { NothingHere } from '@/components/messages';
-import { Page } from '@/components/Page';
-import { PagedList } from '@/components/PagedList';
-import { SearchBox } from '@/components/SearchBox';
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
+import { FloatingPill } from '@/components/controls/FloatingPill';
+import { SearchBox } from '@/components/controls/SearchBox';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppIcon } from '@/components/display/AppIcon';
+import { AppText } from '@/components/display/AppText';
+import { EmptyState } from '@/components/display/EmptyState';
+import { LabelledFigure } from '@/components/display/LabelledFigure';
+import { Page } from '@/components/layout/Page';
+import { PagedList } from '@/components/lists/PagedList';
 import { type OpenReminder, openReminders } from '@/db/reads/reminders';
 import type { VehicleRow } from '@/db/schema';
-import { LIMITS } from '@/domain/limits';
-import { isPremium } from '@/domain/plan';
-import { searchText } from '@/domain/searchText';
+import { isPremium } from '@/domain/account/plan';
+import { searchText } from '@/domain/input/searchText';
+import { LIMITS } from '@/domain/records/limits';
 import { ReminderTag, reminderTitle } from '@/features/reminders';
 import { useStored } from '@/store/appStore';
+import { useLog, useVehicles } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
-import { useLog, useVehicles } from '@/store/useLog';
 
 import { FirstVehicle } from '../components/FirstVehicle';
 import { valueText, VehicleIdentity } from '../components/VehicleIdentity';
@@ -31,7 +31,7 @@ function VehicleCard({ vehicle, next }: { vehicle: VehicleRow; next?: OpenRemind
   const format = useFormat();
   const { t } = format;
   return (
-    <Tap
+    <TouchTarget
       onPress={() => router.navigate({ pathname: '/vehicle/[id]', params: { id: vehicle.id } })}
       className="mx-4 mt-3 rounded-xl bg-surface p-4"
     >
@@ -40,7 +40,7 @@ function VehicleCard({ vehicle, next }: { vehicle: VehicleRow; next?: OpenRemind
           {next && <ReminderTag state={next.outlook.state} name={reminderTitle(format, next)} />}
         </VehicleIdentity>
         <View className="hidden min-[360px]:flex">
-          <Glyph name="chevron-forward" />
+          <AppIcon name="chevron-forward" />
         </View>
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-2 pt-3">
@@ -51,7 +51,7 @@ function VehicleCard({ vehicle, next }: { vehicle: VehicleRow; next?: OpenRemind
         />
         <LabelledFigure className="basis-24" label={t('vehicle.estimatedValue')} value={valueText(format, vehicle)} />
       </View>
-    </Tap>
+    </TouchTarget>
   );
 }
 
@@ -60,9 +60,9 @@ function FreePlaces() {
   const used = useStored(({ runtime }) => (isPremium(runtime.entitlement, runtime.now) ? null : runtime.vehiclesInUse));
   return (
     used !== null && (
-      <Txt size="small" tone="muted" className="shrink pr-3">
+      <AppText size="small" tone="muted" className="shrink pr-3">
         {t('vehicle.freePlaces', { used, limit: LIMITS.freeVehicles })}
-      </Txt>
+      </AppText>
     )
   );
 }
@@ -91,7 +91,7 @@ export function VehiclesScreen() {
         items={matching}
         empty={
           wanted ? (
-            <NothingHere icon="search-outline" title={t('common.noMatches')} text={t('common.noMatchesText')} />
+            <EmptyState icon="search-outline" title={t('common.noMatches')} text={t('common.noMatchesText')} />
           ) : (
             <FirstVehicle />
           )

@@ -2,18 +2,18 @@ import { Redirect, router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@/components/buttons';
-import { PillChip } from '@/components/chips';
-import { GradientGlyph } from '@/components/GradientGlyph';
-import { EntryRow } from '@/components/rows';
-import { Txt } from '@/components/Txt';
+import { tryAction } from '@/components/actions/tryAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { PillChip } from '@/components/controls/PillChip';
+import { AppText } from '@/components/display/AppText';
+import { BrandGradientIcon } from '@/components/display/BrandGradientIcon';
+import { EntryRow } from '@/components/lists/EntryRow';
 import { SignInOptions } from '@/features/account';
 import { pickLanguage } from '@/features/settings';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
-import { attempt } from '@/providers/attempt';
 import { useStored } from '@/store/appStore';
+import { startProfile } from '@/store/profile/profileLifecycle';
 import { useFormat, useSettings } from '@/store/selectors';
-import { startProfile } from '@/store/session';
 
 const PROMISES = [
   { name: 'quick', icon: 'speedometer-outline' },
@@ -42,11 +42,11 @@ export function WelcomeScreen() {
         </View>
         <View className="grow justify-center py-6">
           <View className="gap-1 px-4 pb-5">
-            <GradientGlyph name="car-sport" size={56} />
-            <Txt role="heading" size="hero" weight="heavy">
+            <BrandGradientIcon name="car-sport" size={56} />
+            <AppText role="heading" size="hero" weight="heavy">
               {t('app.name')}
-            </Txt>
-            <Txt tone="muted">{t('welcome.tagline')}</Txt>
+            </AppText>
+            <AppText tone="muted">{t('welcome.tagline')}</AppText>
           </View>
           {PROMISES.map(({ name, icon }) => (
             <EntryRow key={name} icon={icon} title={t(`welcome.${name}.title`)} detail={t(`welcome.${name}.text`)} />
@@ -54,7 +54,7 @@ export function WelcomeScreen() {
         </View>
         <View className="gap-2 px-4 pb-2">
           <SignInOptions />
-          <ActionButton look="outline" label={t('welcome.deviceOnly')} onPress={() => attempt(startProfile)} />
+          <ActionButton look="outline" label={t('welcome.deviceOnly')} onPress={() => tryAction(startProfile)} />
           <ActionButton look="plain" label={t('privacy.title')} onPress={() => router.push('/privacy')} />
         </View>
       </ScrollView>

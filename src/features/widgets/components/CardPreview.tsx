@@ -1,37 +1,37 @@
 import { type Href, router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Tap } from '@/components/Tap';
-import { Txt } from '@/components/Txt';
-import { APP_LINK, type WidgetCard } from '@/domain/widgets';
+import { TouchTarget } from '@/components/controls/TouchTarget';
+import { AppText } from '@/components/display/AppText';
+import { APP_LINK, type WidgetCard } from '@/domain/widgets/widgets';
 
 export function CardPreview({ card: { title, figure, note, rows, link } }: { card: WidgetCard }) {
   return (
-    <Tap
+    <TouchTarget
       onPress={() => router.navigate(link.slice(APP_LINK.length) as Href)}
       className="mx-4 min-h-28 gap-1 rounded-2xl border border-line bg-surface p-4"
     >
-      <Txt size="caption" weight="heavy" tone="accent">
+      <AppText size="caption" weight="heavy" tone="accent">
         {title}
-      </Txt>
+      </AppText>
       {!!figure && (
-        <Txt size="hero" weight="heavy">
+        <AppText size="hero" weight="heavy">
           {figure}
-        </Txt>
+        </AppText>
       )}
       {!!note && (
-        <Txt size="small" tone="muted">
+        <AppText size="small" tone="muted">
           {note}
-        </Txt>
+        </AppText>
       )}
       {rows.map((row, index) => (
         <View key={index} className="pt-1">
-          <Txt weight="strong">{row.title}</Txt>
-          <Txt size="caption" tone={row.tone}>
+          <AppText weight="strong">{row.title}</AppText>
+          <AppText size="caption" tone={row.tone}>
             {row.detail}
-          </Txt>
+          </AppText>
         </View>
       ))}
-    </Tap>
+    </TouchTarget>
   );
 }

@@ -1,11 +1,13 @@
 import { Platform, View } from 'react-native';
 
-import { Page, ScrollArea } from '@/components/Page';
-import { Footnote, SectionHeading } from '@/components/sections';
+import { Footnote } from '@/components/display/Footnote';
+import { Page } from '@/components/layout/Page';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { SectionHeading } from '@/components/layout/SectionHeading';
 import { widgetFacts } from '@/db/reads/widgets';
-import { WIDGET_KINDS } from '@/domain/widgets';
+import { WIDGET_KINDS } from '@/domain/widgets/widgets';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat, useSettings } from '@/store/selectors';
-import { useLog } from '@/store/useLog';
 
 import { CardPreview } from '../components/CardPreview';
 import { widgetTimelines } from '../widgetCards';

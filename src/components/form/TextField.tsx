@@ -1,0 +1,82 @@
+import { type ReactNode, useContext, useEffect, useId, useImperativeHandle, useRef } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useFormat } from '@/store/selectors';
+
+import { AppText, TABULAR } from '../display/AppText';
+import { usePalette } from '../theme/useScheme';
+import { type FieldFrame, FieldRow } from './FieldRow';
+import { focusInputBelow, FormInputs } from './inputOrder';
+
+export type BoundField<Values extends FieldValues> = { control: Control<Values>; name: Path<Values> };
+
+export type TextFieldProps<Values extends FieldValues> = BoundField<Values> &
+  FieldFrame &
+  Omit<TextInputProps, 'value'> & {
+    optional?: boolean;
+    /** At the right: a unit, or a button. */
+    suffix?: ReactNode;
+    /** What the return key does in place of moving on. */
+    onDone?: () => void;
+  };
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  below,
+  optional,
+  suffix,
+  onDone,
+  ...input
+}: TextFieldProps<Values>) {
+  const { t } = useFormat();
+  const {
+    field: { ref: focusHandle, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const inputs = useContext(FormInputs);
+  const ref = useRef<TextInput>(null);
+  const errorId = useId();
+
+  useImperativeHandle(focusHandle, () => ({ focus: () => ref.current?.focus() }), []);
+  useEffect(() => {
+    const mounted = ref.current;
+    if (mounted) inputs.add(mounted);
+    return () => void (mounted && inputs.delete(mounted));
+  }, [inputs]);
+
+  // With a return key set, iOS puts it on a bar above the number pads, which have none.
+  const returnKey: TextInputProps = {
+    returnKeyType: onDone ? 'done' : 'next',
+    inputAccessoryViewButtonLabel: t(onDone ? 'common.save' : 'common.next'),
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    onSubmitEditing: () => (onDone ? onDone() : ref.current && focusInputBelow(ref.current, inputs)),
+  };
+
+  return (
+    <FieldRow label={label} hint={hint} below={below} error={error?.message} errorId={errorId}>
+      <View className="flex-row items-center gap-2">
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
+          accessibilityHint={error?.message ?? hint}
+          value={value}
+          onChangeText={onChange}
+          placeholder={optional ? t('common.optional') : undefined}
+          placeholderTextColor={usePalette().muted}
+          autoComplete="off"
+          style={TABULAR}
+          className="min-h-11 w-16 flex-1 px-0 py-2.5 font-regular text-[1rem] text-ink web:outline-none"
+          {...(!input.multiline && returnKey)}
+          {...input}
+        />
+        {typeof suffix === 'string' ? <AppText>{suffix}</AppText> : suffix}
+      </View>
+    </FieldRow>
+  );
+}

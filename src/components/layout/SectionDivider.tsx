@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function SectionDivider() {
+  return <View className="h-2 bg-band" />;
+}

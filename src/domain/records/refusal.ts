@@ -1,0 +1,46 @@
+import type { PremiumNeed } from '../account/plan';
+import type { Day } from '../measures/calendar';
+
+export type OdometerFault = {
+  code: 'odometerLow' | 'odometerHigh';
+  /** The reading that it conflicts with. */
+  reading: { date: Day; odometer: number };
+  /** Set when saying "it was earlier that day" would settle it. */
+  sameDay: boolean;
+};
+
+export type RefusalReason =
+  | OdometerFault
+  | { code: 'premium'; need: PremiumNeed }
+  | { code: 'overlap'; other: { renterName: string; start: string; end: string } }
+  | {
+      code:
+        | 'archived'
+        | 'gone'
+        | 'invalid'
+        | 'futureDate'
+        | 'activeContract'
+        | 'endBeforeStart'
+        | 'returnReportMissing'
+        | 'contractClosed'
+        | 'contractTooLong'
+        | 'belowPaid'
+        | 'reportSigned'
+        | 'termsSigned'
+        | 'fileTooLarge'
+        | 'fileType'
+        | 'fileUnreadable'
+        | 'fileMissing'
+        | 'cameraDenied'
+        | 'libraryDenied';
+    };
+
+/** A rule said no, and nothing was changed. */
+export class Refusal extends Error {
+  constructor(
+    readonly reason: RefusalReason,
+    options?: ErrorOptions,
+  ) {
+    super(reason.code, options);
+  }
+}

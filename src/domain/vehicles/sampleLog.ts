@@ -1,0 +1,97 @@
+import { type Day, plusDays, plusMonths, yearOf } from '../measures/calendar';
+import type { FillRecord, JobRecord, SeriesRecord, VehicleRecord } from '../records/kinds';
+import type { DistanceUnit, WorkType } from '../records/vocabulary';
+import { type Leads, newReminder, typicalInterval } from '../reminders/reminderSchedule';
+
+const FIRST_ODOMETER = 22_000_000;
+const DAYS_A_TANK = 13;
+const TANK_KM = [0, 612, 655, 598, 640, 671, 603, 626, 648, 590, 663, 619, 635, 607];
+
+type Choices = { name: string; distanceUnit: DistanceUnit; leads: Leads; today: Day; newId: () => string };
+
+/** Half a year of an invented car, up to today, for a first look around. */
+export function sampleLog({ name, distanceUnit, leads, today, newId }: Choices) {
+  const start = plusDays(today, -DAYS_A_TANK * (TANK_KM.length - 1));
+  const vehicle: VehicleRecord = {
+    ...{
+      id: newId(),
+      name,
+      make: '',
+      model: '',
+      plate: '',
+      city: '',
+      year: yearOf(today) - 2,
+      fuel: 'petrol',
+      distanceUnit,
+    },
+    ...{
+      initialOdometer: FIRST_ODOMETER,
+      addedOn: start,
+      purchaseDate: plusMonths(today, -24),
+      purchasePrice: 1_850_000,
+      purchaseOdometer: 0,
+    },
+    ...{ secondFuel: null, specId: null, photoId: null, archived: false, sample: true },
+  };
+  const owned = () => ({ id: newId(), vehicleId: vehicle.id });
+
+  let odometer = FIRST_ODOMETER;
+  const fills = TANK_KM.map((km, index): FillRecord => {
+    odometer += km * 1000;
+    const quantity = 38_500 + 450 * ((index * 5) % 9);
+    return {
+      ...{
+        ...owned(),
+        date: plusDays(start, index * DAYS_A_TANK),
+        odometer,
+        fuel: 'petrol',
+        quantity,
+        total: Math.round(quantity * 0.179),
+      },
+      ...{
+        unitPrice: null,
+        fullTank: true,
+        missedBefore: false,
+        confirmed: false,
+        excludedDistance: 0,
+        station: '',
+        note: '',
+      },
+    };
+  });
+
+  const job: JobRecord = {
+    ...owned(),
+    type: 'brakes',
+    date: plusDays(today, -40),
+    odometer: null,
+    cost: 19_000,
+    garage: '',
+    garageId: null,
+    note: '',
+  };
+  const insurance: SeriesRecord = {
+    ...owned(),
+    category: 'insurance',
+    note: '',
+    repeat: 'monthly',
+    startDate: start,
+    endDate: null,
+    prices: [{ fromPeriod: 0, amount: 5000 }],
+  };
+  const reminder = (type: WorkType, monthsAgo: number, shareUsed: number) => {
+    const interval = typicalInterval(type, distanceUnit);
+    const doneAt = Math.max(0, odometer - Math.round(shareUsed * (interval.intervalDistance ?? 0)));
+    return newReminder(
+      { ...owned(), type, ...interval, ...leads },
+      { date: plusMonths(today, -monthsAgo), odometer: doneAt },
+    );
+  };
+  return {
+    vehicle,
+    fills,
+    job,
+    insurance,
+    reminders: [reminder('oil', 8, 0.96), reminder('inspection', 21, 0), reminder('tires', 24, 0.7)],
+  };
+}

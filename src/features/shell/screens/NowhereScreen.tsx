@@ -1,5 +1,0 @@
-import { MissingPage } from '@/components/Page';
-
-export function NowhereScreen() {
-  return <MissingPage record={null} />;
-}

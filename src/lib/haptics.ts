@@ -1,6 +1,0 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Platform } from 'react-native';
-
-export function buzz(outcome: 'Success' | 'Error') {
-  if (Platform.OS !== 'web') void notificationAsync(NotificationFeedbackType[outcome]);
-}

@@ -1,4 +1,0 @@
-/** A phone runs one copy of the app, so its storage is always free. */
-export const claimStorage = () => Promise.resolve();
-
-export const onStorageBusy = (_listener: () => void) => undefined;

@@ -1,0 +1,88 @@
+import { Logbook } from '@/db/logbook';
+import { NewerDatabaseError } from '@/db/migrations';
+import { planStatusOf, storedCurrency } from '@/db/reads/account';
+import type { RecordKind } from '@/domain/records/kinds';
+import { tokenStorage } from '@/lib/account/tokenStorage';
+import { fileStorage } from '@/lib/files/fileStorage';
+import { notifier } from '@/lib/notifications/notifier';
+import { newId } from '@/lib/runtime/newId';
+import { deleteSqlite, openSqlite } from '@/lib/sqlite/sqlite';
+import { onStorageBusy } from '@/lib/sqlite/storageLock';
+
+import { NO_ACCOUNT } from '../account/accountSlice';
+import { changeAccount, loadAccount } from '../account/savedAccount';
+import { appStore } from '../appStore';
+import { queryCache } from '../queries/queryCache';
+import { logChanged, runtimeChanged } from '../runtime/runtimeSlice';
+import { changeSettings, loadSettings } from '../settings/savedSettings';
+import { currentLogbook, setLogbook } from './currentProfile';
+
+const KINDS_IN_STORE: RecordKind[] = ['vehicle', 'entitlement', 'currency'];
+
+/** The gates and the currency are needed at once, on every screen. */
+export async function refreshPlanStatus(logbook: Logbook) {
+  const standing = await logbook.read(async (db) => ({
+    ...(await planStatusOf(db)),
+    currency: await storedCurrency(db),
+  }));
+  appStore.dispatch(runtimeChanged({ ...standing, now: Date.now() }));
+}
+
+async function openedLogbook(profileKey: string) {
+  const logbook = await Logbook.open(await openSqlite(profileKey), { now: () => Date.now(), newId });
+  logbook.onChange(({ kinds }) => {
+    if (KINDS_IN_STORE.some((kind) => kinds.has(kind))) void refreshPlanStatus(logbook);
+    appStore.dispatch(logChanged());
+  });
+  await refreshPlanStatus(logbook);
+  return logbook;
+}
+
+export async function openProfile(profileKey: string) {
+  appStore.dispatch(runtimeChanged({ logStatus: 'opening' }));
+  onStorageBusy(() => appStore.dispatch(runtimeChanged({ logStatus: 'otherTab' })));
+  const opening = openedLogbook(profileKey);
+  setLogbook(opening);
+  const logStatus = await opening.then(
+    () => 'open' as const,
+    (error: unknown) => (error instanceof NewerDatabaseError ? 'tooNew' : 'failed'),
+  );
+  appStore.dispatch(runtimeChanged({ logStatus }));
+}
+
+export async function startApp() {
+  await loadAccount();
+  const { profileKey } = appStore.getState().account;
+  if (profileKey) void openProfile(profileKey);
+  await loadSettings();
+  appStore.dispatch(runtimeChanged({ settingsLoaded: true }));
+}
+
+/** Opens an empty logbook for a new user of this device. */
+export async function startProfile() {
+  // Another tab may have started one since this one loaded.
+  await loadAccount();
+  const profileKey = appStore.getState().account.profileKey ?? newId();
+  void openProfile(profileKey);
+  await changeAccount({ profileKey });
+  return profileKey;
+}
+
+/** Erases the current user's records, files, tokens and alerts from this device. */
+export async function eraseProfile() {
+  const { profileKey } = appStore.getState().account;
+  if (!profileKey) return;
+  const logbook = await currentLogbook();
+  await changeAccount(NO_ACCOUNT);
+  await logbook.close();
+  setLogbook(null);
+  await Promise.all([
+    deleteSqlite(profileKey),
+    fileStorage(profileKey).clear(),
+    tokenStorage(profileKey).clear(),
+    notifier.cancelAll(),
+    changeSettings({ activeVehicleId: null }),
+  ]);
+  appStore.dispatch(queryCache.util.resetApiState());
+  appStore.dispatch(runtimeChanged({ logStatus: 'opening', currency: null, entitlement: null, vehiclesInUse: 0 }));
+}

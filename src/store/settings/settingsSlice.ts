@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { type UnitChoices, unitsOfRegion } from '@/domain/measures/units';
+import { type Language, preferredLanguage } from '@/i18n/languages';
+import { deviceLocales, deviceRegion } from '@/lib/device/deviceLocale';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+
+/** These belong to the device and never sync. */
+export type Preferences = UnitChoices & {
+  language: Language;
+  theme: (typeof THEMES)[number];
+  leadDays: number;
+  /** A round number in each unit. */
+  leadDistance: { km: number; mi: number };
+  alertHour: number;
+  activeVehicleId: string | null;
+};
+
+const defaults = (): Preferences => ({
+  ...unitsOfRegion(deviceRegion()),
+  language: preferredLanguage(deviceLocales()),
+  theme: 'system',
+  leadDays: 14,
+  leadDistance: { km: 500, mi: 300 },
+  alertHour: 9,
+  activeVehicleId: null,
+});
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: defaults,
+  reducers: {
+    settingsChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
