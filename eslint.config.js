@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const importSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
 // An import goes down this list, never up.
@@ -43,7 +44,7 @@ const textPlaces = [
 ];
 const literalText = [
   `JSXText[value=${WORDS}]`,
-  `CallExpression[callee.name='showToastMessage'] > Literal`,
+  `CallExpression[callee.name=/^(showToastMessage|showDone|leaveWithMessage)$/] > Literal`,
   ...textPlaces.flatMap((place) => [
     `${place} > Literal[value=${WORDS}]:not(.key)`,
     `${place} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
@@ -51,13 +52,20 @@ const literalText = [
   ]),
 ];
 
+const DIRECT_WRITE = [
+  'CallExpression > MemberExpression[property.name=/^(put|putTombstones)$/]',
+  "MemberExpression[object.name='tx'][property.name=/^(remove|generate|store)$/]",
+].join(', ');
+
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'expo-env.d.ts'] },
   expo,
   {
+    plugins: { 'simple-import-sort': importSort },
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
     rules: {
       eqeqeq: 'error',
+      'simple-import-sort/imports': 'error',
       // tsc checks these, and far faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
@@ -79,7 +87,11 @@ module.exports = defineConfig([
     files: ['{app,src/features,src/providers,src/components}/**/*.{ts,tsx}'],
     ignores: ['src/components/display/AppText.tsx'],
     rules: {
-      'no-restricted-syntax': ['error', { selector: literalText.join(', '), message: 'Put text in the catalogues.' }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: literalText.join(', '), message: 'Put text in the catalogues.' },
+        { selector: DIRECT_WRITE, message: 'Write through a command in src/db/commands.' },
+      ],
     },
   },
   { files: ['*.js', '{scripts,tests,bench}/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -13,7 +13,17 @@ const { XML } = require('expo/config-plugins');
 const plist = createRequire(require.resolve('expo/config-plugins'))('@expo/plist').default;
 
 const APP_ID = 'org.example.prebuild';
-const SOURCES = ['app', 'app.config.ts', 'assets', 'modules', 'package.json', 'plugins', 'src', 'targets'];
+const SOURCES = [
+  '.gitignore',
+  'app',
+  'app.config.ts',
+  'assets',
+  'modules',
+  'package.json',
+  'plugins',
+  'src',
+  'targets',
+];
 const WIDGETS = { upcoming: 'UpcomingWidget', expenses: 'ExpensesWidget', vehicle: 'VehicleWidget' };
 const MODULE = 'modules/home-widgets/android/src/main';
 
@@ -160,7 +170,12 @@ async function checkAndroid(scheme) {
 try {
   for (const source of SOURCES) cpSync(join(ROOT, source), join(copy, source), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'), 'junction');
-  runInCopy('expo/bin/cli', 'prebuild', '--no-install');
+  runInCopy('./prebuild.mjs');
+  for (const file of SOURCES.flatMap((source) => filesUnder(join(ROOT, source))))
+    assert.ok(
+      readFileSync(file).equals(readFileSync(join(copy, file.slice(ROOT.length)))),
+      `The prebuild changed ${file}`,
+    );
   const [, scheme] = text('src/domain/widgets/widgets.ts').match(/APP_LINK = '(\w+):/);
   checkIos(scheme);
   await checkAndroid(scheme);

@@ -5,12 +5,25 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
-import { garageMigrations, type GarageTables } from './garages';
+import { garageMigrations, type GarageTables } from './garages/tables';
 import { logFailure } from './problems';
 import type { ServerSettings } from './settings';
 import { accountMigrations, type AccountTables } from './tables';
 
 export type ServerDb = Kysely<AccountTables & GarageTables>;
+
+/** Kysely runs SQLite's migrations outside a transaction unless told, and one that was cut short would stay half done. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class TransactionalSqlite extends SqliteDialect {
+  override createAdapter() {
+    return new TransactionalAdapter();
+  }
+}
 
 function sqliteIn(folder: string) {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
@@ -21,7 +34,7 @@ function sqliteIn(folder: string) {
   database.pragma('secure_delete = ON');
   // A push touches pages all over an index; rarer checkpoints copy each of them fewer times.
   database.pragma('wal_autocheckpoint = 10000');
-  return new SqliteDialect({ database });
+  return new TransactionalSqlite({ database });
 }
 
 function postgresAt(connectionString: string) {
@@ -52,3 +65,5 @@ export async function openServerDb({
 export async function scrubDeleted(db: ServerDb) {
   if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
+
+export type GarageDb = Pick<ServerDb, 'selectFrom' | 'selectNoFrom'>;

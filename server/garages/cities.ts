@@ -1,8 +1,8 @@
 import { nameKey } from '@/domain/garages/garages';
 import { metresBetween, type Place } from '@/domain/garages/geo';
 
+import type { GarageDb } from '../database';
 import { isWithin } from './distance';
-import type { GarageDb } from './tables';
 
 const CITY_METRES = 15_000;
 const SAME_CITY_METRES = 40_000;

@@ -2,6 +2,5 @@ import type { OperatorCommand } from '../command';
 import { loadGarages } from './load';
 
 export { garageRoutes } from './routes';
-export { garageMigrations, type GarageTables } from './tables';
 
 export const garageCommands: Record<string, OperatorCommand> = { 'load-garages': loadGarages };

@@ -1,9 +1,10 @@
 import { type Garage, type GarageQuery, nameWords, NEARBY_METRES } from '@/domain/garages/garages';
 import type { Position } from '@/domain/garages/geo';
 
+import type { GarageDb } from '../database';
 import { findCity } from './cities';
 import { isWithin, nearness } from './distance';
-import { type GarageDb, serviceWord, unspaced } from './tables';
+import { serviceWord, unspaced } from './tables';
 
 const MOST_GARAGES = 50;
 const WIDENING_METRES = [8000, 40_000, NEARBY_METRES];

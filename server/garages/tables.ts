@@ -1,7 +1,5 @@
 import { type Kysely, type Migration, PostgresIntrospector, sql } from 'kysely';
 
-import type { ServerDb } from '../database';
-
 export type GarageRow = {
   key: number;
   id: string;
@@ -25,8 +23,6 @@ export type GarageRow = {
 
 /** A garage is listed under each of its words and, through `serviceWord`, each of its services. */
 export type GarageTables = { garages: GarageRow; garage_words: { word: string; garage: number } };
-
-export type GarageDb = Pick<ServerDb, 'selectFrom' | 'selectNoFrom'>;
 
 export const spaced = (words: string[]) => words.map((word) => ` ${word}`).join('');
 export const unspaced = (list: string) => list.split(' ').slice(1);

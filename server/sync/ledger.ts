@@ -3,6 +3,7 @@ import type { SyncAnswer } from '@/domain/sync/syncProtocol';
 import { notSignedIn } from '../accounts/sessions';
 import type { ServerDb } from '../database';
 import { Rejection } from '../problems';
+import { RECORD_FORMAT } from './recordFormat';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -63,6 +64,12 @@ export function answerText(
   range: Pick<SyncAnswer, 'since' | 'cursor'>,
   envelopes: string[],
 ) {
-  const head: Omit<SyncAnswer, 'records'> = { ...range, latest: seq, checkpoint, serverTime: Date.now() };
+  const head: Omit<SyncAnswer, 'records'> = {
+    ...range,
+    latest: seq,
+    checkpoint,
+    serverTime: Date.now(),
+    recordFormat: RECORD_FORMAT,
+  };
   return `${JSON.stringify(head).slice(0, -1)},"records":[${envelopes.join()}]}`;
 }

@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Envelope } from '@/domain/records/envelope';
+import { type Envelope, isVehicleTombstone, type WrittenEnvelope } from '@/domain/records/envelope';
 import { LIMITS } from '@/domain/records/limits';
-import { endsVehicle, pushRequestSchema, supersedes } from '@/domain/sync/syncProtocol';
+import { pushRequestSchema } from '@/domain/sync/syncProtocol';
 
 import type { ServerDb } from '../database';
 import { describeIssues, Rejection } from '../problems';
 import { clampStamps } from './clamp';
 import { followAttachments } from './files';
 import { answerText, checkNotBehind, checkQuota, type Ledger, withLedger } from './ledger';
+import { mergeWrite } from './mergeWrite';
 
 const idsOf = (envelopes: Envelope[]) => envelopes.map(({ id }) => id);
 const sum = (rows: { bytes: number }[]) => rows.reduce((total, { bytes }) => total + bytes, 0);
 
 function readPush(body: unknown) {
-  const sent = (body as { records?: ({ id?: unknown } | null)[] } | null)?.records;
+  const sent = (body as { records?: ({ id?: unknown; data?: object } | null)[] } | null)?.records;
   if (Array.isArray(sent) && sent.length > LIMITS.pushRecords)
     throw new Rejection('tooLarge', `A push can hold ${LIMITS.pushRecords} records at most.`);
   const { data, error } = pushRequestSchema.safeParse(body);
@@ -28,15 +29,20 @@ function readPush(body: unknown) {
   }
   if (new Set(idsOf(data.records)).size < data.records.length)
     throw new Rejection('invalid', 'A push can hold one version of each record.');
+  // A default is not the writer's word: a field that it left out keeps its stored value.
+  data.records.forEach((envelope: WrittenEnvelope, index) => {
+    const written = sent?.[index]?.data ?? {};
+    for (const name in envelope.data) if (!(name in written)) delete envelope.data[name];
+  });
   return data;
 }
 
 function checkIdentities(pushed: Envelope[], stored: Map<string, Envelope>) {
-  const moved = pushed.filter(({ id, kind, vehicleId }) => {
+  const moved = pushed.filter(({ id, kind }) => {
     const before = stored.get(id);
-    return before && (before.kind !== kind || before.vehicleId !== vehicleId);
+    return before && before.kind !== kind;
   });
-  if (moved.length > 0) throw new Rejection('invalid', 'A record keeps its kind and its vehicle.', idsOf(moved));
+  if (moved.length > 0) throw new Rejection('invalid', 'A record keeps its kind.', idsOf(moved));
 }
 
 /** A vehicle's tombstone stands for its records. Answers the bytes that they took. */
@@ -71,6 +77,7 @@ async function storeWinners(
     .values(rows)
     .onConflict((conflict) =>
       conflict.columns(['user_id', 'id']).doUpdateSet(({ ref }) => ({
+        vehicle_id: ref('excluded.vehicle_id'),
         seq: ref('excluded.seq'),
         bytes: ref('excluded.bytes'),
         envelope: ref('excluded.envelope'),
@@ -78,7 +85,7 @@ async function storeWinners(
     )
     .execute();
   await followAttachments(tx, user_id, winners);
-  const freed = await eraseWithVehicles(tx, user_id, idsOf(winners.filter(endsVehicle)));
+  const freed = await eraseWithVehicles(tx, user_id, idsOf(winners.filter(isVehicleTombstone)));
 
   const growth = rows.map(({ id, bytes }) => ({ id, bytes: bytes - (sizes.get(id) ?? 0) }));
   const change = {
@@ -105,14 +112,13 @@ async function merge(tx: ServerDb, ledger: Ledger, records: Envelope[], quotaMb:
   const stored = new Map(rows.map(({ id, envelope }) => [id, JSON.parse(envelope) as Envelope]));
   checkIdentities(records, stored);
 
-  const accepted = (await clampStamps(tx, ledger.id, records, stored)).filter((pushed) => {
-    const before = stored.get(pushed.id);
-    return !before || supersedes(pushed, before);
-  });
+  const accepted = (await clampStamps(tx, ledger.id, records, stored)).flatMap(
+    (pushed) => mergeWrite(pushed, stored.get(pushed.id)) ?? [],
+  );
   for (const envelope of accepted) stored.set(envelope.id, envelope);
   function standingFor({ id, vehicleId }: Envelope) {
     const vehicle = stored.get(vehicleId ?? '');
-    return vehicle && endsVehicle(vehicle) ? vehicle : stored.get(id);
+    return vehicle && isVehicleTombstone(vehicle) ? vehicle : stored.get(id);
   }
 
   const winners = accepted.filter((envelope) => standingFor(envelope) === envelope);

@@ -3,7 +3,7 @@ import type { FastifyError, FastifyPluginAsync, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import { checkedFileType } from '@/domain/files/fileType';
-import { recordId } from '@/domain/records/kinds';
+import { recordId } from '@/domain/records/fields';
 import { LIMITS } from '@/domain/records/limits';
 import { pullRequestSchema } from '@/domain/sync/syncProtocol';
 

@@ -11,3 +11,16 @@ export interface SqlConnection {
 }
 
 export type Db = SqliteRemoteDatabase;
+
+export async function inTransaction<T>(connection: SqlConnection, work: () => Promise<T>) {
+  await connection.exec('BEGIN');
+  try {
+    const result = await work();
+    await connection.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite has already rolled back after some errors, such as a full disk.
+    await connection.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

@@ -2,26 +2,28 @@ import { and, eq } from 'drizzle-orm';
 
 import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
 import type { Envelope } from '@/domain/records/envelope';
-import type { DataOf, RecordKind } from '@/domain/records/kinds';
 import { Refusal } from '@/domain/records/refusal';
+import type { DataOf } from '@/domain/records/schemas';
+import { traitsOf } from '@/domain/records/traits';
 
+import type { Db } from './connection';
 import { planStatusOf } from './reads/account';
 import { rowById, rowsById, versionsById } from './rows';
 import { contracts } from './schema';
-import type { Transaction } from './transaction';
 
 type Write = Pick<Envelope, 'id' | 'kind' | 'vehicleId' | 'data'>;
 
-const RENTAL_KINDS: RecordKind[] = ['contract', 'instalment', 'report'];
+/** What the gates need of a transaction. */
+type Writer = { db: Db; now: number; addedVehicles: Set<string> };
 
-async function requirePlan(tx: Transaction, need: PremiumNeed, vehiclesJustAdded = 0) {
+async function requirePlan(tx: Writer, need: PremiumNeed, vehiclesJustAdded = 0) {
   const { entitlement, vehiclesInUse } = await planStatusOf(tx.db);
   if (!isAllowed(need, { entitlement, vehiclesInUse: vehiclesInUse + vehiclesJustAdded }, tx.now)) {
     throw new Refusal({ code: 'premium', need });
   }
 }
 
-async function guardVehicles(tx: Transaction, writes: Write[]) {
+async function guardVehicles(tx: Writer, writes: Write[]) {
   let takenIntoUse = 0;
   for (const { id, data } of writes) {
     const after = data as DataOf<'vehicle'> | null;
@@ -42,7 +44,7 @@ async function guardVehicles(tx: Transaction, writes: Write[]) {
   }
 }
 
-async function guardVehicleRecords(tx: Transaction, writes: Write[]) {
+async function guardVehicleRecords(tx: Writer, writes: Write[]) {
   const ids = new Set(
     writes.flatMap(({ vehicleId }) => (vehicleId && !tx.addedVehicles.has(vehicleId) ? [vehicleId] : [])),
   );
@@ -53,9 +55,15 @@ async function guardVehicleRecords(tx: Transaction, writes: Write[]) {
 }
 
 /** The rules that no screen, link or import may get round. The writes are all of one kind. */
-export async function guardWrite(tx: Transaction, writes: Write[]) {
+export async function guardWrite(tx: Writer, writes: Write[]) {
   const kind = writes[0]?.kind;
+  if (!kind) return;
+  const { gate, fault } = traitsOf(kind);
+  for (const { data } of writes) {
+    const reason = data && fault?.(data);
+    if (reason) throw new Refusal(reason);
+  }
   if (kind === 'vehicle') return guardVehicles(tx, writes);
-  if (kind && RENTAL_KINDS.includes(kind)) await requirePlan(tx, 'rentals');
+  if (gate) await requirePlan(tx, gate);
   await guardVehicleRecords(tx, writes);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import type { RecordKind } from '@/domain/records/kinds';
 import { Refusal } from '@/domain/records/refusal';
+import type { RecordKind } from '@/domain/records/schemas';
 
 import { isAmong } from './bulk';
 import type { Db } from './connection';

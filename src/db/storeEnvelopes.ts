@@ -1,8 +1,9 @@
 import { and, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import { searchText } from '@/domain/input/searchText';
-import type { Envelope } from '@/domain/records/envelope';
-import type { DataOf, RecordKind } from '@/domain/records/kinds';
+import { type Envelope, isVehicleTombstone } from '@/domain/records/envelope';
+import type { DataOf, RecordKind } from '@/domain/records/schemas';
+import { traitsOf } from '@/domain/records/traits';
 import { successorId } from '@/domain/reminders/reminderSchedule';
 
 import { deleteRows, isAmong, upsertRows } from './bulk';
@@ -10,22 +11,22 @@ import type { Db } from './connection';
 import type { Touched } from './derive';
 import { storeLinkedExpenses } from './derive/linkedExpenses';
 import { versionsById } from './rows';
-import { deviceState, type OutboxState, recordTables, versions } from './schema';
+import { deletedEntries, deviceState, type OutboxState, recordTables, unreadRecords, versions } from './schema';
 
 /** Derived columns that follow from the record alone. Marks are cleared, and set again when the write settles. */
-const OWN_DERIVED: { [K in RecordKind]?: (data: DataOf<K>, id: string) => object } = {
-  fill: ({ station, note }) => ({ search: searchText(station, note), marked: false }),
-  job: ({ garage, note }) => ({ search: searchText(garage, note), marked: false }),
-  expense: ({ note }) => ({ search: searchText(note), source: 'own' }),
-  contract: ({ renterName }) => ({ search: searchText(renterName) }),
-  reading: () => ({ marked: false }),
-  report: () => ({ marked: false }),
-  reminder: (_, id) => ({ successorId: successorId(id) }),
-};
+function ownDerived<K extends RecordKind>(kind: K, id: string, data: DataOf<K>) {
+  const traits = traitsOf(kind);
+  return {
+    ...(traits.searchText && { search: searchText(...traits.searchText(data)) }),
+    ...(traits.isReading && { marked: false }),
+    ...(kind === 'expense' && { source: 'own' }),
+    ...(kind === 'reminder' && { successorId: successorId(id) }),
+  };
+}
 
 async function storeKind<K extends RecordKind>(db: Db, kind: K, envelopes: Envelope<K>[], touched: Touched) {
   const table = recordTables[kind];
-  const live = envelopes.flatMap(({ id, data }) => (data ? [{ id, ...data, ...OWN_DERIVED[kind]?.(data, id) }] : []));
+  const live = envelopes.flatMap(({ id, data }) => (data ? [{ id, ...data, ...ownDerived(kind, id, data) }] : []));
   await touched.note(db, kind, envelopes);
   await upsertRows(db, table, live);
   await deleteRows(
@@ -38,19 +39,17 @@ async function storeKind<K extends RecordKind>(db: Db, kind: K, envelopes: Envel
 
 /** A vehicle's tombstone stands for all its records, so they need none of their own. */
 async function eraseRecordsOf(db: Db, vehicleIds: string[]) {
-  for (const table of Object.values(recordTables)) {
+  for (const table of [...Object.values(recordTables), deletedEntries, unreadRecords]) {
     if ('vehicleId' in getTableColumns(table)) await db.delete(table).where(isAmong(sql`vehicleId`, vehicleIds));
   }
   await db.delete(deviceState).where(isAmong(sql`substr(id, 1, 36)`, vehicleIds));
   await db.delete(versions).where(and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle')));
 }
 
-const deletesVehicle = ({ kind, data }: Envelope) => kind === 'vehicle' && data === null;
-
 export async function storeEnvelopes(db: Db, incoming: Envelope[], outbox: OutboxState | null, touched: Touched) {
   const owners = await versionsById(db, new Set(incoming.flatMap(({ vehicleId }) => vehicleId ?? [])));
   const envelopes = incoming.filter(
-    (envelope) => deletesVehicle(envelope) || !owners.get(envelope.vehicleId ?? '')?.deleted,
+    (envelope) => isVehicleTombstone(envelope) || !owners.get(envelope.vehicleId ?? '')?.deleted,
   );
 
   for (const kind of new Set(envelopes.map((envelope) => envelope.kind))) {
@@ -72,9 +71,11 @@ export async function storeEnvelopes(db: Db, incoming: Envelope[], outbox: Outbo
       writeId,
       deleted: !data,
       outbox,
+      // What comes from the server has every field.
+      ...(!outbox && { unseenFields: null }),
     })),
   );
 
-  const deletedVehicles = envelopes.filter(deletesVehicle).map(({ id }) => id);
+  const deletedVehicles = envelopes.filter(isVehicleTombstone).map(({ id }) => id);
   if (deletedVehicles.length > 0) await eraseRecordsOf(db, deletedVehicles);
 }

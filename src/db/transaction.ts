@@ -1,7 +1,7 @@
 import { type Day, dayOf } from '@/domain/measures/calendar';
-import { type Envelope, LOWEST_STAMP, owningVehicleId } from '@/domain/records/envelope';
-import { type DataOf, type RecordKind, type RecordOf, recordSchemas } from '@/domain/records/kinds';
+import { type Envelope, isVehicleTombstone, LOWEST_STAMP, owningVehicleId } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/records/refusal';
+import { type DataOf, type RecordInput, type RecordKind, recordSchemas } from '@/domain/records/schemas';
 
 import type { Db } from './connection';
 import { settleDerived, Touched } from './derive';
@@ -16,18 +16,15 @@ export type Origin = 'user' | 'sync' | 'restore';
 
 export type ClockAndIds = { now: () => number; newId: () => string };
 
-/** What a delete took, so that it can be put back. */
-export type Removed = { [K in RecordKind]: { kind: K; records: RecordOf<K>[] } }[RecordKind];
-
 type Draft = Omit<Envelope, 'updatedAt' | 'writeId'>;
 
-function validData<K extends RecordKind>(kind: K, record: RecordOf<K>) {
+function validData<K extends RecordKind>(kind: K, record: RecordInput<K>) {
   const parsed = recordSchemas[kind].safeParse(record);
   if (!parsed.success) throw new Refusal({ code: 'invalid' }, { cause: parsed.error });
   return parsed.data as DataOf<K>;
 }
 
-const draftOf = <K extends RecordKind>(kind: K, record: RecordOf<K>, data: DataOf<K> | null): Draft => ({
+const draftOf = <K extends RecordKind>(kind: K, record: { id: string }, data: DataOf<K> | null): Draft => ({
   id: record.id,
   kind,
   vehicleId: owningVehicleId(kind, record.id, record),
@@ -38,49 +35,55 @@ export class Transaction {
   readonly now: number;
   readonly today: Day;
   readonly newId: () => string;
-  readonly kinds = new Set<RecordKind>();
+
   readonly touched = new Touched();
   /** These take records even if they start out archived. */
   readonly addedVehicles = new Set<string>();
-  /** Whether screens should look again. Set it after changing something that only this device holds. */
-  isVisible = false;
+  hasStored = false;
+  erasedVehicle = false;
+  /** Lets a command see records as they were. */
+  beforeWrite?: (kind: RecordKind, ids: string[]) => Promise<void>;
 
   constructor(
     readonly db: Db,
     readonly origin: Origin,
-    surroundings: ClockAndIds,
+    clockAndIds: ClockAndIds,
   ) {
-    this.now = surroundings.now();
+    this.now = clockAndIds.now();
     this.today = dayOf(this.now);
-    this.newId = surroundings.newId;
+    this.newId = clockAndIds.newId;
   }
 
   /** Adds or replaces records. Derived columns on them are ignored. */
-  put<K extends RecordKind>(kind: K, records: RecordOf<K>[]) {
+  put<K extends RecordKind>(kind: K, records: RecordInput<K>[]) {
     return this.stamp(records.map((record) => draftOf(kind, record, validData(kind, record))));
   }
 
   /** Adds a record that another device may generate too. One that was edited or deleted since stays so. */
-  async generate<K extends RecordKind>(kind: K, record: RecordOf<K>) {
+  async generate<K extends RecordKind>(kind: K, record: RecordInput<K>) {
     if ((await versionsById(this.db, [record.id])).size > 0) return;
     const draft = draftOf(kind, record, validData(kind, record));
     await this.store([{ ...draft, updatedAt: LOWEST_STAMP, writeId: this.newId() }], 'queued');
   }
 
   async remove(kind: RecordKind, ids: string[]) {
-    const records: RecordOf<RecordKind>[] = await rowsById(this.db, kind, ids);
-    await this.stamp(records.map((record) => draftOf(kind, record, null)));
-    return { kind, records } as Removed;
+    if (ids.length > 0) await this.putTombstones(kind, await rowsById(this.db, kind, ids));
   }
 
-  async putBack(removed: Removed[]) {
-    for (const { kind, records } of removed) await this.put<RecordKind>(kind, records);
+  /** Also keeps a record that doesn't exist yet from being generated. */
+  putTombstones(kind: RecordKind, records: { id: string; vehicleId?: string }[]) {
+    return this.stamp(records.map((record) => draftOf(kind, record, null)));
   }
 
   /** Stores versions as they are stamped; the caller has decided that they win. */
   async store(envelopes: Envelope[], outbox: OutboxState | null) {
-    for (const { kind } of envelopes) this.kinds.add(kind);
-    this.isVisible ||= envelopes.length > 0;
+    if (envelopes[0])
+      await this.beforeWrite?.(
+        envelopes[0].kind,
+        envelopes.map(({ id }) => id),
+      );
+    this.hasStored ||= envelopes.length > 0;
+    this.erasedVehicle ||= envelopes.some(isVehicleTombstone);
     await storeEnvelopes(this.db, envelopes, outbox, this.touched);
   }
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { roundTo } from '@/domain/input/typedNumber';
 import { atHour, type Day, daysFrom, firstDayOf, type Month, plusDays, yearOf } from '@/domain/measures/calendar';
 import {
   economyOf,
@@ -10,6 +11,7 @@ import {
   quantityUnitOf,
   type UnitChoices,
 } from '@/domain/measures/units';
+import type { ForeignAmount } from '@/domain/records/fields';
 import type { DistanceUnit, EconomyUnit, Fuel } from '@/domain/records/vocabulary';
 
 export type FormatChoices = Omit<UnitChoices, 'distanceUnit'> & {
@@ -44,7 +46,8 @@ export function createFormat(choices: FormatChoices) {
       minimumFractionDigits: least,
       maximumFractionDigits: most,
       ...options,
-    }).format(value);
+      // iOS would round halves to even.
+    }).format(Math.sign(value) * roundTo(Math.abs(value), most) || 0);
   const number = (value: number, least = 0, most = least) => digits(value, least, most);
   const price = (amount: number, least: number, most = least) =>
     digits(amount, least, most, { style: 'currency', currency });
@@ -68,6 +71,8 @@ export function createFormat(choices: FormatChoices) {
     /** Whole currency units, for prices finer than a cent. */
     price,
     money: (cents: number) => price(fromCents(cents), 2),
+    foreignMoney: (paid: ForeignAmount) =>
+      digits(fromCents(paid.amount), 2, 2, { style: 'currency', currency: paid.currency, currencyDisplay: 'code' }),
     roundMoney: (cents: number) => price(fromCents(cents), 0),
     currencySymbol: () => price(0, 0).replace(/[\d\s]/g, ''),
     percent: (share: number) => digits(share, 0, 0, { style: 'percent' }),
@@ -81,7 +86,8 @@ export function createFormat(choices: FormatChoices) {
       fuelUse ? `${economyNumber(fuelUse, fuel)} ${economyLabel(fuel)}` : NO_FIGURE,
 
     /** As it would be typed: no grouping, and the language's decimal mark. */
-    typed: (value: number | null, least = 0) => (value === null ? '' : digits(value, least, 4, { useGrouping: false })),
+    typed: (value: number | null, least = 0, most = 4) =>
+      value === null ? '' : digits(value, least, most, { useGrouping: false }),
 
     day,
     dayInYear,

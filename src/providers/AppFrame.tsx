@@ -10,8 +10,10 @@ import { Provider } from 'react-redux';
 import { usePalette } from '@/components/theme/useScheme';
 import { appStore, useStored } from '@/store/appStore';
 
+import { FormatProvider } from './FormatProvider';
 import { OverlayHost } from './OverlayHost';
 import { PlatformRoot } from './PlatformRoot';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 function Themed({ children }: { children: ReactNode }) {
@@ -26,6 +28,7 @@ function Themed({ children }: { children: ReactNode }) {
       >
         <OverlayHost>{children}</OverlayHost>
         <ToastHost />
+        <TapShield />
       </ThemeProvider>
     </PlatformRoot>
   );
@@ -34,7 +37,9 @@ function Themed({ children }: { children: ReactNode }) {
 export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <Provider store={appStore}>
-      <Themed>{children}</Themed>
+      <FormatProvider>
+        <Themed>{children}</Themed>
+      </FormatProvider>
     </Provider>
   );
 }

@@ -49,7 +49,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
     <>
-      <View aria-hidden={!!overlay} className="flex-1">
+      {/* Fabric would flatten this view, and move the whole stack to a new parent each time it is hidden. */}
+      <View collapsable={false} aria-hidden={!!overlay} className="flex-1">
         {children}
       </View>
       {overlay && (

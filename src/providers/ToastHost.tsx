@@ -1,33 +1,22 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
-import type { NoticeAction } from '@/components/display/NoticeBox';
-
-type ToastMessage = { text: string; failed?: boolean; action?: NoticeAction };
+import { onToastMessage, type ToastMessage } from '@/components/overlay/toast';
 
 const READING_MS = 3500;
 const DECIDING_MS = 9000;
 // Clear of the tab bar and the floating pill.
 const ABOVE_CONTROLS = 136;
 
-let show: ((message: ToastMessage) => void) | undefined;
-
-export function showToastMessage(text: string, options?: Omit<ToastMessage, 'text'>) {
-  show?.({ text, ...options });
-  AccessibilityInfo.announceForAccessibility(text);
-}
-
 export function ToastHost() {
   const [message, setMessage] = useState<ToastMessage | null>(null);
   const { bottom } = useSafeAreaInsets();
 
-  useEffect(() => {
-    show = setMessage;
-  }, []);
+  useEffect(() => onToastMessage(setMessage), []);
   useEffect(() => {
     if (!message) return;
     const timer = setTimeout(() => setMessage(null), message.action || message.failed ? DECIDING_MS : READING_MS);
@@ -36,7 +25,7 @@ export function ToastHost() {
 
   const act = () => {
     setMessage(null);
-    message?.action?.onPress();
+    return message?.action?.onPress();
   };
 
   return (

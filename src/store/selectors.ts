@@ -1,14 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { createContext, useContext } from 'react';
 
 import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
-import { createFormat } from '@/i18n/format';
+import { createFormat, type Format } from '@/i18n/format';
 import { localeOf } from '@/i18n/languages';
 import { translator } from '@/i18n/translator';
 import { deviceCurrency, deviceLocales } from '@/lib/device/deviceLocale';
 
 import { appStore, type StoreState, useStored } from './appStore';
 
-const selectFormat = createSelector(
+export const selectFormatChoices = createSelector(
   [
     (state: StoreState) => state.settings.language,
     (state: StoreState) => state.settings.volumeUnit,
@@ -16,19 +17,20 @@ const selectFormat = createSelector(
     (state: StoreState) => state.runtime.currency,
     (state: StoreState) => state.runtime.today,
   ],
-  (language, volumeUnit, economyUnit, currency, today) =>
-    createFormat({
-      t: translator.getFixedT(language),
-      locale: localeOf(language, deviceLocales()),
-      currency: currency ?? deviceCurrency(),
-      ...{ volumeUnit, economyUnit, today },
-    }),
+  (language, volumeUnit, economyUnit, currency, today) => ({
+    locale: localeOf(language, deviceLocales()),
+    currency: currency ?? deviceCurrency(),
+    ...{ volumeUnit, economyUnit, today },
+  }),
 );
 
-/** Text, figures and today's date, as the user has set them. */
-export const useFormat = () => useStored(selectFormat);
+export const FormatContext = createContext<Format | null>(null);
 
-export const currentFormat = () => selectFormat(appStore.getState());
+/** For code outside components. */
+export const currentFormat = () => createFormat({ ...selectFormatChoices(appStore.getState()), t: translator.t });
+
+/** Text, figures and today's date, as the user has set them. */
+export const useFormat = () => useContext(FormatContext) ?? currentFormat();
 
 export const useSettings = () => useStored((state) => state.settings);
 

@@ -1,5 +1,6 @@
 import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
 import { SessionOver } from '@/api/signedIn';
+import { adoptUnreadRecords, hasUnreadRecords } from '@/db/adoptVersions';
 import { outboxCounts, requeueRefused } from '@/db/outbox';
 
 import { type FileLink, filesToUpload, uploadFile } from './files';
@@ -20,10 +21,16 @@ type Options = FileLink &
   };
 
 export async function backlogOf(link: FileLink) {
-  const { queued, refused } = await link.logbook.read(outboxCounts);
+  const { queued, refused, needNewerServer } = await link.logbook.read(outboxCounts);
   const files = await filesToUpload(link);
   const failedFileIds = files.filter(({ uploadState }) => uploadState === 'failed').map(({ id }) => id);
-  return { unsent: queued + refused + files.length, failed: refused + failedFileIds.length, failedFileIds };
+  return {
+    needNewerServer,
+    needsNewerApp: await link.logbook.read(hasUnreadRecords),
+    unsent: queued + refused + needNewerServer + files.length,
+    failed: refused + failedFileIds.length,
+    failedFileIds,
+  };
 }
 
 /** Keeps one logbook in step with its account. Files go by themselves, so that a slow one holds no record up. */
@@ -32,6 +39,7 @@ export function startSync(options: Options) {
   const refusedFiles = new Set<string>();
   let afterWrite: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
+  let isFirstRound = true;
 
   const report = (change: Partial<SyncStatus>) => stopped || options.onStatus(change);
   const onRejected = (error: unknown) => problemCodeOf(error) === 'quotaExceeded' && report({ overQuota: true });
@@ -67,6 +75,8 @@ export function startSync(options: Options) {
     await reportBacklog({ running: true });
     const ended = { running: false, progress: null };
     try {
+      if (isFirstRound) await logbook.write(adoptUnreadRecords, 'sync');
+      isFirstRound = false;
       await syncRecords({ ...options, onRejected, onProgress: (progress) => report({ progress }) });
     } catch (error) {
       passOnEnding(error);

@@ -1,12 +1,9 @@
 import type { SignedInRequest } from '@/api/signedIn';
 import type { Logbook } from '@/db/logbook';
 import { setUploadState, unconfirmedFiles } from '@/db/outbox';
-import { checkedFileType } from '@/domain/files/fileType';
-import type { AttachmentRecord } from '@/domain/records/kinds';
+import { checkedFileType, type FileRef } from '@/domain/files/fileType';
 
 const FILE_TIMEOUT_MS = 5 * 60_000;
-
-type FileRef = Pick<AttachmentRecord, 'id' | 'fileType'>;
 
 export type FileLink = {
   logbook: Logbook;

@@ -1,26 +1,29 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { isRejectedRequest, problemCodeOf } from '@/api/client';
+import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
 import type { SignedInRequest } from '@/api/signedIn';
+import { adoptVersions } from '@/db/adoptVersions';
 import { deviceValue, serverClockOffset } from '@/db/deviceState';
 import type { Logbook } from '@/db/logbook';
 import {
-  adoptVersions,
   capQueuedStamps,
   markRefused,
   outboxCounts,
   queuedEnvelopes,
   requeueEverything,
+  requeueRefused,
 } from '@/db/outbox';
+import type { Transaction } from '@/db/transaction';
 import type { Envelope } from '@/domain/records/envelope';
 import { LIMITS } from '@/domain/records/limits';
+import { readRecordData } from '@/domain/records/schemas';
 import { syncAnswerSchema } from '@/domain/sync/syncProtocol';
 
 const PAGE_TIMEOUT_MS = 90_000;
 // A character takes up to three bytes, and the request has a little around its records.
 const PUSH_CHARACTERS = LIMITS.pushBytes / 3 - 1024;
 
-type Position = { cursor: number; checkpoint?: string | null };
+type Position = { cursor: number; checkpoint?: string | null; recordFormat?: string | null };
 
 const syncPosition = deviceValue<Position>('syncPosition');
 
@@ -43,10 +46,11 @@ async function sendAndAdopt(link: RecordLink, request: AxiosRequestConfig, from:
   const answer = syncAnswerSchema.parse(body);
   await link.logbook.write(async (tx) => {
     await adoptVersions(tx, answer.records, judged);
+    if (answer.recordFormat !== from.recordFormat) await requeueRefused(tx);
     if (judged.length === 0) await capQueuedStamps(tx, answer.serverTime);
     // A push that followed straight on from the cursor need not be pulled back.
     const cursor = answer.since === from.cursor ? answer.cursor : from.cursor;
-    await syncPosition.write(tx.db, { cursor, checkpoint: answer.checkpoint });
+    await syncPosition.write(tx.db, { cursor, checkpoint: answer.checkpoint, recordFormat: answer.recordFormat });
     await serverClockOffset.write(tx.db, answer.serverTime - arrivedAt);
   }, 'sync');
   return answer;
@@ -71,6 +75,14 @@ function fittingOnePush(envelopes: Envelope[]) {
   );
 }
 
+/** A server that names a valid record as invalid doesn't know its kind or one of its values yet. */
+async function setAside(tx: Transaction, refused: Envelope[], { problem }: RequestFailure) {
+  const isTooNew = ({ id, kind, data }: Envelope) =>
+    problem.code === 'invalid' && problem.ids?.includes(id) && (!data || readRecordData(kind, data).isWhole);
+  await markRefused(tx, refused, 'failed');
+  await markRefused(tx, refused.filter(isTooNew), 'needsNewerServer');
+}
+
 async function pushAll(link: RecordLink) {
   const { logbook } = link;
   const { queued } = await logbook.read(outboxCounts);
@@ -92,7 +104,7 @@ async function pushAll(link: RecordLink) {
         // A proxy on the way allows less than the server does.
         most = Math.ceil(records.length / 2);
       } else {
-        await logbook.write((tx) => markRefused(tx, named.length > 0 ? named : records), 'sync');
+        await logbook.write((tx) => setAside(tx, named.length > 0 ? named : records, error), 'sync');
         link.onRejected?.(error);
       }
     }

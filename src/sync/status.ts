@@ -9,6 +9,10 @@ export type SyncStatus = {
   failed: number;
   failedFileIds: string[];
   overQuota: boolean;
+  /** Changes that the server is too old to hold. */
+  needNewerServer: number;
+  /** Whether the account holds something that this app is too old to show. */
+  needsNewerApp: boolean;
 };
 
 export const NOT_SYNCED: SyncStatus = {
@@ -20,4 +24,6 @@ export const NOT_SYNCED: SyncStatus = {
   failed: 0,
   failedFileIds: [],
   overQuota: false,
+  needNewerServer: 0,
+  needsNewerApp: false,
 };

@@ -22,7 +22,8 @@ test('acceptance check 2: Consumption', async ({ page }) => {
   }
   await page.reload();
   await expect(button(page, /^\d+ \w+ · 40.00.L 10,500.km €72.40 8.0 L\/100 km/)).toBeVisible();
-  await expect(button(page, /^\d+ \w+ · 40.00.L 10,000.km €50.00 —/)).toBeVisible();
+  await expect(button(page, /^\d+ \w+ · 40.00.L 10,000.km/)).toBeVisible();
+  await expect(button(page, '€50.00. Why is there no consumption?')).toHaveText('€50.00—');
   await openTab(page, 'Expenses');
   await expect(button(page, /^Fuel .* €72.40/)).toBeVisible();
 });

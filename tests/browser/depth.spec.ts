@@ -5,7 +5,7 @@ import { plusMonths } from '@/domain/measures/calendar';
 import { twoCars } from '../support/garage';
 import { aFill, aReminder, aVehicle, km } from '../support/records';
 import { button, choose, expect, field, fillIn, openTab, openWith, shown, test } from './support/app';
-import { aPhoto, attach, daysAgo, pickFromMenu, save, today } from './support/steps';
+import { aPhoto, attach, daysAgo, pickFromMenu, save, saveAndAnswer, today } from './support/steps';
 
 test('a new electric car is picked from the list, offered reminders without oil, and charged in kWh', async ({
   page,
@@ -43,7 +43,7 @@ test('a new electric car is picked from the list, offered reminders without oil,
 
   await openTab(page, 'Fuel');
   for (const Odometer of [85_100, 85_400]) {
-    await button(page, 'Add fuel').click();
+    await button(page, 'Add charge').click();
     await fillIn(page, { Odometer, Energy: 48, 'Price per kWh': '0,30' });
     await save(page);
   }
@@ -56,15 +56,15 @@ test('a recurring expense catches up, takes a new price, and is the same after a
   await button(page, 'Add expense').click();
   await choose(page, 'Category', 'Insurance');
   await fillIn(page, { Amount: 50, Date: plusMonths(today, -2) });
-  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await choose(page, 'Repeats', 'Monthly');
   await save(page);
-  await button(page, /^Insurance .*Monthly/)
+  await button(page, /^Insurance \d.*Monthly/)
     .nth(1)
     .click();
   await fillIn(page, { Amount: 56 });
-  await save(page);
+  await saveAndAnswer(page, /Changed \(1\)/, 'Continue');
   await page.reload();
-  await expect(button(page, /^Insurance .*Monthly/)).toHaveText([/€56.00/, /€56.00/, /€50.00/]);
+  await expect(button(page, /^Insurance \d.*Monthly/)).toHaveText([/€56.00/, /€56.00/, /€50.00/]);
   await expect(shown(page, '€54.00')).toBeVisible();
 });
 
@@ -130,6 +130,8 @@ test("a vehicle's records are searched and filtered; archiving and deleting say 
   await button(page.getByRole('dialog'), 'Archive').click();
   await expect(button(page, 'Add fuel')).toBeHidden();
   await button(page, 'Un-archive').click();
+  await expect(page.getByRole('dialog')).toContainText('Insurance · Monthly · €50.00');
+  await button(page, 'Resume').click();
   await expect(button(page, 'Add fuel')).toBeVisible();
   await pickFromMenu(page, 'Clio', 'Delete vehicle');
   await expect(page.getByRole('dialog')).toContainText(

@@ -16,7 +16,8 @@ test("an owner's two years, entered through the forms, give the figures of the o
   await startWithVehicle(page, { Make: 'Ferrari', Model: 'Portofino M' });
 
   for (const fill of fills) {
-    await button(page, 'Add fuel').click();
+    // Beside the spot of the last Save, where a tap would have to wait.
+    await button(page, 'Add fuel').click({ position: { x: 16, y: 24 } });
     await fillIn(page, { Date: fill.date, Odometer: fill.odometer, Volume: fill.volume, 'Total price': fill.total });
     if (!fill.fullTank) await page.getByRole('switch', { name: 'Full tank' }).click();
     if (fill.missedBefore) {

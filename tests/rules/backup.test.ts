@@ -6,10 +6,11 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { restoreArchive } from '@/db/commands/restoreArchive';
 import { logContents } from '@/db/reads/logContents';
-import { RECORD_KINDS, recordTables } from '@/db/schema';
-import { readArchive, writeArchive } from '@/domain/backup/archive';
+import { recordTables } from '@/db/schema';
+import { ARCHIVE_VERSION, readArchive, writeArchive } from '@/domain/backup/archive';
 import { FileFault } from '@/domain/import/faults';
 import { derivedId, SINGLETON_IDS } from '@/domain/records/ids';
+import { RECORD_KINDS } from '@/domain/records/schemas';
 
 import { everyRecord, INVOICE } from '../support/everyRecord';
 import { ignoreProgress, TODAY } from '../support/importing';
@@ -112,7 +113,9 @@ test("the first release's archive restores every kind of record, also past the f
 
 test("a newer version's archive, and another zip, are refused by name", async () => {
   const entries = unzipSync(RELEASE_1);
-  const manifest = strToU8(JSON.stringify({ ...JSON.parse(strFromU8(entries['manifest.json'])), version: 2 }));
+  const manifest = strToU8(
+    JSON.stringify({ ...JSON.parse(strFromU8(entries['manifest.json'])), version: ARCHIVE_VERSION + 1 }),
+  );
   await expect(readArchive(zipSync({ ...entries, 'manifest.json': manifest }), ignoreProgress)).rejects.toThrow(
     'archiveTooNew',
   );

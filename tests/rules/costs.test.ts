@@ -1,12 +1,15 @@
-import { catchUpSeries, changePriceFrom, saveExpense, startSeries, stopSeriesAt } from '@/db/commands/expenses';
+import { saveExpense } from '@/db/commands/expenses';
 import { saveFill } from '@/db/commands/fills';
-import { deleteJob, saveJob } from '@/db/commands/jobs';
+import { saveJob } from '@/db/commands/jobs';
+import { deleteEntry } from '@/db/commands/recentlyDeleted';
+import { catchUpSeries, saveSeries, stopSeriesAt } from '@/db/commands/series';
+import { undoable } from '@/db/commands/undo';
 import { setArchived } from '@/db/commands/vehicles';
 import { expensePage } from '@/db/reads/expenses';
 import { costsBy, costsByMonth, totalCost } from '@/db/reads/totals';
 import { rowById } from '@/db/rows';
 import { barsOf } from '@/domain/costs/period';
-import { occurrencesOf } from '@/domain/costs/recurring';
+import { occurrencesOf, withPriceFrom } from '@/domain/costs/recurring';
 import { atHour } from '@/domain/measures/calendar';
 import { residualValue } from '@/domain/vehicles/residualValue';
 import { trendFigures } from '@/features/statistics/trendFigures';
@@ -31,9 +34,9 @@ test('fill-ups and jobs make linked expenses that follow their source', async ()
   expect(await log.read(costsByMonth, { category: 'fuel' })).toEqual({ '2025-02': 7100 });
   expect(await log.read(costsByMonth, { category: 'maintenance' })).toEqual({ '2025-01': 19_000 });
 
-  const removed = await log.run(deleteJob, repair.id);
+  const undo = await log.run(deleteEntry, 'job', repair.id);
   expect(await amounts(log)).toEqual([7100]);
-  await log.run((tx) => tx.putBack(removed));
+  await log.run(undo);
   expect(await amounts(log)).toEqual([19_000, 7100]);
 });
 
@@ -41,7 +44,7 @@ describe('a recurring expense', () => {
   async function started(fields) {
     const log = await withOneCar();
     const series = aSeries(log.car, fields);
-    await log.run(startSeries, series);
+    await log.store({ series: [series] });
     const later = (day) => {
       log.clock.now = atHour(day).getTime();
       return log.run(catchUpSeries);
@@ -81,7 +84,7 @@ describe('a recurring expense', () => {
   test('takes a new price from one occurrence on', async () => {
     const log = await started({ startDate: '2025-09-01' });
     await log.run(saveExpense, { ...(await listed(log))[2], note: 'Edited' });
-    await log.run(changePriceFrom, log.series.id, 1, 5500);
+    await log.run(saveSeries, withPriceFrom(log.series, 1, 5500));
     await log.later('2025-12-01');
     expect(await amounts(log)).toEqual([5000, 5500, 5500, 5500]);
   });
@@ -89,9 +92,9 @@ describe('a recurring expense', () => {
   test('can be stopped at an occurrence, with an undo', async () => {
     const log = await started({ startDate: '2025-09-01' });
     await log.run(saveExpense, { ...(await listed(log))[2], amount: 1 });
-    const removed = await log.run(stopSeriesAt, log.series.id, 1);
+    const undo = await log.run((tx) => undoable(tx, () => stopSeriesAt(tx, log.series.id, 1)));
     expect(await amounts(log)).toEqual([5000]);
-    await log.run((tx) => tx.putBack(removed));
+    await log.run(undo);
     expect(await amounts(log)).toEqual([5000, 5000, 1]);
   });
 

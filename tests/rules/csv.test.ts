@@ -28,7 +28,7 @@ const RECORDS = {
     aJob(clio, { type, cost: index * 100_050 || null, garage: 'Müller', note: NOTES[index + 2] }),
   ),
   expense: COST_CATEGORIES.map((category, index) =>
-    anExpense(twin, { category, amount: 123_400 + index, note: NOTES[index] }),
+    anExpense(twin, { category, amount: 123_400 + index, note: NOTES[index % NOTES.length] }),
   ),
   reading: [aReading(clio, { date: '2025-04-01', odometer: 12_345_678 })],
 };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { catchUpSeries } from '@/db/commands/expenses';
+import { catchUpSeries } from '@/db/commands/series';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { widgetFacts } from '@/db/reads/widgets';

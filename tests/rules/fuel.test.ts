@@ -1,5 +1,6 @@
 import { answerMissedFill, saveFill } from '@/db/commands/fills';
-import { fillPage, fuelSummaries } from '@/db/reads/fills';
+import { fillPage } from '@/db/reads/fills';
+import { fuelSummaries } from '@/db/reads/fuelSummaries';
 import { totalCost } from '@/db/reads/totals';
 import { fuelUseByMonth } from '@/db/reads/trends';
 import { tankOf } from '@/domain/fuel/tanks';

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { fuelSummaries } from '@/db/reads/fills';
+import { fuelSummaries } from '@/db/reads/fuelSummaries';
 import { tankOf } from '@/domain/fuel/tanks';
 import { roundTo } from '@/domain/input/typedNumber';
 import { economyOf, fromMetres, fromThousandths } from '@/domain/measures/units';

@@ -34,7 +34,7 @@ test('a write that fails leaves nothing behind, and the next one works', async (
   const log = await withOneCar();
   const failing = log.run(async (tx) => {
     await tx.put('fill', [aFill(log.car)]);
-    await tx.put('expense', [anExpense(log.car, { amount: -1 })]);
+    await tx.put('expense', [anExpense(log.car, { amount: 0 })]);
   });
   const next = log.run(saveFill, aFill(log.car));
   expect(await refusalOf(failing)).toEqual({ code: 'invalid' });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { missingPumpFigure, pumpFiguresAgree } from '@/domain/fuel/pumpFigures';
-import { InputReader, keepingUntouched } from '@/domain/input/inputReader';
+import { InputReader } from '@/domain/input/inputReader';
 import {
   economyOf,
   fromMetres,
@@ -12,6 +12,7 @@ import {
   toThousandths,
   unitsOfRegion,
 } from '@/domain/measures/units';
+import { changedFields } from '@/domain/records/changedFields';
 
 const reading = (typed, read) => {
   const input = new InputReader({ typed }, '2025-06-01');
@@ -112,10 +113,7 @@ test('what was typed reads back as typed, in every unit', () => {
 
 test('saving a value that was only shown in another unit does not move it', () => {
   const shown = { quantity: 40_001, odometer: 1000 };
-  expect(keepingUntouched({ quantity: 40_000, odometer: 1000 }, shown, { ...shown, odometer: 2000 })).toEqual({
-    quantity: 40_000,
-    odometer: 2000,
-  });
+  expect(changedFields(shown, { ...shown, odometer: 2000 })).toEqual({ odometer: 2000 });
 });
 
 test('text and dates are held to their limits', () => {

@@ -7,7 +7,7 @@ import { markedReadings } from '@/db/reads/readings';
 import { openReminders } from '@/db/reads/reminders';
 import { rowById } from '@/db/rows';
 import { plusDays } from '@/domain/measures/calendar';
-import { isUnlikelyJump, readingsOutOfOrder } from '@/domain/vehicles/odometer';
+import { readingsOutOfOrder, unlikelyJump } from '@/domain/vehicles/odometer';
 
 import { refusalOf, withOneCar } from '../support/oneCar';
 import { aFill, aJob, aReading, aReminder, km } from '../support/records';
@@ -113,8 +113,17 @@ test('the marks are the fewest that leave the rest in order', () => {
 });
 
 test('an extra digit is an unlikely jump, a long trip is not', () => {
-  expect([
-    isUnlikelyJump(at('2025-01-01', 29_600), at('2025-01-14', 302_250)),
-    isUnlikelyJump(at('2025-01-01', 29_600), at('2025-01-02', 31_000)),
-  ]).toEqual([true, false]);
+  const around = { earlier: at('2025-01-01', 29_600), sameDay: null, later: null, floor: at('2020-01-01', 0) };
+  expect([unlikelyJump(at('2025-01-14', 302_250), around), unlikelyJump(at('2025-01-02', 31_000), around)]).toEqual([
+    km(272_650),
+    null,
+  ]);
+});
+
+test('so is one in a first entry from before the vehicle was added', () => {
+  const around = { earlier: null, sameDay: null, later: null, floor: at('2025-01-04', 50_000) };
+  expect([unlikelyJump(at('2025-01-01', 495_000), around), unlikelyJump(at('2025-01-01', 49_500), around)]).toEqual([
+    km(445_000),
+    null,
+  ]);
 });

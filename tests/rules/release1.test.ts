@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { saveFill } from '@/db/commands/fills';
-import { fuelSummaries } from '@/db/reads/fills';
+import { fuelSummaries } from '@/db/reads/fuelSummaries';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
 import { recordTables, versions } from '@/db/schema';
-import { recordSchemas } from '@/domain/records/kinds';
+import { recordSchemas } from '@/domain/records/schemas';
 
 import { openTestLog } from '../support/logbook';
 import { aFill, km } from '../support/records';

@@ -1,6 +1,6 @@
-import { saveExpense, startSeries } from '@/db/commands/expenses';
+import { saveExpense } from '@/db/commands/expenses';
 import { saveJob } from '@/db/commands/jobs';
-import { occurrenceFor } from '@/db/reads/expenses';
+import { occurrenceFor } from '@/db/reads/reminderBills';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
 import { toMetres } from '@/domain/measures/units';
 import { drivingPaceOf, outlookOf } from '@/domain/reminders/reminderOutlook';
@@ -111,7 +111,7 @@ describe('marking done', () => {
 
   test('a reminder with a successor is done, even if an older edit of it wins', async () => {
     const log = await overdue({ type: 'tax' });
-    await log.run(saveExpense, anExpense(log.car, { date: today }), { completes: log.reminder.id });
+    await log.run(saveExpense, anExpense(log.car, { date: today }), { completes: [log.reminder.id] });
     await log.store({ reminder: [log.reminder] });
     const [successor, ...others] = await log.open();
     expect([successor.lastDoneDate, others]).toEqual([today, []]);
@@ -121,13 +121,13 @@ describe('marking done', () => {
 
   test('insurance marked done early takes the payment that its series is about to make', async () => {
     const log = await overdue({ type: 'insurance', dueDate: '2025-12-05', lastDoneDate: '2024-12-05' });
-    await log.run(startSeries, aSeries(log.car, { repeat: 'yearly', startDate: '2024-12-05' }));
+    await log.store({ series: [aSeries(log.car, { repeat: 'yearly', startDate: '2024-12-05' })] });
     expect(await log.read(occurrenceFor, log.reminder)).toMatchObject({ date: '2025-12-05', amount: 5000 });
   });
 
   test('insurance takes the payment that its series has made', async () => {
     const log = await overdue({ type: 'insurance' });
-    await log.run(startSeries, aSeries(log.car, { repeat: 'yearly', startDate: '2024-10-01' }));
+    await log.store({ series: [aSeries(log.car, { repeat: 'yearly', startDate: '2024-10-01' })] });
     expect(await log.read(occurrenceFor, log.reminder)).toMatchObject({ date: '2025-10-01' });
     expect(
       await log.read(occurrenceFor, { ...log.reminder, lastDoneDate: '2025-10-01', dueDate: '2026-10-01' }),

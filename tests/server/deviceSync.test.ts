@@ -3,8 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SessionOver } from '@/api/signedIn';
 import { pinCurrency } from '@/db/commands/vehicles';
 import { outboxCounts } from '@/db/outbox';
-import { RECORD_KINDS, recordTables } from '@/db/schema';
-import { recordSchemas } from '@/domain/records/kinds';
+import { recordTables } from '@/db/schema';
+import { RECORD_KINDS, recordSchemas } from '@/domain/records/schemas';
 import { startSync } from '@/sync/engine';
 import { downloadFile } from '@/sync/files';
 import { RepeatingTask } from '@/sync/RepeatingTask';
@@ -85,7 +85,7 @@ it("keeps the account's currency and the longer entitlement at sign-in", async (
 it.each([408, 429, 500, 503, null])('keeps the outbox queued after %s', async (status) => {
   phone.network = failing('/sync/push', status ? answerOf(status) : noAnswer());
   await expect(phone.sync()).rejects.toThrow();
-  expect(await backlog(phone)).toEqual({ queued: 1, refused: 0 });
+  expect(await backlog(phone)).toEqual({ queued: 1, refused: 0, needNewerServer: 0 });
 });
 
 it('marks only the refused record as failed, keeps it, and sends it on Retry', async () => {
@@ -125,7 +125,7 @@ it('refreshes once for all waiting requests, and is signed out only by a refusal
   const status = startEngine(phone);
   await engine.syncNow();
   expect(new Set(status.endings)).toEqual(new Set(['sessionOver']));
-  expect(await backlog(phone)).toEqual({ queued: 1, refused: 0 });
+  expect(await backlog(phone)).toEqual({ queued: 1, refused: 0, needNewerServer: 0 });
 });
 
 it("hears of a deleted account only on the server's word", async () => {

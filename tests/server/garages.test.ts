@@ -8,7 +8,7 @@ import pg from 'pg';
 
 import { favouriteOf, NEARBY_METRES } from '@/domain/garages/garages';
 import { metresBetween } from '@/domain/garages/geo';
-import { recordSchemas } from '@/domain/records/kinds';
+import { recordSchemas } from '@/domain/records/schemas';
 
 import { buildServer } from '../../server/app';
 import { openServerDb } from '../../server/database';

@@ -3,11 +3,12 @@ import { createHash } from 'node:crypto';
 import { getTableName } from 'drizzle-orm';
 
 import { RequestFailure } from '@/api/client';
-import { catchUpSeries, changePriceFrom } from '@/db/commands/expenses';
 import { completeReminder } from '@/db/commands/reminders';
+import { catchUpSeries, saveSeries } from '@/db/commands/series';
 import { queuedEnvelopes } from '@/db/outbox';
 import { rowById } from '@/db/rows';
 import { recordTables } from '@/db/schema';
+import { withPriceFrom } from '@/domain/costs/recurring';
 import { plusDays } from '@/domain/measures/calendar';
 import { derivedId } from '@/domain/records/ids';
 import { successorId } from '@/domain/reminders/reminderSchedule';
@@ -60,7 +61,10 @@ function randomEdit({ below, pick, newId }, device) {
     () => change('expense', { amount: 1 + below(9999) }),
     () => change('reminder', { title: `Task ${below(999)}` }),
     () => remove(pick(['fill', 'job', 'expense', 'reminder'])),
-    () => on('series', (tx, { id }) => changePriceFrom(tx, id, below(4), 1 + below(9999))),
+    () =>
+      on('series', async (tx, { id }) =>
+        saveSeries(tx, withPriceFrom(await rowById(tx.db, 'series', id), below(4), 1 + below(9999))),
+      ),
     () =>
       on(
         'reminders',

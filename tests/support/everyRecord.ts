@@ -4,7 +4,10 @@ import { occurrenceOf } from '@/domain/costs/recurring';
 import { SINGLETON_IDS } from '@/domain/records/ids';
 import { successorOf } from '@/domain/reminders/reminderSchedule';
 
+import { maintenanceRecords } from './maintenanceRecords';
+import { planningRecords } from './planningRecords';
 import { aFill, aJob, anExpense, aReading, aReminder, aSeries, aVehicle, km, premium } from './records';
+import { rentalRecords } from './rentalRecords';
 
 export const INVOICE = new TextEncoder().encode('%PDF-1.4\n% An invented invoice\n%%EOF\n');
 
@@ -25,7 +28,7 @@ export function everyRecord() {
     allowance: null,
   };
   const zones = [{ zone: 'front', condition: 'scratch', note: '', photoId: fileId }];
-  return {
+  const core = {
     vehicle: [car],
     fill: [aFill(car, { odometer: km(500) }), aFill(car, { date: '2025-01-20', odometer: km(1000), note: 'Zoë' })],
     job: [job],
@@ -86,4 +89,7 @@ export function everyRecord() {
     lessor: [{ id: SINGLETON_IDS.lessor, name: 'Lessor', address: '', terms: 'No smoking' }],
     entitlement: [premium()],
   };
+  for (const more of [maintenanceRecords, rentalRecords, planningRecords])
+    for (const [kind, list] of Object.entries(more(core))) core[kind] = [...(core[kind] ?? []), ...list];
+  return core;
 }

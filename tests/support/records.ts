@@ -26,6 +26,10 @@ export const aVehicle = (fields = {}) => ({
   photoId: null,
   archived: false,
   sample: false,
+  vin: '',
+  notes: '',
+  borrowed: null,
+  sale: null,
   ...fields,
 });
 
@@ -38,6 +42,8 @@ export const aFill = (vehicle, fields = {}) => ({
   quantity: litres(40),
   total: 7000,
   unitPrice: null,
+  workedOut: null,
+  foreign: null,
   fullTank: true,
   missedBefore: false,
   confirmed: false,
@@ -54,6 +60,7 @@ export const aJob = (vehicle, fields = {}) => ({
   cost: null,
   garage: '',
   garageId: null,
+  foreign: null,
   note: '',
   ...fields,
 });
@@ -67,6 +74,8 @@ export const anExpense = (vehicle, fields = {}) => ({
   note: '',
   seriesId: null,
   period: null,
+  generated: null,
+  foreign: null,
   ...fields,
 });
 
@@ -79,6 +88,7 @@ export const aSeries = (vehicle, fields = {}) => ({
   startDate: '2025-01-01',
   endDate: null,
   prices: [{ fromPeriod: 0, amount: 5000 }],
+  interrupted: null,
   ...fields,
 });
 

@@ -1,10 +1,12 @@
-import type { Removed, Transaction } from '@/db/transaction';
+import type { Undo } from '@/db/commands/undo';
+import type { Transaction } from '@/db/transaction';
 import { Refusal } from '@/domain/records/refusal';
 import { failureText } from '@/i18n/failureText';
-import { showToastMessage } from '@/providers/ToastHost';
 import { writeLog } from '@/store/profile/currentProfile';
 import { currentFormat, isAllowedNow } from '@/store/selectors';
 
+import { leaveScreen } from '../layout/leaveScreen';
+import { showToastMessage } from '../overlay/toast';
 import { ensurePremium } from './premiumOffer';
 
 /** When the write path asks for Premium, offers it and then carries on. */
@@ -32,11 +34,26 @@ export async function tryAction<T>(action: () => Promise<T>): Promise<T | undefi
 export const tryWrite = async (work: (tx: Transaction) => PromiseLike<unknown>) =>
   (await tryAction(() => writeLog(work).then(() => true))) ?? false;
 
-export async function deleteWithUndo(work: (tx: Transaction) => Promise<Removed | Removed[]>) {
-  const { t } = currentFormat();
-  const removed = await tryAction(() => writeLog(work));
-  if (!removed) return false;
-  const undo = () => void tryWrite((tx) => tx.putBack([removed].flat()));
-  showToastMessage(t('common.deleted'), { action: { label: t('common.undo'), onPress: undo } });
-  return true;
+/** A toast, with Undo if there is a way back. */
+export function showDone(text: string, undo?: Undo | null) {
+  showToastMessage(
+    text,
+    undo ? { action: { label: currentFormat().t('common.undo'), onPress: () => tryWrite(undo) } } : {},
+  );
 }
+
+/** Closes a form that has been saved. */
+export function leaveWithMessage(text: string, undo?: Undo | null) {
+  leaveScreen();
+  showDone(text, undo);
+}
+
+/** Answers whether it was written. */
+export async function writeWithUndo(text: string, work: (tx: Transaction) => Promise<Undo>) {
+  const undo = await tryAction(() => writeLog(work));
+  if (undo) showDone(text, undo);
+  return !!undo;
+}
+
+export const deleteWithUndo = (work: (tx: Transaction) => Promise<Undo>) =>
+  writeWithUndo(currentFormat().t('common.deleted'), work);

@@ -29,7 +29,7 @@ export function ActionButton({ label, onPress, look = 'main', icon, busy, disabl
   const palette = usePalette();
   return (
     <TouchTarget
-      onPress={busy ? undefined : () => onPress()}
+      onPress={busy ? undefined : onPress}
       disabled={disabled}
       aria-busy={busy}
       className={clsx('flex-row items-center justify-center gap-2 rounded-lg px-4 py-2', box, className)}

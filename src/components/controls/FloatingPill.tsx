@@ -10,7 +10,7 @@ export function FloatingPill({ label, onPress }: ButtonProps) {
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 bottom-4 items-center">
       <TouchTarget
-        onPress={() => onPress()}
+        onPress={onPress}
         className="min-h-12 max-w-full flex-row items-center gap-2 rounded-full bg-accent px-6 py-3 shadow-md"
       >
         <AppIcon name="add" tone="on-accent" />

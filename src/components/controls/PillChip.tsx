@@ -33,7 +33,7 @@ export function PillChip({
       role={checked === undefined ? 'button' : 'radio'}
       aria-checked={checked}
       aria-label={accessibleName}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx('min-w-11 max-w-full justify-center', className)}
     >
       <View

@@ -29,7 +29,7 @@ export function NoticeBox({ text, mood = 'due', icon = 'alert-circle-outline', a
         </AppText>
       </View>
       {actions.map(({ label, onPress }) => (
-        <TouchTarget key={label} onPress={() => onPress()} className="min-w-11 max-w-full justify-center">
+        <TouchTarget key={label} onPress={onPress} className="min-w-11 max-w-full justify-center">
           <AppText size="small" weight="heavy" tone={mood}>
             {label}
           </AppText>

@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useStored } from '@/store/appStore';
-import { type FileRef, fileUri } from '@/store/profile/storedFiles';
+import { fileUri, type NamedFile } from '@/store/profile/storedFiles';
 
 /** Undefined while it is looked up or fetched; null if it can't be had. */
-export function useFileUri({ id, fileType }: FileRef) {
+export function useFileUri({ id, fileType }: NamedFile) {
   const [found, setFound] = useState<{ id: string; uri: string | null }>();
   // Another device may still have been uploading it, so each sync tries a missing file again.
   const retry = useStored((state) => found?.uri === null && state.sync.syncedAt);
@@ -17,7 +17,7 @@ export function useFileUri({ id, fileType }: FileRef) {
   return found?.id === id ? found.uri : undefined;
 }
 
-type Props = { file: FileRef; label?: string; fit?: 'cover' | 'contain'; standIn?: ReactNode };
+type Props = { file: NamedFile; label?: string; fit?: 'cover' | 'contain'; standIn?: ReactNode };
 
 /** Fills its parent. */
 export function StoredImage({ file, label = '', fit = 'cover', standIn }: Props) {

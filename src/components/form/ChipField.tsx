@@ -14,6 +14,7 @@ export function ChipField<Values extends FieldValues, T>({
 }: ChoiceFieldProps<Values, T>) {
   const { field, fieldState } = useController({ control, name });
   const pick = (value: T) => {
+    if (value === field.value) return;
     field.onChange(value);
     onPicked?.(value);
   };

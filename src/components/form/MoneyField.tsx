@@ -5,6 +5,10 @@ import { useFormat } from '@/store/selectors';
 import { NumberField } from './NumberField';
 import type { TextFieldProps } from './TextField';
 
-export function MoneyField<Values extends FieldValues>(props: TextFieldProps<Values>) {
-  return <NumberField suffix={useFormat().currencySymbol()} {...props} />;
+export function MoneyField<Values extends FieldValues>({
+  currency,
+  ...props
+}: TextFieldProps<Values> & { currency?: string }) {
+  const symbol = useFormat().currencySymbol();
+  return <NumberField suffix={currency || symbol} {...props} />;
 }

@@ -22,7 +22,7 @@ export function SheetField<Values extends FieldValues, T>({
   const { field, fieldState } = useController({ control, name });
   const pick = async () => {
     const picked = await askChoice<T>(frame.label, options, { value: field.value });
-    if (!picked) return;
+    if (!picked || picked.value === field.value) return;
     field.onChange(picked.value);
     onPicked?.(picked.value);
   };

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useFormat } from '@/store/selectors';
 
+import { endTapGuard } from '../controls/tapGuard';
 import { AppText, TABULAR } from '../display/AppText';
 import { usePalette } from '../theme/useScheme';
 import { type FieldFrame, FieldRow } from './FieldRow';
@@ -19,6 +20,8 @@ export type TextFieldProps<Values extends FieldValues> = BoundField<Values> &
     suffix?: ReactNode;
     /** What the return key does in place of moving on. */
     onDone?: () => void;
+    /** After the user has changed the text. */
+    onTyped?: (text: string) => void;
   };
 
 export function TextField<Values extends FieldValues>({
@@ -30,6 +33,7 @@ export function TextField<Values extends FieldValues>({
   optional,
   suffix,
   onDone,
+  onTyped,
   ...input
 }: TextFieldProps<Values>) {
   const { t } = useFormat();
@@ -66,7 +70,11 @@ export function TextField<Values extends FieldValues>({
           {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
           accessibilityHint={error?.message ?? hint}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            endTapGuard();
+            onChange(text);
+            onTyped?.(text);
+          }}
           placeholder={optional ? t('common.optional') : undefined}
           placeholderTextColor={usePalette().muted}
           autoComplete="off"

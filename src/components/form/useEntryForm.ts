@@ -1,39 +1,39 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import {
+  type Control,
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Path,
   type PathValue,
   useForm,
   useFormState,
 } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 
-import { InputReader, keepingUntouched } from '@/domain/input/inputReader';
+import { InputReader } from '@/domain/input/inputReader';
 import { dayOf } from '@/domain/measures/calendar';
-import { recordSchemas } from '@/domain/records/kinds';
 import { Refusal, type RefusalReason } from '@/domain/records/refusal';
-import { failureText, inputFaultText } from '@/i18n/failureText';
+import { recordSchemas } from '@/domain/records/schemas';
+import { inputFaultText } from '@/i18n/failureText';
 import { hapticFeedback } from '@/lib/device/haptics';
-import { savingScreens } from '@/store/queries/screenPresence';
+import { isSaving, setSaving } from '@/store/queries/screenPresence';
 import { currentFormat } from '@/store/selectors';
 
 import { withPremiumOffer } from '../actions/tryAction';
 import { leaveScreen } from '../layout/leaveScreen';
 import { useLeaveGuard } from './useLeaveGuard';
+import { type FieldMessage, useSubmission } from './useSubmission';
 
-// Most saves are over before a spinner could be seen.
-const SPINNER_DELAY_MS = 200;
+// After the form has been drawn.
+const WARM_UP_MS = 200;
 
-type FieldMessage<Values> = { name: Path<Values>; message: string; type?: string };
-
-type Options<Values extends FieldValues, Entry, Saved> = {
+export type EntryFormOptions<Values extends FieldValues, Entry, Saved> = {
   defaults: Values;
   /** Its result is used only if the reader found no fault. */
   read: (input: InputReader<Values>) => Entry;
-  /** The record being edited. What the user didn't change stays exactly as stored. */
-  saved?: object | null;
+  /** Asks the user before saving. It answers with the entry to save, or null to keep editing. */
+  confirm?: (entry: Entry, values: Values) => Promise<Entry | null>;
   save: (entry: Entry, values: Values) => Promise<Saved>;
   /** Where to go once it is saved. The default is back. */
   onSaved?: (saved: Saved) => void;
@@ -43,79 +43,65 @@ type Options<Values extends FieldValues, Entry, Saved> = {
   guardsLeaving?: boolean;
 };
 
-export function useEntryForm<Values extends FieldValues, Entry, Saved>(options: Options<Values, Entry, Saved>) {
-  const { defaults, read, saved: stored, save, onSaved = leaveScreen, placeRefusal, guardsLeaving = true } = options;
-  const { control, getValues, setValue, setError, clearErrors, subscribe } = useForm<Values>({
+/** A form that is read through an `InputReader`. One that adds or edits a single record uses `useRecordForm`. */
+export function useEntryForm<Values extends FieldValues, Entry, Saved>(
+  options: EntryFormOptions<Values, Entry, Saved>,
+) {
+  const { defaults, read, confirm, save, onSaved = leaveScreen, placeRefusal, guardsLeaving = true } = options;
+  const form = useForm<Values, unknown, Entry>({
     defaultValues: defaults as DefaultValues<Values>,
+    resolver(values) {
+      const input = new InputReader(values, dayOf(Date.now()));
+      const entry = read(input);
+      const errors = [...input.faults].map(([name, fault]) => [
+        name,
+        { type: fault.code, message: inputFaultText(currentFormat(), fault) },
+      ]);
+      return errors.length > 0
+        ? { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> }
+        : { values: entry, errors: {} };
+    },
   });
+  const { control, getValues, setValue, subscribe } = form;
   const { isDirty } = useFormState({ control });
   const release = useLeaveGuard(guardsLeaving && isDirty);
-  const [status, setStatus] = useState({ busy: false, rejected: false, failure: null as string | null });
   const { key } = useRoute();
-  const spinner = useRef<ReturnType<typeof setTimeout>>(undefined);
-
   useEffect(() => {
     // The schemas load while the user types, not when they save.
-    const warmUp = setTimeout(() => recordSchemas.fill.safeParse({}), SPINNER_DELAY_MS);
+    const warmUp = setTimeout(() => recordSchemas.fill.safeParse({}), WARM_UP_MS);
     return () => {
       clearTimeout(warmUp);
-      clearTimeout(spinner.current);
-      savingScreens.delete(key);
+      setSaving(key, false);
     };
   }, [key]);
 
-  function reject(messages: FieldMessage<Values>[], failure: string | null = null) {
-    messages.forEach(({ name, ...error }, index) => setError(name, error, { shouldFocus: index === 0 }));
-    AccessibilityInfo.announceForAccessibility(failure ?? messages[0]?.message ?? '');
-    hapticFeedback('Error');
-    savingScreens.delete(key);
-    clearTimeout(spinner.current);
-    setStatus({ busy: false, rejected: true, failure });
-  }
-
-  function finish(saved: Saved) {
+  async function send(entered: Entry) {
+    // The form can still be tapped while it closes.
+    if (isSaving(key)) return;
+    const entry = confirm ? await confirm(entered, getValues()) : entered;
+    if (!entry) return;
+    setSaving(key, true);
+    const saved = await withPremiumOffer(() => save(entry, getValues())).catch((error: unknown) => {
+      setSaving(key, false);
+      throw error;
+    });
     hapticFeedback('Success');
     release();
     onSaved(saved);
   }
 
-  function submit() {
-    // State would change too late for the second tap of a double tap.
-    if (savingScreens.has(key)) return;
-    savingScreens.add(key);
-    if (status.rejected) clearErrors();
-    const values = getValues();
-    const today = dayOf(Date.now());
-    const input = new InputReader(values, today);
-    const entry = stored ? keepingUntouched(stored, read(new InputReader(defaults, today)), read(input)) : read(input);
-    const faults = [...input.faults].map(([name, fault]) => ({
-      name: name as Path<Values>,
-      message: inputFaultText(currentFormat(), fault),
-    }));
-    if (faults.length > 0) return reject(faults);
-
-    spinner.current = setTimeout(() => setStatus({ busy: true, rejected: false, failure: null }), SPINNER_DELAY_MS);
-    void withPremiumOffer(() => save(entry, values)).then(finish, (error: unknown) => {
-      const placed = error instanceof Refusal && placeRefusal?.(error.reason, values);
-      if (placed) reject([placed]);
-      else reject([], failureText(currentFormat(), error));
-    });
-  }
-
   return {
-    ...status,
-    control,
+    ...useSubmission(form, send, (error) => error instanceof Refusal && placeRefusal?.(error.reason, getValues())),
+    // The fields need not know what the form is read into.
+    control: control as unknown as Control<Values>,
     getValues,
     subscribe,
-    submit,
-    /** True from the tap on Save until it fails. */
-    isSaving: () => savingScreens.has(key),
+    /** True from the start of the save until it fails. */
+    isSaving: () => isSaving(key),
     /** Lets the screen be left without the question, as after a delete. */
     release,
-    set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {
-      clearErrors(name);
-      setValue(name, value, { shouldDirty: true });
-    },
+    set: <Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) =>
+      setValue(name, value, { shouldDirty: true }),
   };
 }
 

@@ -12,7 +12,7 @@ export function SectionHeading({ title, onPress }: { title: string; onPress?: ()
   );
   if (!onPress) return <View className="px-4 pb-2 pt-4">{heading}</View>;
   return (
-    <TouchTarget onPress={() => onPress()} className="flex-row items-center justify-between px-4 pb-1 pt-3">
+    <TouchTarget onPress={onPress} className="flex-row items-center justify-between px-4 pb-1 pt-3">
       {heading}
       <AppIcon name="chevron-forward" />
     </TouchTarget>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '@/store/selectors';
 
+import type { ButtonProps } from '../controls/ActionButton';
 import { IconButton } from '../controls/IconButton';
 import { TouchTarget } from '../controls/TouchTarget';
 import type { IconName } from '../display/AppIcon';
@@ -17,6 +18,8 @@ type EntryProps = {
   /** At the right: an amount, or a tag. */
   figure?: ReactNode;
   subFigure?: string;
+  /** Makes the figures a control of their own. */
+  figureAction?: ButtonProps | false;
   /** Below the row's text, such as a tag or a meter. */
   children?: ReactNode;
   onPress?: () => void;
@@ -30,12 +33,33 @@ const LONG_WORD = /[^\s\d]{13}/;
 const LONGEST_WHOLE_DETAIL = 140;
 
 /** One record in a list. */
-export function EntryRow({ title, detail, icon, figure, subFigure, children, onPress, onMenu, lined }: EntryProps) {
+export function EntryRow({
+  title,
+  detail,
+  icon,
+  figure,
+  subFigure,
+  figureAction,
+  children,
+  onPress,
+  onMenu,
+  lined,
+}: EntryProps) {
   const { t } = useFormat();
   const Body = onPress ? TouchTarget : View;
+  const figures = (
+    <>
+      {typeof figure === 'string' ? <AppText weight="heavy">{figure}</AppText> : figure}
+      {subFigure && (
+        <AppText size="caption" weight="strong" tone="accent">
+          {subFigure}
+        </AppText>
+      )}
+    </>
+  );
   return (
     <View className={clsx('mx-4 flex-row items-center', lined && 'border-b border-line')}>
-      <Body onPress={onPress && (() => onPress())} className="flex-1 flex-row items-center gap-3 py-2.5">
+      <Body onPress={onPress} className="flex-1 flex-row items-center gap-3 py-2.5">
         {icon && <IconCircle icon={icon} />}
         <View className="flex-1 gap-1.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -51,18 +75,20 @@ export function EntryRow({ title, detail, icon, figure, subFigure, children, onP
                 </AppText>
               )}
             </View>
-            <View className="max-w-full items-end">
-              {typeof figure === 'string' ? <AppText weight="heavy">{figure}</AppText> : figure}
-              {subFigure && (
-                <AppText size="caption" weight="strong" tone="accent">
-                  {subFigure}
-                </AppText>
-              )}
-            </View>
+            {!figureAction && <View className="max-w-full items-end">{figures}</View>}
           </View>
           {children}
         </View>
       </Body>
+      {figureAction && (
+        <TouchTarget
+          aria-label={figureAction.label}
+          onPress={figureAction.onPress}
+          className="min-w-11 max-w-[45%] items-end justify-center self-stretch pl-3"
+        >
+          {figures}
+        </TouchTarget>
+      )}
       {onMenu && (
         <View className="-mr-3">
           <IconButton

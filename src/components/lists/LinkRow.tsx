@@ -10,7 +10,7 @@ type LinkProps = { label: string; onPress: () => void; icon?: IconName; value?: 
 export function LinkRow({ label, onPress, icon, value, tone = 'ink' }: LinkProps) {
   return (
     <TouchTarget
-      onPress={() => onPress()}
+      onPress={onPress}
       className="mx-4 min-h-[3.75rem] flex-row items-center gap-3 border-b border-line py-3"
     >
       {icon && <AppIcon name={icon} size={22} tone={tone === 'ink' ? 'muted' : tone} />}

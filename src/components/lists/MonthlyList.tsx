@@ -7,20 +7,16 @@ import { type ListProps, PagedList } from './PagedList';
 /** Rows, newest first, under their month and its subtotal. */
 export function MonthlyList<T extends { id: string; date: Day }>({
   totals,
-  row,
   ...list
 }: ListProps<T> & { totals?: Record<Month, number> }) {
   const format = useFormat();
-  const rowUnderMonth = (item: T, index: number) => {
-    const month = monthOf(item.date);
+  const heading = ({ date }: T, previous?: T) => {
+    const month = monthOf(date);
     return (
-      <>
-        {!list.items?.[index - 1]?.date.startsWith(month) && (
-          <GroupHeading title={format.month(month)} total={totals && format.money(totals[month] ?? 0)} />
-        )}
-        {row(item, index)}
-      </>
+      !previous?.date.startsWith(month) && (
+        <GroupHeading title={format.month(month)} total={totals && format.money(totals[month] ?? 0)} />
+      )
     );
   };
-  return <PagedList {...list} row={rowUnderMonth} />;
+  return <PagedList {...list} heading={heading} />;
 }

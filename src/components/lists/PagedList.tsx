@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
 const FIRST_PAGE = 24;
@@ -15,19 +16,44 @@ export function usePaging(): Paging {
 export type ListProps<T> = {
   /** Undefined while loading. */
   items: T[] | undefined;
-  row: (item: T, index: number) => ReactNode;
+  row: (item: T) => ReactNode;
+  /** Above a row, such as the name of the group that it opens. */
+  heading?: (item: T, previous: T | undefined) => ReactNode;
   empty: ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
   paging?: Paging;
 };
 
-export function PagedList<T extends { id: string }>({ items, row, empty, header, footer, paging }: ListProps<T>) {
+type RowProps<T> = { item: T; row: (item: T) => ReactNode };
+
+// A new entry shifts the others down, and the cache then gives equal copies of them.
+const ListItem = memo(
+  function ListItem<T>({ item, row }: RowProps<T>) {
+    return row(item);
+  },
+  (last, next) => last.row === next.row && dequal(last.item, next.item),
+) as <T>(props: RowProps<T>) => ReactNode;
+
+export function PagedList<T extends { id: string }>({
+  items,
+  row,
+  heading,
+  empty,
+  header,
+  footer,
+  paging,
+}: ListProps<T>) {
   return (
     <FlatList
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <>{row(item, index)}</>}
+      renderItem={({ item, index }) => (
+        <>
+          {heading?.(item, items?.[index - 1])}
+          <ListItem item={item} row={row} />
+        </>
+      )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={items ? empty : null}

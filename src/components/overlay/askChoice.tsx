@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { searchText } from '@/domain/input/searchText';
+import { matchesSearch } from '@/domain/input/searchText';
 import { useFormat } from '@/store/selectors';
 
 import type { Choice } from '../controls/ChipChoice';
@@ -26,7 +26,7 @@ function ChoiceList<T>({ title, options, current, onPick }: ListProps<T>) {
   const { t } = useFormat();
   const [query, setQuery] = useState('');
   const searchable = options.length > MOST_WITHOUT_SEARCH;
-  const matching = options.filter(({ label, detail = '' }) => searchText(label, detail).includes(searchText(query)));
+  const matching = options.filter(({ label, detail = '' }) => matchesSearch(query, label, detail));
 
   const renderItem = ({ item }: { item: Choice<T> }) => {
     const checked = current && item.value === current.value;

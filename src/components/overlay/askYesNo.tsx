@@ -38,6 +38,8 @@ function QuestionBody({ text, yes, no, destructive, answer }: Question & { answe
   );
 }
 
-export const askYesNo = async (question: Question) =>
-  (await showOverlay<boolean>('dialog', question.title, (answer) => <QuestionBody {...question} answer={answer} />)) ===
-  true;
+/** Null if it was dismissed without an answer. */
+export const askEitherOr = (question: Question) =>
+  showOverlay<boolean>('dialog', question.title, (answer) => <QuestionBody {...question} answer={answer} />);
+
+export const askYesNo = async (question: Question) => (await askEitherOr(question)) === true;

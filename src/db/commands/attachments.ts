@@ -1,6 +1,5 @@
-import type { AttachmentRecord } from '@/domain/records/kinds';
+import type { AttachmentRecord } from '@/domain/records/schemas';
 
-import { attachmentsOf } from '../reads/attachments';
 import type { Transaction } from '../transaction';
 
 /** A file that is on the device, and becomes an attachment when its owner is saved. */
@@ -25,9 +24,3 @@ export async function changeAttachments(
   );
   if (removedIds.length > 0) await tx.remove('attachment', removedIds);
 }
-
-export const removeAttachmentsOf = async (tx: Transaction, ownerId: string) =>
-  tx.remove(
-    'attachment',
-    (await attachmentsOf(tx.db, ownerId)).map(({ id }) => id),
-  );

@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/measures/calendar';
 import { Refusal } from '@/domain/records/refusal';
-import { odometerFault, type ReadingKind } from '@/domain/vehicles/odometer';
+import type { ReadingKind } from '@/domain/records/traits';
+import { odometerFault } from '@/domain/vehicles/odometer';
 
 import { readingsAround } from '../reads/readings';
 import { rowById } from '../rows';
@@ -24,7 +25,8 @@ export async function checkReading(
   const { id, vehicleId, date, odometer } = entry;
   const before = await rowById(tx.db, kind, id);
   checkNotFuture(tx, date, before?.date);
-  if (odometer === null || (before?.date === date && before.odometer === odometer)) return;
+  if (odometer === null || (before?.vehicleId === vehicleId && before.date === date && before.odometer === odometer))
+    return;
 
   const around = await readingsAround(tx.db, { vehicleId, from: date, to: date, without: id });
   const fault = around && odometerFault({ date, odometer }, around, { isNew: !before, earlierThatDay });

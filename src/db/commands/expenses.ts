@@ -1,86 +1,57 @@
-import { and, eq, gte, isNotNull, lte } from 'drizzle-orm';
+import { occurrenceOf, withPriceFrom } from '@/domain/costs/recurring';
+import { derivedId } from '@/domain/records/ids';
+import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
 
-import { endedBy, occurrenceOf, periodDate, withPriceFrom } from '@/domain/costs/recurring';
-import { plusDays } from '@/domain/measures/calendar';
-import type { ExpenseRecord, SeriesRecord } from '@/domain/records/kinds';
-
-import { rowById, versionsById } from '../rows';
-import { expenses, series } from '../schema';
-import type { Removed, Transaction } from '../transaction';
+import { rowById } from '../rows';
+import type { Transaction } from '../transaction';
+import type { FileChanges } from './attachments';
 import { checkNotFuture } from './checkReading';
-import { placeOnVehicle } from './placeOnVehicle';
-import { completeReminder, followCorrectedWork } from './reminders';
+import { putEntry } from './putEntry';
+import { completeReminder, followCorrectedWork, reopenRemindersDoneBy } from './reminders';
+import { saveSeries } from './series';
 
-type Completion = { completes?: string | null };
+type ExpenseOptions = {
+  files?: FileChanges;
+  /** The reminders that this bill completes. */
+  completes?: string[];
+  /** Makes it the first of a series. */
+  recurring?: Pick<SeriesRecord, 'repeat' | 'endDate'> | null;
+  /** Makes an occurrence's new amount its series' price. */
+  changesPrice?: boolean;
+};
 
-export async function saveExpense(tx: Transaction, entered: ExpenseRecord, { completes }: Completion = {}) {
-  checkNotFuture(tx, entered.date, (await rowById(tx.db, 'expense', entered.id))?.date);
-  const expense = await placeOnVehicle(tx, 'expense', entered);
-  await followCorrectedWork(tx, 'expense', expense);
-  await tx.put('expense', [expense]);
-  if (completes) await completeReminder(tx, completes, expense);
-}
-
-/** The series takes the place of the one-off expense that it may have been made from. */
-export async function startSeries(
-  tx: Transaction,
-  started: SeriesRecord,
-  { completes, replaces }: Completion & { replaces?: string } = {},
-) {
-  checkNotFuture(tx, started.startDate);
-  if (replaces) await tx.remove('expense', [replaces]);
+/** The expense keeps its id and gives the series one, so it stays one entry whatever another device does with it. */
+async function startSeries(tx: Transaction, first: ExpenseRecord, recurring: Pick<SeriesRecord, 'repeat' | 'endDate'>) {
+  const { vehicleId, category, note, date: startDate, amount } = first;
+  const id = derivedId(first.id, 'series');
+  const prices = [{ fromPeriod: 0, amount }];
+  const started: SeriesRecord = { id, vehicleId, category, note, startDate, prices, interrupted: null, ...recurring };
   await tx.put('series', [started]);
-  if (completes) await completeReminder(tx, completes, occurrenceOf(started, 0));
+  await tx.putTombstones('expense', [occurrenceOf(started, 0)]);
+  return started;
 }
 
-/** These no longer follow their series by themselves. */
-async function editedOccurrences(tx: Transaction, seriesId: string, fromPeriod: number) {
-  const rows = await tx.db
-    .select()
-    .from(expenses)
-    .where(and(isNotNull(expenses.seriesId), eq(expenses.seriesId, seriesId), gte(expenses.period, fromPeriod)));
-  const edited = await versionsById(
-    tx.db,
-    rows.map(({ id }) => id),
-  );
-  return rows.filter(({ id }) => edited.has(id));
-}
-
-export async function changePriceFrom(tx: Transaction, seriesId: string, period: number, amount: number) {
-  const current = await rowById(tx.db, 'series', seriesId);
-  if (!current) return;
-  await tx.put('series', [withPriceFrom(current, period, amount)]);
-  await tx.put(
-    'expense',
-    (await editedOccurrences(tx, seriesId, period)).map((expense) => ({ ...expense, amount })),
-  );
-}
-
-/** Returns what to put back for an undo. */
-export async function changeSeries(tx: Transaction, before: SeriesRecord, after: SeriesRecord): Promise<Removed[]> {
-  const pastEnd = (await editedOccurrences(tx, before.id, 0)).filter(
-    ({ period }) => after.endDate && periodDate(after, period ?? 0) > after.endDate,
-  );
-  await tx.put('series', [after]);
-  return [
-    { kind: 'series', records: [before] },
-    await tx.remove(
-      'expense',
-      pastEnd.map(({ id }) => id),
-    ),
-  ];
-}
-
-/** Deletes this occurrence and the later ones, and makes no more. */
-export async function stopSeriesAt(tx: Transaction, seriesId: string, period: number) {
-  const current = await rowById(tx.db, 'series', seriesId);
-  return current ? changeSeries(tx, current, endedBy(current, plusDays(periodDate(current, period), -1))) : [];
-}
-
-/** Makes the occurrences that have fallen due since the app last looked. */
-export async function catchUpSeries(tx: Transaction) {
-  for (const { id } of await tx.db.select({ id: series.id }).from(series).where(lte(series.nextDate, tx.today))) {
-    tx.touched.series.add(id);
-    tx.isVisible = true;
+export async function saveExpense(
+  tx: Transaction,
+  entered: ExpenseRecord,
+  { files, completes = [], recurring, changesPrice }: ExpenseOptions = {},
+) {
+  const before = await rowById(tx.db, 'expense', entered.id);
+  if (!recurring) checkNotFuture(tx, entered.date, before?.date);
+  const period = entered.period ?? 0;
+  let owner = recurring
+    ? await startSeries(tx, entered, recurring)
+    : await rowById(tx.db, 'series', entered.seriesId ?? '');
+  if (owner && changesPrice) {
+    owner = withPriceFrom(owner, period, entered.amount);
+    await saveSeries(tx, owner);
   }
+  const expense = {
+    ...entered,
+    ...(owner && { seriesId: owner.id, period, generated: occurrenceOf(owner, period).generated }),
+  };
+  if (before && before.vehicleId !== expense.vehicleId) await reopenRemindersDoneBy(tx, [expense.id]);
+  await followCorrectedWork(tx, 'expense', expense);
+  await putEntry(tx, 'expense', expense, files);
+  for (const reminderId of completes) await completeReminder(tx, reminderId, expense);
 }

@@ -1,15 +1,19 @@
-import type { FillRecord, RecordOf } from '@/domain/records/kinds';
+import type { FillRecord, RecordOf } from '@/domain/records/schemas';
 
 import { rowById } from '../rows';
 import type { Transaction } from '../transaction';
+import type { FileChanges } from './attachments';
 import { checkReading, type ReadingOptions } from './checkReading';
-import { placeOnVehicle } from './placeOnVehicle';
+import { putEntry } from './putEntry';
 
 /** Returns the saved fill-up with its figures. */
-export async function saveFill(tx: Transaction, entered: FillRecord, options?: ReadingOptions) {
-  const fill = await placeOnVehicle(tx, 'fill', entered);
+export async function saveFill(
+  tx: Transaction,
+  fill: FillRecord,
+  { files, ...options }: ReadingOptions & { files?: FileChanges } = {},
+) {
   await checkReading(tx, 'fill', fill, options);
-  await tx.put('fill', [fill]);
+  await putEntry(tx, 'fill', fill, files);
   await tx.settle();
   return rowById(tx.db, 'fill', fill.id);
 }

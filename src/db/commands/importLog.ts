@@ -2,7 +2,7 @@ import { forEachWithProgress, progressBetween, type ReportProgress } from '@/dom
 import type { ForeignLog } from '@/domain/import/model';
 import { recordCount } from '@/domain/import/plannedVehicle';
 import { IMPORTED_KINDS, type ImportedKind, type Planned } from '@/domain/import/sortRecords';
-import type { VehicleRecord } from '@/domain/records/kinds';
+import type { VehicleRecord } from '@/domain/records/schemas';
 
 import { inBatches } from '../bulk';
 import { storedCurrency } from '../reads/account';

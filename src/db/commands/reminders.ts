@@ -1,13 +1,16 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
-import { successorOf } from '@/domain/reminders/reminderSchedule';
+import type { ReminderRecord } from '@/domain/records/schemas';
+import { type Completion, newReminder, successorOf, type WorkDone } from '@/domain/reminders/reminderSchedule';
 import { previousReading } from '@/domain/vehicles/odometer';
 
+import { isAmong } from '../bulk';
 import { readingsAround } from '../reads/readings';
 import { existingRow, rowById } from '../rows';
 import { reminders } from '../schema';
 import type { Transaction } from '../transaction';
+import { saveReading } from './fills';
 
 type Work = { id: string; vehicleId: string; date: Day; odometer?: number | null };
 
@@ -51,4 +54,40 @@ export async function followCorrectedWork(tx: Transaction, kind: 'job' | 'expens
 
 export async function snoozeReminder(tx: Transaction, id: string, snoozedUntil: Day | null) {
   await tx.put('reminder', [{ ...(await existingRow(tx.db, 'reminder', id)), snoozedUntil }]);
+}
+
+/** Called when work is deleted. Answers what `completeRemindersAgain` needs if it is put back. */
+export async function reopenRemindersDoneBy(tx: Transaction, workIds: string[]): Promise<Completion[]> {
+  const done = await tx.db.select().from(reminders).where(isAmong(reminders.doneBy, workIds));
+  await tx.put(
+    'reminder',
+    done.map((reminder) => ({ ...reminder, doneOn: null, doneBy: null })),
+  );
+  return done.map(({ id, doneBy }) => ({ reminderId: id, workId: doneBy ?? '' }));
+}
+
+export async function completeRemindersAgain(tx: Transaction, completions: Completion[]) {
+  for (const { reminderId, workId } of completions) {
+    const work = (await rowById(tx.db, 'job', workId)) ?? (await rowById(tx.db, 'expense', workId));
+    if (work) await completeReminder(tx, reminderId, work);
+  }
+}
+
+export const saveReminder = (tx: Transaction, reminder: ReminderRecord) => tx.put('reminder', [reminder]);
+
+type StarterReminder = { basics: Omit<Parameters<typeof newReminder>[0], 'id' | 'vehicleId'>; done: WorkDone };
+
+/** `odometer` is today's reading, for a vehicle that had none. */
+export async function addStarterReminders(
+  tx: Transaction,
+  vehicleId: string,
+  odometer: number | null,
+  chosen: StarterReminder[],
+) {
+  const owned = () => ({ id: tx.newId(), vehicleId });
+  if (odometer) await saveReading(tx, { ...owned(), date: tx.today, odometer });
+  await tx.put(
+    'reminder',
+    chosen.map(({ basics, done }) => newReminder({ ...owned(), ...basics }, done)),
+  );
 }

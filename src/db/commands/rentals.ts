@@ -1,4 +1,5 @@
 import { Refusal } from '@/domain/records/refusal';
+import type { RecordOf } from '@/domain/records/schemas';
 import { REPORT_PHASES } from '@/domain/records/vocabulary';
 import {
   checkRentalPeriod,
@@ -14,8 +15,9 @@ import { deviceValue } from '../deviceState';
 import { instalmentsOf, overlappingContract, reportsOf } from '../reads/rentals';
 import { existingRow, rowById } from '../rows';
 import type { Transaction } from '../transaction';
-import { changeAttachments, type FileChanges, removeAttachmentsOf, type StoredFile } from './attachments';
+import { changeAttachments, type FileChanges, type StoredFile } from './attachments';
 import { checkReading, type ReadingOptions } from './checkReading';
+import { deleteEntry } from './recentlyDeleted';
 
 // A report's PDF shows these above the renter's signature.
 const SIGNED_TERMS = ['renterName', 'renterLicence', 'renterContact', 'start', 'allowance'] as const;
@@ -79,17 +81,7 @@ export async function deleteContract(tx: Transaction, id: string) {
   const { state, vehicleId } = await existingRow(tx.db, 'contract', id);
   if (state === 'active') throw new Refusal({ code: 'activeContract' });
   for (const phase of REPORT_PHASES) await reportDraft({ vehicleId, contractId: id, phase }).write(tx.db, null);
-  const reportIds = (await reportsOf(tx.db, id)).map((report) => report.id);
-  const removed = [
-    await tx.remove('contract', [id]),
-    await tx.remove(
-      'instalment',
-      (await instalmentsOf(tx.db, id)).map((instalment) => instalment.id),
-    ),
-    await tx.remove('report', reportIds),
-  ];
-  for (const ownerId of [id, ...reportIds]) removed.push(await removeAttachmentsOf(tx, ownerId));
-  return removed;
+  return deleteEntry(tx, 'contract', id);
 }
 
 export async function setPaid(tx: Transaction, id: string, paid: boolean) {
@@ -134,3 +126,5 @@ export async function attachPdf(tx: Transaction, kind: 'contract' | 'report', id
   await tx.put(kind, [{ ...owner, pdfId: pdf.id }]);
   await changeAttachments(tx, owner, { added: [pdf], removedIds: owner.pdfId ? [owner.pdfId] : [] });
 }
+
+export const saveLessor = (tx: Transaction, details: RecordOf<'lessor'>) => tx.put('lessor', [details]);

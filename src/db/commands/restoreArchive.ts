@@ -6,14 +6,14 @@ import { idRenewal } from '@/domain/backup/renewIds';
 import type { ReportProgress } from '@/domain/files/progress';
 import { type Envelope, owningVehicleId } from '@/domain/records/envelope';
 import { derivedId } from '@/domain/records/ids';
-import type { AttachmentRecord, RecordKind } from '@/domain/records/kinds';
+import { type AttachmentRecord, RECORD_KINDS, type RecordKind } from '@/domain/records/schemas';
 
 import { inBatches } from '../bulk';
 import type { Db } from '../connection';
 import { storedCurrency, storedEntitlement } from '../reads/account';
 import { pagedRows } from '../reads/pagedRows';
 import { versionsById } from '../rows';
-import { RECORD_KINDS, vehicles, versions } from '../schema';
+import { vehicles, versions } from '../schema';
 import type { Transaction } from '../transaction';
 
 const RECORDS_A_BATCH = 1000;

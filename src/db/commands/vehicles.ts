@@ -1,16 +1,18 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { endedBy } from '@/domain/costs/recurring';
 import { SINGLETON_IDS } from '@/domain/records/ids';
-import type { VehicleRecord } from '@/domain/records/kinds';
 import { Refusal } from '@/domain/records/refusal';
+import type { VehicleRecord } from '@/domain/records/schemas';
+import type { VolumeUnit } from '@/domain/records/vocabulary';
 
 import { storedCurrency } from '../reads/account';
 import { edgeReading } from '../reads/readings';
-import { existingRow } from '../rows';
-import { series, vehicles } from '../schema';
+import { existingRow, rowById } from '../rows';
+import { vehicles } from '../schema';
 import type { Transaction } from '../transaction';
 import { changeAttachments, type FileChanges } from './attachments';
+import { type FuelChange, relabelDistances, relabelFuel } from './relabelEntries';
+import { interruptSeries } from './series';
 
 export const setCurrency = (tx: Transaction, code: string) =>
   tx.put('currency', [{ id: SINGLETON_IDS.currency, code }]);
@@ -20,36 +22,49 @@ export async function pinCurrency(tx: Transaction, code: string) {
   if (!(await storedCurrency(tx.db))) await tx.generate('currency', { id: SINGLETON_IDS.currency, code });
 }
 
-async function checkFloor(tx: Transaction, { id, addedOn, initialOdometer }: VehicleRecord) {
+async function checkOdometers(tx: Transaction, { id, addedOn, initialOdometer, purchaseOdometer }: VehicleRecord) {
   const [before] = await tx.db
-    .select({ floor: vehicles.initialOdometer, lowest: edgeReading('first', sql`date >= ${addedOn}`) })
+    .select({
+      floor: vehicles.initialOdometer,
+      purchase: vehicles.purchaseOdometer,
+      lowest: edgeReading('first', sql`date >= ${addedOn}`),
+      highest: edgeReading('last'),
+    })
     .from(vehicles)
     .where(eq(vehicles.id, id));
-  if (before?.lowest && initialOdometer !== before.floor && initialOdometer > before.lowest.odometer) {
+  const isFloorNew = initialOdometer !== before?.floor;
+  if (before?.lowest && isFloorNew && initialOdometer > before.lowest.odometer)
     throw new Refusal({ code: 'odometerHigh', reading: before.lowest, sameDay: false });
-  }
+  const current = Math.max(initialOdometer, before?.highest?.odometer ?? 0);
+  if ((isFloorNew || purchaseOdometer !== before.purchase) && current > 0 && (purchaseOdometer ?? 0) > current)
+    throw new Refusal({ code: 'purchaseAboveCurrent' });
 }
+
+/** What of the vehicle's earlier entries was meant as the vehicle now is. */
+export type Relabelling = { distances: boolean; fuels: FuelChange[]; volumeUnit: VolumeUnit };
 
 export async function saveVehicle(
   tx: Transaction,
   vehicle: VehicleRecord,
-  options: { currency: string; files?: FileChanges },
+  options: { currency: string; files?: FileChanges; relabel?: Relabelling | null },
 ) {
-  await checkFloor(tx, vehicle);
+  const before = await rowById(tx.db, 'vehicle', vehicle.id);
+  await checkOdometers(tx, vehicle);
   await tx.put('vehicle', [vehicle]);
   await pinCurrency(tx, options.currency);
   if (options.files) await changeAttachments(tx, { id: vehicle.id, vehicleId: vehicle.id }, options.files);
+  const { relabel } = options;
+  if (!before || !relabel) return;
+  if (relabel.distances) await relabelDistances(tx, vehicle.id, before.distanceUnit, vehicle.distanceUnit);
+  for (const change of relabel.fuels) await relabelFuel(tx, vehicle.id, change, relabel.volumeUnit);
 }
 
 export async function setArchived(tx: Transaction, id: string, archived: boolean) {
   const vehicle = await existingRow(tx.db, 'vehicle', id);
   if (vehicle.archived === archived) return;
-  if (archived) {
-    const running = await tx.db.select().from(series).where(eq(series.vehicleId, id));
-    await tx.put(
-      'series',
-      running.map((each) => endedBy(each, tx.today)),
-    );
-  }
+  if (archived) await interruptSeries(tx, id, tx.today);
   await tx.put('vehicle', [{ ...vehicle, archived }]);
 }
+
+/** Final, for the vehicle and all its records. */
+export const deleteVehicle = (tx: Transaction, id: string) => tx.remove('vehicle', [id]);

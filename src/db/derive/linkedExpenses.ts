@@ -1,27 +1,33 @@
-import { expenseOfFill, expenseOfJob, type LinkedExpense } from '@/domain/costs/linkedExpense';
+import { sql } from 'drizzle-orm';
+
+import type { LinkedExpense } from '@/domain/costs/linkedExpense';
 import { searchText } from '@/domain/input/searchText';
 import type { Envelope } from '@/domain/records/envelope';
-import type { RecordKind, RecordOf } from '@/domain/records/kinds';
+import type { RecordKind } from '@/domain/records/schemas';
+import { traitsOf } from '@/domain/records/traits';
 
 import { deleteRows, upsertRows } from '../bulk';
 import type { Db } from '../connection';
 import { expenses } from '../schema';
 
-const EXPENSE_OF: { [K in RecordKind]?: (record: RecordOf<K>) => LinkedExpense | null } = {
-  fill: expenseOfFill,
-  job: expenseOfJob,
-};
-
 export async function storeLinkedExpenses<K extends RecordKind>(db: Db, kind: K, envelopes: Envelope<K>[]) {
-  const expenseOf = EXPENSE_OF[kind];
-  if (!expenseOf) return;
+  const traits = traitsOf(kind);
+  if (!traits.linkedExpenses) return;
   const linked: (LinkedExpense & { search: string })[] = [];
-  const costless: string[] = [];
   for (const { id, data } of envelopes) {
-    const expense = data && expenseOf({ id, ...data });
-    if (expense) linked.push({ ...expense, search: searchText(expense.note, 'note' in data ? data.note : '') });
-    else costless.push(id);
+    if (!data) continue;
+    const search = searchText(...(traits.searchText?.(data) ?? []));
+    for (const expense of traits.linkedExpenses({ id, ...data }))
+      if (expense.amount) linked.push({ ...expense, search });
   }
+  const stored = await db.values<[string]>(sql`select expenses.id
+    from json_each(${JSON.stringify(envelopes.map(({ id }) => id))}) as source
+    cross join ${expenses} on expenses.id between source.value and source.value || '/~'`);
+  const kept = new Set(linked.map(({ id }) => id));
   await upsertRows(db, expenses, linked);
-  await deleteRows(db, expenses, costless);
+  await deleteRows(
+    db,
+    expenses,
+    stored.flat().filter((id) => !kept.has(id)),
+  );
 }

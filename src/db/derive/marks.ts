@@ -1,6 +1,8 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, not, type SQL, sql } from 'drizzle-orm';
 
-import { byReadingOrder, READING_KINDS, readingsOutOfOrder } from '@/domain/vehicles/odometer';
+import type { Day } from '@/domain/measures/calendar';
+import { READING_KINDS } from '@/domain/records/traits';
+import { byReadingOrder, readingsOutOfOrder } from '@/domain/vehicles/odometer';
 
 import { updateRows } from '../bulk';
 import type { Db } from '../connection';
@@ -9,41 +11,78 @@ import { rowsById } from '../rows';
 import { odometerLog, recordTables } from '../schema';
 import { type Span, widen } from './touched';
 
-/** With nothing marked, the rest of the log is in order, so only the span and its neighbours need a look. */
-async function isStillInOrder(db: Db, vehicleId: string, { from, to }: Span) {
-  if ((await markedReadings(db, { vehicleId })).length > 0) return false;
-  const around = await readingsAround(db, { vehicleId, from, to });
-  const within = await db
-    .select({ date: odometerLog.date, odometer: odometerLog.odometer })
+type LogRow = typeof odometerLog.$inferSelect;
+
+// Beyond this many, their neighbours are about as many as a long log.
+const MOST_SUSPECTS = 60;
+
+const readingsOf = (db: Db, vehicleId: string, where?: SQL) =>
+  db
+    .select()
     .from(odometerLog)
-    .where(and(eq(odometerLog.vehicleId, vehicleId), between(odometerLog.date, from, to)));
+    .where(and(eq(odometerLog.vehicleId, vehicleId), where));
+
+async function isInOrderWithNeighbours(db: Db, vehicleId: string, { from, to }: Span, within: LogRow[]) {
+  const around = await readingsAround(db, { vehicleId, from, to });
   const readings = [around?.earlier, ...within.sort(byReadingOrder), around?.later].flatMap(
     (reading) => reading?.odometer ?? [],
   );
   return readings.every((odometer, index) => odometer >= (readings[index - 1] ?? 0));
 }
 
+/**
+ * The rest of the log is in order. A suspect is never kept at the cost of more readings than there are suspects, so
+ * one more than that on either side of each gives the same answer as the whole log.
+ */
+async function withNeighbours(db: Db, vehicleId: string, suspects: LogRow[]) {
+  const days = JSON.stringify([...new Set(suspects.map(({ date }) => date))]);
+  // Twice as many, since other suspects may be among them.
+  const reach = (
+    side: '<' | '>',
+  ) => sql`(select date from ${odometerLog} where vehicleId = ${vehicleId} and date ${sql.raw(side)} day.value
+    order by date ${sql.raw(side === '<' ? 'desc' : 'asc')} limit 1 offset ${2 * suspects.length})`;
+  const spans = await db.values<[Day, Day]>(
+    sql`select coalesce(${reach('<')}, ''), coalesce(${reach('>')}, '9999') from json_each(${days}) as day order by day.value`,
+  );
+  const readings: LogRow[] = [];
+  let readUpTo = '';
+  for (const [from, to] of spans) {
+    if (to <= readUpTo) continue;
+    readings.push(
+      ...(await readingsOf(db, vehicleId, between(odometerLog.date, from > readUpTo ? from : `${readUpTo}+`, to))),
+    );
+    readUpTo = to;
+  }
+  return readings;
+}
+
 /** Widens the span to take in the fill-ups whose mark changed. */
 export async function settleMarks(db: Db, vehicleId: string, span: Span) {
-  if (await isStillInOrder(db, vehicleId, span)) return;
-  const { id, kind, date, odometer, marked } = odometerLog;
-  const log = await db
-    .select({ id, kind, date, odometer, marked })
-    .from(odometerLog)
-    .where(eq(odometerLog.vehicleId, vehicleId));
+  const marked = await markedReadings(db, { vehicleId });
+  const within = await readingsOf(
+    db,
+    vehicleId,
+    and(between(odometerLog.date, span.from, span.to), not(odometerLog.marked)),
+  );
+  if (marked.length === 0 && (await isInOrderWithNeighbours(db, vehicleId, span, within))) return;
+
+  const suspects = [...marked, ...within];
+  const log = await (suspects.length > MOST_SUSPECTS
+    ? readingsOf(db, vehicleId)
+    : withNeighbours(db, vehicleId, suspects));
   const outOfOrder = readingsOutOfOrder(log);
   const changed = log.filter((reading) => reading.marked !== outOfOrder.has(reading.id));
-
   for (const kind of READING_KINDS) {
     const rows = changed
       .filter((reading) => reading.kind === kind)
       .map((reading) => ({ id: reading.id, marked: !reading.marked }));
     await updateRows(db, recordTables[kind], rows);
   }
-  for (const fill of await rowsById(
-    db,
-    'fill',
-    changed.map((reading) => reading.id),
-  ))
-    widen(span, fill);
+  if (changed.length > 0)
+    for (const fill of await rowsById(
+      db,
+      'fill',
+      changed.map((reading) => reading.id),
+    ))
+      widen(span, fill);
 }

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
 import type { Envelope } from '@/domain/records/envelope';
-import type { RecordKind } from '@/domain/records/kinds';
+import type { RecordKind } from '@/domain/records/schemas';
+import { READING_KINDS } from '@/domain/records/traits';
 import { type Fuel, isOneOf } from '@/domain/records/vocabulary';
-import { READING_KINDS } from '@/domain/vehicles/odometer';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';
@@ -32,6 +32,7 @@ export class Touched {
     const ids = envelopes.map(({ id }) => id);
     if (kind === 'vehicle') ids.forEach((id) => this.vehicles.add(id));
     if (kind === 'series') ids.forEach((id) => this.series.add(id));
+    for (const { data } of envelopes) if (data && 'seriesId' in data && data.seriesId) this.series.add(data.seriesId);
     if (!isOneOf(READING_KINDS, kind)) return;
 
     const table = recordTables[kind];

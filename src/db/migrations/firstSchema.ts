@@ -140,7 +140,7 @@ function countExpense(row: 'old' | 'new', sign: '+' | '-') {
     ON CONFLICT DO UPDATE SET amount = amount + excluded.amount;`;
 }
 
-function countTank(row: 'old' | 'new', sign: '+' | '-') {
+export function countTank(row: 'old' | 'new', sign: '+' | '-') {
   return `INSERT INTO tankGroups
     SELECT ${row}.vehicleId, ${row}.fuel, ${row}.reach, ${row}.confirmed, ${sign}1, ${sign}${row}.tankDistance, ${sign}${row}.tankQuantity
     WHERE ${row}.reach IS NOT NULL

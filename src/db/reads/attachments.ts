@@ -1,7 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../connection';
-import { attachments, deviceState } from '../schema';
+import { attachments, deletedEntries, deviceState } from '../schema';
 
 export const attachmentsOf = (db: Db, ownerId: string) =>
   db
@@ -10,10 +10,15 @@ export const attachmentsOf = (db: Db, ownerId: string) =>
     .where(eq(attachments.ownerId, ownerId))
     .orderBy(sql`rowid`);
 
-/** Of these stored files, the ones that no record and no draft refers to. */
+/** Of these stored files, the ones that no record, no draft and nothing in Recently deleted refers to. */
 export async function unusedFiles(db: Db, fileIds: string[]) {
   const rows = await db.values<[string]>(sql`select file.value from json_each(${JSON.stringify(fileIds)}) as file
     where not exists (select 1 from ${attachments} where id = file.value)
-      and not exists (select 1 from ${deviceState} as draft where instr(draft.value, file.value))`);
+      and not exists (select 1 from ${deviceState} as draft where instr(draft.value, file.value))
+    and not exists (select 1 from ${deletedEntries} where instr(records, file.value))`);
   return rows.map(([id]) => id);
 }
+
+/** For a query over the owner's table. */
+export const fileCountOf = (ownerId: SQL) =>
+  sql<number>`(select count(*) from ${attachments} where ownerId = ${ownerId})`;

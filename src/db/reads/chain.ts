@@ -1,6 +1,6 @@
-import { and, asc, between, desc, eq, gt, gte, lt, lte, ne, not, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gt, gte, isNotNull, lt, lte, ne, not, type SQL, sql } from 'drizzle-orm';
 
-import { byChainOrder } from '@/domain/fuel/tanks';
+import { inChainOrder } from '@/domain/fuel/tanks';
 import type { Day } from '@/domain/measures/calendar';
 import type { Fuel } from '@/domain/records/vocabulary';
 
@@ -19,9 +19,9 @@ export async function chainAround(db: Db, { vehicleId, fuel, from, to, without =
   const inChain = and(eq(fills.vehicleId, vehicleId), eq(fills.fuel, fuel), ne(id, without));
   const nearestFullTank = async (order: typeof asc, ...where: SQL[]) => {
     const query = db
-      .select({ date, odometer })
+      .select({ date, odometer: sql<number>`${odometer}` })
       .from(fills)
-      .where(and(inChain, fullTank, not(marked), ...where));
+      .where(and(inChain, fullTank, isNotNull(odometer), not(marked), ...where));
     return (await query.orderBy(order(date), order(odometer)).limit(1))[0];
   };
 
@@ -30,7 +30,7 @@ export async function chainAround(db: Db, { vehicleId, fuel, from, to, without =
   const after = await nearestFullTank(asc, gt(date, to));
   const beyond = after && (await nearestFullTank(asc, gte(date, after.date), gt(odometer, after.odometer)));
 
-  const rows = await db
+  const found = await db
     .select({
       id,
       date,
@@ -44,8 +44,8 @@ export async function chainAround(db: Db, { vehicleId, fuel, from, to, without =
       tankQuantity,
     })
     .from(fills)
-    .where(and(inChain, between(date, opening?.date ?? '', beyond?.date ?? '9999')));
-  rows.sort(byChainOrder);
+    .where(and(inChain, between(date, (opening ?? before)?.date ?? from, beyond?.date ?? (after ? '9999' : to))));
+  const rows = inChainOrder(found);
 
   const fullAt = (place: { odometer: number }) => (fill: (typeof rows)[number]) =>
     fill.fullTank && !fill.marked && fill.odometer === place.odometer;

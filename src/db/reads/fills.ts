@@ -1,72 +1,61 @@
-import { and, desc, eq, gt, not } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { byChainOrder, summariseTanks, type TankSummary } from '@/domain/fuel/tanks';
+import { inChainOrder } from '@/domain/fuel/tanks';
+import type { Day } from '@/domain/measures/calendar';
 import type { Fuel } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
-import { rowById } from '../rows';
-import { fills, tankGroups } from '../schema';
-import { distinctNames, matchesWords } from './search';
+import { fills } from '../schema';
+import { fileCountOf } from './attachments';
+import { fuelSummaries, type FuelSummary, isOfFuel } from './fuelSummaries';
+import { matchesWords, type WordQuery } from './search';
 
-export type FuelSummary = TankSummary & { fuel: Fuel };
-
-/** One for each fuel that has a figure, the vehicle's main fuel first. */
-export async function fuelSummaries(db: Db, vehicleId: string): Promise<FuelSummary[]> {
-  const { fuel, reach, confirmed, tanks, distance, quantity } = tankGroups;
-  const vehicle = await rowById(db, 'vehicle', vehicleId);
-  const groups = await db
-    .select({ fuel, reach, confirmed, tanks, distance, quantity })
-    .from(tankGroups)
-    .where(eq(tankGroups.vehicleId, vehicleId));
-  const fuels = [...new Set(groups.map((group) => group.fuel))].sort(
-    (a, b) => Number(b === vehicle?.fuel) - Number(a === vehicle?.fuel),
-  );
-  const hasOneFuel = fuels.length === 1 && !vehicle?.secondFuel;
-  return fuels.map((each) => ({
-    fuel: each,
-    ...summariseTanks(
-      groups.filter((group) => group.fuel === each),
-      hasOneFuel,
-    ),
-  }));
-}
+/** The fill-ups that `isDoubtful` picked among the vehicle's tank groups. */
+export const isDoubtfulTank = (summary?: FuelSummary) =>
+  sql`(${fills.reach}, ${fills.confirmed}) in (select value ->> 'reach', value ->> 'confirmed' from json_each(${JSON.stringify(summary?.doubtful ?? [])}))`;
 
 export type FillFilter = Fuel | 'partial' | 'doubtful';
-type FillQuery = { vehicleId: string; limit: number; search?: string; filter?: FillFilter | null };
+type FillQuery = WordQuery & { vehicleId: string; limit: number; filter?: FillFilter | null };
 
-async function filterCondition(db: Db, { vehicleId, filter }: FillQuery) {
-  if (filter === 'partial') return not(fills.fullTank);
-  if (filter !== 'doubtful') return filter ? eq(fills.fuel, filter) : undefined;
-  const [summary] = await fuelSummaries(db, vehicleId);
-  return and(not(fills.confirmed), gt(fills.reach, summary?.doubtAbove ?? Number.MAX_SAFE_INTEGER));
-}
+const SHOWN_WORDS: Record<string, SQL> = {
+  partial: sql`(not ${fills.fullTank} or ${fills.odometer} is null)`,
+  afterMissed: sql`${fills.missedBefore}`,
+  free: sql`${fills.total} = 0`,
+  unknown: isNull(fills.total),
+};
 
 const newestFirst = [desc(fills.date), desc(fills.odometer)];
 
-export async function fillPage(db: Db, query: FillQuery) {
-  const where = and(
-    eq(fills.vehicleId, query.vehicleId),
-    matchesWords(fills.search, query.search),
-    await filterCondition(db, query),
-  );
+export async function fillPage(db: Db, { vehicleId, limit, filter, ...words }: FillQuery) {
+  const [summary] = filter === 'doubtful' ? await fuelSummaries(db, vehicleId) : [];
+  const shows = (topic: string) =>
+    topic === 'doubtful' ? isDoubtfulTank(summary) : (SHOWN_WORDS[topic] ?? sql`${fills.fuel} = ${topic}`);
   const rows = await db
-    .select()
+    .select({ ...getTableColumns(fills), files: fileCountOf(sql`fills.id`) })
     .from(fills)
-    .where(where)
+    .where(
+      and(eq(fills.vehicleId, vehicleId), matchesWords(fills.search, words, shows), filter ? shows(filter) : undefined),
+    )
     .orderBy(...newestFirst)
-    .limit(query.limit);
-  return rows.sort((a, b) => byChainOrder(b, a));
+    .limit(limit);
+  return inChainOrder(rows).reverse();
 }
 
-export async function recentStations(db: Db, vehicleId: string) {
-  const recent = await db
-    .select({ station: fills.station })
+export type FillItem = Awaited<ReturnType<typeof fillPage>>[number];
+
+/** Enough for the form to know the vehicle's habits, newest first. */
+export const recentFills = (db: Db, vehicleId: string) =>
+  db
+    .select()
     .from(fills)
     .where(eq(fills.vehicleId, vehicleId))
-    .orderBy(...newestFirst)
-    .limit(30);
-  return distinctNames(
-    recent.map((fill) => fill.station),
-    4,
-  );
-}
+    .orderBy(desc(fills.date), sql`rowid desc`)
+    .limit(40);
+
+export const fillsOn = (db: Db, { vehicleId, date }: { vehicleId: string; date: Day }) =>
+  db
+    .select()
+    .from(fills)
+    .where(and(eq(fills.vehicleId, vehicleId), eq(fills.date, date)));
+
+export const fillCount = (db: Db, vehicleId: string, fuel: Fuel) => db.$count(fills, isOfFuel({ vehicleId, fuel }));

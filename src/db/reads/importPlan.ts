@@ -17,10 +17,10 @@ import {
 import { wordsOf } from '@/domain/import/words';
 import type { Day } from '@/domain/measures/calendar';
 import { toMetres } from '@/domain/measures/units';
-import type { DataOf, VehicleRecord } from '@/domain/records/kinds';
 import { Refusal } from '@/domain/records/refusal';
+import type { DataOf, VehicleRecord } from '@/domain/records/schemas';
+import { READING_KINDS } from '@/domain/records/traits';
 import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
-import { READING_KINDS } from '@/domain/vehicles/odometer';
 
 import type { Db } from '../connection';
 import { expenses, fills, odometerLog, recordTables, type VehicleRow } from '../schema';

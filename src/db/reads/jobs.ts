@@ -3,23 +3,24 @@ import { and, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { WorkType } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
-import { attachments, favourites, jobs } from '../schema';
-import { distinctNames, matchesWordsOrTopic } from './search';
+import { favourites, jobs } from '../schema';
+import { fileCountOf } from './attachments';
+import { distinctNames, matchesWords, type WordQuery } from './search';
 import { type CostScope, inMonths, ofVehiclesIn } from './totals';
 
-type JobQuery = { vehicleId: string; limit: number; search?: string; topics?: string[]; filter?: WorkType | null };
+type JobQuery = WordQuery & { vehicleId: string; limit: number; filter?: WorkType | null };
 
 export const jobPage = (db: Db, { vehicleId, limit, filter, ...words }: JobQuery) =>
   db
     .select({
       ...getTableColumns(jobs),
-      files: sql<number>`(select count(*) from ${attachments} where ownerId = jobs.id)`,
+      files: fileCountOf(sql`jobs.id`),
     })
     .from(jobs)
     .where(
       and(
         eq(jobs.vehicleId, vehicleId),
-        matchesWordsOrTopic(jobs.search, jobs.type, words),
+        matchesWords(jobs.search, words, (type) => sql`${jobs.type} = ${type}`),
         filter ? eq(jobs.type, filter) : undefined,
       ),
     )

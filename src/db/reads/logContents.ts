@@ -3,9 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { emptyRecords, type LogContents } from '@/domain/backup/archive';
 import { occurrencesOf } from '@/domain/costs/recurring';
 import type { Day } from '@/domain/measures/calendar';
+import { RECORD_KINDS } from '@/domain/records/schemas';
 
 import type { Db } from '../connection';
-import { RECORD_KINDS, versions } from '../schema';
+import { versions } from '../schema';
 import { stampedRecords } from './pagedRows';
 
 /** Everything that an archive holds, but for the files. */

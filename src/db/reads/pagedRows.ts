@@ -1,7 +1,7 @@
 import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { type RecordKind, type RecordOf, recordSchemas } from '@/domain/records/kinds';
+import { fieldNamesOf, type RecordKind, type RecordOf } from '@/domain/records/schemas';
 
 import type { Db } from '../connection';
 import { recordTables, versions } from '../schema';
@@ -27,7 +27,7 @@ export async function pagedRows<Row>(db: Db, table: SQLiteTable, fields: readonl
   }
 }
 
-const fieldsOf = (kind: RecordKind) => ['id', ...Object.keys(recordSchemas[kind].shape)];
+const fieldsOf = (kind: RecordKind) => ['id', ...fieldNamesOf(kind)];
 
 /** Records without their derived columns. */
 export const pagedRecords = <K extends RecordKind>(db: Db, kind: K, where?: SQL) =>

@@ -44,3 +44,12 @@ export const odometerUpdates = (db: Db, { vehicleId, limit }: { vehicleId: strin
     .where(eq(readings.vehicleId, vehicleId))
     .orderBy(desc(readings.date), desc(readings.odometer))
     .limit(limit);
+
+/** The entry that holds this reading. Null if it is the vehicle form's. */
+export async function entryWithReading(db: Db, vehicleId: string, { date, odometer }: Reading) {
+  const [entry] = await db
+    .select()
+    .from(odometerLog)
+    .where(and(eq(odometerLog.vehicleId, vehicleId), eq(odometerLog.date, date), eq(odometerLog.odometer, odometer)));
+  return entry ?? null;
+}

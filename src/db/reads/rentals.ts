@@ -54,7 +54,7 @@ export async function contractPage(db: Db, { vehicleId, state, search, limit }: 
       and(
         vehicleId ? eq(contracts.vehicleId, vehicleId) : undefined,
         state ? eq(contracts.state, state) : undefined,
-        matchesWords(contracts.search, search),
+        matchesWords(contracts.search, { search }),
       ),
     )
     .orderBy(desc(contracts.start))

@@ -1,4 +1,4 @@
-import { and, between, eq, max, min, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, max, min, ne, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Month } from '@/domain/measures/calendar';
 import type { CostCategory } from '@/domain/records/vocabulary';
@@ -25,12 +25,15 @@ export const ofVehiclesIn = (column: SQLWrapper, { vehicleId, withArchived }: Co
 export const inMonths = (column: SQLWrapper, { from = '', to = '9999' }: CostScope) =>
   between(column, from, `${to}-99`);
 
+/** Every query that sums or lists expenses needs this, or `inScope`. */
+export const isCounted = (table: typeof expenses | typeof monthTotals) => ne(table.source, 'inactive');
+
 export const inScope = (table: typeof expenses | typeof monthTotals, scope: CostScope) =>
   and(
     ofVehiclesIn(table.vehicleId, scope),
     inMonths('date' in table ? table.date : table.month, scope),
     scope.category ? eq(table.category, scope.category) : undefined,
-    scope.source ? eq(table.source, scope.source) : undefined,
+    scope.source ? eq(table.source, scope.source) : isCounted(table),
   );
 
 const covers = (scope: CostScope) => inScope(monthTotals, scope);

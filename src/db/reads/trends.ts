@@ -1,4 +1,4 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/fuel/tanks';
 import type { Day, Month } from '@/domain/measures/calendar';
@@ -7,9 +7,10 @@ import type { Fuel } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { expenses, fills, tankGroups, tankMonths, vehicles } from '../schema';
-import { fuelSummaries } from './fills';
+import { isDoubtfulTank } from './fills';
+import { fuelSummaries } from './fuelSummaries';
 import { edgeReading } from './readings';
-import { type CostScope, inMonths, ofVehiclesIn } from './totals';
+import { type CostScope, inMonths, isCounted, ofVehiclesIn } from './totals';
 
 export type MonthFuelUse = FuelUse & { month: Month; fuel: Fuel };
 
@@ -24,8 +25,8 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> 
 
   const tanks: MonthFuelUse[] = [];
   for (const { vehicleId } of mayHaveSome) {
-    const doubtAbove = (await fuelSummaries(db, vehicleId))[0]?.doubtAbove;
-    if (!doubtAbove) continue;
+    const [summary] = await fuelSummaries(db, vehicleId);
+    if (!summary?.omitsDoubtful) continue;
     const rows = await db
       .select({
         month: sql<Month>`substr(date, 1, 7)`,
@@ -34,14 +35,7 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> 
         quantity: sql<number>`-tankQuantity`,
       })
       .from(fills)
-      .where(
-        and(
-          eq(fills.vehicleId, vehicleId),
-          inMonths(fills.date, scope),
-          not(fills.confirmed),
-          gt(fills.reach, doubtAbove),
-        ),
-      );
+      .where(and(eq(fills.vehicleId, vehicleId), inMonths(fills.date, scope), isDoubtfulTank(summary)));
     tanks.push(...rows);
   }
   return tanks;
@@ -74,7 +68,7 @@ export async function odometersOn(db: Db, scope: CostScope, day: Day): Promise<R
 /** Costs from before a vehicle's first reading, which no known distance goes with. */
 export async function costsBeforeReadings(db: Db, scope: CostScope) {
   const firstDay = sql`min(coalesce(${edgeReading('first')} ->> 'date', '9999'), iif(initialOdometer > 0, addedOn, '9999'))`;
-  const early = sql`select sum(amount) from ${expenses} where vehicleId = vehicles.id and date < ${firstDay} and ${inMonths(sql`+date`, scope)}`;
+  const early = sql`select sum(amount) from ${expenses} where vehicleId = vehicles.id and ${isCounted(expenses)} and date < ${firstDay} and ${inMonths(sql`+date`, scope)}`;
   const [row] = await db
     .select({ amount: sql<number>`coalesce(sum((${early})), 0)` })
     .from(vehicles)

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 
-import type { Entitlement } from '../records/kinds';
 import { LIMITS } from '../records/limits';
+import type { Entitlement } from '../records/schemas';
 import type { Plan } from '../records/vocabulary';
 
 export const PREMIUM_NEEDS = ['vehicles', 'rentals', 'statistics', 'exports'] as const;

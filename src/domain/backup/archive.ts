@@ -1,14 +1,15 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import * as z from 'zod/mini';
 
-import { FILE_EXTENSIONS } from '../files/fileType';
+import { type FileRef, storedFileName } from '../files/fileType';
 import { progressBetween, type ReportProgress } from '../files/progress';
 import { FileFault } from '../import/faults';
-import { type AttachmentRecord, recordId, type RecordKind, type RecordOf, recordSchemas } from '../records/kinds';
+import { recordId } from '../records/fields';
 import { LIMITS } from '../records/limits';
+import { readRecordData, RECORD_KINDS, type RecordKind, type RecordOf } from '../records/schemas';
 
 const FORMAT = 'vehicle-log';
-export const ARCHIVE_VERSION = 1;
+export const ARCHIVE_VERSION = 2;
 /** An archive is held in memory whole. */
 export const ARCHIVE_BYTES = 1024 * 1024 * 1024;
 
@@ -23,11 +24,10 @@ export type Stamped<K extends RecordKind = RecordKind> = RecordOf<K> & { updated
 export type SkippedPeriod = z.infer<typeof skippedPeriod>;
 export type LogContents = { records: { [K in RecordKind]: Stamped<K>[] }; skippedPeriods: SkippedPeriod[] };
 
-type FileRef = Pick<AttachmentRecord, 'id' | 'fileType'>;
 export type Archive = LogContents & { createdAt: number; fileOf: (file: FileRef) => Uint8Array | null };
 
 const instant = z.int().check(z.gte(0), z.lte(8e15));
-const stamp = z.object({ id: recordId, updatedAt: instant });
+const partSchema = z.array(z.looseObject({ id: recordId, updatedAt: instant }));
 const skippedPeriod = z.object({ seriesId: recordId, period: z.int().check(z.gte(0)), updatedAt: instant });
 const versioned = z.object({ format: z.literal(FORMAT), version: z.int() });
 const manifestSchema = z.object({
@@ -36,11 +36,10 @@ const manifestSchema = z.object({
   checksums: z.record(z.string(), z.number()),
 });
 
-const KINDS = Object.keys(recordSchemas) as RecordKind[];
-const pathOf = ({ id, fileType }: FileRef) => `files/${id}.${FILE_EXTENSIONS[fileType]}`;
+const pathOf = (file: FileRef) => `files/${storedFileName(file)}`;
 
 export const emptyRecords = () =>
-  Object.fromEntries(KINDS.map((kind) => [kind, [] as Stamped[]])) as LogContents['records'];
+  Object.fromEntries(RECORD_KINDS.map((kind) => [kind, [] as Stamped[]])) as LogContents['records'];
 
 /** fflate works a CRC-32 out only as it writes, and checks none as it reads. */
 function checksumOf(content: Uint8Array) {
@@ -76,9 +75,9 @@ export async function writeArchive(
   }
   const addJson = (path: string, value: unknown) => add(new ZipDeflate(path), strToU8(JSON.stringify(value)));
 
-  for (const [index, kind] of KINDS.entries()) {
+  for (const [index, kind] of RECORD_KINDS.entries()) {
     for (let start = 0; start < records[kind].length; start += RECORDS_A_PART) {
-      await reportProgress((index + start / records[kind].length) / KINDS.length / 2);
+      await reportProgress((index + start / records[kind].length) / RECORD_KINDS.length / 2);
       addJson(`records/${kind}-${start / RECORDS_A_PART + 1}.json`, records[kind].slice(start, start + RECORDS_A_PART));
     }
   }
@@ -144,10 +143,15 @@ export async function readArchive(bytes: Uint8Array, reportProgress: ReportProgr
     await reportProgress(index / paths.length);
     const content = entry(path);
     if (checksumOf(content) !== checksums[path]) throw new FileFault('archiveDamaged', path);
-    const kind = KINDS.find((each) => path.startsWith(`records/${each}-`));
-    if (!kind) continue;
-    const schema = z.array(z.extend(recordSchemas[kind] as z.ZodMiniObject, stamp.shape));
-    (records[kind] as unknown[]).push(...unlessDamaged(path, () => schema.parse(json(path, content))));
+    if (path.startsWith('files/')) continue;
+    // Its checksum is right, so what can't be read is no damage.
+    const kind = RECORD_KINDS.find((each) => path.startsWith(`records/${each}-`));
+    if (!kind) throw new FileFault('archiveTooNew');
+    for (const { id, updatedAt, ...written } of unlessDamaged(path, () => partSchema.parse(json(path, content)))) {
+      const { data, isWhole } = readRecordData(kind, written);
+      if (!isWhole) throw new FileFault('archiveTooNew');
+      (records[kind] as unknown[]).push({ ...data, id, updatedAt });
+    }
   }
   return {
     createdAt,

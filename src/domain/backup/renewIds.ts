@@ -1,23 +1,8 @@
 import { derivedId } from '../records/ids';
-import type { RecordKind } from '../records/kinds';
+import type { RecordKind } from '../records/schemas';
+import { traitsOf } from '../records/traits';
 import { successorId } from '../reminders/reminderSchedule';
 import type { LogContents, Stamped } from './archive';
-
-const REFERENCES = [
-  'id',
-  'vehicleId',
-  'photoId',
-  'garageId',
-  'seriesId',
-  'doneBy',
-  'ownerId',
-  'contractId',
-  'pdfId',
-  'signatureId',
-];
-
-/** An account has one of each of these, under a fixed id. */
-export const SINGLETON_KINDS: RecordKind[] = ['currency', 'lessor', 'entitlement'];
 
 /**
  * What the account has deleted comes back under a new id, and a deleted vehicle's records with it. The new ids
@@ -34,7 +19,7 @@ function newIdsFor({ records }: LogContents, deletedIds: Set<string>) {
 
   for (const { id } of records.vehicle) renew(id);
   for (const [kind, list] of Object.entries(records) as [RecordKind, Stamped[]][]) {
-    if (kind === 'vehicle' || SINGLETON_KINDS.includes(kind)) continue;
+    if (kind === 'vehicle' || !traitsOf(kind).renewsId) continue;
     for (const record of list) renew(record.id, 'vehicleId' in record ? record.vehicleId : undefined);
   }
 
@@ -63,11 +48,12 @@ function newIdsFor({ records }: LogContents, deletedIds: Set<string>) {
 /** `idOf` gives a record's id after the restore, and `renew` the record with all its references following. */
 export function idRenewal(contents: LogContents, deletedIds: Set<string>) {
   const idOf = newIdsFor(contents, deletedIds);
-  function renew<R extends object>(record: R): R {
-    const copy = { ...record } as Record<string, unknown>;
-    for (const field of REFERENCES) if (typeof copy[field] === 'string') copy[field] = idOf(copy[field]);
-    if (Array.isArray(copy.zones)) copy.zones = (copy.zones as object[]).map(renew);
-    return copy as R;
+  // An id is unique, so whatever equals one refers to it, and no list of references is needed.
+  function renew<T>(value: T): T {
+    if (typeof value === 'string') return idOf(value) as T;
+    if (Array.isArray(value)) return value.map(renew) as T;
+    if (typeof value !== 'object' || value === null) return value;
+    return Object.fromEntries(Object.entries(value).map(([name, part]) => [name, renew(part)])) as T;
   }
   return { idOf, renew };
 }

@@ -1,16 +1,16 @@
-import type { ExpenseRecord, FillRecord, JobRecord } from '../records/kinds';
+import type { ExpenseRecord, FillRecord } from '../records/schemas';
 
-/** Shares its id with the fill-up or job that it comes from. */
-export type LinkedExpense = ExpenseRecord & { source: 'fill' | 'job' };
+/**
+ * Stands for the cost of the fill-up or job whose id it has. A second one adds `/` and a word to that id. One with the
+ * amount 0 is not stored.
+ */
+export type LinkedExpense = Pick<
+  ExpenseRecord,
+  'id' | 'vehicleId' | 'date' | 'amount' | 'category' | 'note' | 'foreign'
+> & {
+  source: 'fill' | 'job';
+};
 
-const NOT_RECURRING = { seriesId: null, period: null };
-
-export const expenseOfFill = ({ id, vehicleId, date, total, station }: FillRecord): LinkedExpense | null =>
-  total
-    ? { id, vehicleId, date, amount: total, category: 'fuel', note: station, source: 'fill', ...NOT_RECURRING }
-    : null;
-
-export function expenseOfJob({ id, vehicleId, date, cost, type, garage }: JobRecord): LinkedExpense | null {
-  const category = type === 'repair' ? 'repair' : 'maintenance';
-  return cost ? { id, vehicleId, date, amount: cost, category, note: garage, source: 'job', ...NOT_RECURRING } : null;
-}
+export const expensesOfFill = ({ id, vehicleId, date, total, station, foreign }: FillRecord): LinkedExpense[] => [
+  { id, vehicleId, date, foreign, amount: total ?? 0, category: 'fuel', note: station, source: 'fill' },
+];

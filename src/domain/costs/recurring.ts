@@ -1,26 +1,36 @@
-import { type Day, plusMonths } from '../measures/calendar';
+import { type Day, monthsFrom, plusMonths } from '../measures/calendar';
 import { derivedId } from '../records/ids';
-import type { ExpenseRecord, SeriesRecord } from '../records/kinds';
+import type { RefusalReason } from '../records/refusal';
+import type { DataOf, ExpenseRecord, SeriesRecord } from '../records/schemas';
+import type { RepeatPeriod } from '../records/vocabulary';
 
-export const periodDate = ({ startDate, repeat }: SeriesRecord, period: number): Day =>
-  plusMonths(startDate, repeat === 'yearly' ? 12 * period : period);
+type Schedule = Pick<SeriesRecord, 'startDate' | 'repeat'>;
+
+const MONTHS_A_PERIOD: Record<RepeatPeriod, number> = { monthly: 1, quarterly: 3, halfYearly: 6, yearly: 12 };
+
+export const periodDate = ({ startDate, repeat }: Schedule, period: number): Day =>
+  plusMonths(startDate, MONTHS_A_PERIOD[repeat] * period);
+
+/** The period that falls in this day's month. Negative or a fraction if there is none. */
+export const periodInMonthOf = ({ startDate, repeat }: Schedule, day: Day) =>
+  monthsFrom(startDate, day) / MONTHS_A_PERIOD[repeat];
 
 const priceIn = ({ prices }: SeriesRecord, period: number) =>
   prices.reduce((current, price) => (price.fromPeriod <= period ? price : current)).amount;
 
+const generatedValues = (series: SeriesRecord, period: number) => ({
+  category: series.category,
+  amount: priceIn(series, period),
+  date: periodDate(series, period),
+  note: series.note,
+});
+
+export const occurrenceId = (seriesId: string, period: number) => derivedId(seriesId, period);
+
 export function occurrenceOf(series: SeriesRecord, period: number): ExpenseRecord {
-  const { id: seriesId, vehicleId, category, note } = series;
-  const id = derivedId(seriesId, period);
-  return {
-    id,
-    vehicleId,
-    category,
-    note,
-    seriesId,
-    period,
-    date: periodDate(series, period),
-    amount: priceIn(series, period),
-  };
+  const { id: seriesId, vehicleId } = series;
+  const generated = generatedValues(series, period);
+  return { id: occurrenceId(seriesId, period), vehicleId, seriesId, period, ...generated, generated, foreign: null };
 }
 
 /** One expense for each period up to today, and the day of the next one, unless the series has ended. */
@@ -34,10 +44,40 @@ export function occurrencesOf(series: SeriesRecord, today: Day): { expenses: Exp
   }
 }
 
-export const withPriceFrom = (series: SeriesRecord, fromPeriod: number, amount: number): SeriesRecord => ({
-  ...series,
-  prices: [...series.prices.filter((price) => price.fromPeriod < fromPeriod), { fromPeriod, amount }],
-});
+const GENERATED_FIELDS = ['category', 'amount', 'date', 'note'] as const;
 
-export const endedBy = (series: SeriesRecord, day: Day): SeriesRecord =>
-  series.endDate && series.endDate <= day ? series : { ...series, endDate: day };
+/** An edited occurrence as its series now has it: what wasn't set by hand follows. */
+export function followingSeries(expense: ExpenseRecord, series: SeriesRecord): ExpenseRecord {
+  const { generated, period } = expense;
+  if (!generated || period === null) return expense;
+  const now = generatedValues(series, period);
+  const following = Object.fromEntries(
+    GENERATED_FIELDS.filter((name) => expense[name] === generated[name]).map((name) => [name, now[name]]),
+  );
+  return { ...expense, ...following, generated: { ...generated, ...following } };
+}
+
+export const isSetByHand = (expense: ExpenseRecord) =>
+  expense.foreign !== null || GENERATED_FIELDS.some((name) => expense[name] !== expense.generated?.[name]);
+
+/** The new price holds up to the next change of price. */
+export function withPriceFrom(series: SeriesRecord, fromPeriod: number, amount: number): SeriesRecord {
+  const others = series.prices.filter((price) => price.fromPeriod !== fromPeriod);
+  const isChange = fromPeriod === 0 || priceIn(series, fromPeriod - 1) !== amount;
+  return {
+    ...series,
+    prices: isChange ? [...others, { fromPeriod, amount }].sort((a, b) => a.fromPeriod - b.fromPeriod) : others,
+  };
+}
+
+/** When the start or the period is corrected, each price stays with its month. */
+export function rescheduledPrices(before: SeriesRecord, after: Schedule): SeriesRecord['prices'] {
+  const amounts = new Map<number, number>();
+  for (const { fromPeriod, amount } of before.prices)
+    amounts.set(fromPeriod && Math.max(0, Math.ceil(periodInMonthOf(after, periodDate(before, fromPeriod)))), amount);
+  return [...amounts].map(([fromPeriod, amount]) => ({ fromPeriod, amount }));
+}
+
+/** Archiving may end a series that had yet to start. */
+export const seriesFault = ({ startDate, endDate, interrupted }: DataOf<'series'>): RefusalReason | null =>
+  endDate && endDate < startDate && !interrupted ? { code: 'endBeforeStart' } : null;

@@ -76,5 +76,8 @@ export const CSV_CATEGORIES: CsvWords<CostCategory> = {
   tax: 'Tax|Taxe|Tassa|Steuer|Impuesto|Imposto|Belasting',
   parking: 'Parking|Stationnement|Parcheggio|Parken|Aparcamiento|Estacionamento|Parkeren',
   toll: 'Toll|Péage|Pedaggio|Maut|Peaje|Portagem|Tol',
+  finance: 'Finance|Financement|Finanziamento|Finanzierung|Financiación|Financiamento|Financiering',
+  cleaning: 'Cleaning|Lavage|Lavaggio|Pflege|Limpieza|Lavagem|Wassen',
+  fines: 'Fines|Amendes|Multe|Bußgelder|Multas|Multas|Boetes',
   other: OTHER,
 };

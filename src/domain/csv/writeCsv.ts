@@ -10,7 +10,7 @@ import {
   toStoredUnitPrice,
   toThousandths,
 } from '../measures/units';
-import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records/kinds';
+import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records/schemas';
 import type { VolumeUnit } from '../records/vocabulary';
 import * as words from './csvWords';
 

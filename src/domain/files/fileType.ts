@@ -27,3 +27,7 @@ export function checkedFileType(content: Uint8Array): FileType {
   if (!fileType) throw new Refusal({ code: 'fileType' });
   return fileType;
 }
+
+export type FileRef = { id: string; fileType: FileType };
+
+export const storedFileName = ({ id, fileType }: FileRef) => `${id}.${FILE_EXTENSIONS[fileType]}`;

@@ -18,3 +18,8 @@ export function missingPumpFigure({
 /** Allows for a pump that rounds the volume to hundredths and the total to cents. */
 export const pumpFiguresAgree = (quantity: number, total: number, unitPrice: number) =>
   Math.abs(quantity * unitPrice - total) <= 0.01 * unitPrice + 0.001 * quantity + 0.01;
+
+export function allPumpFigures(typed: PumpFigures): PumpFigures {
+  const workedOut = missingPumpFigure(typed);
+  return workedOut ? { ...typed, [workedOut.name]: workedOut.value } : typed;
+}

@@ -1,7 +1,7 @@
 import { searchText } from '../input/searchText';
 import { derivedId } from '../records/ids';
-import type { RecordOf } from '../records/kinds';
 import { LIMITS } from '../records/limits';
+import type { RecordOf } from '../records/schemas';
 import type { Place, Position } from './geo';
 
 export const GARAGE_SERVICES = [

@@ -1,5 +1,5 @@
 import type { Day } from '../measures/calendar';
-import type { FillRecord, JobRecord, ReminderRecord, VehicleRecord } from '../records/kinds';
+import type { FillRecord, JobRecord, ReminderRecord, VehicleRecord } from '../records/schemas';
 import type { CostCategory, DistanceUnit, Fuel, VolumeUnit } from '../records/vocabulary';
 import type { DateOrder } from './cellDate';
 import type { DecimalMark } from './cellNumber';

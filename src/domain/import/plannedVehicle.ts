@@ -1,5 +1,5 @@
 import type { Day } from '../measures/calendar';
-import type { DataOf } from '../records/kinds';
+import type { DataOf } from '../records/schemas';
 import type { DistanceUnit, Fuel } from '../records/vocabulary';
 import { groupedBy } from './mendChains';
 import type { Car, Entry } from './model';
@@ -28,7 +28,17 @@ export function plannedVehicle(
   const { name, make, model, year, plate, distanceUnit } = car;
   const vehicle = existing ?? {
     ...{ name, make, model, year, plate, distanceUnit, fuel: target.fuel, archived: target.archived },
-    ...{ secondFuel: null, specId: null, city: '', photoId: null, sample: false },
+    ...{
+      secondFuel: null,
+      specId: null,
+      city: '',
+      photoId: null,
+      sample: false,
+      vin: '',
+      notes: '',
+      borrowed: null,
+      sale: null,
+    },
     ...{ purchaseDate: null, purchasePrice: null, purchaseOdometer: null },
     // As if it had been added with its first entry: a floor that every later reading clears.
     addedOn: firstReading?.date ?? today,

@@ -1,11 +1,12 @@
 import { forEachWithProgress, type ReportProgress } from '../files/progress';
 import type { Day } from '../measures/calendar';
 import { fromCents, quantityUnitOf, toStoredUnitPrice, toThousandths } from '../measures/units';
-import type { DataOf, VehicleRecord } from '../records/kinds';
 import { LIMITS } from '../records/limits';
+import type { DataOf, VehicleRecord } from '../records/schemas';
+import type { ReadingKind } from '../records/traits';
 import { type Fuel, VOLUME_UNITS } from '../records/vocabulary';
 import { type Leads, UNTOUCHED } from '../reminders/reminderSchedule';
-import { byReadingOrder, type Reading, type ReadingKind, readingsOutOfOrder } from '../vehicles/odometer';
+import { byReadingOrder, type Reading, readingsOutOfOrder } from '../vehicles/odometer';
 import type { RowNotice } from './faults';
 import type { Entry, FillEntry, PricedEntry, PurchaseEntry } from './model';
 
@@ -75,10 +76,24 @@ class RecordSorter {
     const { amount, note, foreign } = this.priceOf(entry);
     if (entry.kind === 'job') {
       const { type, odometer, garage } = entry;
-      return this.add('job', { line, date, type, odometer, garage, garageId: null, cost: amount, note }, foreign);
+      return this.add(
+        'job',
+        { line, date, type, odometer, garage, garageId: null, foreign: null, cost: amount, note },
+        foreign,
+      );
     }
     if (!amount) return this.note(line, 'foreignAmount', foreign);
-    this.add('expense', { line, date, category: entry.category, amount, note, seriesId: null, period: null });
+    this.add('expense', {
+      line,
+      date,
+      category: entry.category,
+      amount,
+      note,
+      seriesId: null,
+      generated: null,
+      foreign: null,
+      period: null,
+    });
   }
 
   /** Amounts are never converted, so one in another currency moves to the note. */
@@ -126,6 +141,8 @@ class RecordSorter {
     const unit = quantityUnitOf(fuel, entry.volumeUnit);
     const { amount, note, foreign } = this.priceOf(entry);
     const fill: Planned<'fill'> = {
+      workedOut: null,
+      foreign: null,
       ...{ line, date, fuel, fullTank, missedBefore, confirmed, excludedDistance, station, note },
       odometer: entry.odometer ?? 0,
       quantity: toThousandths(entry.quantity, unit),

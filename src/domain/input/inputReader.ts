@@ -17,21 +17,24 @@ export type InputFault = {
     | 'notDate'
     | 'futureDate'
     | 'priceMissing'
+    | 'rateMissing'
     | 'figuresDisagree'
     | 'intervalMissing'
-    | 'endBeforeStart'
     | 'sameFuel'
     | 'nameMissing';
   limit?: number;
 };
 
 type Need = { required?: boolean };
-type NumberRule = { loneMark: LoneMark; decimals: number; max: number; min?: number };
+type NumberRule = { loneMark: LoneMark; decimals: number; max: number; min?: number; rounds?: boolean };
 
 const AMOUNT: NumberRule = { loneMark: 'thousands', decimals: 2, max: LIMITS.amount };
 const DISTANCE: NumberRule = { loneMark: 'thousands', decimals: 1, max: LIMITS.odometer };
-const QUANTITY: NumberRule = { loneMark: 'decimal', decimals: 3, max: LIMITS.quantity };
+const QUANTITY: NumberRule = { loneMark: 'decimal', decimals: 3, max: LIMITS.quantity, rounds: true };
 const UNIT_PRICE: NumberRule = { loneMark: 'decimal', decimals: 4, max: LIMITS.quantity };
+
+export const RATE_DECIMALS = 10;
+const RATE: NumberRule = { loneMark: 'decimal', decimals: RATE_DECIMALS, max: LIMITS.quantity };
 
 export type TextKey<Values> = {
   [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
@@ -88,16 +91,21 @@ export class InputReader<Values> {
     return this.number(name, UNIT_PRICE);
   }
 
+  rate(name: TextKey<Values>) {
+    return this.number(name, RATE);
+  }
+
   whole(name: TextKey<Values>, range: Need & { min?: number; max: number }) {
     return this.number(name, { loneMark: 'thousands', decimals: 0, ...range });
   }
 
-  private number(name: TextKey<Values>, { required, loneMark, decimals, min, max }: NumberRule & Need) {
+  private number(name: TextKey<Values>, { required, loneMark, decimals, min, max, rounds }: NumberRule & Need) {
     const text = this.text(name, { required });
     if (!text) return null;
     const isNegative = /^[-−]/.test(text);
-    const value = readTypedNumber(isNegative ? text.slice(1) : text, loneMark);
-    if (value === null) return this.reject(name, { code: 'notNumber' });
+    const typed = readTypedNumber(isNegative ? text.slice(1) : text, loneMark);
+    if (typed === null) return this.reject(name, { code: 'notNumber' });
+    const value = rounds ? roundTo(typed, decimals) : typed;
     if (min === undefined && (isNegative || value === 0)) return this.reject(name, { code: 'notPositive' });
     if (min !== undefined && (isNegative || value < min)) return this.reject(name, { code: 'tooSmall', limit: min });
     if (value > max) return this.reject(name, { code: 'tooLarge', limit: max });
@@ -105,15 +113,4 @@ export class InputReader<Values> {
       return this.reject(name, { code: decimals ? 'tooManyDecimals' : 'notWhole', limit: decimals });
     return value;
   }
-}
-
-/** A value shown in another unit is rounded; saving it unchanged must not move it. */
-export function keepingUntouched<Entry>(stored: object, shown: Entry, entered: Entry): Entry {
-  const untouched = Object.entries(stored).filter(
-    ([key, value]) =>
-      typeof value === 'number' &&
-      typeof entered[key as keyof Entry] === 'number' &&
-      entered[key as keyof Entry] === shown[key as keyof Entry],
-  );
-  return { ...entered, ...Object.fromEntries(untouched) };
 }

@@ -1,4 +1,4 @@
-import type { DataOf, RecordKind } from './kinds';
+import type { DataOf, RecordKind } from './schemas';
 
 export type Stamp = {
   updatedAt: number;
@@ -15,6 +15,9 @@ export type Envelope<K extends RecordKind = RecordKind> = Stamp & {
   data: DataOf<K> | null;
 };
 
+/** An envelope as any version of the app may have written it. */
+export type WrittenEnvelope = Omit<Envelope, 'kind' | 'data'> & { kind: string; data: Record<string, unknown> | null };
+
 /** Generated records carry this, so that any edit or delete beats them. */
 export const LOWEST_STAMP = 0;
 
@@ -23,3 +26,6 @@ export const isLaterWrite = (a: Stamp, b: Stamp) =>
 
 export const owningVehicleId = (kind: RecordKind, id: string, data: object): string | null =>
   kind === 'vehicle' ? id : 'vehicleId' in data ? (data.vehicleId as string) : null;
+
+/** It is final, and stands for all the vehicle's records. */
+export const isVehicleTombstone = ({ kind, data }: WrittenEnvelope) => kind === 'vehicle' && data === null;

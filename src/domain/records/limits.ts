@@ -15,6 +15,7 @@ export const LIMITS = {
   intervalDays: 36_500,
   intervalMonths: 1200,
   contractYears: 10,
+  deletedDays: 30,
   attachmentBytes: 15 * MEGABYTE,
   importBytes: 25 * MEGABYTE,
   importRows: 200_000,

@@ -1,5 +1,6 @@
 import type { PremiumNeed } from '../account/plan';
 import type { Day } from '../measures/calendar';
+import type { RentalRefusalCode } from '../rentals/refusalCodes';
 
 export type OdometerFault = {
   code: 'odometerLow' | 'odometerHigh';
@@ -15,18 +16,14 @@ export type RefusalReason =
   | { code: 'overlap'; other: { renterName: string; start: string; end: string } }
   | {
       code:
+        | RentalRefusalCode
         | 'archived'
         | 'gone'
         | 'invalid'
         | 'futureDate'
-        | 'activeContract'
         | 'endBeforeStart'
-        | 'returnReportMissing'
-        | 'contractClosed'
-        | 'contractTooLong'
-        | 'belowPaid'
-        | 'reportSigned'
-        | 'termsSigned'
+        | 'purchaseAboveCurrent'
+        | 'duePointMissing'
         | 'fileTooLarge'
         | 'fileType'
         | 'fileUnreadable'

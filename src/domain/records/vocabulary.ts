@@ -10,9 +10,12 @@ export const COST_CATEGORIES = [
   'tax',
   'parking',
   'toll',
+  'finance',
+  'cleaning',
+  'fines',
   'other',
 ] as const;
-export const REPEAT_PERIODS = ['monthly', 'yearly'] as const;
+export const REPEAT_PERIODS = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const VOLUME_UNITS = ['L', 'usGal', 'ukGal'] as const;
 export const ECONOMY_UNITS = ['per100km', 'kmPer', 'usMpg', 'ukMpg'] as const;

@@ -1,5 +1,5 @@
 import { atHour, type Day, plusDays } from '../measures/calendar';
-import type { ReminderRecord } from '../records/kinds';
+import type { ReminderRecord } from '../records/schemas';
 import { type DrivingPace, forecastDay, type Outlook } from './reminderOutlook';
 
 /** Something to tell the user once. `subject` is the id of what it is about. */

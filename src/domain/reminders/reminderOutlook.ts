@@ -1,5 +1,5 @@
 import { compareText, type Day, daysFrom, plusDays } from '../measures/calendar';
-import type { ReminderRecord } from '../records/kinds';
+import type { ReminderRecord } from '../records/schemas';
 import { byReadingOrder, type Reading } from '../vehicles/odometer';
 
 const STATES = ['upcoming', 'due', 'overdue'] as const;

@@ -1,7 +1,8 @@
 import { type Day, monthsFrom, plusDays, plusMonths } from '../measures/calendar';
 import { toMetres } from '../measures/units';
 import { derivedId } from '../records/ids';
-import type { ReminderRecord } from '../records/kinds';
+import type { RefusalReason } from '../records/refusal';
+import type { DataOf, ReminderRecord } from '../records/schemas';
 import type { DistanceUnit, Fuel, WorkType } from '../records/vocabulary';
 
 export type Interval = Pick<ReminderRecord, 'intervalDays' | 'intervalMonths' | 'intervalDistance'>;
@@ -71,3 +72,9 @@ export function starterTypes({ fuel, secondFuel }: { fuel: Fuel; secondFuel: Fue
   const hasEngine = fuel !== 'electricity' || secondFuel !== null;
   return (Object.keys(TYPICAL) as WorkType[]).filter((type) => type !== 'oil' || hasEngine);
 }
+
+export const reminderFault = ({ dueDate, dueOdometer }: DataOf<'reminder'>): RefusalReason | null =>
+  dueDate === null && dueOdometer === null ? { code: 'duePointMissing' } : null;
+
+/** A reminder, and the job or expense that completed it. */
+export type Completion = { reminderId: string; workId: string };

@@ -1,8 +1,8 @@
 import { atHour, type Day, plusDays, plusMonths } from '../measures/calendar';
 import { derivedId } from '../records/ids';
-import type { RecordOf } from '../records/kinds';
 import { LIMITS } from '../records/limits';
 import { Refusal } from '../records/refusal';
+import type { RecordOf } from '../records/schemas';
 import type { PlannedAlert } from '../reminders/alerts';
 
 export type RentalContract = RecordOf<'contract'>;

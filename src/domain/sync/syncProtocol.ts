@@ -1,8 +1,16 @@
 import * as z from 'zod/mini';
 
 import { longerEntitlement } from '../account/plan';
-import { type Envelope, isLaterWrite, LOWEST_STAMP, owningVehicleId } from '../records/envelope';
-import { type Entitlement, recordId, type RecordKind, recordSchemas } from '../records/kinds';
+import {
+  type Envelope,
+  isLaterWrite,
+  isVehicleTombstone,
+  LOWEST_STAMP,
+  owningVehicleId,
+  type WrittenEnvelope,
+} from '../records/envelope';
+import { optional, recordId } from '../records/fields';
+import { type Entitlement, type RecordKind, recordSchemas } from '../records/schemas';
 
 const count = z.int().check(z.gte(0));
 
@@ -32,8 +40,18 @@ export const pushRequestSchema = z.object({ records: z.array(envelopeSchema), ch
 
 export const pullRequestSchema = z.object({ since: z._default(z.pipe(z.coerce.number(), count), 0), checkpoint });
 
+const writtenEnvelope = z.object({
+  id: recordId,
+  kind: z.string(),
+  vehicleId: z.nullable(recordId),
+  updatedAt: count,
+  writeId: recordId,
+  data: z.custom<WrittenEnvelope['data']>((data) => typeof data === 'object'),
+});
+
 export const syncAnswerSchema = z.object({
-  records: z.array(envelopeSchema),
+  /** Each is read by itself, since a newer app may have written some. */
+  records: z.array(writtenEnvelope),
   /** The answer covers the account's changes after `since`, up to `cursor`. */
   since: count,
   cursor: count,
@@ -41,6 +59,8 @@ export const syncAnswerSchema = z.object({
   latest: count,
   checkpoint,
   serverTime: count,
+  /** Changes when the server learns of new kinds, fields or values. */
+  recordFormat: optional(z.string()),
 });
 
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
@@ -64,12 +84,10 @@ export type ProblemCode =
 /** The body of every error. `ids` names the records at fault in a push. */
 export type Problem = { code: ProblemCode; message: string; ids?: string[] };
 
-export const endsVehicle = ({ kind, data }: Envelope) => kind === 'vehicle' && data === null;
-
 /** Whether a pushed version replaces the stored one. Only the server asks, so every device gets the same outcome. */
 export function supersedes(pushed: Envelope, stored: Envelope) {
-  if (pushed.writeId === stored.writeId || endsVehicle(stored)) return false;
-  if (endsVehicle(pushed)) return true;
+  if (pushed.writeId === stored.writeId || isVehicleTombstone(stored)) return false;
+  if (isVehicleTombstone(pushed)) return true;
   // What a device generated, such as its region's currency, never displaces what the account has.
   if (pushed.updatedAt === LOWEST_STAMP) return false;
   const isLater = isLaterWrite(pushed, stored);

@@ -1,9 +1,11 @@
 import { compareText, type Day, daysFrom } from '../measures/calendar';
 import type { OdometerFault } from '../records/refusal';
+import type { RecordKind } from '../records/schemas';
 
 export type Reading = { date: Day; odometer: number };
-export const READING_KINDS = ['fill', 'job', 'report', 'reading'] as const;
-export type ReadingKind = (typeof READING_KINDS)[number];
+
+/** A reading with the record that holds it. */
+export type LoggedReading = Reading & { id: string; kind: RecordKind };
 
 /** The unmarked readings around a day, leaving out the entry being edited. */
 export type Neighbours = {
@@ -40,12 +42,24 @@ export function previousReading(date: Day, { earlier, sameDay, later, floor }: N
 const LIKELY_FIRST_DAY = 2_000_000;
 const LIKELY_EACH_DAY = 300_000;
 
-export const isUnlikelyJump = (previous: Reading, entry: Reading) =>
-  entry.odometer - previous.odometer > LIKELY_FIRST_DAY + LIKELY_EACH_DAY * daysFrom(previous.date, entry.date);
+/** How far the entry lies above what was known by its day, if that is more than is likely. */
+export function unlikelyJump(entry: Reading, around: Neighbours): number | null {
+  const { floor } = around;
+  // An entry from before the vehicle was added can't lie far above the odometer that it was added with either.
+  const known = [
+    previousReading(entry.date, around),
+    entry.date < floor.date && floor.odometer > 0 ? floor : null,
+  ].find(
+    (reading) =>
+      reading &&
+      entry.odometer - reading.odometer >
+        LIKELY_FIRST_DAY + LIKELY_EACH_DAY * Math.max(0, daysFrom(reading.date, entry.date)),
+  );
+  return known ? entry.odometer - known.odometer : null;
+}
 
 export const byReadingOrder = (a: Reading, b: Reading) => compareText(a.date, b.date) || a.odometer - b.odometer;
 
-type LoggedReading = Reading & { id: string; kind: ReadingKind };
 type Run = { last: LoggedReading; weight: number; before: Run | null };
 
 // On a tie the lower reading stays, since a kept typo that is too high would block every new entry.

@@ -1,5 +1,5 @@
 import { type Day, yearOf, yearsFrom } from '../measures/calendar';
-import type { VehicleRecord } from '../records/kinds';
+import type { VehicleRecord } from '../records/schemas';
 
 const KEPT_EACH_YEAR = 0.85;
 const USUAL_METRES_A_YEAR = 15_000_000;

@@ -1,5 +1,5 @@
 import { type Day, plusDays, plusMonths, yearOf } from '../measures/calendar';
-import type { FillRecord, JobRecord, SeriesRecord, VehicleRecord } from '../records/kinds';
+import type { RecordInput, RecordKind } from '../records/schemas';
 import type { DistanceUnit, WorkType } from '../records/vocabulary';
 import { type Leads, newReminder, typicalInterval } from '../reminders/reminderSchedule';
 
@@ -7,12 +7,17 @@ const FIRST_ODOMETER = 22_000_000;
 const DAYS_A_TANK = 13;
 const TANK_KM = [0, 612, 655, 598, 640, 671, 603, 626, 648, 590, 663, 619, 635, 607];
 
-type Choices = { name: string; distanceUnit: DistanceUnit; leads: Leads; today: Day; newId: () => string };
+export type SampleChoices = { name: string; distanceUnit: DistanceUnit; leads: Leads };
+
+type Sample = { vehicle: RecordInput<'vehicle'>; records: { [K in RecordKind]?: RecordInput<K>[] } };
 
 /** Half a year of an invented car, up to today, for a first look around. */
-export function sampleLog({ name, distanceUnit, leads, today, newId }: Choices) {
+export function sampleLog(
+  { name, distanceUnit, leads }: SampleChoices,
+  { today, newId }: { today: Day; newId: () => string },
+): Sample {
   const start = plusDays(today, -DAYS_A_TANK * (TANK_KM.length - 1));
-  const vehicle: VehicleRecord = {
+  const vehicle: RecordInput<'vehicle'> = {
     ...{
       id: newId(),
       name,
@@ -36,7 +41,7 @@ export function sampleLog({ name, distanceUnit, leads, today, newId }: Choices) 
   const owned = () => ({ id: newId(), vehicleId: vehicle.id });
 
   let odometer = FIRST_ODOMETER;
-  const fills = TANK_KM.map((km, index): FillRecord => {
+  const fills = TANK_KM.map((km, index): RecordInput<'fill'> => {
     odometer += km * 1000;
     const quantity = 38_500 + 450 * ((index * 5) % 9);
     return {
@@ -60,7 +65,7 @@ export function sampleLog({ name, distanceUnit, leads, today, newId }: Choices) 
     };
   });
 
-  const job: JobRecord = {
+  const job: RecordInput<'job'> = {
     ...owned(),
     type: 'brakes',
     date: plusDays(today, -40),
@@ -70,7 +75,7 @@ export function sampleLog({ name, distanceUnit, leads, today, newId }: Choices) 
     garageId: null,
     note: '',
   };
-  const insurance: SeriesRecord = {
+  const insurance: RecordInput<'series'> = {
     ...owned(),
     category: 'insurance',
     note: '',
@@ -89,9 +94,11 @@ export function sampleLog({ name, distanceUnit, leads, today, newId }: Choices) 
   };
   return {
     vehicle,
-    fills,
-    job,
-    insurance,
-    reminders: [reminder('oil', 8, 0.96), reminder('inspection', 21, 0), reminder('tires', 24, 0.7)],
+    records: {
+      fill: fills,
+      job: [job],
+      series: [insurance],
+      reminder: [reminder('oil', 8, 0.96), reminder('inspection', 21, 0), reminder('tires', 24, 0.7)],
+    },
   };
 }

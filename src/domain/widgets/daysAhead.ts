@@ -1,6 +1,6 @@
-import { occurrenceOf } from '../costs/recurring';
-import { type Day, firstDayOf, type Month, monthOf, monthsBetween, monthsFrom, plusDays } from '../measures/calendar';
-import type { ReminderRecord, SeriesRecord } from '../records/kinds';
+import { occurrenceOf, periodInMonthOf } from '../costs/recurring';
+import { type Day, firstDayOf, type Month, monthOf, monthsBetween, plusDays } from '../measures/calendar';
+import type { ReminderRecord, SeriesRecord } from '../records/schemas';
 import { byUrgency, type DrivingPace, type Outlook, outlookOf } from '../reminders/reminderOutlook';
 
 /** Both ends included. */
@@ -50,7 +50,7 @@ type RunningSeries = SeriesRecord & { nextDate: Day | null };
 function unstoredExpenses(series: RunningSeries, lastDay: Day) {
   if (!series.nextDate) return [];
   const end = series.endDate && series.endDate < lastDay ? series.endDate : lastDay;
-  const first = monthsFrom(series.startDate, series.nextDate) / (series.repeat === 'yearly' ? 12 : 1);
+  const first = periodInMonthOf(series, series.nextDate);
   const expenses = [];
   for (let next = occurrenceOf(series, first); next.date <= end; next = occurrenceOf(series, first + expenses.length))
     expenses.push(next);

@@ -1,11 +1,11 @@
 import { RequestFailure } from '@/api/client';
 import { SessionOver } from '@/api/signedIn';
 import { askYesNo } from '@/components/overlay/askYesNo';
+import { showToastMessage } from '@/components/overlay/toast';
 import { type AuthRequest, forgotAnswerSchema, signInAnswerSchema } from '@/domain/account/credentials';
 import { isOneOf } from '@/domain/records/vocabulary';
 import { ExplainedError } from '@/i18n/failureText';
 import type { PlatformAccount } from '@/lib/account/platformAccount';
-import { showToastMessage } from '@/providers/ToastHost';
 import {
   countUnsent,
   deleteAccount,

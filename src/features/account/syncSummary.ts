@@ -14,6 +14,8 @@ export function syncSummary({ t, percent }: Format, status: SyncStatus, now: num
     const text = [t(`sync.${trouble}`), ...(unsent > 0 ? [t('sync.waiting', { count: unsent })] : [])].join(' · ');
     return { text, icon: 'cloud-offline-outline', tone: 'due' };
   }
+  if (status.needNewerServer > 0) return { text: t('sync.serverTooOld'), icon: 'server-outline', tone: 'due' };
+  if (status.needsNewerApp) return { text: t('sync.appTooOld'), icon: 'arrow-up-circle-outline', tone: 'due' };
   if (running || unsent > 0 || syncedAt === null) return { ...busy, text: t('sync.running') };
   const minutes = Math.floor((now - syncedAt) / 60_000);
   const text = minutes < 2 ? t('sync.justNow') : t('sync.minutesAgo', { minutes });

@@ -2,10 +2,10 @@ import { type Href, router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { showToastMessage } from '@/components/overlay/toast';
 import { notifier } from '@/lib/notifications/notifier';
-import { showToastMessage } from '@/providers/ToastHost';
 import { useStored } from '@/store/appStore';
-import { currentLogbook } from '@/store/profile/currentProfile';
+import { currentProfile } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { checkPermission } from './permission';
@@ -15,7 +15,7 @@ import { alertSender, type AlertSource } from './sendAlerts';
 const SETTLING_MS = 500;
 
 function oneRunAtATime(sources: AlertSource[]) {
-  const sender = currentLogbook().then((logbook) => alertSender(logbook, notifier, sources));
+  const sender = currentProfile().logbook.then((logbook) => alertSender(logbook, notifier, sources));
   let running = Promise.resolve();
   return (moment: Omit<Parameters<AlertSource>[1], 'now'>) => {
     running = running

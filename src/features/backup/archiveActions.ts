@@ -2,6 +2,7 @@ import { askYesNo } from '@/components/overlay/askYesNo';
 import { restoreArchive, settledCurrency } from '@/db/commands/restoreArchive';
 import { logContents } from '@/db/reads/logContents';
 import { ARCHIVE_BYTES, readArchive, writeArchive } from '@/domain/backup/archive';
+import type { FileRef } from '@/domain/files/fileType';
 import type { ReportProgress } from '@/domain/files/progress';
 import { FileFault } from '@/domain/import/faults';
 import { dayOf } from '@/domain/measures/calendar';
@@ -9,7 +10,7 @@ import { Refusal } from '@/domain/records/refusal';
 import { pickDocument } from '@/lib/files/pickFile';
 import { shareFile } from '@/lib/files/shareFile';
 import { readLog, writeLog } from '@/store/profile/currentProfile';
-import { fileContent, type FileRef, storeOnDevice } from '@/store/profile/storedFiles';
+import { fileContent, storeOnDevice } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
 function checkArchiveSize(bytes: number) {

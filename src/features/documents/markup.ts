@@ -1,9 +1,10 @@
 import { fromByteArray } from 'base64-js';
 
 import { PALETTES } from '@/components/theme/palette';
+import { checkedFileType } from '@/domain/files/fileType';
 import { PAGE_MARGIN, pageSizeOfRegion } from '@/domain/files/pageSize';
 import { deviceRegion } from '@/lib/device/deviceLocale';
-import { fileContent, type FileRef } from '@/store/profile/storedFiles';
+import { fileContent, type NamedFile } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
 export type Markup = { readonly markup: string };
@@ -32,8 +33,10 @@ export const grid = (headings: string[], rows: Part[][], figures = true) =>
   <tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`;
 
 /** A printed page can't load files, so images go inside it. */
-export const inlineImage = async (file: FileRef, kind: 'photo' | 'signature') =>
-  html`<img class="${kind}" alt="" src="data:${file.fileType};base64,${fromByteArray(await fileContent(file))}" />`;
+export async function inlineImage(file: NamedFile, kind: 'photo' | 'signature') {
+  const content = await fileContent(file);
+  return html`<img class="${kind}" alt="" src="data:${checkedFileType(content)};base64,${fromByteArray(content)}" />`;
+}
 
 /** The title also names the file, so it holds no personal details. */
 export type Printable = { title: string; subtitle: string; body: Markup };

@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
 
-import { deleteWithUndo } from '@/components/actions/tryAction';
+import { deleteWithUndo, tryAction } from '@/components/actions/tryAction';
 import { IconButton } from '@/components/controls/IconButton';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { type MenuAction, showMenu } from '@/components/overlay/askChoice';
-import { deleteJob } from '@/db/commands/jobs';
+import { deleteEntry } from '@/db/commands/recentlyDeleted';
+import { entryWithReading } from '@/db/reads/readings';
+import { existingRow } from '@/db/rows';
+import type { Fuel } from '@/domain/records/vocabulary';
+import type { Reading } from '@/domain/vehicles/odometer';
+import { readLog } from '@/store/profile/currentProfile';
 import { currentFormat, useFormat } from '@/store/selectors';
 
 const FORMS = {
@@ -12,26 +17,28 @@ const FORMS = {
   job: '/maintenance',
   expense: '/expense',
   reading: '/odometer',
+  series: '/series',
   reminder: '/reminder/form',
 } as const;
 
 export type EntryRef = { kind: keyof typeof FORMS; id: string };
 
 // `navigate`, so that a double tap opens one form.
-export const addEntry = (kind: EntryRef['kind'], params: { vehicleId?: string; completes?: string } = {}) =>
-  router.navigate({ pathname: FORMS[kind], params });
+export const addEntry = (
+  kind: EntryRef['kind'],
+  params: { vehicleId?: string; completes?: string; fuel?: Fuel } = {},
+) => router.navigate({ pathname: FORMS[kind], params });
 
 export const editEntry = ({ kind, id }: EntryRef) => router.push({ pathname: FORMS[kind], params: { id } });
 
-export const deleteEntry = ({ kind, id }: EntryRef) =>
-  deleteWithUndo((tx) => (kind === 'job' ? deleteJob(tx, id) : tx.remove(kind, [id])));
+const deleteSaved = ({ kind, id }: EntryRef) => deleteWithUndo((tx) => deleteEntry(tx, kind, id));
 
 export function entryMenu(title: string, entry: EntryRef, more: (MenuAction | false)[] = []) {
   const { t } = currentFormat();
   return showMenu(title, [
     { icon: 'create-outline', label: t('common.edit'), run: () => editEntry(entry) },
     ...more,
-    { icon: 'trash-outline', label: t('common.delete'), destructive: true, run: () => deleteEntry(entry) },
+    { icon: 'trash-outline', label: t('common.delete'), destructive: true, run: () => deleteSaved(entry) },
   ]);
 }
 
@@ -39,9 +46,19 @@ export function entryMenu(title: string, entry: EntryRef, more: (MenuAction | fa
 export function DeleteEntryButton({ entry, form }: { entry: EntryRef; form: { release: () => void } }) {
   const { t } = useFormat();
   const remove = async () => {
-    if (!(await deleteEntry(entry))) return;
+    if (!(await deleteSaved(entry))) return;
     form.release();
     leaveScreen();
   };
   return <IconButton icon="trash-outline" label={t('common.delete')} onPress={remove} />;
 }
+
+/** Opens whatever holds this reading. */
+export const editReading = (vehicleId: string, reading: Reading) =>
+  tryAction(async () => {
+    const entry = await readLog((db) => entryWithReading(db, vehicleId, reading));
+    if (!entry) return router.push({ pathname: '/vehicle/form', params: { id: vehicleId } });
+    if (entry.kind !== 'report') return editEntry({ kind: entry.kind, id: entry.id });
+    const { contractId } = await readLog((db) => existingRow(db, 'report', entry.id));
+    router.push({ pathname: '/rentals/[id]', params: { id: contractId } });
+  });

@@ -1,14 +1,18 @@
 import type { IconName } from '@/components/display/AppIcon';
 import type { CostCategory, ReminderType } from '@/domain/records/vocabulary';
 
-export const TOPIC_ICONS: Record<CostCategory | ReminderType, IconName> = {
-  fuel: 'speedometer-outline',
+export const TOPIC_ICONS: Record<CostCategory | ReminderType | 'charge', IconName> = {
+  fuel: 'flame-outline',
+  charge: 'flash-outline',
   insurance: 'shield-checkmark-outline',
   repair: 'build-outline',
   maintenance: 'construct-outline',
   tax: 'document-text-outline',
   parking: 'car-outline',
   toll: 'trail-sign-outline',
+  finance: 'card-outline',
+  cleaning: 'sparkles-outline',
+  fines: 'warning-outline',
   other: 'pricetag-outline',
   service: 'construct-outline',
   oil: 'water-outline',

@@ -7,8 +7,11 @@ export {
   type ReadingValues,
 } from './components/OdometerField';
 export { useChosenVehicle, VehicleField } from './components/VehicleField';
-export { addEntry, DeleteEntryButton, editEntry, entryMenu } from './entryActions';
+export { addEntry, DeleteEntryButton, editEntry, editReading, entryMenu } from './entryActions';
 export { TOPIC_ICONS } from './icons';
 export type { RecordListProps } from './recordList';
 export { RecordList, withSubtotals } from './components/RecordList';
 export { SavedRow } from './components/SavedRow';
+
+export { CurrencyFields } from './components/CurrencyFields';
+export { currencyDefaults, type CurrencyValues, readPayment } from './currencyValues';

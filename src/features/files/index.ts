@@ -1,1 +1,3 @@
 export { FileTiles, openFile } from './components/FileTiles';
+
+export { showFilesOf } from './showFilesOf';

@@ -1,56 +1,69 @@
+import type { StoredFile } from '@/db/commands/attachments';
 import type { VehicleRow } from '@/db/schema';
-import { missingPumpFigure, type PumpFigures, pumpFiguresAgree } from '@/domain/fuel/pumpFigures';
+import { lastTariffAt, startsFull, usualPlace } from '@/domain/fuel/fillHabits';
+import { figuresAsTyped, needsOdometer } from '@/domain/fuel/fillRules';
+import { allPumpFigures, missingPumpFigure, type PumpFigures, pumpFiguresAgree } from '@/domain/fuel/pumpFigures';
 import type { InputReader } from '@/domain/input/inputReader';
-import { roundTo } from '@/domain/input/typedNumber';
-import {
-  fromCents,
-  fromStoredUnitPrice,
-  fromThousandths,
-  quantityUnitOf,
-  toCents,
-  toStoredUnitPrice,
-  toThousandths,
-} from '@/domain/measures/units';
-import type { FillRecord } from '@/domain/records/kinds';
+import { fromCents, quantityUnitOf, toCents, toStoredUnitPrice, toThousandths } from '@/domain/measures/units';
 import { LIMITS } from '@/domain/records/limits';
+import type { FillRecord } from '@/domain/records/schemas';
 import type { Fuel } from '@/domain/records/vocabulary';
-import { readingDefaults, type ReadingValues, readReading } from '@/features/entries';
+import {
+  currencyDefaults,
+  type CurrencyValues,
+  type EntryProps,
+  readingDefaults,
+  type ReadingValues,
+  readPayment,
+  readReading,
+} from '@/features/entries';
 import type { Format } from '@/i18n/format';
 
 export const PAYMENTS = ['paid', 'free', 'unknown'] as const;
 
 export type FillValues = ReadingValues &
+  CurrencyValues &
   Record<keyof PumpFigures | 'station' | 'note', string> &
-  Record<'fullTank' | 'missedBefore' | 'confirmed', boolean> & { fuel: Fuel; payment: (typeof PAYMENTS)[number] };
-
-/** Two of the three, so that changing one works the third out afresh. */
-function figuresAsTyped({ fuel, quantity, total, unitPrice }: FillRecord, format: Format): PumpFigures {
-  const unit = quantityUnitOf(fuel, format.volumeUnit);
-  const all = {
-    quantity: fromThousandths(quantity, unit),
-    total: total ? fromCents(total) : null,
-    unitPrice: unitPrice && fromStoredUnitPrice(unitPrice, unit),
+  Record<'fullTank' | 'missedBefore' | 'confirmed', boolean> & {
+    fuel: Fuel;
+    payment: (typeof PAYMENTS)[number];
+    files: StoredFile[];
+    /** A unit price that the form came with gives way to a typed volume and total. */
+    isUnitPriceTyped: boolean;
   };
-  // Where either could have been worked out, a volume with three decimals most likely was.
-  const candidates =
-    roundTo(all.quantity, 2) === all.quantity ? (['total', 'quantity'] as const) : (['quantity', 'total'] as const);
-  const workedOut = candidates.find((name) => missingPumpFigure({ ...all, [name]: null })?.value === all[name]);
-  return { ...all, [workedOut ?? 'unitPrice']: null };
+
+/** What a new fill-up of this fuel starts with. */
+export function habitValues({ typed }: Format, fuel: Fuel, recent: FillRecord[]) {
+  const own = recent.filter((fill) => fill.fuel === fuel);
+  const station = fuel === 'electricity' ? usualPlace(own) : '';
+  return {
+    fullTank: startsFull(own),
+    station,
+    unitPrice: typed(fuel === 'electricity' ? lastTariffAt(station, own) : null),
+  };
 }
 
-export function fillDefaults(format: Format, vehicle: VehicleRow, saved: FillRecord | null): FillValues {
-  const figures = saved && figuresAsTyped(saved, format);
+export function fillDefaults(
+  format: Format,
+  { vehicle, saved, files }: EntryProps<'fill'>,
+  fuel: Fuel,
+  recent: FillRecord[],
+): FillValues {
+  const figures = saved && figuresAsTyped(saved, quantityUnitOf(fuel, format.volumeUnit));
   return {
     ...readingDefaults(format, vehicle, saved),
-    fuel: saved?.fuel ?? vehicle.fuel,
+    ...currencyDefaults(format, { amount: saved?.total ?? null, foreign: saved?.foreign ?? null }),
+    ...(saved
+      ? { fullTank: saved.fullTank, station: saved.station, unitPrice: format.typed(figures?.unitPrice ?? null) }
+      : habitValues(format, fuel, recent)),
+    fuel,
+    files,
     quantity: format.typed(figures?.quantity ?? null),
     total: format.typed(figures?.total ?? null, 2),
-    unitPrice: format.typed(figures?.unitPrice ?? null),
+    isUnitPriceTyped: false,
     payment: !saved || saved.total ? 'paid' : saved.total === 0 ? 'free' : 'unknown',
-    fullTank: saved?.fullTank ?? true,
     missedBefore: saved?.missedBefore ?? false,
     confirmed: saved?.confirmed ?? false,
-    station: saved?.station ?? '',
     note: saved?.note ?? '',
   };
 }
@@ -62,40 +75,46 @@ export function typedFigures(input: InputReader<FillValues>): PumpFigures {
   return { quantity, total: cents && fromCents(cents), unitPrice: input.unitPrice('unitPrice') };
 }
 
+/** In the currency that was paid, whether it was typed or worked out. */
+export const paidCents = (input: InputReader<FillValues>) =>
+  input.values.payment === 'unknown' ? null : toCents(allPumpFigures(typedFigures(input)).total ?? 0);
+
 export function readFill(
   input: InputReader<FillValues>,
   format: Format,
   vehicle: VehicleRow,
-  entry: { id: string; saved: FillRecord | null },
+  { id, saved }: { id: string; saved: FillRecord | null },
 ): FillRecord {
   const { fuel, payment, fullTank, missedBefore, confirmed } = input.values;
-  const reading = readReading(input, vehicle.distanceUnit);
+  // An import may have brought a full tank without one.
+  const cameWithout = saved?.odometer === null && needsOdometer(saved);
+  const reading = readReading(input, vehicle.distanceUnit, needsOdometer(input.values) && !cameWithout);
   const typed = typedFigures(input);
-  const workedOut = missingPumpFigure(typed);
-  const { quantity, total }: PumpFigures = { ...typed, ...(workedOut && { [workedOut.name]: workedOut.value }) };
+  const { quantity, total } = allPumpFigures(typed);
   const unit = quantityUnitOf(fuel, format.volumeUnit);
 
   if (!quantity) input.reject('quantity', { code: 'required' });
   else if (quantity > LIMITS.quantity) input.reject('quantity', { code: 'tooLarge', limit: LIMITS.quantity });
   if (payment === 'paid' && !total && !(typed.unitPrice && !quantity)) input.reject('total', { code: 'priceMissing' });
+  if (total && total > LIMITS.amount) input.reject('total', { code: 'tooLarge', limit: LIMITS.amount });
   if (
     typed.quantity &&
     typed.total &&
     typed.unitPrice &&
     !pumpFiguresAgree(typed.quantity, typed.total, typed.unitPrice)
-  ) {
+  )
     input.reject('unitPrice', { code: 'figuresDisagree' });
-  }
 
+  const { amount, foreign } = readPayment(input, paidCents(input));
+  const workedOut = missingPumpFigure(typed)?.name ?? null;
   return {
     ...reading,
-    ...{ fuel, fullTank, missedBefore, confirmed },
-    id: entry.id,
-    odometer: reading.odometer ?? 0,
+    ...{ id, fuel, fullTank, missedBefore, confirmed, foreign },
     quantity: toThousandths(quantity ?? 0, unit),
-    total: payment === 'unknown' ? null : toCents(total ?? 0),
+    total: amount,
     unitPrice: typed.unitPrice && toStoredUnitPrice(typed.unitPrice, unit),
-    excludedDistance: entry.saved?.excludedDistance ?? 0,
+    workedOut: workedOut === 'unitPrice' ? null : workedOut,
+    excludedDistance: saved?.excludedDistance ?? 0,
     station: input.text('station'),
     note: input.note('note'),
   };

@@ -1,4 +1,4 @@
-import { useActiveVehicle } from '@/store/queries/useLog';
+import { useActiveVehicle } from '@/store/queries/useVehicles';
 import { useSettings } from '@/store/selectors';
 
 export function useDistanceUnit() {

@@ -6,7 +6,7 @@ import { cityOfRegion, cityOfTimeZone, LAST_RESORT } from '@/domain/garages/regi
 import { deviceRegion } from '@/lib/device/deviceLocale';
 import { devicePosition } from '@/lib/device/devicePosition';
 import { readLog } from '@/store/profile/currentProfile';
-import { useActiveVehicle, useVehicles } from '@/store/queries/useLog';
+import { useActiveVehicle, useVehicles } from '@/store/queries/useVehicles';
 
 import { useGarageAnswer } from './garageQueries';
 

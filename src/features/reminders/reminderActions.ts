@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 
 import { tryAction, tryWrite } from '@/components/actions/tryAction';
 import { askChoice } from '@/components/overlay/askChoice';
+import { showToastMessage } from '@/components/overlay/toast';
 import { completeReminder, snoozeReminder } from '@/db/commands/reminders';
-import { occurrenceFor } from '@/db/reads/expenses';
+import { occurrenceFor } from '@/db/reads/reminderBills';
 import { plusDays } from '@/domain/measures/calendar';
 import { toMetres } from '@/domain/measures/units';
-import type { ReminderRecord } from '@/domain/records/kinds';
+import type { ReminderRecord } from '@/domain/records/schemas';
 import { BILL_TYPES, type DistanceUnit, isOneOf } from '@/domain/records/vocabulary';
 import type { Leads } from '@/domain/reminders/reminderSchedule';
 import { addEntry, entryMenu } from '@/features/entries';
-import { showToastMessage } from '@/providers/ToastHost';
 import { appStore } from '@/store/appStore';
 import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';

@@ -1,5 +1,5 @@
 import type { OpenReminder } from '@/db/reads/reminders';
-import type { ReminderRecord } from '@/domain/records/kinds';
+import type { ReminderRecord } from '@/domain/records/schemas';
 import type { DistanceUnit } from '@/domain/records/vocabulary';
 import type { Interval } from '@/domain/reminders/reminderSchedule';
 import { type Format, joinDetails } from '@/i18n/format';

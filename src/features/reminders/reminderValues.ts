@@ -1,8 +1,8 @@
 import type { VehicleRow } from '@/db/schema';
 import type { InputReader } from '@/domain/input/inputReader';
 import { fromMetres } from '@/domain/measures/units';
-import type { ReminderRecord } from '@/domain/records/kinds';
 import { LIMITS } from '@/domain/records/limits';
+import type { ReminderRecord } from '@/domain/records/schemas';
 import type { DistanceUnit, ReminderType } from '@/domain/records/vocabulary';
 import { countedFrom, type Interval, typicalInterval, UNTOUCHED } from '@/domain/reminders/reminderSchedule';
 import type { Format } from '@/i18n/format';

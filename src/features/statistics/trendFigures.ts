@@ -1,20 +1,15 @@
 import type { Db } from '@/db/connection';
 import { type CostScope, totalCost } from '@/db/reads/totals';
-import { costsBeforeReadings, fuelUseByMonth, type MonthFuelUse, odometersOn } from '@/db/reads/trends';
+import { costsBeforeReadings, fuelUseByMonth, odometersOn } from '@/db/reads/trends';
 import { allVehicles } from '@/db/reads/vehicles';
 import { chartRange, chartSlots, type Period } from '@/domain/costs/period';
+import { totalFuelUse } from '@/domain/fuel/tanks';
 import { type Day, firstDayOf, lastDayOf, monthOf, plusDays } from '@/domain/measures/calendar';
-import type { FuelUse } from '@/domain/measures/units';
 import { residualValue } from '@/domain/vehicles/residualValue';
 
 type Query = { scope: CostScope; period: Period; today: Day };
 
 const sumOf = (numbers: number[]) => numbers.reduce((sum, each) => sum + each, 0);
-
-function combined(fuelUses: MonthFuelUse[]): FuelUse | null {
-  const distance = sumOf(fuelUses.map((fuelUse) => fuelUse.distance));
-  return distance > 0 ? { distance, quantity: sumOf(fuelUses.map((fuelUse) => fuelUse.quantity)) } : null;
-}
 
 async function consumptionTrends(db: Db, { scope, period, today }: Query) {
   const fuelUses = await fuelUseByMonth(db, { ...scope, ...chartRange(period) });
@@ -27,7 +22,7 @@ async function consumptionTrends(db: Db, { scope, period, today }: Query) {
     fuel,
     points: slots.map(({ key, months }) => ({
       key,
-      fuelUse: combined(fuelUses.filter((fuelUse) => fuelUse.fuel === fuel && months.includes(fuelUse.month))),
+      fuelUse: totalFuelUse(fuelUses.filter((fuelUse) => fuelUse.fuel === fuel && months.includes(fuelUse.month))),
     })),
   }));
 }

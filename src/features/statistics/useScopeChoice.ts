@@ -6,9 +6,10 @@ import { monthRange, type Period, PERIOD_KINDS } from '@/domain/costs/period';
 import { firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/measures/calendar';
 import { isOneOf } from '@/domain/records/vocabulary';
 import type { Format } from '@/i18n/format';
-import { useVehicles } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
+/** An empty month is the current one, also after midnight. */
 type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean };
 
 export const periodText = ({ t, month }: Format, period: Period) =>
@@ -31,13 +32,14 @@ export function useScopeChoice() {
   const [choice, setChoice] = useState<ScopeChoice>({
     period: {
       kind: isOneOf(PERIOD_KINDS, kind) ? kind : 'month',
-      month: isRealDay(firstDayOf(month)) ? month : monthOf(today),
+      month: isRealDay(firstDayOf(month)) ? month : '',
     },
     vehicleId,
     withArchived: !!archived,
   });
   const vehicle = vehicles.find(({ id }) => id === choice.vehicleId);
-  const { period, withArchived } = choice;
+  const { withArchived } = choice;
+  const period = { ...choice.period, month: choice.period.month || monthOf(today) };
   const scope: CostScope = { ...monthRange(period), vehicleId: vehicle?.id ?? null, withArchived };
   const params = { ...period, vehicleId: vehicle?.id, archived: withArchived ? '1' : undefined };
   return {
@@ -46,7 +48,12 @@ export function useScopeChoice() {
     params,
     vehicles,
     vehicle,
-    change: (change: Partial<ScopeChoice>) => setChoice({ ...choice, ...change }),
+    change: (change: Partial<ScopeChoice>) =>
+      setChoice({
+        ...choice,
+        ...change,
+        ...(change.period?.month === monthOf(today) && { period: { ...change.period, month: '' } }),
+      }),
   };
 }
 

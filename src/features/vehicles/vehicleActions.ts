@@ -4,11 +4,14 @@ import { tryAction, tryWrite } from '@/components/actions/tryAction';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { showMenu } from '@/components/overlay/askChoice';
 import { askYesNo } from '@/components/overlay/askYesNo';
-import { setArchived } from '@/db/commands/vehicles';
+import { showToastMessage } from '@/components/overlay/toast';
+import { resumeSeries } from '@/db/commands/series';
+import { deleteVehicle, setArchived } from '@/db/commands/vehicles';
+import { interruptedSeries } from '@/db/reads/series';
 import { recordCounts } from '@/db/reads/vehicles';
 import type { VehicleRow } from '@/db/schema';
 import { addEntry } from '@/features/entries';
-import { showToastMessage } from '@/providers/ToastHost';
+import { joinDetails } from '@/i18n/format';
 import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
@@ -16,7 +19,29 @@ export const addVehicle = () => router.navigate('/vehicle/form');
 
 export const editVehicle = (id: string) => router.navigate({ pathname: '/vehicle/form', params: { id } });
 
-export const unarchive = (id: string) => tryWrite((tx) => setArchived(tx, id, false));
+export const unarchive = (id: string) =>
+  tryAction(async () => {
+    const { t, money } = currentFormat();
+    const ended = await readLog((db) => interruptedSeries(db, id));
+    await writeLog((tx) => setArchived(tx, id, false));
+    const names = ended.map(({ note, category, repeat, prices }) =>
+      joinDetails(note || t(`category.${category}`), t(`repeat.${repeat}`), money(prices.at(-1)?.amount ?? 0)),
+    );
+    const question = {
+      title: t('series.resume.title'),
+      text: [t('series.resume.text'), ...names].join('\n'),
+      yes: t('series.resume.yes'),
+      no: t('common.notNow'),
+    };
+    if (ended.length > 0 && (await askYesNo(question)))
+      await writeLog((tx) =>
+        resumeSeries(
+          tx,
+          ended.map((each) => each.id),
+          { withGap: true },
+        ),
+      );
+  });
 
 async function archive({ id, name }: VehicleRow) {
   const { t } = currentFormat();
@@ -31,7 +56,7 @@ async function archive({ id, name }: VehicleRow) {
   }
 }
 
-async function deleteVehicle({ id, name }: VehicleRow) {
+async function askToDelete({ id, name }: VehicleRow) {
   const { t, number } = currentFormat();
   const counts = await readLog((db) => recordCounts(db, id));
   const lost = (Object.keys(counts) as (keyof typeof counts)[])
@@ -42,7 +67,7 @@ async function deleteVehicle({ id, name }: VehicleRow) {
     !(await askYesNo({ title: t('vehicle.deleteTitle', { name }), text, yes: t('common.delete'), destructive: true }))
   )
     return;
-  await writeLog((tx) => tx.remove('vehicle', [id]));
+  await writeLog((tx) => deleteVehicle(tx, id));
   leaveScreen();
   showToastMessage(t('common.deleted'));
 }
@@ -65,7 +90,7 @@ export function vehicleMenu(vehicle: VehicleRow) {
       icon: 'trash-outline',
       label: t('vehicle.delete'),
       destructive: true,
-      run: () => tryAction(() => deleteVehicle(vehicle)),
+      run: () => tryAction(() => askToDelete(vehicle)),
     },
   ]);
 }

@@ -2,8 +2,8 @@ import type { StoredFile } from '@/db/commands/attachments';
 import type { InputReader } from '@/domain/input/inputReader';
 import { type Day, yearOf } from '@/domain/measures/calendar';
 import { fromCents, fromMetres } from '@/domain/measures/units';
-import type { VehicleRecord } from '@/domain/records/kinds';
 import { LIMITS } from '@/domain/records/limits';
+import type { VehicleRecord } from '@/domain/records/schemas';
 import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
 import type { Format } from '@/i18n/format';
 
@@ -19,7 +19,10 @@ type TypedName =
   | 'purchaseDate'
   | 'purchasePrice'
   | 'purchaseOdometer'
-  | 'city';
+  | 'city'
+  | 'vin'
+  | 'notes'
+  | 'borrowed';
 
 export type VehicleValues = Record<TypedName, string> & {
   fuel: Fuel;
@@ -49,17 +52,15 @@ export function vehicleDefaults(
     purchasePrice: typed(saved?.purchasePrice ? fromCents(saved.purchasePrice) : null, 2),
     purchaseOdometer: typedDistance(saved?.purchaseOdometer),
     city: saved?.city ?? '',
+    vin: saved?.vin ?? '',
+    notes: saved?.notes ?? '',
+    borrowed: typed(saved && saved.borrowed !== null ? fromCents(saved.borrowed) : null, 2),
     distanceUnit,
     photos,
   };
 }
 
-export function readVehicle(
-  input: InputReader<VehicleValues>,
-  id: string,
-  saved: VehicleRecord | null,
-  today: Day,
-): VehicleRecord {
+export function readVehicle(input: InputReader<VehicleValues>, id: string, saved: VehicleRecord | null, today: Day) {
   const { fuel, secondFuel, distanceUnit, photos } = input.values;
   const [make, model] = [input.text('make'), input.text('model')];
   const name = input.text('name') || model || make;
@@ -77,6 +78,9 @@ export function readVehicle(
     purchasePrice: input.cents('purchasePrice'),
     purchaseOdometer: input.metres('purchaseOdometer', typedIn, { min: 0 }),
     city: input.text('city'),
+    vin: input.text('vin'),
+    notes: input.note('notes'),
+    borrowed: input.cents('borrowed', { min: 0 }),
     photoId: photos[0]?.id ?? null,
     addedOn: saved?.addedOn ?? today,
     archived: false,

@@ -11,7 +11,7 @@ import {
 } from '@/domain/widgets/widgets';
 import { reminderStatus, reminderTitle } from '@/features/reminders';
 import { type Format, joinDetails } from '@/i18n/format';
-import { activeAmong } from '@/store/queries/useLog';
+import { activeAmong } from '@/store/queries/useVehicles';
 
 const MONTHS_AHEAD = 12;
 const TONES = { upcoming: 'muted', due: 'due', overdue: 'bad' } as const;

@@ -1,5 +1,5 @@
 import { entitlementAfterPurchase } from '@/domain/account/plan';
-import type { Entitlement } from '@/domain/records/kinds';
+import type { Entitlement } from '@/domain/records/schemas';
 import { type Plan, PLANS } from '@/domain/records/vocabulary';
 
 /** `price` is the store's own text, or null where no money is taken. */

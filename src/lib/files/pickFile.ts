@@ -1,6 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { Refusal } from '@/domain/records/refusal';
 
@@ -17,11 +22,13 @@ const refuse =
   };
 
 /** Encoding a photo afresh shrinks it and drops its GPS tags. */
-async function reencoded({ uri, width, height }: { uri: string; width: number; height: number }) {
+async function reencoded({ uri, width, height, mimeType }: ImagePickerAsset) {
   const image = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE)
     image.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
-  const saved = await (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  // JPEG has no transparency, and would turn it black.
+  const format = /png|gif|webp|svg/.test(mimeType ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await (await image.renderAsync()).saveAsync({ format, compress: 0.8 });
   return takeCached(saved.uri);
 }
 

@@ -15,7 +15,7 @@ export async function openSqlite(profileKey: string) {
   await lockStorage();
   const database = await openDatabaseAsync(fileName(profileKey), { useNewConnection: true });
   await database.execAsync(
-    `${JOURNAL}; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`,
+    `${JOURNAL}; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`,
   );
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -1,116 +1,56 @@
-import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
-
 import { problemCodeOf, sendRequest } from '@/api/client';
 import { http } from '@/api/http';
-import { SessionOver, signedInRequests } from '@/api/signedIn';
+import { SessionOver } from '@/api/signedIn';
 import type { AuthAction, AuthRequest, SignInAnswer } from '@/domain/account/credentials';
-import { tokenStorage } from '@/lib/account/tokenStorage';
-import { fileStorage } from '@/lib/files/fileStorage';
-import { formPart } from '@/lib/files/formPart';
-import { backlogOf, startSync, type SyncEndReason } from '@/sync/engine';
-import { downloadFile, type FileLink } from '@/sync/files';
+import { backlogOf, type SyncEndReason } from '@/sync/engine';
 import { NOT_SYNCED } from '@/sync/status';
 
 import { appStore } from '../appStore';
-import { currentLogbook } from '../profile/currentProfile';
+import { currentProfile } from '../profile/currentProfile';
+import type { Profile } from '../profile/Profile';
 import { eraseProfile, startProfile } from '../profile/profileLifecycle';
-import { type FileRef, storedFileName } from '../profile/storedFiles';
 import { changeAccount } from './savedAccount';
 import { syncChanged } from './syncSlice';
 
 const account = () => appStore.getState().account;
 
-type Connection = { link: Promise<FileLink>; abort: AbortController };
-type Running = ReturnType<typeof startSync> & { stopWatching: () => void };
-
-let connection: Connection | null = null;
-let running: Promise<Running> | null = null;
 /** Set while an account is being left, so that nothing starts its sync again. */
 let leaving = false;
 
-async function linkFor(profileKey: string, signal: AbortSignal): Promise<FileLink> {
-  const storage = fileStorage(profileKey);
-  return {
-    logbook: await currentLogbook(),
-    request: signedInRequests(http, tokenStorage(profileKey), signal),
-    files: {
-      async held(files) {
-        const names = new Set(files.length > 0 ? await storage.names() : []);
-        return files.filter((file) => names.has(storedFileName(file)));
-      },
-      formPart: async (file) =>
-        formPart((await storage.uri(storedFileName(file))) ?? '', storedFileName(file), file.fileType),
-      write: (file, content) => storage.write(storedFileName(file), content, file.fileType),
-    },
-  };
-}
-
-function currentLink() {
-  const abort = new AbortController();
-  return (connection ??= { link: linkFor(account().profileKey ?? '', abort.signal), abort }).link;
-}
-
-async function disconnect() {
-  const sync = await running;
-  sync?.stopWatching();
-  const stopping = sync?.stop();
-  connection?.abort.abort();
-  await stopping;
-  [connection, running] = [null, null];
+async function disconnect(profile: Profile) {
+  await profile.disconnect();
   appStore.dispatch(syncChanged(NOT_SYNCED));
 }
 
 async function withSyncStopped(change: () => Promise<void>) {
+  const profile = currentProfile();
   leaving = true;
   try {
-    await disconnect();
+    await disconnect(profile);
     await change();
   } finally {
-    await disconnect();
+    await disconnect(profile);
     leaving = false;
   }
 }
 
 const markSignedOut = () => changeAccount({ signedIn: false });
 
-async function run(onEnded: (ending: SyncEndReason) => void): Promise<Running> {
-  const sync = startSync({
-    ...(await currentLink()),
-    now: () => Date.now(),
+/** Starts the signed-in user's sync, unless it is running. */
+export async function keepSyncing(onEnded: (reason: SyncEndReason) => void) {
+  if (!account().signedIn || leaving) return;
+  (await currentProfile().connect()).startSync({
     onStatus: (change) => appStore.dispatch(syncChanged(change)),
-    onEnded(ending) {
+    onEnded(reason) {
       if (!leaving)
-        void withSyncStopped(ending === 'accountDeleted' ? eraseProfile : markSignedOut).then(() => onEnded(ending));
+        void withSyncStopped(reason === 'accountDeleted' ? eraseProfile : markSignedOut).then(() => onEnded(reason));
     },
   });
-  const watchers = [
-    AppState.addEventListener('change', (state) => state === 'active' && void sync.syncNow()),
-    addNetworkStateListener(({ isConnected }) => isConnected && void sync.syncNow()),
-  ];
-  return { ...sync, stopWatching: () => watchers.forEach((watcher) => watcher.remove()) };
 }
 
-/** Starts the signed-in user's sync, unless it is running. */
-export function keepSyncing(onEnded: (ending: SyncEndReason) => void) {
-  if (account().signedIn && !leaving) running ??= run(onEnded);
-}
+export const syncAndRetry = async () => (await currentProfile().connect()).retryFailed();
 
-export const syncAndRetry = async () => (await running)?.retryFailed();
-
-export const countUnsent = async () => (await backlogOf(await currentLink())).unsent;
-
-const downloads = new Map<string, Promise<void>>();
-
-export function fetchFile(file: FileRef) {
-  const download =
-    downloads.get(file.id) ??
-    currentLink()
-      .then((link) => downloadFile(link, file))
-      .finally(() => downloads.delete(file.id));
-  downloads.set(file.id, download);
-  return download;
-}
+export const countUnsent = async () => (await backlogOf((await currentProfile().connect()).link)).unsent;
 
 export const sendAuthRequest = <Action extends AuthAction>(action: Action, data: AuthRequest<Action>) =>
   sendRequest(http, {
@@ -127,7 +67,7 @@ export const dropSession = (refreshToken: string) =>
 /** Erases the user's data from this device. */
 export const signOut = () =>
   withSyncStopped(async () => {
-    const tokens = await tokenStorage(account().profileKey ?? '').read();
+    const tokens = await currentProfile().tokens.read();
     if (tokens) dropSession(tokens.refreshToken);
     await eraseProfile();
   });
@@ -136,7 +76,8 @@ export const signOut = () =>
 export async function enterAccount({ user, ...tokens }: SignInAnswer) {
   const { holder } = account();
   if (holder && holder.id !== user.id) await signOut();
-  await tokenStorage(account().profileKey ?? (await startProfile())).write(tokens);
+  if (!account().profileKey) await startProfile();
+  await currentProfile().tokens.write(tokens);
   await changeAccount({ holder: user, signedIn: true });
 }
 
@@ -144,7 +85,7 @@ export async function enterAccount({ user, ...tokens }: SignInAnswer) {
 export const deleteAccount = () =>
   withSyncStopped(async () => {
     try {
-      await (await currentLink()).request({ method: 'DELETE', url: '/account' });
+      await (await currentProfile().connect()).link.request({ method: 'DELETE', url: '/account' });
     } catch (error) {
       if (error instanceof SessionOver) await markSignedOut();
       if (problemCodeOf(error) !== 'accountDeleted') throw error;

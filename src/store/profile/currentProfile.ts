@@ -1,17 +1,20 @@
 import type { Db } from '@/db/connection';
-import type { Logbook } from '@/db/logbook';
 import type { Origin, Transaction } from '@/db/transaction';
 
-let opened: Promise<Logbook> | null = null;
+import type { Profile } from './Profile';
 
-export function setLogbook(logbook: Promise<Logbook> | null) {
-  opened = logbook;
+let current: Profile | null = null;
+
+export function setCurrentProfile(profile: Profile | null) {
+  current = profile;
 }
 
-/** The current user's logbook, once it has opened. */
-export const currentLogbook = () => opened ?? Promise.reject(new Error('No logbook is open'));
+export function currentProfile() {
+  if (!current) throw new Error('No profile is open');
+  return current;
+}
 
-export const readLog = async <T>(query: (db: Db) => PromiseLike<T>) => (await currentLogbook()).read(query);
+export const readLog = async <T>(query: (db: Db) => PromiseLike<T>) => (await currentProfile().logbook).read(query);
 
 export const writeLog = async <T>(work: (tx: Transaction) => PromiseLike<T>, origin?: Origin) =>
-  (await currentLogbook()).write(work, origin);
+  (await currentProfile().logbook).write(work, origin);

@@ -1,12 +1,9 @@
 import { Logbook } from '@/db/logbook';
 import { NewerDatabaseError } from '@/db/migrations';
 import { planStatusOf, storedCurrency } from '@/db/reads/account';
-import type { RecordKind } from '@/domain/records/kinds';
-import { tokenStorage } from '@/lib/account/tokenStorage';
-import { fileStorage } from '@/lib/files/fileStorage';
+import type { RecordKind } from '@/domain/records/schemas';
 import { notifier } from '@/lib/notifications/notifier';
 import { newId } from '@/lib/runtime/newId';
-import { deleteSqlite, openSqlite } from '@/lib/sqlite/sqlite';
 import { onStorageBusy } from '@/lib/sqlite/storageLock';
 
 import { NO_ACCOUNT } from '../account/accountSlice';
@@ -15,7 +12,8 @@ import { appStore } from '../appStore';
 import { queryCache } from '../queries/queryCache';
 import { logChanged, runtimeChanged } from '../runtime/runtimeSlice';
 import { changeSettings, loadSettings } from '../settings/savedSettings';
-import { currentLogbook, setLogbook } from './currentProfile';
+import { currentProfile, setCurrentProfile } from './currentProfile';
+import { Profile } from './Profile';
 
 const KINDS_IN_STORE: RecordKind[] = ['vehicle', 'entitlement', 'currency'];
 
@@ -28,22 +26,21 @@ export async function refreshPlanStatus(logbook: Logbook) {
   appStore.dispatch(runtimeChanged({ ...standing, now: Date.now() }));
 }
 
-async function openedLogbook(profileKey: string) {
-  const logbook = await Logbook.open(await openSqlite(profileKey), { now: () => Date.now(), newId });
-  logbook.onChange(({ kinds }) => {
-    if (KINDS_IN_STORE.some((kind) => kinds.has(kind))) void refreshPlanStatus(logbook);
+async function showInStore(logbook: Logbook) {
+  logbook.onChange(({ tags }) => {
+    if (KINDS_IN_STORE.some((kind) => tags.includes(kind))) void refreshPlanStatus(logbook);
+    appStore.dispatch(queryCache.util.invalidateTags(tags));
     appStore.dispatch(logChanged());
   });
   await refreshPlanStatus(logbook);
-  return logbook;
 }
 
 export async function openProfile(profileKey: string) {
   appStore.dispatch(runtimeChanged({ logStatus: 'opening' }));
   onStorageBusy(() => appStore.dispatch(runtimeChanged({ logStatus: 'otherTab' })));
-  const opening = openedLogbook(profileKey);
-  setLogbook(opening);
-  const logStatus = await opening.then(
+  const profile = new Profile(profileKey);
+  setCurrentProfile(profile);
+  const logStatus = await profile.logbook.then(showInStore).then(
     () => 'open' as const,
     (error: unknown) => (error instanceof NewerDatabaseError ? 'tooNew' : 'failed'),
   );
@@ -72,17 +69,11 @@ export async function startProfile() {
 export async function eraseProfile() {
   const { profileKey } = appStore.getState().account;
   if (!profileKey) return;
-  const logbook = await currentLogbook();
+  const profile = currentProfile();
   await changeAccount(NO_ACCOUNT);
-  await logbook.close();
-  setLogbook(null);
-  await Promise.all([
-    deleteSqlite(profileKey),
-    fileStorage(profileKey).clear(),
-    tokenStorage(profileKey).clear(),
-    notifier.cancelAll(),
-    changeSettings({ activeVehicleId: null }),
-  ]);
+  // Before the slow part, during which the user may already start another profile.
+  setCurrentProfile(null);
   appStore.dispatch(queryCache.util.resetApiState());
   appStore.dispatch(runtimeChanged({ logStatus: 'opening', currency: null, entitlement: null, vehiclesInUse: 0 }));
+  await Promise.all([profile.erase(), notifier.cancelAll(), changeSettings({ activeVehicleId: null })]);
 }

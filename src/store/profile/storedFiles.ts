@@ -1,41 +1,39 @@
 import type { StoredFile } from '@/db/commands/attachments';
 import { unusedFiles } from '@/db/reads/attachments';
-import { checkedFileType, FILE_EXTENSIONS } from '@/domain/files/fileType';
+import { rowById } from '@/db/rows';
+import { checkedFileType, storedFileName } from '@/domain/files/fileType';
 import { LIMITS } from '@/domain/records/limits';
 import { Refusal } from '@/domain/records/refusal';
+import type { FileType } from '@/domain/records/vocabulary';
 import { fileStorage } from '@/lib/files/fileStorage';
 import type { PickedFile } from '@/lib/files/pickFile';
 import { newId } from '@/lib/runtime/newId';
 
 import { appStore } from '../appStore';
-import { readLog } from './currentProfile';
-
-export type FileRef = Pick<StoredFile, 'id' | 'fileType'>;
-
-export const currentFileStorage = () => fileStorage(appStore.getState().account.profileKey ?? '');
-
-export const storedFileName = ({ id, fileType }: FileRef) => `${id}.${FILE_EXTENSIONS[fileType]}`;
-
-// An open form or an Undo may still need these, though no record refers to them.
-const touchedSinceLaunch = new Set<string>();
+import { currentProfile, readLog } from './currentProfile';
 
 /** Puts a file on the device, ready to be attached. */
 export async function storeOnDevice({ name, content }: PickedFile, id = newId()): Promise<StoredFile> {
   const file = { id, fileType: checkedFileType(content), name: name.slice(-LIMITS.nameLength), bytes: content.length };
-  touchedSinceLaunch.add(id);
-  await currentFileStorage().write(storedFileName(file), content, file.fileType);
+  currentProfile().newFileIds.add(id);
+  await currentProfile().files.write(storedFileName(file), content, file.fileType);
   return file;
 }
 
+/** A record that names a file may know only its id. */
+export type NamedFile = { id: string; fileType?: FileType };
+
 /** A file that another device attached is downloaded when it is first wanted. */
 async function fromStorage<T>(
-  file: FileRef,
+  { id, fileType }: NamedFile,
   how: (storage: ReturnType<typeof fileStorage>, name: string) => Promise<T | null>,
 ) {
-  const storage = currentFileStorage();
+  const storage = currentProfile().files;
+  const file = fileType ? { id, fileType } : await readLog((db) => rowById(db, 'attachment', id));
+  if (!file) throw new Refusal({ code: 'fileMissing' });
   let found = await how(storage, storedFileName(file));
   if (!found && appStore.getState().account.signedIn) {
-    await (await import('../account/accountSync')).fetchFile(file).catch((cause: unknown) => {
+    await (await currentProfile().connect()).download(file).catch((cause: unknown) => {
       throw new Refusal({ code: 'fileMissing' }, { cause });
     });
     found = await how(storage, storedFileName(file));
@@ -44,17 +42,16 @@ async function fromStorage<T>(
   return found;
 }
 
-export const fileUri = (file: FileRef) => fromStorage(file, (storage, name) => storage.uri(name));
+export const fileUri = (file: NamedFile) => fromStorage(file, (storage, name) => storage.uri(name));
 
-export const fileContent = (file: FileRef) => fromStorage(file, (storage, name) => storage.read(name));
+export const fileContent = (file: NamedFile) => fromStorage(file, (storage, name) => storage.read(name));
 
 const idOf = (name: string) => name.replace(/\.\w+$/, '');
 
 /** Run at launch: removes the files of deleted records and abandoned forms. */
 export async function sweepFiles() {
-  const storage = currentFileStorage();
+  const { files: storage, newFileIds } = currentProfile();
   const names = await storage.names();
   const unused = new Set(await readLog((db) => unusedFiles(db, names.map(idOf))));
-  for (const name of names)
-    if (unused.has(idOf(name)) && !touchedSinceLaunch.has(idOf(name))) await storage.remove(name);
+  for (const name of names) if (unused.has(idOf(name)) && !newFileIds.has(idOf(name))) await storage.remove(name);
 }

@@ -1,45 +1,44 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { Db } from '@/db/connection';
+import { LOG_TAGS, type LogTag } from '@/db/tags';
 
-import { readLog } from '../profile/currentProfile';
+import { currentProfile } from '../profile/currentProfile';
 
 export type LogRead<Args, Result> = (db: Db, args: Args) => PromiseLike<Result>;
 
 /** `argsText` is `{ args }` as JSON. */
-type Request = { read: LogRead<never, unknown>; argsText: string; revision: number };
+type Request = { read: LogRead<never, unknown>; argsText: string };
 
 const readNumbers = new Map<Request['read'], number>();
 
-function cacheKey({ read, argsText, revision }: Request) {
+function cacheKey({ read, argsText }: Request) {
   if (!readNumbers.has(read)) readNumbers.set(read, readNumbers.size);
-  return `${readNumbers.get(read)} ${revision} ${argsText}`;
+  return `${readNumbers.get(read)} ${argsText}`;
 }
 
-let lastAsked: Promise<unknown> = Promise.resolve();
-
-/** Reads that were asked for together answer together, so that a screen is drawn once, with figures that agree. */
 async function answer({ read, argsText }: Request) {
   const { args } = JSON.parse(argsText) as { args: never };
-  const asked = readLog((db) => read(db, args)).then(
-    (data) => ({ data }),
-    (error: unknown) => ({ error: String(error) }),
-  );
-  lastAsked = asked;
-  const result = await asked;
-  await lastAsked;
-  return result;
+  return (await currentProfile().logbook).readWithTags((db) => read(db, args));
 }
 
-/** One endpoint for every read of the logbook. An answer holds for one revision. */
+/** One endpoint for every read of the logbook. An answer holds until a kind of record that it read is written. */
 export const queryCache = createApi({
   reducerPath: 'queries',
   baseQuery: fakeBaseQuery<string>(),
-  keepUnusedDataFor: 10,
+  tagTypes: LOG_TAGS,
+  keepUnusedDataFor: 600,
+  // A read that is under way when a write commits is behind it in the logbook's queue.
+  invalidationBehavior: 'immediately',
   endpoints: (build) => ({
-    read: build.query<unknown, Request>({
+    read: build.query<{ data: unknown; tags: LogTag[] }, Request>({
       serializeQueryArgs: ({ queryArgs }) => cacheKey(queryArgs),
-      queryFn: answer,
+      queryFn: (request) =>
+        answer(request).then(
+          (data) => ({ data }),
+          (error: unknown) => ({ error: String(error) }),
+        ),
+      providesTags: (result) => result?.tags ?? LOG_TAGS,
     }),
   }),
 });

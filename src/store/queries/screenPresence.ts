@@ -1,20 +1,46 @@
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 
 /** The route keys of forms that are saving, and so about to close. */
-export const savingScreens = new Set<string>();
+const savingScreens = new Set<string>();
+const listeners = new Set<() => void>();
 
-/**
- * A screen that is out of sight catches up when it is shown again. The one under a form that is saving
- * doesn't wait for that, so it is up to date by the time the form has gone.
- */
-export function needsFreshData(navigation: NavigationProp<ParamListBase> | undefined, routeKey = '') {
+export const isSaving = (routeKey: string) => savingScreens.has(routeKey);
+
+export function setSaving(routeKey: string, saving: boolean) {
+  savingScreens[saving ? 'add' : 'delete'](routeKey);
+  listeners.forEach((listener) => listener());
+}
+
+type Navigation = NavigationProp<ParamListBase> | undefined;
+
+/** The screen under a form that is saving counts as shown, so it is up to date by the time the form has gone. */
+function isShown(navigation: Navigation, routeKey: string) {
   if (!navigation) return true;
-  if (navigation.isFocused()) return !savingScreens.has(routeKey);
-
+  if (navigation.isFocused()) return !isSaving(routeKey);
   const { type, routes, index } = navigation.getState();
   const next =
     type === 'tab'
       ? routes[index]?.key === routeKey && navigation.getParent()?.getState().routes[1]
       : routes[routes.findIndex(({ key }) => key === routeKey) + 1];
-  return !!next && savingScreens.has(next.key);
+  return !!next && isSaving(next.key);
+}
+
+/** Keeps a subscription for as long as a screen is in sight. Returns the function that ends this. */
+export function subscribeWhileShown(
+  navigation: Navigation,
+  routeKey: string,
+  subscribe: () => { unsubscribe: () => void },
+) {
+  let subscription: ReturnType<typeof subscribe> | undefined = subscribe();
+  function update() {
+    if (isShown(navigation, routeKey)) subscription ??= subscribe();
+    else subscription = void subscription?.unsubscribe();
+  }
+  listeners.add(update);
+  const stops = (['focus', 'blur'] as const).map((event) => navigation?.addListener(event, update));
+  return () => {
+    listeners.delete(update);
+    stops.forEach((stop) => stop?.());
+    subscription?.unsubscribe();
+  };
 }

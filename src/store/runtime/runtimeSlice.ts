@@ -10,7 +10,7 @@ export type LogStatus = 'opening' | 'open' | 'otherTab' | 'tooNew' | 'failed';
 type Runtime = PlanStatus & {
   settingsLoaded: boolean;
   logStatus: LogStatus;
-  /** Goes up with every write, so that queries run again. */
+  /** Goes up with every write, so that alerts and widgets follow. */
   revision: number;
   currency: string | null;
   now: number;

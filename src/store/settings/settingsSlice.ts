@@ -15,6 +15,8 @@ export type Preferences = UnitChoices & {
   leadDistance: { km: number; mi: number };
   alertHour: number;
   activeVehicleId: string | null;
+  /** For each vehicle's fuel, the tank at which the user saw that consumption is up. */
+  seenHighTanks: Record<string, string>;
 };
 
 const defaults = (): Preferences => ({
@@ -25,6 +27,7 @@ const defaults = (): Preferences => ({
   leadDistance: { km: 500, mi: 300 },
   alertHour: 9,
   activeVehicleId: null,
+  seenHighTanks: {},
 });
 
 export const settingsSlice = createSlice({

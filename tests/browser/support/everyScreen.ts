@@ -14,6 +14,7 @@ export function everyScreen() {
       '/reminders',
       '/statistics',
       '/more',
+      '/deleted',
       '/settings',
       '/privacy',
       '/premium',

@@ -52,3 +52,12 @@ export const recordNotifications = (page) =>
   });
 
 export const notified = (page) => page.evaluate(() => window.notified.map(({ title, body }) => `${title}: ${body}`));
+
+/** Saves a form that asks a question first. */
+export async function saveAndAnswer(page, question, answer) {
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText(question);
+  const formAddress = page.url();
+  await button(page.getByRole('dialog'), answer).click();
+  await page.waitForFunction((address) => location.href !== address, formAddress);
+}

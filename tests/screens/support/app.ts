@@ -1,6 +1,6 @@
 import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { currentLogbook } from '@/store/profile/currentProfile';
+import { currentProfile } from '@/store/profile/currentProfile';
 import { eraseProfile, startApp, startProfile } from '@/store/profile/profileLifecycle';
 import { changeSettings } from '@/store/settings/savedSettings';
 
@@ -14,7 +14,7 @@ const PATIENCE = { timeout: 10_000 };
 export async function openWith(records, initialUrl = '/') {
   await startApp();
   await startProfile();
-  await storeRecords(await currentLogbook(), records);
+  await storeRecords(await currentProfile().logbook, records);
   renderRouter('./app', { initialUrl });
   await settle();
 }

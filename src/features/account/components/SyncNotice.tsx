@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { SERVER_URL } from '@/api/serverUrl';
 import { AppText } from '@/components/display/AppText';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { ProgressBar } from '@/components/display/ProgressBar';
@@ -11,7 +12,7 @@ import { openSignIn, retrySync } from '../lazyAccount';
 export function SyncNotice() {
   const { t, percent } = useFormat();
   const { holder, signedIn } = useStored((state) => state.account);
-  const { progress, failed, overQuota } = useStored((state) => state.sync);
+  const { progress, failed, overQuota, needNewerServer, needsNewerApp } = useStored((state) => state.sync);
 
   if (holder && !signedIn)
     return (
@@ -28,7 +29,20 @@ export function SyncNotice() {
       </View>
     );
   }
-  if (failed === 0) return null;
+
   const text = `${t('sync.failed', { count: failed })}. ${t(overQuota ? 'sync.overQuota' : 'sync.kept')}`;
-  return <NoticeBox mood="bad" text={text} actions={[{ label: t('sync.retry'), onPress: retrySync }]} />;
+  const retry = [{ label: t('sync.retry'), onPress: retrySync }];
+  return (
+    <>
+      {needsNewerApp && <NoticeBox icon="arrow-up-circle-outline" text={t('sync.updateApp')} />}
+      {needNewerServer > 0 && (
+        <NoticeBox
+          icon="server-outline"
+          text={t('sync.updateServer', { count: needNewerServer, server: new URL(SERVER_URL).host })}
+          actions={retry}
+        />
+      )}
+      {failed > 0 && <NoticeBox mood="bad" text={text} actions={retry} />}
+    </>
+  );
 }

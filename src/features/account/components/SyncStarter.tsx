@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { showToastMessage } from '@/providers/ToastHost';
+import { showToastMessage } from '@/components/overlay/toast';
 import { useStored } from '@/store/appStore';
 import { currentFormat } from '@/store/selectors';
 import type { SyncEndReason } from '@/sync/engine';

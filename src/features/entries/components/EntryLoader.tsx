@@ -11,7 +11,8 @@ import { rowById } from '@/db/rows';
 import type { RowOf, VehicleRow } from '@/db/schema';
 import { newId } from '@/lib/runtime/newId';
 import { useStored } from '@/store/appStore';
-import { activeAmong, useLog, useVehicles } from '@/store/queries/useLog';
+import { useLog } from '@/store/queries/useLog';
+import { activeAmong, useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 type EntryKind = 'fill' | 'job' | 'expense' | 'reading' | 'reminder' | 'series' | 'contract';

@@ -11,10 +11,12 @@ import type { Day } from '@/domain/measures/calendar';
 import { fromMetres } from '@/domain/measures/units';
 import type { RefusalReason } from '@/domain/records/refusal';
 import type { DistanceUnit } from '@/domain/records/vocabulary';
-import { isUnlikelyJump, previousReading } from '@/domain/vehicles/odometer';
+import { odometerFault, previousReading, unlikelyJump } from '@/domain/vehicles/odometer';
 import type { Format } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { currentFormat, useFormat } from '@/store/selectors';
+
+import { editReading } from '../entryActions';
 
 export type ReadingValues = { vehicleId: string; date: string; odometer: string; earlierThatDay: boolean };
 
@@ -42,7 +44,7 @@ export function readReading<Values extends ReadingValues>(
   };
 }
 
-const OFFERS_EARLIER = 'offersEarlier';
+const [OFFERS_EARLIER, CONFLICT] = ['offersEarlier', 'conflict'];
 
 export function placeOdometerRefusal(reason: RefusalReason, unit: DistanceUnit) {
   if (!('reading' in reason)) return null;
@@ -54,7 +56,7 @@ export function placeOdometerRefusal(reason: RefusalReason, unit: DistanceUnit) 
   return {
     name: 'odometer' as const,
     message: `${t(`refusal.${reason.code}`)} (${reading})`,
-    type: reason.sameDay ? OFFERS_EARLIER : undefined,
+    type: reason.sameDay ? OFFERS_EARLIER : CONFLICT,
   };
 }
 
@@ -75,20 +77,31 @@ export function OdometerField<Values extends ReadingValues>({ form: anyForm, ent
   const around = useLog(readingsAround, { vehicleId, from: date, to: date, without: entryId });
 
   const previous = around && previousReading(date, around);
-  const odometer = new InputReader({ typed: field.value }, today).metres('typed', unit);
-  const jumped = previous && odometer !== null && isUnlikelyJump(previous, { date, odometer });
-  const hint = jumped
-    ? t('odometer.jump', { distance: distance(odometer - previous.odometer, unit) })
+  const odometer = new InputReader({ typed: field.value }, today).metres('typed', unit, { min: 0 });
+  const entry = odometer === null ? null : { date, odometer };
+  const jump = around && entry && unlikelyJump(entry, around);
+  const hint = jump
+    ? t('odometer.jump', { distance: distance(jump, unit) })
     : previous && t('odometer.last', { reading: distance(previous.odometer, unit) });
 
-  const saveAsEarlier = () => {
+  const saveAsEarlier = async () => {
     set('earlierThatDay', true);
-    submit();
+    await submit();
     set('earlierThatDay', false);
   };
-  const offer = fieldState.error?.type === OFFERS_EARLIER && (
+  const refusal = fieldState.error?.type;
+  const conflict =
+    (refusal === OFFERS_EARLIER || refusal === CONFLICT) &&
+    around &&
+    entry &&
+    odometerFault(entry, around, { isNew: refusal === OFFERS_EARLIER, earlierThatDay: false });
+  const offer = conflict && (
     <ChipWrap className="pb-1.5">
-      <PillChip highlighted label={t('odometer.earlierThatDay')} onPress={saveAsEarlier} />
+      {conflict.sameDay && <PillChip highlighted label={t('odometer.earlierThatDay')} onPress={saveAsEarlier} />}
+      <PillChip
+        label={t('odometer.correctOther', { reading: distance(conflict.reading.odometer, unit) })}
+        onPress={() => editReading(vehicleId, conflict.reading)}
+      />
     </ChipWrap>
   );
 

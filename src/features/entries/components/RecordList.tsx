@@ -9,9 +9,9 @@ import { EmptyState } from '@/components/display/EmptyState';
 import { MonthlyList } from '@/components/lists/MonthlyList';
 import { usePaging } from '@/components/lists/PagedList';
 import type { Db } from '@/db/connection';
+import type { WordQuery } from '@/db/reads/search';
 import { costsByMonth } from '@/db/reads/totals';
 import type { ExpenseSource } from '@/db/schema';
-import { searchText } from '@/domain/input/searchText';
 import { type Day, monthOf } from '@/domain/measures/calendar';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
@@ -20,7 +20,7 @@ import { addEntry } from '../entryActions';
 import type { RecordListProps } from '../recordList';
 
 type Dated = { id: string; date: Day };
-type PageQuery<Filter> = { vehicleId: string; limit: number; search: string; topics: string[]; filter: Filter | null };
+type PageQuery<Filter> = WordQuery & { vehicleId: string; limit: number; filter: Filter | null };
 
 /** Adds the subtotals of the months on the page. A narrowed list has none, since they would count hidden rows. */
 export const withSubtotals =
@@ -42,6 +42,10 @@ type Props<T extends Dated, Filter> = RecordListProps & {
   icon: IconName;
   read: ReturnType<typeof withSubtotals<T, Filter>>;
   filters: Choice<Filter>[];
+  /** Words that rows show besides the filters', by what they stand for. */
+  moreLabels?: Record<string, string>;
+  /** Whose texts name the entries, if not the kind's. */
+  wording?: 'fill' | 'charge';
   row: (item: T) => ReactNode;
   /** Above the rows, unless the user is searching. */
   summary?: ReactElement;
@@ -55,6 +59,8 @@ export function RecordList<T extends Dated, Filter>({
   icon,
   read,
   filters,
+  moreLabels,
+  wording,
   row,
   summary,
 }: Props<T, Filter>) {
@@ -62,11 +68,10 @@ export function RecordList<T extends Dated, Filter>({
   const paging = usePaging();
   const [chosen, setFilter] = useState<Filter | null>(null);
   const filter = search === null ? null : chosen;
-  const wanted = searchText(search ?? '');
-  const topics = filters
-    .filter(({ label }) => wanted && searchText(label).includes(wanted))
-    .map(({ value }) => String(value));
-  const page = useLog(read, { topics, vehicleId: vehicle.id, limit: paging.limit, search: search ?? '', filter });
+  const labels = search
+    ? { ...moreLabels, ...Object.fromEntries(filters.map(({ value, label }) => [String(value), label])) }
+    : {};
+  const page = useLog(read, { labels, vehicleId: vehicle.id, limit: paging.limit, search: search ?? '', filter });
 
   const top = (
     <>
@@ -90,14 +95,14 @@ export function RecordList<T extends Dated, Filter>({
     search || filter ? (
       <EmptyState icon="search-outline" title={t('common.noMatches')} text={t('common.noMatchesText')} />
     ) : (
-      <EmptyState icon={icon} title={t(`${kind}.emptyTitle`)} text={t(`${kind}.emptyText`)} />
+      <EmptyState icon={icon} title={t(`${wording ?? kind}.emptyTitle`)} text={t(`${wording ?? kind}.emptyText`)} />
     );
 
   return (
     <>
       <MonthlyList items={page?.items} totals={page?.totals} paging={paging} header={top} empty={empty} row={row} />
       {!vehicle.archived && (
-        <FloatingPill label={t(`${kind}.add`)} onPress={() => addEntry(kind, { vehicleId: vehicle.id })} />
+        <FloatingPill label={t(`${wording ?? kind}.add`)} onPress={() => addEntry(kind, { vehicleId: vehicle.id })} />
       )}
     </>
   );

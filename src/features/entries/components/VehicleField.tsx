@@ -2,7 +2,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 
 import { SheetField } from '@/components/form/SheetField';
 import type { VehicleRow } from '@/db/schema';
-import { useVehicles } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 type Props<Values extends FieldValues> = {

@@ -6,14 +6,16 @@ import { type ExpenseItem, expensePage } from '@/db/reads/expenses';
 import { costsBy, totalCost } from '@/db/reads/totals';
 import type { VehicleRow } from '@/db/schema';
 import { monthsFrom } from '@/domain/measures/calendar';
-import type { CostCategory } from '@/domain/records/vocabulary';
+import { type CostCategory, JOB_TYPES } from '@/domain/records/vocabulary';
 import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { categoryChoices } from '../categoryChoices';
+import { repeatChoices } from '../repeatChoices';
 import { CategoryShares } from './CategoryShares';
 import { ExpenseRow } from './ExpenseRow';
+import { RunningSeries } from './RunningSeries';
 
 const readExpenses = withSubtotals<ExpenseItem, CostCategory>((db, { filter, ...query }) =>
   expensePage(db, { ...query, category: filter }),
@@ -51,7 +53,18 @@ export function ExpenseList(props: RecordListProps) {
       icon="wallet-outline"
       read={readExpenses}
       filters={categoryChoices(format)}
-      summary={<CostOverview vehicle={vehicle} />}
+      moreLabels={{
+        electricity: format.t('home.quick.charge'),
+        refund: format.t('expense.refund'),
+        ...Object.fromEntries(JOB_TYPES.map((type) => [type, format.t(`work.${type}`)])),
+        ...Object.fromEntries(repeatChoices(format).map(({ value, label }) => [value, label])),
+      }}
+      summary={
+        <>
+          <CostOverview vehicle={vehicle} />
+          <RunningSeries vehicleId={vehicle.id} />
+        </>
+      }
       row={(expense) => (
         <ExpenseRow expense={expense} date={format.dayInYear(expense.date)} readOnly={vehicle.archived} />
       )}

@@ -9,7 +9,8 @@ import type { Db } from '@/db/connection';
 import { expensePage, type ExpenseQuery } from '@/db/reads/expenses';
 import { costsByMonth } from '@/db/reads/totals';
 import { COST_CATEGORIES, isOneOf } from '@/domain/records/vocabulary';
-import { useLog, useVehicles } from '@/store/queries/useLog';
+import { useLog } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { ExpenseRow } from '../components/ExpenseRow';

@@ -1,74 +1,80 @@
-import { Redirect } from 'expo-router';
-import { useWatch } from 'react-hook-form';
+import { Redirect, router } from 'expo-router';
+import { useFormState, useWatch } from 'react-hook-form';
 
+import { leaveWithMessage } from '@/components/actions/tryAction';
 import { Footnote } from '@/components/display/Footnote';
-import { ChipField } from '@/components/form/ChipField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
 import { MoneyField } from '@/components/form/MoneyField';
+import { MoreFields } from '@/components/form/MoreFields';
 import { NoteField } from '@/components/form/NoteField';
 import { SheetField } from '@/components/form/SheetField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { useEntryForm } from '@/components/form/useEntryForm';
-import { changePriceFrom, saveExpense, startSeries } from '@/db/commands/expenses';
-import { fromCents } from '@/domain/measures/units';
-import { BILL_TYPES, type CostCategory, isOneOf, REPEAT_PERIODS, type RepeatPeriod } from '@/domain/records/vocabulary';
-import { DeleteEntryButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { ToggleRow } from '@/components/lists/ToggleRow';
+import { fileChanges } from '@/db/commands/attachments';
+import { saveExpense } from '@/db/commands/expenses';
+import { undoable } from '@/db/commands/undo';
+import { openReminders } from '@/db/reads/reminders';
+import { reminderOffers } from '@/domain/reminders/reminderOffers';
+import { CurrencyFields, DeleteEntryButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
+import { FileTiles } from '@/features/files';
 import { reminderTitle } from '@/features/reminders';
-import { showToastMessage } from '@/providers/ToastHost';
-import { writeLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { categoryChoices } from '../categoryChoices';
+import { confirmSeriesEdit } from '../confirmSeriesEdit';
+import { expenseDefaults, type ExpenseValues, placeEndRefusal, readExpense } from '../expenseValues';
+import { repeatChoices } from '../repeatChoices';
 
-type ExpenseValues = Record<'vehicleId' | 'amount' | 'date' | 'note' | 'endDate', string> & {
-  category: CostCategory;
-  repeat: RepeatPeriod | 'none';
-  changesLater: boolean;
-};
-
-function ExpenseForm({ id, saved, vehicle, completes }: EntryProps<'expense'>) {
+function ExpenseForm(entry: EntryProps<'expense'>) {
+  const { id, saved, completes } = entry;
   const format = useFormat();
-  const { t } = format;
-  const { seriesId = null, period = null } = saved ?? {};
-  const defaults: ExpenseValues = {
-    vehicleId: vehicle.id,
-    category: saved?.category ?? (isOneOf(BILL_TYPES, completes?.type) ? completes.type : 'other'),
-    amount: format.typed(saved && fromCents(saved.amount), 2),
-    date: saved?.date ?? format.today,
-    note: saved?.note ?? completes?.title ?? '',
-    repeat: 'none',
-    endDate: '',
-    changesLater: true,
-  };
+  const { t, today } = format;
+  const seriesId = saved?.seriesId;
+  const defaults = expenseDefaults(format, entry);
+  const open = useLog(openReminders, { today }) ?? [];
+  const offersFor = ({
+    category: type,
+    offerAnswers,
+    isRefund,
+    ...bill
+  }: Pick<ExpenseValues, 'vehicleId' | 'category' | 'date' | 'offerAnswers' | 'isRefund'>) =>
+    saved || completes || isRefund ? [] : reminderOffers(open, { ...bill, type }, offerAnswers, today);
 
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'expense',
+    saved,
     defaults,
-    read(input) {
-      const { vehicleId, category, repeat } = input.values;
-      const amount = input.cents('amount', { required: true }) ?? 0;
-      const date = input.day('date', { required: true }) ?? '';
-      const endDate = repeat === 'none' ? null : input.day('endDate', { future: true });
-      if (endDate && endDate < date) input.reject('endDate', { code: 'endBeforeStart' });
-      return { id, vehicleId, category, amount, date, note: input.note('note'), seriesId, period, endDate };
+    read: (input) => readExpense(input, id),
+    confirmWrite: seriesId ? (write) => confirmSeriesEdit(seriesId, write, id) : undefined,
+    placeRefusal: placeEndRefusal,
+    async write(tx, expense, { recurring, amount }, values) {
+      const reminderIds = completes
+        ? [completes.id]
+        : offersFor(values).flatMap(({ reminder, accepted }) => (accepted ? reminder.id : []));
+      const changesPrice = !!seriesId && values.changesLater && amount !== saved.amount;
+      const undo = await undoable(tx, () =>
+        saveExpense(tx, expense, {
+          recurring,
+          changesPrice,
+          completes: reminderIds,
+          files: fileChanges(entry.files, values.files),
+        }),
+      );
+      return { isCompleting: reminderIds.length > 0, undo: changesPrice ? undo : null };
     },
-    async save(expense, { repeat, changesLater }) {
-      const { amount, date: startDate } = expense;
-      await writeLog(async (tx) => {
-        if (repeat !== 'none') {
-          const series = { ...expense, id: tx.newId(), repeat, startDate, prices: [{ fromPeriod: 0, amount }] };
-          return startSeries(tx, series, { completes: completes?.id, replaces: saved?.id });
-        }
-        await saveExpense(tx, expense, { completes: completes?.id });
-        if (seriesId && changesLater && amount !== saved?.amount)
-          await changePriceFrom(tx, seriesId, period ?? 0, amount);
-      });
-      showToastMessage(t(completes ? 'reminder.completed' : 'common.saved'));
-    },
+    onSaved: ({ isCompleting, undo }) =>
+      leaveWithMessage(t(isCompleting ? 'reminder.completed' : 'common.saved'), undo),
   });
   const { control } = form;
-  const [repeat, amount] = useWatch({ control, name: ['repeat', 'amount'] });
-  const repeats = (['none', ...REPEAT_PERIODS] as const).map((value) => ({ value, label: t(`repeat.${value}`) }));
+  const [vehicleId, category, date, offerAnswers, isRefund, repeat, files] = useWatch({
+    control,
+    name: ['vehicleId', 'category', 'date', 'offerAnswers', 'isRefund', 'repeat', 'files'],
+  });
+  const { dirtyFields } = useFormState({ control, disabled: !seriesId });
 
   return (
     <FormPage
@@ -81,13 +87,32 @@ function ExpenseForm({ id, saved, vehicle, completes }: EntryProps<'expense'>) {
       )}
       <VehicleField control={control} fixed={!!(seriesId || completes)} />
       <SheetField control={control} name="category" label={t('field.category')} options={categoryChoices(format)} />
-      <MoneyField control={control} name="amount" label={t('field.amount')} autoFocus={!saved} />
-      {seriesId && amount !== defaults.amount && (
+      <MoneyField
+        control={control}
+        name="amount"
+        label={t('field.amount')}
+        currency={useWatch({ control, name: 'currency' })}
+        autoFocus={!saved}
+      />
+      {seriesId && (dirtyFields.amount || dirtyFields.isRefund || dirtyFields.rate || dirtyFields.converted) && (
         <ToggleField control={control} name="changesLater" label={t('series.changesLater')} />
       )}
-      <DateTimeField control={control} name="date" label={t('field.date')} />
+      <DateTimeField control={control} name="date" label={t('field.date')} future={repeat !== 'none'} />
       <NoteField control={control} name="note" label={t('field.note')} />
-      {!seriesId && <ChipField control={control} name="repeat" label={t('expense.repeats')} options={repeats} />}
+      {seriesId ? (
+        <LinkRow
+          icon="repeat-outline"
+          label={t('series.edit')}
+          onPress={() => router.replace({ pathname: '/series', params: { id: seriesId } })}
+        />
+      ) : (
+        <SheetField
+          control={control}
+          name="repeat"
+          label={t('expense.repeats')}
+          options={[{ value: 'none', label: t('repeat.none') }, ...repeatChoices(format)]}
+        />
+      )}
       {repeat !== 'none' && (
         <DateTimeField
           control={control}
@@ -98,14 +123,32 @@ function ExpenseForm({ id, saved, vehicle, completes }: EntryProps<'expense'>) {
           future
         />
       )}
+      {offersFor({ vehicleId, category, date, offerAnswers, isRefund }).map(({ reminder, accepted }) => (
+        <ToggleRow
+          key={reminder.id}
+          label={t('job.completes', { name: reminderTitle(format, reminder) })}
+          value={accepted}
+          onChange={(value) => form.set('offerAnswers', { ...offerAnswers, [reminder.id]: value })}
+        />
+      ))}
+      <FileTiles
+        files={files}
+        onChange={(changed) => form.set('files', changed)}
+        addLabel={t('file.addReceipt')}
+        withPdf
+      />
+      <MoreFields needed={isRefund || !!saved?.foreign}>
+        <ToggleField control={control} name="isRefund" label={t('expense.refund')} hint={t('expense.refundHint')} />
+        <CurrencyFields form={form} cents={(input) => input.cents('amount')} />
+      </MoreFields>
     </FormPage>
   );
 }
 
 /** A linked expense is edited through its source. */
 function OwnExpenseForm(props: EntryProps<'expense'>) {
-  const source = props.saved?.source ?? 'own';
-  if (source === 'own') return <ExpenseForm {...props} />;
+  const source = props.saved?.source;
+  if (source !== 'fill' && source !== 'job') return <ExpenseForm {...props} />;
   return <Redirect href={{ pathname: source === 'fill' ? '/fuel' : '/maintenance', params: { id: props.id } }} />;
 }
 

@@ -1,42 +1,81 @@
+import { leaveWithMessage } from '@/components/actions/tryAction';
 import { Footnote } from '@/components/display/Footnote';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
+import { MoneyField } from '@/components/form/MoneyField';
 import { NoteField } from '@/components/form/NoteField';
 import { SheetField } from '@/components/form/SheetField';
-import { useEntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { EntryRow } from '@/components/lists/EntryRow';
-import { GroupHeading } from '@/components/lists/GroupHeading';
-import { changeSeries } from '@/db/commands/expenses';
-import { periodDate } from '@/domain/costs/recurring';
-import type { SeriesRecord } from '@/domain/records/kinds';
-import { EntryLoader, type EntryProps } from '@/features/entries';
-import { writeLog } from '@/store/profile/currentProfile';
+import { saveSeries } from '@/db/commands/series';
+import { undoable } from '@/db/commands/undo';
+import { periodDate, withPriceFrom } from '@/domain/costs/recurring';
+import { fromCents } from '@/domain/measures/units';
+import type { SeriesRecord } from '@/domain/records/schemas';
+import { DeleteEntryButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
 import { useFormat } from '@/store/selectors';
 
 import { categoryChoices } from '../categoryChoices';
+import { confirmSeriesEdit } from '../confirmSeriesEdit';
+import { placeEndRefusal } from '../expenseValues';
+import { repeatChoices } from '../repeatChoices';
 
 function SeriesForm({ series }: { series: SeriesRecord }) {
   const format = useFormat();
   const { t } = format;
-  const form = useEntryForm({
-    defaults: { category: series.category, note: series.note, endDate: series.endDate ?? '' },
-    read(input) {
-      const endDate = input.day('endDate', { future: true });
-      if (endDate && endDate < series.startDate) input.reject('endDate', { code: 'endBeforeStart' });
-      return { ...series, category: input.values.category, note: input.note('note'), endDate };
+  const { id, vehicleId, category, note, repeat, startDate } = series;
+  const form = useRecordForm({
+    kind: 'series',
+    saved: series,
+    defaults: {
+      vehicleId,
+      category,
+      note,
+      repeat,
+      startDate,
+      endDate: series.endDate ?? '',
+      amount: format.typed(fromCents(Math.abs(series.prices[0]?.amount ?? 0)), 2),
     },
-    save: (changed) => writeLog((tx) => changeSeries(tx, series, changed)),
+    read: (input) => ({
+      ...withPriceFrom(
+        series,
+        0,
+        Math.sign(series.prices[0]?.amount ?? 1) * (input.cents('amount', { required: true }) ?? 0),
+      ),
+      vehicleId: input.values.vehicleId,
+      category: input.values.category,
+      repeat: input.values.repeat,
+      note: input.note('note'),
+      startDate: input.day('startDate', { required: true, future: true }) ?? '',
+      endDate: input.day('endDate', { future: true }),
+    }),
+    confirmWrite: (write) => confirmSeriesEdit(id, write),
+    placeRefusal: placeEndRefusal,
+    write: (tx, changed) => undoable(tx, () => saveSeries(tx, changed)),
+    onSaved: (undo) => leaveWithMessage(t('common.saved'), undo),
   });
   const { control } = form;
 
   return (
-    <FormPage form={form} title={t('series.edit')}>
+    <FormPage
+      form={form}
+      title={t('series.edit')}
+      actions={<DeleteEntryButton entry={{ kind: 'series', id }} form={form} />}
+    >
+      <VehicleField control={control} />
       <SheetField control={control} name="category" label={t('field.category')} options={categoryChoices(format)} />
+      <MoneyField
+        control={control}
+        name="amount"
+        label={t(series.prices.length > 1 ? 'series.firstAmount' : 'field.amount')}
+      />
       <NoteField control={control} name="note" label={t('field.note')} />
+      <SheetField control={control} name="repeat" label={t('expense.repeats')} options={repeatChoices(format)} />
+      <DateTimeField control={control} name="startDate" label={t('series.starts')} future />
       <DateTimeField control={control} name="endDate" label={t('series.ends')} optional future />
-      <GroupHeading title={t(`repeat.${series.repeat}`)} />
-      {series.prices.map(({ fromPeriod, amount }) => (
+
+      {series.prices.slice(1).map(({ fromPeriod, amount }) => (
         <EntryRow
           key={fromPeriod}
           lined

@@ -7,13 +7,13 @@ import { EmptyState } from '@/components/display/EmptyState';
 import { StoredImage, useFileUri } from '@/components/display/StoredImage';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { Page } from '@/components/layout/Page';
-import { FILE_EXTENSIONS } from '@/domain/files/fileType';
-import { recordId } from '@/domain/records/kinds';
+import { showToastMessage } from '@/components/overlay/toast';
+import { FILE_EXTENSIONS, type FileRef } from '@/domain/files/fileType';
+import { recordId } from '@/domain/records/fields';
 import { FILE_TYPES, isOneOf } from '@/domain/records/vocabulary';
 import { saveToPhotoLibrary } from '@/lib/files/photoLibrary';
 import { shareFile } from '@/lib/files/shareFile';
-import { showToastMessage } from '@/providers/ToastHost';
-import { fileContent, type FileRef } from '@/store/profile/storedFiles';
+import { fileContent } from '@/store/profile/storedFiles';
 import { useFormat } from '@/store/selectors';
 
 import { PdfView } from '../components/PdfView';

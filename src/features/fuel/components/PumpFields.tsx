@@ -5,38 +5,46 @@ import { NumberField } from '@/components/form/NumberField';
 import type { EntryForm } from '@/components/form/useEntryForm';
 import { missingPumpFigure, type PumpFigures } from '@/domain/fuel/pumpFigures';
 import { InputReader } from '@/domain/input/inputReader';
-import { quantityUnitOf } from '@/domain/measures/units';
 import { useFormat } from '@/store/selectors';
 
 import { type FillValues, typedFigures } from '../fillValues';
-
-const MEASURES = { L: 'litre', usGal: 'gallon', ukGal: 'gallon', kWh: 'kWh', kg: 'kg' } as const;
+import { pumpLabels } from '../fuelText';
 
 /** Volume, total and unit price: any two give the third. */
-export function PumpFields({ form: { control } }: { form: EntryForm<FillValues> }) {
+export function PumpFields({
+  form: { control, getValues, set },
+  autoFocus,
+}: {
+  form: EntryForm<FillValues>;
+  autoFocus: boolean;
+}) {
   const format = useFormat();
-  const { t } = format;
   const values = useWatch({ control }) as FillValues;
-  const measure = MEASURES[quantityUnitOf(values.fuel, format.volumeUnit)];
+  const { fuel, currency } = values;
   const workedOut = missingPumpFigure(typedFigures(new InputReader(values, format.today)));
 
+  function dropOfferedPrice() {
+    const { quantity, total, unitPrice, isUnitPriceTyped } = getValues();
+    if (quantity && total && unitPrice && !isUnitPriceTyped) set('unitPrice', '');
+  }
   const figure = (name: keyof PumpFigures) => ({
     control,
     name,
-    ...(workedOut?.name === name && { placeholder: format.typed(workedOut.value, 2), hint: t('fill.workedOut') }),
+    label: pumpLabels(format, fuel)[name],
+    onTyped: name === 'unitPrice' ? () => set('isUnitPriceTyped', true) : dropOfferedPrice,
+    ...(workedOut?.name === name && {
+      placeholder: format.typed(workedOut.value, 2),
+      hint: format.t('fill.workedOut'),
+    }),
   });
 
   return (
     <>
-      <NumberField
-        {...figure('quantity')}
-        label={t(`fill.quantity.${measure === 'gallon' ? 'litre' : measure}`)}
-        suffix={format.quantityUnit(values.fuel)}
-      />
+      <NumberField {...figure('quantity')} suffix={format.quantityUnit(fuel)} autoFocus={autoFocus} />
       {values.payment === 'paid' && (
         <>
-          <MoneyField {...figure('total')} label={t('fill.total')} />
-          <MoneyField {...figure('unitPrice')} label={t(`fill.pricePer.${measure}`)} />
+          <MoneyField {...figure('total')} currency={currency} />
+          <MoneyField {...figure('unitPrice')} currency={currency} />
         </>
       )}
     </>

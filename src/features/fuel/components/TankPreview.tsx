@@ -1,48 +1,30 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
 import { Footnote } from '@/components/display/Footnote';
 import { TintBox } from '@/components/display/TintBox';
 import type { EntryForm } from '@/components/form/useEntryForm';
 import type { Db } from '@/db/connection';
 import { chainAround, type ChainSpan } from '@/db/reads/chain';
-import { fuelSummaries } from '@/db/reads/fills';
-import { byChainOrder, isDoubtful, reachOf, tanksOf } from '@/domain/fuel/tanks';
+import { fuelSummaries } from '@/db/reads/fuelSummaries';
+import { hasReading, inChainOrder, isDoubtful, reachOf, tanksOf } from '@/domain/fuel/tanks';
 import { InputReader } from '@/domain/input/inputReader';
-import { roundTo } from '@/domain/input/typedNumber';
-import { economyOf, type FuelUse } from '@/domain/measures/units';
-import type { FillRecord } from '@/domain/records/kinds';
-import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
+import type { FillRecord } from '@/domain/records/schemas';
+import type { DistanceUnit } from '@/domain/records/vocabulary';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import type { FillValues } from '../fillValues';
+import { wordingOf } from '../fuelText';
+import { AgainstAverage } from './AgainstAverage';
 import { MissedQuestion } from './MissedQuestion';
 
 const surroundings = async (db: Db, span: ChainSpan) => ({
   chain: (await chainAround(db, span)).chain,
   summary: (await fuelSummaries(db, span.vehicleId)).find(({ fuel }) => fuel === span.fuel),
 });
-
-function AgainstAverage({ tank, average, fuel }: { tank: FuelUse; average: FuelUse; fuel: Fuel }) {
-  const { t, number, economyUnit } = useFormat();
-  const gap = roundTo(economyOf(tank, fuel, economyUnit) - economyOf(average, fuel, economyUnit), 1);
-  const tone =
-    gap === 0 ? 'muted' : tank.distance / tank.quantity > average.distance / average.quantity ? 'good' : 'due';
-  return (
-    <View className="max-w-full flex-row items-center gap-1">
-      {gap !== 0 && <AppIcon name={gap < 0 ? 'arrow-down' : 'arrow-up'} size={16} tone={tone} />}
-      <AppText size="small" weight="strong" tone={tone} className="shrink">
-        {gap === 0
-          ? t('fill.onAverage')
-          : t(gap < 0 ? 'fill.belowAverage' : 'fill.aboveAverage', { gap: number(Math.abs(gap), 1) })}
-      </AppText>
-    </View>
-  );
-}
 
 type Props = { form: EntryForm<FillValues>; read: (input: InputReader<FillValues>) => FillRecord; unit: DistanceUnit };
 
@@ -56,12 +38,15 @@ export function TankPreview({ form, read, unit }: Props) {
   const around = useLog(surroundings, { vehicleId, fuel, from: date, to: date, without: id });
   if (!around || (['date', 'odometer', 'quantity'] as const).some((name) => input.faults.has(name))) return null;
 
-  const chain = [...around.chain, { ...draft, marked: false }].sort(byChainOrder);
+  const chain = inChainOrder([...around.chain, { ...draft, marked: false }]);
   const tank = tanksOf(chain).get(id);
-  if (!draft.fullTank) return <Footnote>{t('fill.partialHint')}</Footnote>;
+  const wording = wordingOf(fuel);
+  if (!draft.fullTank || draft.odometer === null) return <Footnote>{t(`${wording}.partialHint`)}</Footnote>;
   if (!tank)
     return (
-      (draft.missedBefore || !around.chain.some((fill) => fill.fullTank)) && <Footnote>{t('fill.firstHint')}</Footnote>
+      (draft.missedBefore || !around.chain.some((fill) => fill.fullTank && hasReading(fill))) && (
+        <Footnote>{t(`${wording}.firstHint`)}</Footnote>
+      )
     );
 
   const { summary } = around;
@@ -70,7 +55,7 @@ export function TankPreview({ form, read, unit }: Props) {
       <TintBox className="mx-4 mt-2">
         <View accessible className="max-w-full">
           <AppText size="caption" tone="muted">
-            {joinDetails(t('fill.thisTank'), format.distance(tank.distance, unit))}
+            {joinDetails(t(`${wording}.thisTank`), format.distance(tank.distance, unit))}
           </AppText>
           <AppText size="title" weight="heavy" tone="accent">
             {format.economy(tank, fuel)}
@@ -79,7 +64,7 @@ export function TankPreview({ form, read, unit }: Props) {
         {summary?.average && <AgainstAverage tank={tank} average={summary.average} fuel={fuel} />}
       </TintBox>
       {summary && isDoubtful({ reach: reachOf(tank), confirmed }, summary) && (
-        <MissedQuestion onAnswer={(missed) => form.set(missed ? 'missedBefore' : 'confirmed', true)} />
+        <MissedQuestion fuel={fuel} onAnswer={(missed) => form.set(missed ? 'missedBefore' : 'confirmed', true)} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { ChipField } from '@/components/form/ChipField';
@@ -5,65 +6,63 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
 import { MoreFields } from '@/components/form/MoreFields';
 import { NoteField } from '@/components/form/NoteField';
-import { Suggestions } from '@/components/form/Suggestions';
-import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { useEntryForm } from '@/components/form/useEntryForm';
-import { saveFill } from '@/db/commands/fills';
-import { recentStations } from '@/db/reads/fills';
-import { tankOf } from '@/domain/fuel/tanks';
-import type { InputReader } from '@/domain/input/inputReader';
+import { MissingPage } from '@/components/layout/MissingPage';
+import { recentFills } from '@/db/reads/fills';
+import type { VehicleRow } from '@/db/schema';
+import { fuelsOfVehicle, needsOdometer } from '@/domain/fuel/fillRules';
+import { quantityUnitOf } from '@/domain/measures/units';
 import {
+  CurrencyFields,
   DeleteEntryButton,
   EntryLoader,
   type EntryProps,
   OdometerField,
-  placeOdometerRefusal,
-  useChosenVehicle,
+  useFirstAnswer,
   VehicleField,
 } from '@/features/entries';
-import { joinDetails } from '@/i18n/format';
-import { showToastMessage } from '@/providers/ToastHost';
-import { writeLog } from '@/store/profile/currentProfile';
+import { FileTiles } from '@/features/files';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
+import { PlaceField } from '../components/PlaceField';
 import { PumpFields } from '../components/PumpFields';
 import { TankPreview } from '../components/TankPreview';
-import { fillDefaults, type FillValues, PAYMENTS, readFill } from '../fillValues';
+import { paidCents, PAYMENTS } from '../fillValues';
+import { wordingOf } from '../fuelText';
+import { useFillForm } from '../useFillForm';
 
-function FillForm({ id, saved, vehicle: firstVehicle }: EntryProps<'fill'>) {
-  const format = useFormat();
-  const { t } = format;
-  const vehicleOf = useChosenVehicle(firstVehicle);
-  const read = (input: InputReader<FillValues>) =>
-    readFill(input, format, vehicleOf(input.values.vehicleId), { id, saved });
-
-  const form = useEntryForm({
-    defaults: fillDefaults(format, firstVehicle, saved),
-    read,
-    saved,
-    placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),
-    async save(fill, values) {
-      const stored = await writeLog((tx) => saveFill(tx, fill, values));
-      const tank = stored && tankOf(stored);
-      showToastMessage(joinDetails(t('common.saved'), tank && format.economy(tank, fill.fuel)));
-    },
-  });
+function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Parameters<typeof useFillForm>[1] }) {
+  const { t } = useFormat();
+  const { id, saved } = entry;
+  const { form, read, vehicleOf, followHabits } = useFillForm(entry, start);
   const { control } = form;
-  const [vehicleId, missedBefore, payment] = useWatch({ control, name: ['vehicleId', 'missedBefore', 'payment'] });
+  const [vehicleId, fuel, fullTank, missedBefore, payment, files] = useWatch({
+    control,
+    name: ['vehicleId', 'fuel', 'fullTank', 'missedBefore', 'payment', 'files'],
+  });
   const { errors } = useFormState({ control, name: 'total' });
   const vehicle = vehicleOf(vehicleId);
-  const stations = useLog(recentStations, vehicleId) ?? [];
-  const fuels = [...new Set([vehicle.fuel, vehicle.secondFuel ?? vehicle.fuel, saved?.fuel ?? vehicle.fuel])];
+  const fuels = [...new Set([...fuelsOfVehicle(vehicle), saved?.fuel ?? vehicle.fuel])];
+  const wording = wordingOf(fuel);
+  const startsAtQuantity = start.fuel === 'electricity';
+
+  function followVehicle(picked: VehicleRow) {
+    // A saved entry's litres never turn into kWh unasked.
+    const keepsFuel =
+      fuelsOfVehicle(picked).includes(fuel) ||
+      (saved && quantityUnitOf(fuel, 'L') !== quantityUnitOf(picked.fuel, 'L'));
+    if (!keepsFuel) form.set('fuel', picked.fuel);
+    void followHabits();
+  }
 
   return (
     <FormPage
       form={form}
-      title={t(saved ? 'fill.edit' : 'fill.add')}
+      title={t(saved ? `${wording}.edit` : `${wording}.add`)}
       actions={saved && <DeleteEntryButton entry={{ kind: 'fill', id }} form={form} />}
     >
-      <VehicleField control={control} onPicked={({ fuel }) => form.set('fuel', fuel)} />
+      <VehicleField control={control} onPicked={followVehicle} />
       <DateTimeField control={control} name="date" label={t('field.date')} />
       {fuels.length > 1 && (
         <ChipField
@@ -71,33 +70,53 @@ function FillForm({ id, saved, vehicle: firstVehicle }: EntryProps<'fill'>) {
           name="fuel"
           label={t('field.fuel')}
           options={fuels.map((value) => ({ value, label: t(`fuel.${value}`) }))}
+          onPicked={followHabits}
         />
       )}
-      <OdometerField form={form} entryId={id} unit={vehicle.distanceUnit} autoFocus={!saved} />
-      <PumpFields form={form} />
-      <TankPreview form={form} read={read} unit={vehicle.distanceUnit} />
-      <ToggleField control={control} name="fullTank" label={t('fill.fullTank')} />
-      <TextField
-        control={control}
-        name="station"
-        label={t('fill.station')}
-        optional
-        below={<Suggestions names={stations} onPick={(name) => form.set('station', name)} />}
+      <OdometerField
+        form={form}
+        entryId={id}
+        unit={vehicle.distanceUnit}
+        autoFocus={!saved && !startsAtQuantity}
+        optional={!needsOdometer({ fuel, fullTank })}
       />
-      <MoreFields needed={missedBefore || payment !== 'paid' || !!saved?.note || !!errors.total}>
+      <PumpFields form={form} autoFocus={!saved && startsAtQuantity} />
+      <TankPreview form={form} read={read} unit={vehicle.distanceUnit} />
+      <ToggleField control={control} name="fullTank" label={t(`${wording}.fullTank`)} />
+      <PlaceField form={form} isNew={!saved} />
+      <MoreFields
+        needed={
+          missedBefore || payment !== 'paid' || !!saved?.note || !!saved?.foreign || files.length > 0 || !!errors.total
+        }
+      >
         <ChipField
           control={control}
           name="payment"
           label={t('fill.price')}
           options={PAYMENTS.map((value) => ({ value, label: t(`fill.payment.${value}`) }))}
         />
-        <ToggleField control={control} name="missedBefore" label={t('fill.missedBefore')} />
+        {payment === 'paid' && <CurrencyFields form={form} cents={paidCents} />}
+        <ToggleField control={control} name="missedBefore" label={t(`${wording}.missedBefore`)} />
         <NoteField control={control} name="note" label={t('field.note')} />
+        <FileTiles
+          files={files}
+          onChange={(changed) => form.set('files', changed)}
+          addLabel={t('file.addReceipt')}
+          withPdf
+        />
       </MoreFields>
     </FormPage>
   );
 }
 
+function FillFormWithHabits(entry: EntryProps<'fill'>) {
+  const { vehicle, saved } = entry;
+  const named = useLocalSearchParams().fuel;
+  const recent = useFirstAnswer(useLog(recentFills, vehicle.id));
+  const fuel = saved?.fuel ?? fuelsOfVehicle(vehicle).find((each) => each === named) ?? vehicle.fuel;
+  return recent ? <FillForm entry={entry} start={{ fuel, recent }} /> : <MissingPage record={undefined} />;
+}
+
 export function FillEditorScreen() {
-  return <EntryLoader kind="fill" Form={FillForm} />;
+  return <EntryLoader kind="fill" Form={FillFormWithHabits} />;
 }

@@ -5,11 +5,11 @@ import { tryWrite } from '@/components/actions/tryAction';
 import { IconButton } from '@/components/controls/IconButton';
 import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppText } from '@/components/display/AppText';
+import { toggleFavourite } from '@/db/commands/garages';
 import type { Garage } from '@/domain/garages/garages';
 import { useFormat } from '@/store/selectors';
 
 import { garageName } from '../garageText';
-import { toggleFavourite } from '../toggleFavourite';
 import { ServiceTags } from './ServiceTags';
 
 export function StarButton({ garage, starred }: { garage: Garage; starred: boolean }) {
@@ -19,7 +19,7 @@ export function StarButton({ garage, starred }: { garage: Garage; starred: boole
       icon={starred ? 'star' : 'star-outline'}
       tone={starred ? 'due' : 'muted'}
       label={format.t(starred ? 'garages.unstarNamed' : 'garages.starNamed', { name: garageName(format, garage) })}
-      onPress={() => tryWrite((tx) => toggleFavourite(tx, format, garage))}
+      onPress={() => tryWrite((tx) => toggleFavourite(tx, garage, garageName(format, garage)))}
     />
   );
 }
@@ -31,7 +31,7 @@ export function GarageCard({ garage, detail, onPress, children }: Props) {
   const format = useFormat();
   return (
     <View className="mx-4 mt-3 flex-row items-start rounded-xl bg-surface">
-      <TouchTarget onPress={() => onPress()} className="flex-1 gap-1.5 py-3.5 pl-4">
+      <TouchTarget onPress={onPress} className="flex-1 gap-1.5 py-3.5 pl-4">
         <View>
           <AppText weight="strong">{garageName(format, garage)}</AppText>
           {!!detail && (

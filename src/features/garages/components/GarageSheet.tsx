@@ -5,13 +5,13 @@ import { tryWrite } from '@/components/actions/tryAction';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/display/AppText';
 import { showOverlay } from '@/components/overlay/overlayStack';
+import { toggleFavourite } from '@/db/commands/garages';
 import { favouriteGarages } from '@/db/reads/garages';
 import type { Garage } from '@/domain/garages/garages';
 import { useLog } from '@/store/queries/useLog';
 import { currentFormat, useFormat } from '@/store/selectors';
 
 import { garageName, hoursText } from '../garageText';
-import { toggleFavourite } from '../toggleFavourite';
 import { ServiceTags } from './ServiceTags';
 
 function Fact({ label, children }: { label: string; children: ReactNode }) {
@@ -46,7 +46,7 @@ function GarageSheet({ garage }: { garage: Garage }) {
         look={starred ? 'outline' : 'main'}
         icon={starred ? 'star' : 'star-outline'}
         label={t(starred ? 'garages.unstar' : 'garages.star')}
-        onPress={() => tryWrite((tx) => toggleFavourite(tx, format, garage))}
+        onPress={() => tryWrite((tx) => toggleFavourite(tx, garage, garageName(format, garage)))}
       />
     </ScrollView>
   );

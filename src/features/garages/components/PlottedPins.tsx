@@ -63,12 +63,14 @@ export function PlottedPins({ centre, garages, starredIds, device, onPick }: Gar
       </View>
       <View className="absolute bottom-3 right-3 rounded-lg border border-line bg-surface">
         <IconButton
+          repeats
           icon="add"
           label={t('garages.zoomIn')}
           disabled={zoom === MOST_ZOOM_STEPS || reach < 600}
           onPress={() => setZoom(zoom + 1)}
         />
         <IconButton
+          repeats
           icon="remove"
           label={t('garages.zoomOut')}
           disabled={zoom === -MOST_ZOOM_STEPS}

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/controls/IconButton';
 import { PillChip } from '@/components/controls/PillChip';
 import { SearchBox } from '@/components/controls/SearchBox';
 import { AppText } from '@/components/display/AppText';
+import { showToastMessage } from '@/components/overlay/toast';
 import { usePalette } from '@/components/theme/useScheme';
 import { GARAGE_SERVICES } from '@/domain/garages/garages';
-import { showToastMessage } from '@/providers/ToastHost';
 import { useFormat } from '@/store/selectors';
 
 import type { GarageSearch } from '../useGarageSearch';

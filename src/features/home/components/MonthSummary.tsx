@@ -2,16 +2,16 @@ import { View } from 'react-native';
 
 import { PillChip } from '@/components/controls/PillChip';
 import { AppText } from '@/components/display/AppText';
-import type { FuelSummary } from '@/db/reads/fills';
+import type { FuelSummary } from '@/db/reads/fuelSummaries';
 import type { VehicleRow } from '@/db/schema';
 import { monthOf } from '@/domain/measures/calendar';
-import { addEntry } from '@/features/entries';
+import { HomeAverages } from '@/features/fuel';
 import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
-export const QUICK_KINDS = ['fill', 'expense', 'job'] as const;
+import { quickEntries } from '../quickEntries';
 
-export function MonthSummary({ vehicle, total, fuel }: { vehicle: VehicleRow; total: number; fuel?: FuelSummary }) {
+export function MonthSummary({ vehicle, total, fuels }: { vehicle: VehicleRow; total: number; fuels: FuelSummary[] }) {
   const format = useFormat();
   const { t } = format;
   return (
@@ -25,25 +25,11 @@ export function MonthSummary({ vehicle, total, fuel }: { vehicle: VehicleRow; to
             {format.money(total)}
           </AppText>
         </View>
-        {fuel?.average && (
-          <View accessible className="max-w-full items-end pb-0.5">
-            <AppText weight="heavy">{format.economy(fuel.average, fuel.fuel)}</AppText>
-            <AppText size="caption" tone="muted">
-              {t('home.average', { name: vehicle.name })}
-            </AppText>
-          </View>
-        )}
+        <HomeAverages vehicle={vehicle} summaries={fuels} />
       </View>
       <View className="flex-row flex-wrap gap-x-1.5">
-        {QUICK_KINDS.map((kind) => (
-          <PillChip
-            key={kind}
-            icon="add"
-            className="grow"
-            highlighted={kind === 'fill'}
-            label={t(`home.quick.${kind}`)}
-            onPress={() => addEntry(kind, { vehicleId: vehicle.id })}
-          />
+        {quickEntries(format, vehicle).map(({ label, run }, index) => (
+          <PillChip key={label} icon="add" className="grow" highlighted={index === 0} label={label} onPress={run} />
         ))}
       </View>
     </View>

@@ -4,7 +4,7 @@ import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
 import { askChoice } from '@/components/overlay/askChoice';
 import type { VehicleRow } from '@/db/schema';
-import { useVehicles } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 import { changeSettings } from '@/store/settings/savedSettings';
 

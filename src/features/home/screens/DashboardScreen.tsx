@@ -14,7 +14,7 @@ import { EntryRow } from '@/components/lists/EntryRow';
 import { showMenu } from '@/components/overlay/askChoice';
 import type { Db } from '@/db/connection';
 import { expensePage } from '@/db/reads/expenses';
-import { fuelSummaries } from '@/db/reads/fills';
+import { fuelSummaries } from '@/db/reads/fuelSummaries';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
@@ -26,15 +26,16 @@ import { ExpenseRow } from '@/features/expenses';
 import { openReminder, reminderOutline, ReminderTag, reminderTitle, StarterOffer } from '@/features/reminders';
 import { FirstVehicle } from '@/features/vehicles';
 import { useStored } from '@/store/appStore';
-import { activeAmong, useLog } from '@/store/queries/useLog';
+import { useLog } from '@/store/queries/useLog';
+import { activeAmong } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
-import { MonthSummary, QUICK_KINDS } from '../components/MonthSummary';
+import { MonthSummary } from '../components/MonthSummary';
 import { VehicleSwitch } from '../components/VehicleSwitch';
+import { quickEntries } from '../quickEntries';
 
 const REMINDERS_SHOWN = 3;
 const EXPENSES_SHOWN = 5;
-const QUICK_ICONS = { fill: TOPIC_ICONS.fuel, expense: 'wallet-outline', job: TOPIC_ICONS.service } as const;
 
 async function dashboardOf(db: Db, { activeId, today }: { activeId: string | null; today: Day }) {
   const vehicle = activeAmong(await allVehicles(db), activeId);
@@ -43,7 +44,7 @@ async function dashboardOf(db: Db, { activeId, today }: { activeId: string | nul
   return {
     vehicle,
     total: (await totalCost(db, { from: monthOf(today), to: monthOf(today) })).amount,
-    fuel: (await fuelSummaries(db, vehicleId))[0],
+    fuels: await fuelSummaries(db, vehicleId),
     reminders: (await openReminders(db, { today, vehicleId })).slice(0, REMINDERS_SHOWN),
     expenses: await expensePage(db, { vehicleId, limit: EXPENSES_SHOWN }),
   };
@@ -64,18 +65,14 @@ export function DashboardScreen() {
     );
   }
 
-  const { vehicle, total, fuel, reminders, expenses } = dashboard;
+  const { vehicle, total, fuels, reminders, expenses } = dashboard;
   const vehicleId = vehicle.id;
   const reading = format.distance(vehicle.currentOdometer, vehicle.distanceUnit);
   const openVehicle = (tab: string) => router.navigate({ pathname: '/vehicle/[id]', params: { id: vehicleId, tab } });
   const add = () =>
     showMenu(t('common.add'), [
-      ...QUICK_KINDS.map((kind) => ({
-        icon: QUICK_ICONS[kind],
-        label: t(`home.quick.${kind}`),
-        run: () => addEntry(kind, { vehicleId }),
-      })),
-      { icon: 'trending-up-outline', label: t('odometer.update'), run: () => addEntry('reading', { vehicleId }) },
+      ...quickEntries(format, vehicle),
+      { icon: 'speedometer-outline', label: t('odometer.update'), run: () => addEntry('reading', { vehicleId }) },
     ]);
   const odometer = (
     <TouchTarget
@@ -94,7 +91,7 @@ export function DashboardScreen() {
     <Page tab title={<VehicleSwitch vehicle={vehicle} />} actions={odometer}>
       <ScrollArea>
         <SyncNotice />
-        <MonthSummary vehicle={vehicle} total={total} fuel={fuel} />
+        <MonthSummary vehicle={vehicle} total={total} fuels={fuels} />
         {vehicle.sample && (
           <NoticeBox
             mood="accent"

@@ -8,7 +8,7 @@ import { summaryOf, type Target } from '@/domain/import/plannedVehicle';
 import { quantityUnitOf } from '@/domain/measures/units';
 import { FUELS } from '@/domain/records/vocabulary';
 import { createFormat, joinDetails } from '@/i18n/format';
-import { useVehicles } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import type { DraftProps } from '../importDraft';

@@ -1,13 +1,8 @@
-import { tryAction } from '@/components/actions/tryAction';
-import { askChoice } from '@/components/overlay/askChoice';
-import { attachmentsOf } from '@/db/reads/attachments';
 import { jobPage } from '@/db/reads/jobs';
 import type { VehicleRow } from '@/db/schema';
 import { JOB_TYPES, type WorkType } from '@/domain/records/vocabulary';
 import { RecordList, type RecordListProps, SavedRow, TOPIC_ICONS, withSubtotals } from '@/features/entries';
-import { openFile } from '@/features/files';
-import { joinDetails, NO_FIGURE } from '@/i18n/format';
-import { readLog } from '@/store/profile/currentProfile';
+import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
 type JobItem = Awaited<ReturnType<typeof jobPage>>[number];
@@ -15,15 +10,7 @@ type JobItem = Awaited<ReturnType<typeof jobPage>>[number];
 const readJobs = withSubtotals<JobItem, WorkType>(jobPage, 'job');
 
 function JobRow({ job, vehicle }: { job: JobItem; vehicle: VehicleRow }) {
-  const { t, dayInYear, distance, money } = useFormat();
-  const fileCount = job.files > 0 && t('job.files', { count: job.files });
-  const showFiles = () =>
-    tryAction(async () => {
-      const files = await readLog((db) => attachmentsOf(db, job.id));
-      const options = files.map((file, value) => ({ value, label: file.name || t('file.photo') }));
-      const file = files[files.length === 1 ? 0 : ((await askChoice(t('job.showFiles'), options))?.value ?? -1)];
-      if (file) openFile(file);
-    });
+  const { t, dayInYear, distance, money, foreignMoney } = useFormat();
 
   return (
     <SavedRow
@@ -36,12 +23,12 @@ function JobRow({ job, vehicle }: { job: JobItem; vehicle: VehicleRow }) {
         dayInYear(job.date),
         job.odometer !== null && distance(job.odometer, vehicle.distanceUnit),
         job.garage,
-        fileCount,
+
         job.note,
       )}
-      figure={job.cost ? money(job.cost) : NO_FIGURE}
-      moreActions={[job.files > 0 && { icon: 'attach-outline', label: t('job.showFiles'), run: showFiles }]}
-      {...(vehicle.archived && job.files > 0 && { onPress: showFiles })}
+      figure={job.cost === null ? undefined : money(job.cost)}
+      files={job.files}
+      subFigure={job.foreign ? foreignMoney(job.foreign) : undefined}
     />
   );
 }

@@ -1,15 +1,17 @@
 import { useWatch } from 'react-hook-form';
 
+import { leaveWithMessage } from '@/components/actions/tryAction';
 import { Footnote } from '@/components/display/Footnote';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
 import { MoneyField } from '@/components/form/MoneyField';
+import { MoreFields } from '@/components/form/MoreFields';
 import { NoteField } from '@/components/form/NoteField';
 import { SheetField } from '@/components/form/SheetField';
 import { Suggestions } from '@/components/form/Suggestions';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { useEntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
 import { ToggleRow } from '@/components/lists/ToggleRow';
 import { fileChanges, type StoredFile } from '@/db/commands/attachments';
 import { saveJob } from '@/db/commands/jobs';
@@ -21,6 +23,9 @@ import { isOneOf, JOB_TYPES, type WorkType } from '@/domain/records/vocabulary';
 import { typicalInterval } from '@/domain/reminders/reminderSchedule';
 import { askToNotify } from '@/features/alerts';
 import {
+  currencyDefaults,
+  CurrencyFields,
+  type CurrencyValues,
   DeleteEntryButton,
   EntryLoader,
   type EntryProps,
@@ -28,6 +33,7 @@ import {
   placeOdometerRefusal,
   readingDefaults,
   type ReadingValues,
+  readPayment,
   readReading,
   TOPIC_ICONS,
   useChosenVehicle,
@@ -43,13 +49,12 @@ import {
   reminderTitle,
   setTypicalInterval,
 } from '@/features/reminders';
-import { showToastMessage } from '@/providers/ToastHost';
-import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 type JobValues = ReadingValues &
   IntervalValues &
+  CurrencyValues &
   Record<'cost' | 'garage' | 'note', string> & {
     type: WorkType;
     files: StoredFile[];
@@ -83,7 +88,8 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
     saved || completes ? undefined : reminderOffer(open, values, today);
   const firstType = saved?.type ?? (isOneOf(JOB_TYPES, completes?.type) ? completes.type : 'service');
 
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'job',
     defaults: {
       ...readingDefaults(
         format,
@@ -92,7 +98,8 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
       ),
       ...intervalValues(format, typicalInterval(firstType, firstVehicle.distanceUnit), firstVehicle.distanceUnit),
       type: firstType,
-      cost: format.typed(saved?.cost ? fromCents(saved.cost) : null, 2),
+      ...currencyDefaults(format, { amount: saved?.cost ?? null, foreign: saved?.foreign ?? null }),
+      cost: format.typed(saved && saved.cost !== null ? fromCents(saved.foreign?.amount ?? saved.cost) : null, 2),
       garage: saved?.garage ?? '',
       note: saved?.note ?? completes?.title ?? '',
       files: savedFiles,
@@ -107,13 +114,15 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
       const garageId =
         garages?.favourites.find(({ name }) => name === garage)?.id ??
         (garage === saved?.garage ? saved.garageId : null);
+      const { amount: cost, foreign } = readPayment(input, input.cents('cost', { min: 0 }));
       const job = {
         ...readReading(input, unit, false),
         id,
         type,
         garage,
         garageId,
-        cost: input.cents('cost'),
+        cost,
+        foreign,
         note: input.note('note'),
       };
       const offer = offerFor(input.values);
@@ -127,11 +136,12 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
       return { ...job, completedId, next };
     },
     placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),
-    async save({ completedId, next, ...job }, { files, earlierThatDay }) {
-      await writeLog((tx) =>
-        saveJob(tx, job, { earlierThatDay, files: fileChanges(savedFiles, files), completes: completedId, next }),
-      );
-      showToastMessage(t(completedId ? 'reminder.completed' : 'common.saved'));
+    async write(tx, job, { completedId, next }, { files, earlierThatDay }) {
+      await saveJob(tx, job, { earlierThatDay, files: fileChanges(savedFiles, files), completes: completedId, next });
+      return { completedId, next };
+    },
+    onSaved({ completedId, next }) {
+      leaveWithMessage(t(completedId ? 'reminder.completed' : 'common.saved'));
       if (next) askToNotify();
     },
   });
@@ -193,6 +203,9 @@ function JobForm({ id, saved, files: savedFiles, vehicle: firstVehicle, complete
           {createsReminder && <IntervalFields form={form} unit={unit} />}
         </>
       )}
+      <MoreFields needed={!!saved?.foreign}>
+        <CurrencyFields form={form} cents={(input) => input.cents('cost')} />
+      </MoreFields>
     </FormPage>
   );
 }

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
+import { leaveWithMessage } from '@/components/actions/tryAction';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
-import { useEntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
 import { GroupHeading } from '@/components/lists/GroupHeading';
 import { usePaging } from '@/components/lists/PagedList';
 import { saveReading } from '@/db/commands/fills';
@@ -21,8 +22,6 @@ import {
   useChosenVehicle,
   VehicleField,
 } from '@/features/entries';
-import { showToastMessage } from '@/providers/ToastHost';
-import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
@@ -53,15 +52,17 @@ function ReadingForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reading'>
   const format = useFormat();
   const { t } = format;
   const vehicleOf = useChosenVehicle(firstVehicle);
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'reading',
     defaults: readingDefaults(format, firstVehicle, saved),
     saved,
-    read: (input) => readReading(input, vehicleOf(input.values.vehicleId).distanceUnit),
-    placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),
-    async save(reading, values) {
-      await writeLog((tx) => saveReading(tx, { ...reading, id, odometer: reading.odometer ?? 0 }, values));
-      showToastMessage(t('common.saved'));
+    read(input) {
+      const reading = readReading(input, vehicleOf(input.values.vehicleId).distanceUnit);
+      return { ...reading, id, odometer: reading.odometer ?? 0 };
     },
+    placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),
+    write: (tx, reading, _, values) => saveReading(tx, reading, values),
+    onSaved: () => leaveWithMessage(t('common.saved')),
   });
   const { control } = form;
   const vehicle = vehicleOf(useWatch({ control, name: 'vehicleId' }));

@@ -2,7 +2,7 @@ import { EntryRow } from '@/components/lists/EntryRow';
 import type { DoneReminder } from '@/db/reads/reminders';
 import { editEntry, TOPIC_ICONS } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
-import { useVehicle } from '@/store/queries/useLog';
+import { useVehicle } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { reminderTitle } from '../reminderText';

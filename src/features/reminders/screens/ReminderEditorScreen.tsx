@@ -7,7 +7,9 @@ import { NumberField } from '@/components/form/NumberField';
 import { SheetField } from '@/components/form/SheetField';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { useEntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { leaveScreen } from '@/components/layout/leaveScreen';
+import { saveReminder } from '@/db/commands/reminders';
 import type { VehicleRow } from '@/db/schema';
 import { REMINDER_TYPES } from '@/domain/records/vocabulary';
 import { askToNotify } from '@/features/alerts';
@@ -19,7 +21,6 @@ import {
   useChosenVehicle,
   VehicleField,
 } from '@/features/entries';
-import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { IntervalFields, setTypicalInterval } from '../components/IntervalFields';
@@ -29,11 +30,16 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
   const format = useFormat();
   const { t } = format;
   const vehicleOf = useChosenVehicle(firstVehicle);
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'reminder',
     defaults: reminderDefaults(format, firstVehicle, saved),
     saved,
     read: (input) => readReminder(input, vehicleOf(input.values.vehicleId).distanceUnit, id, saved),
-    save: (reminder) => writeLog((tx) => tx.put('reminder', [reminder])).then(askToNotify),
+    write: saveReminder,
+    onSaved() {
+      leaveScreen();
+      askToNotify();
+    },
   });
   const { control } = form;
   const [vehicleId, basis, type] = useWatch({ control, name: ['vehicleId', 'basis', 'type'] });

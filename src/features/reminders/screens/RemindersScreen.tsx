@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ChipChoice } from '@/components/controls/ChipChoice';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { Page } from '@/components/layout/Page';
-import { useVehicles } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { ReminderList } from '../components/ReminderList';

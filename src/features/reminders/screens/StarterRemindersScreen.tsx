@@ -8,13 +8,13 @@ import { NumberField } from '@/components/form/NumberField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { useEntryForm } from '@/components/form/useEntryForm';
 import { SectionDivider } from '@/components/layout/SectionDivider';
-import { saveReading } from '@/db/commands/fills';
+import { addStarterReminders } from '@/db/commands/reminders';
 import type { VehicleRow } from '@/db/schema';
 import type { InputReader } from '@/domain/input/inputReader';
 import type { Day } from '@/domain/measures/calendar';
 import { LIMITS } from '@/domain/records/limits';
 import type { WorkType } from '@/domain/records/vocabulary';
-import { newReminder, starterTypes, typicalInterval } from '@/domain/reminders/reminderSchedule';
+import { starterTypes, typicalInterval } from '@/domain/reminders/reminderSchedule';
 import { askToNotify } from '@/features/alerts';
 import { EntryLoader, type EntryProps } from '@/features/entries';
 import { writeLog } from '@/store/profile/currentProfile';
@@ -41,7 +41,10 @@ function readStarter(
     date === today ? null : input.metres(`${type}DoneAt`, distanceUnit, { min: 0, required: !!intervalDistance });
   const odometer =
     doneAt ?? (currentOdometer || input.metres('odometer', distanceUnit, { min: 0, required: !!intervalDistance }));
-  return { interval: { type, intervalDays: null, intervalMonths, intervalDistance }, done: { date, odometer } };
+  return {
+    basics: { ...defaultLeads(distanceUnit), type, intervalDays: null, intervalMonths, intervalDistance },
+    done: { date, odometer },
+  };
 }
 
 function StarterForm({ vehicle }: EntryProps<'reminder'>) {
@@ -65,14 +68,7 @@ function StarterForm({ vehicle }: EntryProps<'reminder'>) {
         .map((type) => readStarter(input, type, vehicle, format.today)),
     }),
     async save({ odometer, chosen }) {
-      await writeLog(async (tx) => {
-        const owned = () => ({ id: tx.newId(), vehicleId: vehicle.id });
-        if (odometer) await saveReading(tx, { ...owned(), date: tx.today, odometer });
-        await tx.put(
-          'reminder',
-          chosen.map(({ interval, done }) => newReminder({ ...owned(), ...interval, ...defaultLeads(unit) }, done)),
-        );
-      });
+      await writeLog((tx) => addStarterReminders(tx, vehicle.id, odometer, chosen));
       if (chosen.length > 0) askToNotify();
     },
   });

@@ -65,7 +65,7 @@ export async function reportDocument(format: Format, rental: Rental, report: Con
       t(`report.zone.${zone}`),
       condition === 'ok' ? t('report.condition.ok') : html`<b>${t(`report.condition.${condition}`)}</b>`,
       note,
-      photoId && (await inlineImage({ id: photoId, fileType: 'image/jpeg' }, 'photo')),
+      photoId && (await inlineImage({ id: photoId }, 'photo')),
     ]),
   );
   const signature = report.signatureId

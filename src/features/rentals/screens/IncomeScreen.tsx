@@ -13,7 +13,8 @@ import { incomeTotals, paymentPage } from '@/db/reads/rentals';
 import type { Day } from '@/domain/measures/calendar';
 import { PAYMENT_STATES, type PaymentState } from '@/domain/rentals/contracts';
 import { joinDetails } from '@/i18n/format';
-import { useLog, useVehicles } from '@/store/queries/useLog';
+import { useLog } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { PaymentRow } from '../components/PaymentRow';

@@ -2,18 +2,20 @@ import { Footnote } from '@/components/display/Footnote';
 import { FormPage } from '@/components/form/FormPage';
 import { NoteField } from '@/components/form/NoteField';
 import { TextField } from '@/components/form/TextField';
-import { useEntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
 import { MissingPage } from '@/components/layout/MissingPage';
+import { saveLessor } from '@/db/commands/rentals';
 import { lessorDetails } from '@/db/reads/rentals';
-import type { RecordOf } from '@/domain/records/kinds';
+import type { RecordOf } from '@/domain/records/schemas';
 import { useFirstAnswer } from '@/features/entries';
-import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 function LessorForm({ saved }: { saved: RecordOf<'lessor'> }) {
   const { t } = useFormat();
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'lessor',
+    saved,
     defaults: saved,
     read: (input) => ({
       id: saved.id,
@@ -21,7 +23,7 @@ function LessorForm({ saved }: { saved: RecordOf<'lessor'> }) {
       address: input.note('address'),
       terms: input.note('terms'),
     }),
-    save: (lessor) => writeLog((tx) => tx.put('lessor', [lessor])),
+    write: saveLessor,
   });
   return (
     <FormPage form={form} title={t('settings.lessor')}>

@@ -7,7 +7,7 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { SheetField } from '@/components/form/SheetField';
 import { TextField } from '@/components/form/TextField';
-import { useEntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { saveContract } from '@/db/commands/rentals';
 import { plusDays } from '@/domain/measures/calendar';
@@ -19,7 +19,6 @@ import { EntryLoader, type EntryProps, useChosenVehicle, VehicleField } from '@/
 import { PremiumGate } from '@/features/premium';
 import { failureText } from '@/i18n/failureText';
 import type { Format } from '@/i18n/format';
-import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { overlapText } from '../rentalText';
@@ -43,7 +42,8 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
   const end = saved?.end ?? `${plusDays(today, 1)}T${USUAL_HANDOVER}`;
   const allowance = saved?.allowance ?? null;
 
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'contract',
     defaults: {
       vehicleId: vehicle.id,
       renterName: saved?.renterName ?? '',
@@ -62,6 +62,7 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
         `${input.day(`${edge}Day`, { required: true, future: true })}T${input.text(`${edge}Time`, { required: true })}`;
       return {
         ...{ id, vehicleId, schedule },
+        state: 'draft' as const,
         renterName: input.text('renterName', { required: true }),
         renterLicence: input.text('renterLicence'),
         renterContact: input.text('renterContact'),
@@ -73,7 +74,7 @@ function RentalForm({ id, saved, vehicle }: EntryProps<'contract'>) {
       };
     },
     placeRefusal: (reason) => placeContractRefusal(format, reason),
-    save: (contract) => writeLog((tx) => saveContract(tx, contract)),
+    write: saveContract,
     onSaved: () => (saved ? leaveScreen() : router.replace({ pathname: '/rentals/[id]', params: { id } })),
   });
   const { control } = form;

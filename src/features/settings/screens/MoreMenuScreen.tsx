@@ -41,6 +41,7 @@ export function MoreMenuScreen() {
         <LinkRow icon="key-outline" label={t('more.rentals')} onPress={() => router.navigate('/rentals')} />
         <LinkRow icon="map-outline" label={t('more.garages')} onPress={() => router.navigate('/garages')} />
         <LinkRow icon="download-outline" label={t('more.import')} onPress={() => router.navigate('/import')} />
+        <LinkRow icon="trash-outline" label={t('deleted.title')} onPress={() => router.navigate('/deleted')} />
         <SectionDivider />
         <LinkRow
           icon="language-outline"

@@ -2,12 +2,13 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { tryWrite } from '@/components/actions/tryAction';
-import { catchUpSeries } from '@/db/commands/expenses';
+import { forgetOldDeletedEntries } from '@/db/commands/recentlyDeleted';
+import { catchUpSeries } from '@/db/commands/series';
 import { verifiedEntitlement } from '@/lib/account/billing';
 import { billing } from '@/store/account/billing';
 import { appStore, useStored } from '@/store/appStore';
 import { sweepFiles } from '@/store/profile/storedFiles';
-import { useVehicles } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { clockTicked, runtimeChanged } from '@/store/runtime/runtimeSlice';
 
 const TICK_MS = 10_000;
@@ -23,7 +24,7 @@ export function ClockWatcher() {
   // Keeps the list cached, so that a form opens without waiting for it.
   useVehicles();
 
-  useEffect(() => void tryWrite(catchUpSeries), [today]);
+  useEffect(() => void tryWrite((tx) => catchUpSeries(tx).then(() => forgetOldDeletedEntries(tx))), [today]);
   useEffect(() => {
     const tick = () => appStore.dispatch(clockTicked(Date.now()));
     const timer = setInterval(tick, TICK_MS);

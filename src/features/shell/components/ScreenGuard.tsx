@@ -5,9 +5,10 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { EmptyState } from '@/components/display/EmptyState';
 import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
+import { LOG_TAGS } from '@/db/tags';
 import { appStore, useStored } from '@/store/appStore';
 import { openProfile } from '@/store/profile/profileLifecycle';
-import { logChanged } from '@/store/runtime/runtimeSlice';
+import { queryCache } from '@/store/queries/queryCache';
 import { useFormat } from '@/store/selectors';
 
 type Trouble = 'otherTab' | 'tooNew' | 'failed' | 'screen';
@@ -35,7 +36,7 @@ export class FailureBoundary extends Component<{ children: ReactNode }, { failed
   static getDerivedStateFromError = () => ({ failed: true });
 
   private retry = () => {
-    appStore.dispatch(logChanged());
+    appStore.dispatch(queryCache.util.invalidateTags(LOG_TAGS));
     this.setState({ failed: false });
   };
 

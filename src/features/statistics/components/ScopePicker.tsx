@@ -59,11 +59,18 @@ export function ScopePicker({ chosen: { period, scope, vehicles, vehicle, change
           <AppText weight="strong">{periodText(format, period)}</AppText>
         ) : (
           <View className="-mr-3 max-w-full flex-row items-center">
-            <IconButton icon="chevron-back" size={18} label={t('statistics.previous')} onPress={() => step(-1)} />
+            <IconButton
+              repeats
+              icon="chevron-back"
+              size={18}
+              label={t('statistics.previous')}
+              onPress={() => step(-1)}
+            />
             <AppText aria-live="polite" weight="strong" className="shrink text-center">
               {periodText(format, period)}
             </AppText>
             <IconButton
+              repeats
               icon="chevron-forward"
               size={18}
               label={t('statistics.next')}

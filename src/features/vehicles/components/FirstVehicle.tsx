@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
 
 import { tryWrite } from '@/components/actions/tryAction';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { EmptyState } from '@/components/display/EmptyState';
-import { saveVehicle } from '@/db/commands/vehicles';
-import { sampleLog } from '@/domain/vehicles/sampleLog';
+import { addSampleVehicle } from '@/db/commands/addSampleVehicle';
 import { defaultLeads } from '@/features/reminders';
 import { useFormat, useSettings } from '@/store/selectors';
 
@@ -14,26 +12,14 @@ import { addVehicle } from '../vehicleActions';
 export function FirstVehicle() {
   const { t, currency } = useFormat();
   const { distanceUnit } = useSettings();
-  const sampling = useRef(false);
-
-  async function addSample() {
-    if (sampling.current) return;
-    sampling.current = true;
-    sampling.current = await tryWrite(async (tx) => {
-      const sample = sampleLog({
-        name: t('vehicle.sampleName'),
-        distanceUnit,
-        leads: defaultLeads(distanceUnit),
-        today: tx.today,
-        newId: tx.newId,
-      });
-      await saveVehicle(tx, sample.vehicle, { currency });
-      await tx.put('fill', sample.fills);
-      await tx.put('job', [sample.job]);
-      await tx.put('series', [sample.insurance]);
-      await tx.put('reminder', sample.reminders);
-    });
-  }
+  const addSample = () =>
+    tryWrite((tx) =>
+      addSampleVehicle(
+        tx,
+        { name: t('vehicle.sampleName'), distanceUnit, leads: defaultLeads(distanceUnit) },
+        currency,
+      ),
+    );
 
   return (
     <EmptyState icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>

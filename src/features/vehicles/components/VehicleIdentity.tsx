@@ -35,11 +35,7 @@ export function VehicleIdentity({
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3.5 gap-y-2">
       <View className="h-[68px] w-[88px] items-center justify-center overflow-hidden rounded-xl bg-accent-tint">
-        {vehicle.photoId ? (
-          <StoredImage file={{ id: vehicle.photoId, fileType: 'image/jpeg' }} standIn={drawing} />
-        ) : (
-          drawing
-        )}
+        {vehicle.photoId ? <StoredImage file={{ id: vehicle.photoId }} standIn={drawing} /> : drawing}
       </View>
       <View className="max-w-full grow basis-28 gap-0.5">
         <AppText size="heading" weight="heavy">

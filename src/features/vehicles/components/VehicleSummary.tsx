@@ -8,8 +8,8 @@ import type { Db } from '@/db/connection';
 import { markedReadings } from '@/db/reads/readings';
 import { totalCost } from '@/db/reads/totals';
 import type { VehicleRow } from '@/db/schema';
-import { editEntry } from '@/features/entries';
-import { joinDetails } from '@/i18n/format';
+import { editReading } from '@/features/entries';
+import { joinDetails, NO_FIGURE } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
@@ -27,16 +27,15 @@ export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
   const summary = useLog(summaryOf, vehicle.id);
   const { year, fuel, secondFuel, plate, distanceUnit, archived } = vehicle;
   const fuels = [fuel, secondFuel].flatMap((each) => (each ? t(`fuel.${each}`) : [])).join(' + ');
-  // A signed report can't be edited, so its reading can't be put right here.
-  const marked =
-    summary?.marked.flatMap(({ kind, ...reading }) => (kind === 'report' ? [] : { kind, ...reading })) ?? [];
+  const marked = summary?.marked ?? [];
+  const value = valueText(format, vehicle);
   const review = () =>
     showMenu(
       t('odometer.marked'),
       marked.map((reading) => ({
         label: distance(reading.odometer, distanceUnit),
         detail: format.day(reading.date),
-        run: () => editEntry(reading),
+        run: () => editReading(vehicle.id, reading),
       })),
     );
 
@@ -51,7 +50,11 @@ export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
       <TintBox className="mx-4 mb-1">
         <LabelledFigure label={t('field.odometer')} value={distance(vehicle.currentOdometer, distanceUnit)} />
         <LabelledFigure label={t('vehicle.totalCost')} value={summary ? format.money(summary.total) : ' '} />
-        <LabelledFigure label={t('vehicle.shortValue')} value={valueText(format, vehicle)} />
+        <LabelledFigure
+          label={t('vehicle.shortValue')}
+          value={value}
+          explanation={value === NO_FIGURE && t('trends.noValue')}
+        />
       </TintBox>
       {archived && (
         <NoticeBox

@@ -2,36 +2,38 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { tryAction } from '@/components/actions/tryAction';
+import { leaveWithMessage, tryAction } from '@/components/actions/tryAction';
 import { IconButton } from '@/components/controls/IconButton';
 import { ChipField } from '@/components/form/ChipField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
 import { MoneyField } from '@/components/form/MoneyField';
 import { MoreFields } from '@/components/form/MoreFields';
+import { NoteField } from '@/components/form/NoteField';
 import { NumberField } from '@/components/form/NumberField';
 import { SheetField } from '@/components/form/SheetField';
 import { Suggestions } from '@/components/form/Suggestions';
 import { TextField } from '@/components/form/TextField';
-import { type EntryForm, useEntryForm } from '@/components/form/useEntryForm';
-import { leaveScreen } from '@/components/layout/leaveScreen';
+import type { EntryForm } from '@/components/form/useEntryForm';
+import { useRecordForm } from '@/components/form/useRecordForm';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { askChoice } from '@/components/overlay/askChoice';
 import { fileChanges, type StoredFile } from '@/db/commands/attachments';
-import { saveVehicle } from '@/db/commands/vehicles';
+import { undoable } from '@/db/commands/undo';
+import { type Relabelling, saveVehicle } from '@/db/commands/vehicles';
 import type { Db } from '@/db/connection';
 import { rowById, rowsById } from '@/db/rows';
-import type { VehicleRecord } from '@/domain/records/kinds';
+import type { VehicleRow } from '@/db/schema';
 import { DISTANCE_UNITS, FUELS } from '@/domain/records/vocabulary';
 import { placeOdometerRefusal, useFirstAnswer } from '@/features/entries';
 import { FileTiles } from '@/features/files';
 import { PremiumGate } from '@/features/premium';
 import { newId } from '@/lib/runtime/newId';
-import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat, useSettings } from '@/store/selectors';
 import { changeSettings } from '@/store/settings/savedSettings';
 
+import { askToRelabel } from '../askToRelabel';
 import { completionsOf, MAKES, modelsOf } from '../makes';
 import { readVehicle, vehicleDefaults, type VehicleValues } from '../vehicleValues';
 
@@ -73,19 +75,32 @@ function ListedField({
   );
 }
 
-function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | null; photos: StoredFile[] }) {
+function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRow | null; photos: StoredFile[] }) {
   const format = useFormat();
   const { t, today, currency } = format;
   const [id] = useState(() => saved?.id ?? newId());
-  const form = useEntryForm({
+  const form = useRecordForm({
+    kind: 'vehicle',
     defaults: vehicleDefaults(format, saved, savedPhotos, useSettings().distanceUnit),
     saved,
-    read: (input) => readVehicle(input, id, saved, today),
-    placeRefusal: (reason, values) => placeOdometerRefusal(reason, saved?.distanceUnit ?? values.distanceUnit),
-    save: (vehicle, { photos }) =>
-      writeLog((tx) => saveVehicle(tx, vehicle, { currency, files: fileChanges(savedPhotos, photos) })),
-    onSaved() {
-      if (saved) return leaveScreen();
+    read: (input) => ({ ...readVehicle(input, id, saved, today), relabel: null as Relabelling | null }),
+    async confirm(vehicle) {
+      if (!saved) return vehicle;
+      const relabel = await askToRelabel(saved, vehicle);
+      return relabel && { ...vehicle, relabel };
+    },
+    placeRefusal: (reason, values) =>
+      reason.code === 'purchaseAboveCurrent'
+        ? { name: 'purchaseOdometer' as const, message: t('refusal.purchaseAboveCurrent') }
+        : placeOdometerRefusal(reason, saved?.distanceUnit ?? values.distanceUnit),
+    async write(tx, vehicle, { relabel }, { photos }) {
+      const undo = await undoable(tx, () =>
+        saveVehicle(tx, vehicle, { currency, relabel, files: fileChanges(savedPhotos, photos) }),
+      );
+      return relabel?.distances || relabel?.fuels.length ? undo : null;
+    },
+    onSaved(undo) {
+      if (saved) return leaveWithMessage(t('common.saved'), undo);
       void tryAction(() => changeSettings({ activeVehicleId: id }));
       router.replace({ pathname: '/vehicle/[id]', params: { id, added: '1' } });
     },
@@ -153,6 +168,16 @@ function VehicleForm({ saved, photos: savedPhotos }: { saved: VehicleRecord | nu
           optional
         />
         <TextField control={control} name="city" label={t('vehicle.city')} optional hint={t('vehicle.cityHint')} />
+        <MoneyField control={control} name="borrowed" label={t('vehicle.borrowed')} optional />
+        <TextField
+          control={control}
+          name="vin"
+          label={t('vehicle.vin')}
+          optional
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <NoteField control={control} name="notes" label={t('job.notes')} hint={t('vehicle.notesHint')} />
       </MoreFields>
     </FormPage>
   );

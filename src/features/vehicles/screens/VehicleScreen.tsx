@@ -14,7 +14,7 @@ import { FillList } from '@/features/fuel';
 import { JobList } from '@/features/maintenance';
 import { ReminderList, StarterOffer } from '@/features/reminders';
 import { ContractList } from '@/features/rentals';
-import { useVehicle } from '@/store/queries/useLog';
+import { useVehicle } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { VehicleSummary } from '../components/VehicleSummary';

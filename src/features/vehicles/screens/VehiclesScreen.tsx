@@ -14,11 +14,12 @@ import { PagedList } from '@/components/lists/PagedList';
 import { type OpenReminder, openReminders } from '@/db/reads/reminders';
 import type { VehicleRow } from '@/db/schema';
 import { isPremium } from '@/domain/account/plan';
-import { searchText } from '@/domain/input/searchText';
+import { matchesSearch, searchText } from '@/domain/input/searchText';
 import { LIMITS } from '@/domain/records/limits';
 import { ReminderTag, reminderTitle } from '@/features/reminders';
 import { useStored } from '@/store/appStore';
-import { useLog, useVehicles } from '@/store/queries/useLog';
+import { useLog } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { FirstVehicle } from '../components/FirstVehicle';
@@ -75,9 +76,7 @@ export function VehiclesScreen() {
   const searchable = (vehicles?.length ?? 0) > MOST_WITHOUT_SEARCH;
   const wanted = searchable ? searchText(query) : '';
   const matching = wanted
-    ? vehicles?.filter(({ name, make, model, plate }) =>
-        searchText(name, make, model, plate, plate.replace(/\W/g, '')).includes(wanted),
-      )
+    ? vehicles?.filter(({ name, make, model, plate }) => matchesSearch(query, name, make, model, plate))
     : vehicles;
 
   return (

@@ -1,0 +1,15 @@
+export const entryChanges = `
+CREATE TABLE deletedEntries (
+  id TEXT PRIMARY KEY, vehicleId TEXT, deletedAt INTEGER NOT NULL, records TEXT NOT NULL, completions TEXT NOT NULL
+);
+
+ALTER TABLE vehicles ADD vin TEXT NOT NULL DEFAULT '';
+ALTER TABLE vehicles ADD notes TEXT NOT NULL DEFAULT '';
+ALTER TABLE vehicles ADD borrowed INTEGER;
+ALTER TABLE vehicles ADD sale TEXT;
+
+ALTER TABLE expenses ADD generated TEXT;
+ALTER TABLE expenses ADD "foreign" TEXT;
+CREATE INDEX paidAbroad ON expenses (date) WHERE "foreign" IS NOT NULL;
+ALTER TABLE series ADD interrupted TEXT;
+`;

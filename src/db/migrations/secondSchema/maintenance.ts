@@ -1,0 +1,3 @@
+export const maintenanceChanges = `
+ALTER TABLE jobs ADD "foreign" TEXT;
+`;

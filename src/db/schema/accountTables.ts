@@ -1,0 +1,14 @@
+import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
+
+import type { DataOf } from '@/domain/records/schemas';
+
+import { int, key, str } from './columns';
+
+export const currency = sqliteTable('currency', { ...key(), code: str() });
+
+export const entitlement = sqliteTable('entitlement', {
+  ...key(),
+  plan: str<DataOf<'entitlement'>['plan']>(),
+  expiresAt: integer(),
+  lastVerifiedAt: int(),
+});

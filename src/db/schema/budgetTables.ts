@@ -1,0 +1,7 @@
+import { sqliteTable } from 'drizzle-orm/sqlite-core';
+
+import { int, key, ofVehicle } from './columns';
+
+export const budget = sqliteTable('budget', { ...key(), amount: int() });
+
+export const vehicleBudgets = sqliteTable('vehicleBudgets', { ...ofVehicle(), amount: int() });

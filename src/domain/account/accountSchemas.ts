@@ -1,0 +1,10 @@
+import * as z from 'zod/mini';
+
+import * as field from '../records/fields';
+import { optional } from '../records/fields';
+import { PLANS } from '../records/vocabulary';
+
+export const accountSchemas = {
+  currency: z.object({ code: field.currencyCode }),
+  entitlement: z.object({ plan: z.enum(PLANS), expiresAt: optional(field.instant), lastVerifiedAt: field.instant }),
+};

@@ -1,0 +1,8 @@
+export type RentalRefusalCode =
+  | 'activeContract'
+  | 'returnReportMissing'
+  | 'contractClosed'
+  | 'contractTooLong'
+  | 'belowPaid'
+  | 'reportSigned'
+  | 'termsSigned';

@@ -1,0 +1,51 @@
+import type { IconName } from '@/components/display/AppIcon';
+import type { DeletedItem } from '@/db/reads/deletedEntries';
+import type { Day } from '@/domain/measures/calendar';
+import { dayPart } from '@/domain/rentals/contracts';
+import { TOPIC_ICONS } from '@/features/entries';
+import { fuelIconOf, wordingOf } from '@/features/fuel';
+import { reminderTitle } from '@/features/reminders';
+import { type Format, joinDetails } from '@/i18n/format';
+
+type Description = { icon: IconName; title: string; date?: Day | null; cents?: number | null };
+
+export function describeDeleted(format: Format, { entry: { kind, record }, vehicle }: DeletedItem): Description {
+  const { t } = format;
+  switch (kind) {
+    case 'fill':
+      return {
+        icon: fuelIconOf(record.fuel),
+        title: joinDetails(t(`home.quick.${wordingOf(record.fuel)}`), format.quantity(record.quantity, record.fuel)),
+        date: record.date,
+        cents: record.total,
+      };
+    case 'job':
+      return { icon: TOPIC_ICONS[record.type], title: t(`work.${record.type}`), date: record.date, cents: record.cost };
+    case 'expense':
+      return {
+        icon: TOPIC_ICONS[record.category],
+        title: t(`category.${record.category}`),
+        date: record.date,
+        cents: record.amount,
+      };
+    case 'series':
+      return {
+        icon: 'repeat-outline',
+        title: joinDetails(t(`category.${record.category}`), t(`repeat.${record.repeat}`)),
+        date: record.startDate,
+        cents: record.prices.at(-1)?.amount,
+      };
+    case 'reading':
+      return {
+        icon: 'speedometer-outline',
+        title: format.distance(record.odometer, vehicle?.distanceUnit ?? 'km'),
+        date: record.date,
+      };
+    case 'reminder':
+      return { icon: 'notifications-outline', title: reminderTitle(format, record), date: record.dueDate };
+    case 'contract':
+      return { icon: 'key-outline', title: record.renterName, date: dayPart(record.start), cents: record.price };
+    default:
+      return { icon: 'trash-outline', title: t('common.deleted') };
+  }
+}

@@ -1,0 +1,94 @@
+import { View } from 'react-native';
+
+import { LabelledFigure } from '@/components/display/LabelledFigure';
+import type { FuelOverview } from '@/db/reads/fuelOverview';
+import type { VehicleRow } from '@/db/schema';
+import { fromCents, fromThousandths, quantityUnitOf, toMetres } from '@/domain/measures/units';
+import type { DistanceUnit } from '@/domain/records/vocabulary';
+import { joinDetails } from '@/i18n/format';
+import { useFormat } from '@/store/selectors';
+
+import { averageExplanation, wordingOf } from '../fuelText';
+import { AgainstAverage } from './AgainstAverage';
+import { HighConsumptionNotice } from './HighConsumptionNotice';
+
+const HALF = 'basis-36 pt-3';
+
+function FiguresOfFuel({
+  summary,
+  unit,
+  isNamed,
+}: {
+  summary: FuelOverview['fuels'][number];
+  unit: DistanceUnit;
+  isNamed: boolean;
+}) {
+  const format = useFormat();
+  const { t } = format;
+  const { fuel, average, isEstimate, lastTank, bought } = summary;
+  const named = (label: string) => joinDetails(label, isNamed && t(`fuel.${fuel}`));
+  const priced = fromThousandths(bought.pricedQuantity, quantityUnitOf(fuel, format.volumeUnit));
+  return (
+    <>
+      <LabelledFigure
+        className={HALF}
+        label={named(t(isEstimate ? 'fill.estimate' : 'fill.average'))}
+        value={format.economy(average, fuel)}
+        explanation={averageExplanation(format, summary, unit)}
+      />
+      {lastTank && average && (
+        <LabelledFigure
+          className={HALF}
+          label={named(t(`${wordingOf(fuel)}.lastTank`))}
+          value={format.economy(lastTank, fuel)}
+        >
+          <AgainstAverage tank={lastTank} average={average} fuel={fuel} />
+        </LabelledFigure>
+      )}
+      {priced > 0 && (
+        <LabelledFigure
+          className={HALF}
+          label={named(t('fill.averagePrice'))}
+          value={`${format.price(fromCents(bought.cost) / priced, 2, 3)}/${format.quantityUnit(fuel)}`}
+        />
+      )}
+    </>
+  );
+}
+
+/** The head of the Fuel tab. */
+export function FuelFigures({
+  overview: { fuels, centsAMetre },
+  vehicle,
+}: {
+  overview: FuelOverview;
+  vehicle: VehicleRow;
+}) {
+  const { t, money } = useFormat();
+  const unit = vehicle.distanceUnit;
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-x-4 px-4">
+        {fuels.map((summary) => (
+          <FiguresOfFuel
+            key={summary.fuel}
+            summary={summary}
+            unit={unit}
+            isNamed={fuels.length > 1 || !!vehicle.secondFuel}
+          />
+        ))}
+        {centsAMetre !== null && (
+          <LabelledFigure
+            className={HALF}
+            label={t('fill.costPer100', { unit })}
+            value={money(centsAMetre * toMetres(100, unit))}
+          />
+        )}
+      </View>
+      {!vehicle.archived &&
+        fuels.map(({ fuel, highTankIds }) => (
+          <HighConsumptionNotice key={fuel} vehicleId={vehicle.id} fuel={fuel} tankIds={highTankIds} />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { Logbook } from '@/db/logbook';
+import { tokenStorage } from '@/lib/account/tokenStorage';
+import { fileStorage } from '@/lib/files/fileStorage';
+import { newId } from '@/lib/runtime/newId';
+import { deleteSqlite, openSqlite } from '@/lib/sqlite/sqlite';
+
+import type { AccountConnection } from './AccountConnection';
+
+/** All that is open of one user on this device. Nothing of it outlives `dispose`. */
+export class Profile {
+  readonly logbook: Promise<Logbook>;
+  readonly files: ReturnType<typeof fileStorage>;
+  readonly tokens: ReturnType<typeof tokenStorage>;
+  /** An open form may still need these, though no record refers to them. */
+  readonly newFileIds = new Set<string>();
+  private connection: Promise<AccountConnection> | null = null;
+
+  constructor(readonly key: string) {
+    this.logbook = openSqlite(key).then((sqlite) => Logbook.open(sqlite, { now: () => Date.now(), newId }));
+    this.files = fileStorage(key);
+    this.tokens = tokenStorage(key);
+  }
+
+  /** Loads the network code, which someone without an account never needs. */
+  connect() {
+    this.connection ??= import('./AccountConnection').then(
+      async ({ AccountConnection }) => new AccountConnection(await this.logbook, this.files, this.tokens),
+      (error: unknown) => {
+        this.connection = null;
+        throw error;
+      },
+    );
+    return this.connection;
+  }
+
+  async disconnect() {
+    const { connection } = this;
+    this.connection = null;
+    await (await connection)?.close();
+  }
+
+  async dispose() {
+    await this.disconnect();
+    await (await this.logbook).close();
+  }
+
+  /** Also removes its records, files and tokens from the device. */
+  async erase() {
+    await this.dispose();
+    await Promise.all([deleteSqlite(this.key), this.files.clear(), this.tokens.clear()]);
+  }
+}

@@ -1,0 +1,2 @@
+/** Joins `everyRecord`, whose records it may refer to. */
+export const rentalRecords = () => ({});
