@@ -1,17 +1,9 @@
-import Papa from 'papaparse';
-
 import type { ReportProgress } from '../files/progress';
 import { compareText } from '../measures/calendar';
-import {
-  fromCents,
-  type QuantityUnit,
-  quantityUnitOf,
-  toMetres,
-  toStoredUnitPrice,
-  toThousandths,
-} from '../measures/units';
+import { type QuantityUnit, quantityUnitOf, toMetres, toStoredUnitPrice, toThousandths } from '../measures/units';
 import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records/schemas';
 import type { VolumeUnit } from '../records/vocabulary';
+import { centsCell, type CsvCell, csvLines, csvTable } from './csvTable';
 import * as words from './csvWords';
 
 export type CsvRecord =
@@ -23,20 +15,16 @@ export type CsvRecord =
 export type CsvContent = { vehicles: VehicleRecord[]; records: CsvRecord[] };
 export type CsvStyle = { language: words.CsvLanguage; locale: string; currency: string; volumeUnit: VolumeUnit };
 
-type Cells = Partial<Record<words.CsvColumn, string>>;
+type Cells = Partial<Record<words.CsvColumn, CsvCell>>;
 
 const COLUMNS = Object.keys(words.CSV_HEADERS) as words.CsvColumn[];
 const UNIT_NAMES: Record<QuantityUnit, string> = { L: 'L', usGal: 'US gal', ukGal: 'UK gal', kWh: 'kWh', kg: 'kg' };
-/** Includes texts that begin with the guarding apostrophe, so that the import can always take one off. */
-const FORMULA = /^['\s]*[=+\-@]/;
-/** Tells a spreadsheet that the file is UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
 const ROWS_A_TURN = 1000;
 
 /** The shortest figure that is stored as the same value again. */
 function exactFigure(stored: number, toStored: (figure: number) => number, decimals = [0, 1, 2, 3, 4, 5, 6, 7]) {
   const figure = (stored * 1e6) / toStored(1e6);
-  return figure.toFixed(decimals.find((count) => toStored(Number(figure.toFixed(count))) === stored) ?? 7);
+  return { figure: figure.toFixed(decimals.find((count) => toStored(Number(figure.toFixed(count))) === stored) ?? 7) };
 }
 
 /** Vehicles that share a name and a plate would read back as one. */
@@ -50,18 +38,16 @@ function distinctNames(vehicles: VehicleRecord[]) {
   });
 }
 
-function cellWriter({ language, currency, volumeUnit }: CsvStyle, decimalMark: string) {
+function cellWriter({ language, currency, volumeUnit }: CsvStyle) {
   const place = words.CSV_LANGUAGES.indexOf(language);
   const word = (spellings: string) => spellings.split('|')[place];
   const flag = (value: boolean) => word(words.CSV_FLAGS[value ? 'yes' : 'no']);
-  const local = (figure: string) => figure.replace('.', decimalMark);
-  const money = (cents: number | null): Cells =>
-    cents === null ? {} : { total: local(fromCents(cents).toFixed(2)), currency };
+
+  const money = (cents: number | null): Cells => (cents === null ? {} : { total: centsCell(cents), currency });
 
   function cellsOf(record: CsvRecord, { name, plate, distanceUnit }: VehicleRecord): Cells {
     // Three decimals on a distance would read as thousands.
-    const distance = (metres: number) =>
-      local(exactFigure(metres, (figure) => toMetres(figure, distanceUnit), [0, 1, 2, 4]));
+    const distance = (metres: number) => exactFigure(metres, (figure) => toMetres(figure, distanceUnit), [0, 1, 2, 4]);
     const common: Cells = {
       ...{ date: record.date, vehicle: name, plate, kind: word(words.CSV_KINDS[record.kind]) },
       ...(record.kind !== 'expense' &&
@@ -79,11 +65,9 @@ function cellWriter({ language, currency, volumeUnit }: CsvStyle, decimalMark: s
       ...common,
       ...money(record.total),
       type: word(words.CSV_FUELS[record.fuel]),
-      quantity: local(exactFigure(record.quantity, (figure) => toThousandths(figure, unit))),
+      quantity: exactFigure(record.quantity, (figure) => toThousandths(figure, unit)),
       quantityUnit: UNIT_NAMES[unit],
-      unitPrice: record.unitPrice
-        ? local(exactFigure(record.unitPrice, (figure) => toStoredUnitPrice(figure, unit)))
-        : '',
+      unitPrice: record.unitPrice ? exactFigure(record.unitPrice, (figure) => toStoredUnitPrice(figure, unit)) : '',
       full: flag(record.fullTank),
       missed: flag(record.missedBefore),
       confirmed: record.confirmed ? flag(true) : '',
@@ -95,16 +79,13 @@ function cellWriter({ language, currency, volumeUnit }: CsvStyle, decimalMark: s
   return { header: COLUMNS.map((column) => word(words.CSV_HEADERS[column])), cellsOf };
 }
 
-/** One table, oldest first, with the separator and decimal mark that a spreadsheet in that locale expects. */
+/** One table, oldest first. */
 export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyle, reportProgress: ReportProgress) {
-  const decimalMark = new Intl.NumberFormat(style.locale).format(0.5).includes(',') ? ',' : '.';
-  const delimiter = decimalMark === ',' || /-(CH|LI)$/.test(style.locale) ? ';' : ',';
-  const { header, cellsOf } = cellWriter(style, decimalMark);
-  const lines = (rows: unknown[][]) => `${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA })}\r\n`;
+  const { header, cellsOf } = cellWriter(style);
   const owners = new Map(distinctNames(vehicles).map((vehicle) => [vehicle.id, vehicle]));
   const ordered = [...records].sort((a, b) => compareText(a.date, b.date));
 
-  const parts = [BYTE_ORDER_MARK, lines([header])];
+  const parts = [csvTable([header], style.locale)];
   for (let start = 0; start < ordered.length; start += ROWS_A_TURN) {
     await reportProgress(start / ordered.length);
     const rows = ordered.slice(start, start + ROWS_A_TURN).flatMap((record) => {
@@ -112,7 +93,7 @@ export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyl
       const cells = vehicle && cellsOf(record, vehicle);
       return cells ? [COLUMNS.map((column) => cells[column])] : [];
     });
-    parts.push(lines(rows));
+    parts.push(csvLines(rows, style.locale));
   }
   return parts.join('');
 }
