@@ -1,9 +1,14 @@
+import fc from 'fast-check';
+
 import { answerMissedFill, saveFill } from '@/db/commands/fills';
 import { fillPage } from '@/db/reads/fills';
+import { fuelOverview } from '@/db/reads/fuelOverview';
 import { fuelSummaries } from '@/db/reads/fuelSummaries';
 import { totalCost } from '@/db/reads/totals';
 import { fuelUseByMonth } from '@/db/reads/trends';
-import { tankOf } from '@/domain/fuel/tanks';
+import { estimatedFuelUse } from '@/domain/fuel/estimate';
+import { startsFull } from '@/domain/fuel/fillHabits';
+import { inChainOrder, tankOf } from '@/domain/fuel/tanks';
 import { roundTo } from '@/domain/input/typedNumber';
 import { plusDays } from '@/domain/measures/calendar';
 import { economyOf } from '@/domain/measures/units';
@@ -49,6 +54,24 @@ test.each([
     [F(10_000), F(10_500, 38), F(10_500, 2, { date: '2025-01-02' })],
     [null, null, 8],
     8,
+  ],
+  [
+    'a fill-up without an odometer counts as partial',
+    [F(10_000), F(0, 20, { odometer: null }), F(10_800, 44)],
+    [null, null, 8],
+    8,
+  ],
+  [
+    'also when all three are of one day',
+    [F(10_000), F(0, 20, { odometer: null }), F(10_800, 44)].map((fill) => ({ ...fill, date: '2025-01-01' })),
+    [null, null, 8],
+    8,
+  ],
+  [
+    'a partial fill-up that was logged as full only moves fuel',
+    [0, 50, 50, 25, 75, 50].map((volume, index) => F(500 * index, volume || 50)),
+    [null, 10, 10, 5, 15, 10],
+    10,
   ],
   ['fuel before the first full tank counts for nothing', [P(900, 10), F(1000), F(1500)], [null, null, 8], 8],
 ])('%s', async (_, entries, figures, average) => {
@@ -115,4 +138,66 @@ test('search ignores case and accents, and takes every character as text', async
   const log = await logged([F(1000, 40, { station: 'São João' }), F(1500, 40, { note: '50% off' }), F(2000)]);
   const found = async (search) => (await log.page({ search })).length;
   expect([await found('JOAO sao'), await found('%'), await found('_'), await found("' or 1 --")]).toEqual([1, 1, 0, 0]);
+});
+
+describe('a driver who never fills up', () => {
+  const NEVER_FULL = [P(10_000, 12), P(10_200, 11), P(10_390, 13), P(10_600, 20)];
+
+  test('gets an estimate from four readings over 500 km, and rows without a figure', async () => {
+    const log = await logged(NEVER_FULL);
+    expect([await log.figures(), await log.averages()]).toEqual([[null, null, null, null], [6]]);
+    expect(await log.read(fuelSummaries, log.car.id)).toMatchObject([{ isEstimate: true }]);
+  });
+
+  test.each([[[P(10_000, 12), P(10_390, 13), P(10_600, 20)]], [[...NEVER_FULL.slice(0, 3), P(10_499, 20)]]])(
+    'gets none from less',
+    async (entries) => expect(await (await logged(entries)).averages()).toEqual([null]),
+  );
+
+  test('has a stretch with a missed fill-up left out', async () => {
+    const log = await logged([...NEVER_FULL, { ...P(11_500, 6), missedBefore: true }, P(11_600, 9)]);
+    expect(await log.averages()).toEqual([6]);
+  });
+
+  test('gets the same estimate from the ends of the chain as from all of it', async () => {
+    const entry = fc.record({ days: fc.nat(2), volume: fc.integer({ min: 5, max: 30 }), hasOdometer: fc.boolean() });
+    const property = fc.asyncProperty(fc.array(entry, { minLength: 8, maxLength: 25 }), async (entries) => {
+      const log = await withOneCar();
+      let date = '2025-01-01';
+      const fills = entries.map(({ days, volume, hasOdometer }, index) =>
+        aFill(log.car, {
+          ...P(200 * index, volume),
+          date: (date = plusDays(date, days)),
+          ...(!hasOdometer && { odometer: null }),
+        }),
+      );
+      await log.store({ fill: fills });
+      expect((await log.read(fuelSummaries, log.car.id))[0].average).toEqual(estimatedFuelUse(inChainOrder(fills)));
+    });
+    await fc.assert(property, { seed: 15, numRuns: 30 });
+  });
+});
+
+test('"Full tank" starts off after three partial fill-ups in a row, and on again after three full ones', () => {
+  const after = (oldestFirst) => startsFull([...oldestFirst].reverse().map((letter) => ({ fullTank: letter === 'F' })));
+  expect(['', 'FPP', 'FPPP', 'PPPFF', 'PPPFFF', 'PPFPP'].map(after)).toEqual([true, true, false, false, true, true]);
+});
+
+test('three tanks in a row over 15% above the median are pointed out, and two are not', async () => {
+  const high = async (...volumes) => {
+    const log = await logged([40, 40, 40, 40, 40, ...volumes].map((volume, index) => F(500 * index, volume)));
+    return (await log.read(fuelOverview, log.car.id)).fuels[0].highTankIds.length;
+  };
+  expect([await high(47, 47), await high(47, 45, 47), await high(47, 47, 47)]).toEqual([0, 0, 3]);
+});
+
+test("a plug-in hybrid's cost per distance adds both fuels, also when its charges have no odometer", async () => {
+  const charge = (more) => F(0, 50, { fuel: 'electricity', total: 1500, ...more });
+  const costOf = async (entries) => {
+    const log = await logged(entries, { secondFuel: 'electricity' });
+    return Math.round((await log.read(fuelOverview, log.car.id)).centsAMetre * km(100));
+  };
+  const [first, last] = [F(1000, 20, { total: 4000 }), F(2000, 20, { total: 4000 })];
+  expect(await costOf([first, charge({ odometer: km(1000) }), charge({ odometer: km(2000) }), last])).toBe(550);
+  expect(await costOf([first, charge({ odometer: null }), last])).toBe(550);
 });

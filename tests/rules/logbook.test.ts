@@ -1,26 +1,74 @@
-import Sqlite from 'better-sqlite3';
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+import { getTableColumns, getTableName, is } from 'drizzle-orm';
+import { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { saveExpense } from '@/db/commands/expenses';
 import { saveFill } from '@/db/commands/fills';
+import { deleteEntry } from '@/db/commands/recentlyDeleted';
+import { catchUpSeries } from '@/db/commands/series';
+import { deleteVehicle } from '@/db/commands/vehicles';
 import { Logbook } from '@/db/logbook';
 import { NewerDatabaseError } from '@/db/migrations';
+import { firstSchema } from '@/db/migrations/firstSchema';
 import { unusedFiles } from '@/db/reads/attachments';
+import { totalCost } from '@/db/reads/totals';
 import { versionsById } from '@/db/rows';
+import * as schema from '@/db/schema';
 import { recordTables } from '@/db/schema';
+import { RECORD_KINDS, recordSchemas } from '@/domain/records/schemas';
+import { READING_KINDS } from '@/domain/records/traits';
 
 import { twoCars } from '../support/garage';
 import { openTestLog, sqliteConnection } from '../support/logbook';
 import { refusalOf, withOneCar } from '../support/oneCar';
-import { aFill, anExpense, storeRecords } from '../support/records';
+import { aFill, anExpense, aVehicle, storeRecords } from '../support/records';
 
 const rowCount = (database, table) => database.prepare(`select count(*) from ${table}`).pluck().get();
 
-test('the migrations make the tables that the code describes', async () => {
+test('the migrations make the tables that the code describes, with their types and nullability', async () => {
   const { database } = await openTestLog();
-  for (const table of Object.values(recordTables)) {
-    const made = database.pragma(`table_info(${getTableName(table)})`).map(({ name }) => name);
-    expect(made.sort()).toEqual(Object.keys(getTableColumns(table)).sort());
+  for (const table of Object.values(schema).filter((each) => is(each, SQLiteTable))) {
+    const made = database
+      .pragma(`table_info(${getTableName(table)})`)
+      .map(({ name, type, notnull, pk }) => [name, type.toLowerCase(), !!(notnull || pk)]);
+    const described = Object.entries(getTableColumns(table)).map(([name, column]) => [
+      name,
+      column.getSQLType(),
+      column.notNull,
+    ]);
+    expect([getTableName(table), made.sort()]).toEqual([getTableName(table), described.sort()]);
   }
+});
+
+test.each(RECORD_KINDS)(
+  "a %s's columns take null where its schema does, and start from the schema's default",
+  async (kind) => {
+    const { database } = await openTestLog();
+    const first = new Sqlite(':memory:').exec(firstSchema);
+    const table = getTableName(recordTables[kind]);
+    const released = first.pragma(`table_info(${table})`).map(({ name }) => name);
+    for (const { name, notnull, dflt_value } of database.pragma(`table_info(${table})`)) {
+      const field = recordSchemas[kind].shape[name];
+      if (!field) continue;
+      expect([name, !notnull]).toEqual([name, field.safeParse(null).success]);
+      if (released.length === 0 || released.includes(name)) continue;
+      const stored = database.prepare(`select ${dflt_value}`).pluck().get();
+      expect([name, stored === null ? null : recordTables[kind][name].mapFromDriverValue(stored)]).toEqual([
+        name,
+        field.parse(undefined),
+      ]);
+    }
+  },
+);
+
+test('the odometer log has each kind that carries a reading', async () => {
+  const { database } = await openTestLog();
+  const view = database.prepare("select sql from sqlite_master where name = 'odometerLog'").pluck().get();
+  expect(RECORD_KINDS.filter((kind) => view.includes(`'${kind}'`))).toEqual(READING_KINDS);
 });
 
 test("a newer version's database is left alone", async () => {
@@ -76,4 +124,31 @@ test('a file is unused only if no record and no draft names it', async () => {
   await log.store({ attachment: [attachment] });
   log.database.prepare('insert into deviceState values (?, ?)').run('draft', '{"photo":"in-draft"}');
   expect(await log.read(unusedFiles, [attachment.id, 'in-draft', 'stray'])).toEqual(['stray']);
+});
+
+test("a deleted vehicle's plate and notes are no longer in the files' bytes", async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'vehicle-log-'));
+  const { log, database } = await openTestLog({ file: join(folder, 'log.db') });
+  database.pragma('journal_mode = WAL');
+  const car = aVehicle({ plate: 'GONE-42' });
+  const fills = Array.from({ length: 200 }, () => aFill(car, { note: 'GONE too' }));
+  await storeRecords(log, { vehicle: [car, aVehicle({ plate: 'KEPT-42' })], fill: fills });
+  await log.write((tx) => deleteEntry(tx, 'fill', fills[0].id));
+  await log.write((tx) => deleteVehicle(tx, car.id));
+  const bytes = readdirSync(folder)
+    .map((name) => readFileSync(join(folder, name), 'latin1'))
+    .join();
+  rmSync(folder, { recursive: true });
+  expect([/gone/i.test(bytes), bytes.includes('KEPT-42')]).toEqual([false, true]);
+});
+
+test('a read depends on the kinds that it names, and a write reports the kinds that it changed', async () => {
+  const log = await withOneCar();
+  const changes = [];
+  log.log.onChange(({ tags }) => changes.push(tags.sort()));
+  await log.run(saveExpense, anExpense(log.car));
+  await log.run(saveFill, aFill(log.car));
+  await log.run(catchUpSeries);
+  expect(changes).toEqual([['expense'], ['expense', 'fill', 'vehicle']]);
+  expect((await log.log.readWithTags((db) => totalCost(db, { vehicleId: log.car.id }))).tags).toEqual(['expense']);
 });

@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+
 import { saveFill } from '@/db/commands/fills';
+import { Logbook } from '@/db/logbook';
 import { fuelSummaries } from '@/db/reads/fuelSummaries';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
@@ -9,7 +12,7 @@ import { allVehicles } from '@/db/reads/vehicles';
 import { recordTables, versions } from '@/db/schema';
 import { recordSchemas } from '@/domain/records/schemas';
 
-import { openTestLog } from '../support/logbook';
+import { openTestLog, sqliteConnection } from '../support/logbook';
 import { aFill, km } from '../support/records';
 
 // Written by release 1.0.0. It never changes: a later version that can't open it needs a migration.
@@ -54,4 +57,18 @@ test("the first release's database opens whole, with its figures and its outbox,
   expect(await log.read((db) => fuelSummaries(db, car.id))).toMatchObject([
     { average: { distance: km(1500), quantity: 120_000 } },
   ]);
+});
+
+test('an upgrade that is cut short leaves the old data whole, and the next one finishes', async () => {
+  const database = new Sqlite(readFileSync(STORED));
+  const connection = sqliteConnection(database);
+  const failing = {
+    ...connection,
+    exec: (script) => connection.exec(script.replace('PRAGMA user_version =', 'CUT SHORT')),
+  };
+  await expect(Logbook.open(failing, {})).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
+  expect(database.serialize().equals(readFileSync(STORED))).toBe(true);
+
+  const log = await Logbook.open(connection, {});
+  expect((await log.read((db) => totalCost(db, {}))).amount).toBe(47_850);
 });

@@ -2,7 +2,7 @@ import { occurrenceOf, withPriceFrom } from '@/domain/costs/recurring';
 import { derivedId } from '@/domain/records/ids';
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
 
-import { rowById } from '../rows';
+import { existingRow, rowById } from '../rows';
 import type { Transaction } from '../transaction';
 import type { FileChanges } from './attachments';
 import { checkNotFuture } from './checkReading';
@@ -18,6 +18,8 @@ type ExpenseOptions = {
   recurring?: Pick<SeriesRecord, 'repeat' | 'endDate'> | null;
   /** Makes an occurrence's new amount its series' price. */
   changesPrice?: boolean;
+  /** The loan that a finance payment pays off. */
+  borrowed?: number | null;
 };
 
 /** The expense keeps its id and gives the series one, so it stays one entry whatever another device does with it. */
@@ -34,7 +36,7 @@ async function startSeries(tx: Transaction, first: ExpenseRecord, recurring: Pic
 export async function saveExpense(
   tx: Transaction,
   entered: ExpenseRecord,
-  { files, completes = [], recurring, changesPrice }: ExpenseOptions = {},
+  { files, completes = [], recurring, changesPrice, borrowed = null }: ExpenseOptions = {},
 ) {
   const before = await rowById(tx.db, 'expense', entered.id);
   if (!recurring) checkNotFuture(tx, entered.date, before?.date);
@@ -53,5 +55,7 @@ export async function saveExpense(
   if (before && before.vehicleId !== expense.vehicleId) await reopenRemindersDoneBy(tx, [expense.id]);
   await followCorrectedWork(tx, 'expense', expense);
   await putEntry(tx, 'expense', expense, files);
+  if (borrowed !== null)
+    await tx.put('vehicle', [{ ...(await existingRow(tx.db, 'vehicle', expense.vehicleId)), borrowed }]);
   for (const reminderId of completes) await completeReminder(tx, reminderId, expense);
 }

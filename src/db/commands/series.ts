@@ -14,12 +14,13 @@ import { type Day, type Month, monthOf, monthsFrom, plusDays } from '@/domain/me
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
 
 import { attachmentsOf } from '../reads/attachments';
+import { deletedOccurrences } from '../reads/deletedEntries';
 import { occurrenceRows, seriesOf } from '../reads/series';
 import { isCounted } from '../reads/totals';
 import { existingRow, rowsById, versionsById } from '../rows';
 import { expenses, series } from '../schema';
 import type { Transaction } from '../transaction';
-import { deleteEntry } from './recentlyDeleted';
+import { deleteEntry, putBackEntry } from './recentlyDeleted';
 import { completeRemindersAgain, reopenRemindersDoneBy } from './reminders';
 
 /** The periods of a series that were edited or, as null, deleted. */
@@ -46,6 +47,13 @@ async function exceptionsOf(tx: Transaction, owner: SeriesRecord): Promise<Excep
 async function reschedule(tx: Transaction, before: SeriesRecord, after: SeriesRecord, exceptions: Exceptions) {
   const movedPeriod = (period: number) =>
     [periodInMonthOf(after, periodDate(before, period))].find((moved) => Number.isInteger(moved) && moved >= 0);
+
+  // Deleted months that can still be put back move too.
+  const binned = await deletedOccurrences(tx.db, before.id);
+  for (const expense of binned) {
+    await putBackEntry(tx, expense.id);
+    exceptions.set(expense.period ?? 0, expense);
+  }
 
   const written: Exceptions = new Map([...exceptions.keys()].map((period) => [period, occurrenceOf(after, period)]));
   const oneOffs: ExpenseRecord[] = [];
@@ -83,6 +91,7 @@ async function reschedule(tx: Transaction, before: SeriesRecord, after: SeriesRe
   );
   // What was set by hand in a month that the series no longer has can still be put back.
   for (const { id } of oneOffs) await deleteEntry(tx, 'expense', id);
+  for (const { id } of binned) await deleteEntry(tx, 'expense', newIds.get(id) ?? id);
 
   if (after.vehicleId !== before.vehicleId) return;
   await tx.settle();

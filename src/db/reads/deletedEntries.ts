@@ -23,3 +23,8 @@ export async function recentlyDeleted(db: Db, { limit }: { limit: number }) {
 }
 
 export type DeletedItem = Awaited<ReturnType<typeof recentlyDeleted>>[number];
+
+export const deletedOccurrences = async (db: Db, seriesId: string) =>
+  (await recentlyDeleted(db, { limit: Number.MAX_SAFE_INTEGER })).flatMap(({ entry }) =>
+    entry.kind === 'expense' && entry.record.seriesId === seriesId ? entry.record : [],
+  );

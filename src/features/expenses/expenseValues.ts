@@ -8,7 +8,7 @@ import type { Format } from '@/i18n/format';
 import { currentFormat } from '@/store/selectors';
 
 export type ExpenseValues = CurrencyValues &
-  Record<'vehicleId' | 'amount' | 'date' | 'note' | 'endDate', string> & {
+  Record<'vehicleId' | 'amount' | 'date' | 'note' | 'endDate' | 'borrowed', string> & {
     category: CostCategory;
     repeat: RepeatPeriod | 'none';
     isRefund: boolean;
@@ -31,6 +31,7 @@ export const expenseDefaults = (
   note: saved?.note ?? completes?.title ?? '',
   repeat: 'none',
   endDate: '',
+  borrowed: '',
   // Correcting an amount that was set by hand leaves the others alone.
   changesLater: !saved?.generated || saved.amount === saved.generated.amount,
   files,
@@ -50,6 +51,7 @@ export function readExpense(input: InputReader<ExpenseValues>, id: string) {
     foreign,
     date,
     note: input.note('note'),
+    borrowed: category === 'finance' ? input.cents('borrowed', { min: 0 }) : null,
     recurring,
   };
 }

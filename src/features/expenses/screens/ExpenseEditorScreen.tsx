@@ -18,7 +18,14 @@ import { saveExpense } from '@/db/commands/expenses';
 import { undoable } from '@/db/commands/undo';
 import { openReminders } from '@/db/reads/reminders';
 import { reminderOffers } from '@/domain/reminders/reminderOffers';
-import { CurrencyFields, DeleteEntryButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
+import {
+  CurrencyFields,
+  DeleteEntryButton,
+  EntryLoader,
+  type EntryProps,
+  useChosenVehicle,
+  VehicleField,
+} from '@/features/entries';
 import { FileTiles } from '@/features/files';
 import { reminderTitle } from '@/features/reminders';
 import { useLog } from '@/store/queries/useLog';
@@ -51,7 +58,7 @@ function ExpenseForm(entry: EntryProps<'expense'>) {
     read: (input) => readExpense(input, id),
     confirmWrite: seriesId ? (write) => confirmSeriesEdit(seriesId, write, id) : undefined,
     placeRefusal: placeEndRefusal,
-    async write(tx, expense, { recurring, amount }, values) {
+    async write(tx, expense, { recurring, amount, borrowed }, values) {
       const reminderIds = completes
         ? [completes.id]
         : offersFor(values).flatMap(({ reminder, accepted }) => (accepted ? reminder.id : []));
@@ -60,6 +67,7 @@ function ExpenseForm(entry: EntryProps<'expense'>) {
         saveExpense(tx, expense, {
           recurring,
           changesPrice,
+          borrowed,
           completes: reminderIds,
           files: fileChanges(entry.files, values.files),
         }),
@@ -74,6 +82,7 @@ function ExpenseForm(entry: EntryProps<'expense'>) {
     control,
     name: ['vehicleId', 'category', 'date', 'offerAnswers', 'isRefund', 'repeat', 'files'],
   });
+  const vehicle = useChosenVehicle(entry.vehicle)(vehicleId);
   const { dirtyFields } = useFormState({ control, disabled: !seriesId });
 
   return (
@@ -96,6 +105,15 @@ function ExpenseForm(entry: EntryProps<'expense'>) {
       />
       {seriesId && (dirtyFields.amount || dirtyFields.isRefund || dirtyFields.rate || dirtyFields.converted) && (
         <ToggleField control={control} name="changesLater" label={t('series.changesLater')} />
+      )}
+      {category === 'finance' && vehicle.borrowed === null && (
+        <MoneyField
+          control={control}
+          name="borrowed"
+          label={t('vehicle.borrowed')}
+          hint={t('expense.borrowedHint')}
+          optional
+        />
       )}
       <DateTimeField control={control} name="date" label={t('field.date')} future={repeat !== 'none'} />
       <NoteField control={control} name="note" label={t('field.note')} />
