@@ -61,6 +61,7 @@ export function unpaidInstalments(contract: RentalContract, paid: Instalment[]):
     contractId: contract.id,
     amount: index < slots.length - 1 ? each : owed - each * index,
     paidAt: null,
+    paidByPayments: false,
   }));
 }
 

@@ -22,6 +22,7 @@ import { reportDraft, saveReport } from '@/db/commands/rentals';
 import type { Db } from '@/db/connection';
 import { attachmentsOf } from '@/db/reads/attachments';
 import { rentalById } from '@/db/reads/rentals';
+import { withDefaults } from '@/domain/records/schemas';
 import { BODY_ZONES, isOneOf, REPORT_PHASES, ZONE_CONDITIONS } from '@/domain/records/vocabulary';
 import { OdometerField, placeOdometerRefusal, useFirstAnswer } from '@/features/entries';
 import { FileTiles } from '@/features/files';
@@ -108,7 +109,7 @@ function ReportForm({ place, saved, photos, vehicle, draft }: Props) {
       writeLog((tx) =>
         saveReport(
           tx,
-          { ...report, ...place, id, createdAt: saved?.createdAt ?? tx.now },
+          withDefaults('report', { ...report, ...place, id, createdAt: saved?.createdAt ?? tx.now }),
           fileChanges(photos, filesOf(values)),
           values,
         ),
