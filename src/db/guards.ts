@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
+import { changedFields } from '@/domain/records/changedFields';
 import type { Envelope } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/records/refusal';
 import type { DataOf } from '@/domain/records/schemas';
@@ -31,7 +32,11 @@ async function guardVehicles(tx: Writer, writes: Write[]) {
     const [wasInUse, staysInUse] = [before?.archived === false, after?.archived === false];
 
     if (!before && (await versionsById(tx.db, [id])).size > 0) throw new Refusal({ code: 'gone' });
-    if (before?.archived && after?.archived) throw new Refusal({ code: 'archived' });
+    if (before?.archived && after?.archived) {
+      // Only its sale can change, and the ends of its series follow in the same write.
+      if (Object.keys(changedFields<object>(before, after)).join() !== 'sale') throw new Refusal({ code: 'archived' });
+      tx.addedVehicles.add(id);
+    }
     if (!wasInUse && staysInUse) await requirePlan(tx, 'vehicles', takenIntoUse++);
     if (
       wasInUse &&
