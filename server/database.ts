@@ -20,14 +20,24 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 class TransactionalSqlite extends SqliteDialect {
+  /** SQLite rolls back by itself on a full disk, and a second rollback's error would hide that cause. */
+  override createDriver() {
+    const driver = super.createDriver();
+    const rollBack = driver.rollbackTransaction.bind(driver);
+    driver.rollbackTransaction = (connection) => rollBack(connection).catch(() => undefined);
+    return driver;
+  }
+
   override createAdapter() {
     return new TransactionalAdapter();
   }
 }
 
+const BUSY_MS = 5000;
+
 function sqliteIn(folder: string) {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(folder, 'vehicle-log.db'));
+  const database = new Sqlite(join(folder, 'vehicle-log.db'), { timeout: BUSY_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -61,9 +71,18 @@ export async function openServerDb({
   return db;
 }
 
-/** SQLite's log still holds the pages of what was deleted. PostgreSQL vacuums by itself. */
-export async function scrubDeleted(db: ServerDb) {
-  if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+/**
+ * SQLite's log still holds the pages of what was deleted; PostgreSQL vacuums by itself. Answers false if a reader is
+ * in the way, since waiting for it would hold up the whole process.
+ */
+export async function emptyWriteLog(db: ServerDb, mode: 'passive' | 'truncate') {
+  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return true;
+  return db.connection().execute(async (connection) => {
+    const pragma = (text: string) => sql<{ busy: number }>`pragma ${sql.raw(text)}`.execute(connection);
+    await pragma('busy_timeout = 0');
+    const { rows } = await pragma(`wal_checkpoint(${mode})`).finally(() => pragma(`busy_timeout = ${BUSY_MS}`));
+    return !rows[0]?.busy;
+  });
 }
 
 export type GarageDb = Pick<ServerDb, 'selectFrom' | 'selectNoFrom'>;

@@ -12,6 +12,7 @@ const STATUSES: Record<ProblemCode, number> = {
   wrongCredentials: 401,
   identityRefused: 401,
   unauthorized: 401,
+  wrongPassword: 403,
   notFound: 404,
   emailTaken: 409,
   serverBehind: 409,
@@ -19,6 +20,7 @@ const STATUSES: Record<ProblemCode, number> = {
   tooLarge: 413,
   quotaExceeded: 413,
   tooManyAttempts: 429,
+  storageFull: 503,
   unavailable: 503,
 };
 
@@ -32,6 +34,13 @@ export class Rejection extends Error {
     super(message);
   }
 }
+
+// SQLite's codes for a full disk and for a write past a quota, and PostgreSQL's.
+const DISK_FULL_CODES = ['SQLITE_FULL', 'SQLITE_IOERR_WRITE', '53100'];
+
+export const isDiskFull = (error: unknown) => DISK_FULL_CODES.includes((error as NodeJS.ErrnoException).code ?? '');
+
+export const storageFull = () => new Rejection('storageFull', "The server's disk is full.");
 
 const ISSUES_NAMED = 5;
 
@@ -67,6 +76,6 @@ function problemOf(error: FastifyError, request: FastifyRequest): Problem {
 }
 
 export function answerProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const problem = problemOf(error, request);
+  const problem = problemOf(isDiskFull(error) ? storageFull() : error, request);
   return reply.code(STATUSES[problem.code]).type('application/json').send(problem);
 }

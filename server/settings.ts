@@ -11,6 +11,7 @@ const schema = z
     TRUSTED_PROXIES: list.optional(),
     CORS_ORIGINS: list.optional(),
     QUOTA_MB: z.coerce.number().positive().default(1024),
+    MIN_FREE_MB: z.coerce.number().min(0).default(64),
     SIGN_INS_A_MINUTE: z.coerce.number().int().positive().default(30),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),

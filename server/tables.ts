@@ -1,4 +1,7 @@
-import { type ColumnDefinitionBuilder, type Generated, type Kysely, type Migration, PostgresAdapter } from 'kysely';
+import type { Generated, Migration } from 'kysely';
+
+import { createAccountTables } from './migrations/firstAccounts';
+import { extendAccountTables } from './migrations/secondAccounts';
 
 type OfUser = { user_id: string };
 
@@ -8,6 +11,7 @@ export type AccountTables = {
     /** `password:EMAIL`, `apple:SUBJECT` or `google:SUBJECT`, so that no two kinds of account can meet. */
     login: string;
     password_hash: string | null;
+    email_confirmed_at: number | null;
     apple_token: string | null;
     seq: Generated<number>;
     checkpoint: string | null;
@@ -16,61 +20,34 @@ export type AccountTables = {
   sessions: OfUser & { id: string; generation: number; expires_at: number };
   attempts: OfUser & { action: string; made: number; expires_at: number };
   reset_codes: OfUser & { code_hash: string; expires_at: number };
-  records: OfUser & { id: string; vehicle_id: string | null; seq: number; bytes: number; envelope: string };
-  checkpoints: OfUser & { id: string };
+  email_codes: OfUser & { email: string; code_hash: string; expires_at: number };
+  /** Where the owner has signed in from. */
+  known_addresses: OfUser & { address_hash: string; seen_at: number };
+  used_nonces: { hash: string; expires_at: number };
+  records: OfUser & {
+    id: string;
+    vehicle_id: string | null;
+    /** The record that it belongs to. A tombstone keeps it. */
+    parent_id: string | null;
+    /** How often it has changed its vehicle. */
+    moves: Generated<number>;
+    seq: number;
+    bytes: number;
+    envelope: string;
+  };
+  /** The last version of a deleted record, for an edit that wins over the delete. */
+  discarded_records: OfUser & { id: string; discarded_at: number; envelope: string };
+  checkpoints: OfUser & { id: string; seq: number };
   clamped_writes: OfUser & { write_id: string; record_id: string; stamp: number };
-  files: OfUser & { id: string; vehicle_id: string; bytes: number; discarded_at: number | null; content: Buffer };
+  files: OfUser & { id: string; vehicle_id: string; bytes: number; discarded_at: number | null };
+  /** Deleting a file only lets go of its content, which the eraser then overwrites a part at a time. */
+  file_contents: { id: string; user_id: string | null; file_id: string | null };
+  file_parts: { content_id: string; part: number; content: Buffer };
   deleted_users: { id_hash: string };
   secrets: { name: string; value: string };
 };
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
-const counter = (column: ColumnDefinitionBuilder) => column.notNull().defaultTo(0);
-
-async function createAccountTables(db: Kysely<unknown>) {
-  const binary = db.getExecutor().adapter instanceof PostgresAdapter ? 'bytea' : 'blob';
-  // Keyed by its user first, and deleted with its user.
-  const owned = (name: string, ...keyColumns: string[]) =>
-    keyColumns
-      .reduce(
-        (table, column) => table.addColumn(column, 'text', required),
-        db.schema
-          .createTable(name)
-          .addColumn('user_id', 'text', (column) => column.notNull().references('users.id').onDelete('cascade')),
-      )
-      .addPrimaryKeyConstraint(`${name}_key`, ['user_id', ...keyColumns] as 'user_id'[]);
-
-  const statements = [
-    db.schema
-      .createTable('users')
-      .addColumn('id', 'text', key)
-      .addColumn('login', 'text', (column) => column.notNull().unique())
-      .addColumn('password_hash', 'text')
-      .addColumn('apple_token', 'text')
-      .addColumn('seq', 'bigint', counter)
-      .addColumn('checkpoint', 'text')
-      .addColumn('record_bytes', 'bigint', counter),
-    owned('sessions', 'id').addColumn('generation', 'integer', required).addColumn('expires_at', 'bigint', required),
-    owned('attempts', 'action').addColumn('made', 'integer', required).addColumn('expires_at', 'bigint', required),
-    owned('reset_codes').addColumn('code_hash', 'text', required).addColumn('expires_at', 'bigint', required),
-    owned('records', 'id')
-      .addColumn('vehicle_id', 'text')
-      .addColumn('seq', 'bigint', required)
-      .addColumn('bytes', 'integer', required)
-      .addColumn('envelope', 'text', required),
-    db.schema.createIndex('records_in_order').on('records').columns(['user_id', 'seq', 'bytes']),
-    owned('checkpoints', 'id'),
-    owned('clamped_writes', 'record_id', 'write_id').addColumn('stamp', 'bigint', required),
-    owned('files', 'id')
-      .addColumn('vehicle_id', 'text', required)
-      .addColumn('bytes', 'integer', required)
-      .addColumn('discarded_at', 'bigint')
-      .addColumn('content', binary, required),
-    db.schema.createTable('deleted_users').addColumn('id_hash', 'text', key),
-    db.schema.createTable('secrets').addColumn('name', 'text', key).addColumn('value', 'text', required),
-  ];
-  for (const statement of statements) await statement.execute();
-}
-
-export const accountMigrations: Record<string, Migration> = { 'accounts-001': { up: createAccountTables } };
+export const accountMigrations: Record<string, Migration> = {
+  'accounts-001': { up: createAccountTables },
+  'accounts-002': { up: extendAccountTables },
+};

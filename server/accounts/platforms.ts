@@ -2,8 +2,10 @@ import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from 'jos
 
 import type { AuthRequest } from '@/domain/account/credentials';
 
-import { Rejection } from '../problems';
+import type { ServerDb } from '../database';
+import { logFailure, Rejection } from '../problems';
 import type { ServerSettings } from '../settings';
+import { sha256 } from './sessions';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
 const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
@@ -14,7 +16,26 @@ const KEY_SERVER_FAULTS = [errors.JOSEError.code, errors.JWKSTimeout.code, error
 
 const refused = () => new Rejection('identityRefused', 'The identity token or its code is not valid for this app.');
 
-export function platformAccounts(settings: ServerSettings) {
+/** Apple names a wrong key or client id only here. The name is one of OAuth's, and holds nothing personal. */
+async function appleFailure(response: Response) {
+  const reason = /"error"\s*:\s*"(\w{1,40})"/.exec(await response.text())?.[1];
+  return Object.assign(new Error('Apple refused'), { code: reason ?? response.status });
+}
+
+/** A token that was made with a nonce works once, and only for the app that knows it. */
+async function spendNonce(db: ServerDb, { nonce: hash, exp = 0 }: { nonce?: string; exp?: number }, nonce?: string) {
+  if (hash !== (nonce && sha256(nonce))) throw refused();
+  if (!hash) return;
+  await db.deleteFrom('used_nonces').where('expires_at', '<', Date.now()).execute();
+  await db
+    .insertInto('used_nonces')
+    .values({ hash, expires_at: Math.ceil(exp * 1000) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('hash')
+    .executeTakeFirstOrThrow(refused);
+}
+
+export function platformAccounts(db: ServerDb, settings: ServerSettings) {
   const { APPLE_URL, APPLE_CLIENT_ID = '', APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY = '' } = settings;
   const providers = {
     apple: {
@@ -40,9 +61,11 @@ export function platformAccounts(settings: ServerSettings) {
       body: new URLSearchParams({ client_id: APPLE_CLIENT_ID, client_secret: secret, ...fields }),
       signal: AbortSignal.timeout(APPLE_TIMEOUT_MS),
     });
-    if (response.status === 400) throw refused();
-    if (!response.ok) throw Object.assign(new Error('Apple failed'), { code: response.status });
-    return response;
+    if (response.ok) return response;
+    const failure = await appleFailure(response);
+    if (response.status !== 400) throw failure;
+    logFailure(`Apple's ${path}`, failure);
+    throw refused();
   }
 
   /** Apple requires an app to revoke this token when the account is deleted. */
@@ -52,13 +75,16 @@ export function platformAccounts(settings: ServerSettings) {
   }
 
   return {
-    async identify({ provider, identityToken, authorizationCode }: AuthRequest<'platform'>) {
+    async identify({ provider, identityToken, authorizationCode, nonce }: AuthRequest<'platform'>) {
       const { issuer, audience, keys } = providers[provider];
       if (!audience) throw new Rejection('providerOff', `This server has no ${provider} sign-in.`);
       const rules = { issuer, audience, algorithms: ['RS256'], requiredClaims: ['sub', 'exp'] };
-      const { payload } = await jwtVerify<{ email?: string }>(identityToken, keys, rules).catch((error: unknown) => {
-        throw error instanceof errors.JOSEError && !KEY_SERVER_FAULTS.includes(error.code) ? refused() : error;
-      });
+      const { payload } = await jwtVerify<{ email?: string; nonce?: string }>(identityToken, keys, rules).catch(
+        (error: unknown) => {
+          throw error instanceof errors.JOSEError && !KEY_SERVER_FAULTS.includes(error.code) ? refused() : error;
+        },
+      );
+      if (provider === 'apple') await spendNonce(db, payload, nonce);
       return {
         login: `${provider}:${payload.sub}`,
         email: payload.email ?? null,

@@ -67,10 +67,10 @@ export async function openSessions(db: ServerDb) {
       return tokensFor({ sub: userId, sid: session.id, generation: 0 });
     },
 
-    async userOf(accessToken: string) {
+    async holderOf(accessToken: string) {
       const claims = await claimsOf(accessToken, 'access');
       await liveSession(claims);
-      return claims.sub;
+      return { userId: claims.sub, sessionId: claims.sid };
     },
 
     /** A token gives the same successor until that one is used, so a lost reply costs nothing. After that it is a replay. */
@@ -87,7 +87,7 @@ export async function openSessions(db: ServerDb) {
         .where((row) => row.and({ user_id: claims.sub, id: claims.sid }))
         .where('generation', '<', generation)
         .execute();
-      return tokensFor({ ...claims, generation });
+      return { userId: claims.sub, tokens: await tokensFor({ ...claims, generation }) };
     },
 
     end: async (refreshToken: string) => void (await revoke(await claimsOf(refreshToken, 'refresh'))),

@@ -1,12 +1,19 @@
 import type { Envelope } from '@/domain/records/envelope';
+import type { SyncedEnvelope } from '@/domain/sync/syncProtocol';
 
 import type { ServerDb } from '../database';
+import { keepNewest } from '../keepNewest';
 
 /**
  * Brings stamps from the future back to now, though never behind the version that they replace. The stamp given
  * is remembered: a repeat would otherwise get a newer one, and beat what was written in between.
  */
-export async function clampStamps(tx: ServerDb, userId: string, pushed: Envelope[], stored: Map<string, Envelope>) {
+export async function clampStamps(
+  tx: ServerDb,
+  userId: string,
+  pushed: SyncedEnvelope[],
+  stored: Pick<Map<string, Envelope>, 'get'>,
+) {
   const remembered = await tx
     .selectFrom('clamped_writes')
     .selectAll()
@@ -29,6 +36,9 @@ export async function clampStamps(tx: ServerDb, userId: string, pushed: Envelope
       fresh.push({ user_id: userId, write_id: writeId, record_id: id, stamp });
     return { ...envelope, updatedAt: stamp };
   });
-  if (fresh.length > 0) await tx.insertInto('clamped_writes').values(fresh).execute();
+  if (fresh.length > 0) {
+    await tx.insertInto('clamped_writes').values(fresh).execute();
+    await keepNewest(tx, userId, 'clamped_writes');
+  }
   return clamped;
 }

@@ -5,7 +5,7 @@ import type { ServerDb } from '../database';
 import { Rejection } from '../problems';
 import { RECORD_FORMAT } from './recordFormat';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export type Ledger = { id: string; seq: number; checkpoint: string | null; record_bytes: number };
 
@@ -43,19 +43,16 @@ export async function checkNotBehind(
     throw new Rejection('serverBehind', 'The server has lost changes that this device saw. Push all and pull from 0.');
 }
 
-/** Call after writing. Discarded files give way before anything is refused. */
+/** Call after writing. */
 export async function checkQuota(tx: ServerDb, ledger: Ledger, quotaMb: number, ids: string[]) {
-  async function fits() {
-    const { bytes } = await tx
-      .selectFrom('files')
-      .select(({ fn }) => fn.sum<number | null>('bytes').as('bytes'))
-      .where('user_id', '=', ledger.id)
-      .executeTakeFirstOrThrow();
-    return ledger.record_bytes + (bytes ?? 0) <= quotaMb * MEGABYTE;
-  }
-  if (await fits()) return;
-  await tx.deleteFrom('files').where('user_id', '=', ledger.id).where('discarded_at', 'is not', null).execute();
-  if (!(await fits())) throw new Rejection('quotaExceeded', `An account can hold ${quotaMb} MB.`, ids);
+  const { bytes } = await tx
+    .selectFrom('files')
+    .select(({ fn }) => fn.sum<number | null>('bytes').as('bytes'))
+    .where('user_id', '=', ledger.id)
+    .where('discarded_at', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (ledger.record_bytes + (bytes ?? 0) > quotaMb * MEGABYTE)
+    throw new Rejection('quotaExceeded', `An account can hold ${quotaMb} MB.`, ids);
 }
 
 /** Envelopes are stored as JSON, and go out without being parsed. */

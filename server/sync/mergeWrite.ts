@@ -4,10 +4,10 @@ import { dequal } from 'dequal';
 
 import type { Envelope } from '@/domain/records/envelope';
 import { readRecordData } from '@/domain/records/schemas';
-import { supersedes } from '@/domain/sync/syncProtocol';
+import { supersedes, type SyncedEnvelope } from '@/domain/sync/syncProtocol';
 
 /** `inherited` has the stamps of the fields that its write didn't know, and that came from earlier ones. */
-export type StoredEnvelope = Envelope & { inherited?: Record<string, number> };
+export type StoredEnvelope = SyncedEnvelope & { inherited?: Record<string, number> };
 
 function withFieldsOf(winner: StoredEnvelope, loser: StoredEnvelope): StoredEnvelope {
   if (!winner.data || !loser.data) return winner;
@@ -22,10 +22,17 @@ function withFieldsOf(winner: StoredEnvelope, loser: StoredEnvelope): StoredEnve
   return Object.keys(inherited).length > 0 ? { ...winner, data: data as Envelope['data'], inherited } : winner;
 }
 
-/** What to store after this write, or null if it changes nothing. A field that a write doesn't know keeps its value. */
-export function mergeWrite(pushed: Envelope, stored: StoredEnvelope | undefined): StoredEnvelope | null {
+/**
+ * What to store after this write, or null if it changes nothing. A field that a write doesn't know keeps its value,
+ * also from before a delete (`discarded`).
+ */
+export function mergeWrite(
+  pushed: SyncedEnvelope,
+  stored?: StoredEnvelope,
+  discarded?: StoredEnvelope,
+): StoredEnvelope | null {
   if (!stored) return pushed;
-  if (supersedes(pushed, stored)) return withFieldsOf(pushed, stored);
+  if (supersedes(pushed, stored)) return withFieldsOf(pushed, discarded ?? stored);
   const merged = withFieldsOf(stored, pushed);
   if (dequal(merged.data, stored.data)) return null;
   const asRead = ({ kind, data }: Envelope) => data && readRecordData(kind, data).data;

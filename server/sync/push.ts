@@ -1,18 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import { type Envelope, isVehicleTombstone, type WrittenEnvelope } from '@/domain/records/envelope';
+import type { Envelope, WrittenEnvelope } from '@/domain/records/envelope';
 import { LIMITS } from '@/domain/records/limits';
-import { pushRequestSchema } from '@/domain/sync/syncProtocol';
+import { pushRequestSchema, type SyncedEnvelope } from '@/domain/sync/syncProtocol';
 
 import type { ServerDb } from '../database';
 import { describeIssues, Rejection } from '../problems';
 import { clampStamps } from './clamp';
-import { followAttachments } from './files';
-import { answerText, checkNotBehind, checkQuota, type Ledger, withLedger } from './ledger';
+import { keepTogether, withParentsNoted } from './keepTogether';
+import { answerText, checkNotBehind, checkQuota, withLedger } from './ledger';
 import { mergeWrite } from './mergeWrite';
+import { PushDraft } from './PushDraft';
+import { storeDraft } from './storeDraft';
 
 const idsOf = (envelopes: Envelope[]) => envelopes.map(({ id }) => id);
-const sum = (rows: { bytes: number }[]) => rows.reduce((total, { bytes }) => total + bytes, 0);
 
 function readPush(body: unknown) {
   const sent = (body as { records?: ({ id?: unknown; data?: object } | null)[] } | null)?.records;
@@ -37,108 +36,49 @@ function readPush(body: unknown) {
   return data;
 }
 
-function checkIdentities(pushed: Envelope[], stored: Map<string, Envelope>) {
-  const moved = pushed.filter(({ id, kind }) => {
-    const before = stored.get(id);
-    return before && before.kind !== kind;
-  });
-  if (moved.length > 0) throw new Rejection('invalid', 'A record keeps its kind.', idsOf(moved));
+function checkKinds(pushed: Envelope[], draft: PushDraft) {
+  const changed = pushed.filter(({ id, kind }) => (draft.get(id)?.kind ?? kind) !== kind);
+  if (changed.length > 0) throw new Rejection('invalid', 'A record keeps its kind.', idsOf(changed));
 }
 
-/** A vehicle's tombstone stands for its records. Answers the bytes that they took. */
-async function eraseWithVehicles(tx: ServerDb, userId: string, vehicleIds: string[]) {
-  if (vehicleIds.length === 0) return 0;
-  await tx.deleteFrom('files').where('user_id', '=', userId).where('vehicle_id', 'in', vehicleIds).execute();
-  const erased = await tx
-    .deleteFrom('records')
-    .where('user_id', '=', userId)
-    .where('vehicle_id', 'in', vehicleIds)
-    .whereRef('id', '!=', 'vehicle_id')
-    .returning('bytes')
-    .execute();
-  return sum(erased);
-}
+async function draftOf(tx: ServerDb, userId: string, records: SyncedEnvelope[]) {
+  const draft = new PushDraft(tx, userId);
+  if (records.length === 0) return draft;
+  await draft.load(records.flatMap(({ id, vehicleId }) => [id, vehicleId]));
+  checkKinds(records, draft);
 
-async function storeWinners(
-  tx: ServerDb,
-  before: Ledger,
-  winners: Envelope[],
-  sizes: Map<string, number>,
-  quotaMb: number,
-) {
-  const user_id = before.id;
-  const rows = winners.map((winner, index) => {
-    const envelope = JSON.stringify(winner);
-    const seq = before.seq + index + 1;
-    return { user_id, id: winner.id, vehicle_id: winner.vehicleId, seq, bytes: Buffer.byteLength(envelope), envelope };
-  });
-  await tx
-    .insertInto('records')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['user_id', 'id']).doUpdateSet(({ ref }) => ({
-        vehicle_id: ref('excluded.vehicle_id'),
-        seq: ref('excluded.seq'),
-        bytes: ref('excluded.bytes'),
-        envelope: ref('excluded.envelope'),
-      })),
-    )
-    .execute();
-  await followAttachments(tx, user_id, winners);
-  const freed = await eraseWithVehicles(tx, user_id, idsOf(winners.filter(isVehicleTombstone)));
-
-  const growth = rows.map(({ id, bytes }) => ({ id, bytes: bytes - (sizes.get(id) ?? 0) }));
-  const change = {
-    seq: before.seq + rows.length,
-    checkpoint: randomUUID(),
-    record_bytes: before.record_bytes + sum(growth) - freed,
-  };
-  await tx.updateTable('users').set(change).where('id', '=', user_id).execute();
-  await tx.insertInto('checkpoints').values({ user_id, id: change.checkpoint }).execute();
-
-  const after = { ...before, ...change };
-  const grown = growth.filter(({ bytes }) => bytes > 0).map(({ id }) => id);
-  if (grown.length > 0) await checkQuota(tx, after, quotaMb, grown);
-  return after;
-}
-
-async function merge(tx: ServerDb, ledger: Ledger, records: Envelope[], quotaMb: number) {
-  const rows = await tx
-    .selectFrom('records')
-    .select(['id', 'bytes', 'envelope'])
-    .where('user_id', '=', ledger.id)
-    .where('id', 'in', [...new Set(records.flatMap(({ id, vehicleId }) => [id, vehicleId ?? id]))])
-    .execute();
-  const stored = new Map(rows.map(({ id, envelope }) => [id, JSON.parse(envelope) as Envelope]));
-  checkIdentities(records, stored);
-
-  const accepted = (await clampStamps(tx, ledger.id, records, stored)).flatMap(
-    (pushed) => mergeWrite(pushed, stored.get(pushed.id)) ?? [],
-  );
-  for (const envelope of accepted) stored.set(envelope.id, envelope);
-  function standingFor({ id, vehicleId }: Envelope) {
-    const vehicle = stored.get(vehicleId ?? '');
-    return vehicle && isVehicleTombstone(vehicle) ? vehicle : stored.get(id);
-  }
-
-  const winners = accepted.filter((envelope) => standingFor(envelope) === envelope);
-  const sizes = new Map(rows.map(({ id, bytes }) => [id, bytes]));
-  return {
-    after: winners.length > 0 ? await storeWinners(tx, ledger, winners, sizes, quotaMb) : ledger,
-    standing: [...new Set(records.map(standingFor))],
-  };
+  const writes = await clampStamps(tx, userId, withParentsNoted(draft, records), draft);
+  const accepted = writes
+    .filter((write) => !draft.erasedBy(write))
+    .flatMap((write) => mergeWrite(write, draft.get(write.id), draft.lastLive(write.id)) ?? []);
+  for (const version of accepted) draft.changed.set(version.id, version);
+  await keepTogether(draft);
+  return draft;
 }
 
 export function pushChanges(db: ServerDb, userId: string, body: unknown, quotaMb: number) {
   const { records, checkpoint } = readPush(body);
   return withLedger(db, userId, async (tx, ledger) => {
     await checkNotBehind(tx, ledger, { checkpoint });
-    const { after, standing } =
-      records.length > 0 ? await merge(tx, ledger, records, quotaMb) : { after: ledger, standing: [] };
-    return answerText(
-      after,
-      { since: ledger.seq, cursor: after.seq },
-      standing.map((envelope) => JSON.stringify(envelope)),
+    const draft = await draftOf(tx, userId, records);
+    const { after, grown, erased } =
+      draft.changed.size > 0
+        ? await storeDraft(tx, ledger, draft, quotaMb)
+        : { after: ledger, grown: [], erased: false };
+    const pushedIds = new Set(idsOf(records));
+    const atFault = grown.filter((id) => pushedIds.has(id));
+    if (atFault.length > 0) await checkQuota(tx, after, quotaMb, atFault);
+
+    const standing = new Set(
+      records.map((write) => {
+        const stored = draft.get(write.id) ?? write;
+        return draft.erasedBy(write) ?? draft.erasedBy(stored) ?? stored;
+      }),
     );
+    // What the server changed beside the push is left for the next pull.
+    const isAll = [...draft.changed.values()].every((version) => standing.has(draft.erasedBy(version) ?? version));
+    const range = { since: ledger.seq, cursor: isAll ? after.seq : ledger.seq };
+    const texts = [...standing].map((envelope) => JSON.stringify(envelope));
+    return { answer: answerText(after, range, texts), erased };
   });
 }

@@ -8,8 +8,10 @@ import { LIMITS } from '@/domain/records/limits';
 import { pullRequestSchema } from '@/domain/sync/syncProtocol';
 
 import type { Services } from '../accounts/routes';
+import { streamContent } from '../files/contents';
 import { checked, logFailure, Rejection } from '../problems';
-import { purgeDiscardedFiles, storedFile, storeFile } from './files';
+import { purgeDiscarded } from './discarded';
+import { storedFile, storeFile } from './files';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 
@@ -30,17 +32,22 @@ async function readUpload(request: FastifyRequest) {
   return checked(uploadSchema, Object.fromEntries(parts));
 }
 
-export const syncRoutes: FastifyPluginAsync<Services> = async (app, { db, settings: { QUOTA_MB } }) => {
+export const syncRoutes: FastifyPluginAsync<Services> = async (app, { db, eraser, settings: { QUOTA_MB } }) => {
   await app.register(multipart, { limits: { fileSize: LIMITS.attachmentBytes, files: 1, fields: 4, fieldSize: 1024 } });
 
-  const purge = () => purgeDiscardedFiles(db).catch((error: unknown) => logFailure('purge', error));
+  const purge = () =>
+    purgeDiscarded(db)
+      .then(() => void eraser.erase())
+      .catch((error: unknown) => logFailure('purge', error));
   await purge();
   const purging = setInterval(purge, PURGE_EVERY_MS);
   app.addHook('onClose', async () => clearInterval(purging));
 
-  app.post('/sync/push', { bodyLimit: LIMITS.pushBytes }, async ({ userId, body }, reply) =>
-    reply.type('application/json').send(await pushChanges(db, userId, body, QUOTA_MB)),
-  );
+  app.post('/sync/push', { bodyLimit: LIMITS.pushBytes }, async ({ userId, body }, reply) => {
+    const { answer, erased } = await pushChanges(db, userId, body, QUOTA_MB);
+    if (erased) await eraser.erase();
+    return reply.type('application/json').send(answer);
+  });
 
   app.get('/sync/pull', async ({ userId, query }, reply) =>
     reply.type('application/json').send(await pullChanges(db, userId, checked(pullRequestSchema, query))),
@@ -53,7 +60,10 @@ export const syncRoutes: FastifyPluginAsync<Services> = async (app, { db, settin
   });
 
   app.get('/attachments/:id', async ({ userId, params }, reply) => {
-    const { content } = await storedFile(db, userId, checked(fileAddress, params).id);
-    return reply.type(checkedFileType(content)).header('Content-Disposition', 'attachment').send(content);
+    const file = await storedFile(db, userId, checked(fileAddress, params).id);
+    return reply
+      .type(checkedFileType(file.head))
+      .headers({ 'Content-Disposition': 'attachment', 'Content-Length': file.bytes })
+      .send(streamContent(db, file));
   });
 };

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { type Envelope, isVehicleTombstone, type WrittenEnvelope } from '@/domain/records/envelope';
 import { defaultValueOf, readRecordData, RECORD_KINDS } from '@/domain/records/schemas';
 import { isOneOf } from '@/domain/records/vocabulary';
+import { onVehicle } from '@/domain/sync/belonging';
 
 import { deleteRows, updateRows, upsertRows } from './bulk';
 import type { Db } from './connection';
@@ -24,6 +25,15 @@ const lacksSentValues = (stored: WrittenEnvelope, sent: Envelope) =>
     ([name, value]) => stored.data?.[name] === undefined && !dequal(value, defaultValueOf(sent.kind, name)),
   );
 
+/** Whoever deleted that vehicle here never saw this record on it, so it stays where it was. */
+async function movedBack(tx: Transaction, moved: Envelope, { vehicleId }: VersionRow) {
+  if (!vehicleId || !moved.vehicleId || moved.vehicleId === vehicleId) return null;
+  const target = (await versionsById(tx.db, [moved.vehicleId])).get(moved.vehicleId);
+  return target?.deleted
+    ? { ...onVehicle(moved, vehicleId), updatedAt: moved.updatedAt + 1, writeId: tx.newId() }
+    : null;
+}
+
 /**
  * Takes the server's versions. A write of this device that the server has not judged yet stays in the outbox, and
  * the answer to its own push settles it. `sent` are the writes that this answer is about. What can't be read whole
@@ -35,6 +45,7 @@ export async function adoptVersions(tx: Transaction, answered: WrittenEnvelope[]
   const held = await versionsById(tx.db, ids);
   const confirmed: Pick<VersionRow, 'id' | 'updatedAt' | 'outbox'>[] = [];
   const replacing: Envelope[] = [];
+  const staying: Envelope[] = [];
   const unread: (typeof unreadRecords.$inferSelect)[] = [];
 
   for (const written of answered) {
@@ -47,15 +58,22 @@ export async function adoptVersions(tx: Transaction, answered: WrittenEnvelope[]
     if (own?.outbox && !judged && !isVehicleTombstone(written)) continue;
 
     const isOwnWrite = own?.writeId === writeId;
-    if (isOwnWrite && judged && lacksSentValues(written, judged))
+    const stays = envelope && own && (await movedBack(tx, envelope, own));
+    if (stays) staying.push(stays);
+    else if (isOwnWrite && judged && lacksSentValues(written, judged))
       confirmed.push({ id, updatedAt, outbox: 'needsNewerServer' });
     else if (envelope && (!isOwnWrite || own.unseenFields)) replacing.push(envelope);
     else confirmed.push({ id, updatedAt, outbox: null });
   }
 
-  await updateRows(tx.db, versions, confirmed);
+  await updateRows(
+    tx.db,
+    versions,
+    confirmed.map((version) => ({ ...version, writtenAt: null, moved: false })),
+  );
   if (await hasUnreadRecords(tx.db)) await deleteRows(tx.db, unreadRecords, ids);
   await upsertRows(tx.db, unreadRecords, unread);
+  if (staying.length > 0) await tx.store(staying, 'queued');
   if (replacing.length > 0) await tx.store(replacing, null);
 }
 

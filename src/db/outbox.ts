@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { and, eq, gt, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Envelope } from '@/domain/records/envelope';
 import { defaultValueOf, fieldNamesOf } from '@/domain/records/schemas';
@@ -23,16 +23,26 @@ const syncedFields = ({ kind, unseenFields }: VersionRow, row: Row = {}) =>
       .map((name) => [name, row[name]]),
   ) as Envelope['data'];
 
-export async function queuedEnvelopes(db: Db, limit: number): Promise<Envelope[]> {
-  const queued = await db.select().from(versions).where(eq(versions.outbox, 'queued')).limit(limit);
-  const rows = new Map<string, Row>();
+export async function envelopesOf(db: Db, queued: VersionRow[]): Promise<SyncedEnvelope[]> {
+ const rows = new Map<string, Row>();
   for (const kind of new Set(queued.map((version) => version.kind))) {
     const ids = queued.filter((version) => version.kind === kind).map(({ id }) => id);
-    for (const row of await rowsById(db, kind, ids)) rows.set(row.id, row);
+    for (const row of await rowsById(db, kind, ids)) rows.set(row.id, withMendedText(row));
   }
   return queued.map((version) => {
-    const { id, kind, vehicleId, updatedAt, writeId, deleted } = version;
-    return { id, kind, vehicleId, updatedAt, writeId, data: deleted ? null : syncedFields(version, rows.get(id)) };
+    const { id, kind, vehicleId, updatedAt, writeId, deleted, withParent } = version;
+    const data = deleted ? null : syncedFields(version, rows.get(id));
+    return { id, kind, vehicleId, updatedAt, writeId, data, ...(withParent && { withParent }) };
+  });
+}
+
+/** A vehicle's tombstone comes last, so that what was moved off it arrives before the server erases the rest. */
+export async function queuedEnvelopes(db: Db, limit: number) {
+  const endsVehicle = sql`(${versions.kind} = 'vehicle' and ${versions.deleted})`;
+  const queued = (which: SQL, most: number) => db.select().from(versions).where(and(eq(versions.outbox, 'queued'), which)).limit(most);
+  const first = await queued(not(endsVehicle), limit);
+  return envelopesOf(db, first.length < limit ? [...first, ...(await queued(endsVehicle, limit - first.length))] : first);
+};
   });
 }
 
@@ -44,6 +54,15 @@ export async function markRefused({ db }: Transaction, refused: Envelope[], outb
   );
   const ids = refused.filter(({ id, writeId }) => held.get(id)?.writeId === writeId).map(({ id }) => id);
   await db.update(versions).set({ outbox }).where(isAmong(versions.id, ids));
+}
+
+/**
+ * For when the device's clock turns out to have been reset since the last sync. A write gets the time that the clock,
+ * as it now runs, gives it, unless that would be before that sync or in the future.
+ */
+export async function restampQueued({ db }: Transaction, clockOffset: number, lastSync: number, serverNow: number) {
+  const updatedAt = sql`${versions.writtenAt} + ${clockOffset}`;
+  await db.update(versions).set({ updatedAt }).where(and(isNotNull(versions.outbox), gt(versions.updatedAt, LOWEST_STAMP), between(updatedAt, lastSync, serverNow)));
 }
 
 /** Writes made while the clock ran fast would pass their lead on to every edit that follows them. */

@@ -1,17 +1,21 @@
-import { and, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, getTableColumns, isNotNull, ne, sql } from 'drizzle-orm';
 
 import { searchText } from '@/domain/input/searchText';
 import { type Envelope, isVehicleTombstone } from '@/domain/records/envelope';
 import type { DataOf, RecordKind } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
 import { successorId } from '@/domain/reminders/reminderSchedule';
+import { NO_VEHICLE, type SyncedEnvelope } from '@/domain/sync/syncProtocol';
 
 import { deleteRows, isAmong, upsertRows } from './bulk';
 import type { Db } from './connection';
 import type { Touched } from './derive';
 import { storeLinkedExpenses } from './derive/linkedExpenses';
 import { versionsById } from './rows';
-import { deletedEntries, deviceState, type OutboxState, recordTables, unreadRecords, versions } from './schema';
+import { deletedEntries, deviceState, type OutboxState, recordTables, series, unreadRecords, versions } from './schema';
+import { mustPullFromStart } from './syncState';
+
+export type LocalEnvelope = SyncedEnvelope & { writtenAt?: number };
 
 /** Derived columns that follow from the record alone. Marks are cleared, and set again when the write settles. */
 function ownDerived<K extends RecordKind>(kind: K, id: string, data: DataOf<K>) {
@@ -37,16 +41,26 @@ async function storeKind<K extends RecordKind>(db: Db, kind: K, envelopes: Envel
   await storeLinkedExpenses(db, kind, envelopes);
 }
 
+/** The server can't erase what it doesn't know to be on these vehicles. */
+async function endUnsentMoves(db: Db, vehicleIds: string[], { writeId }: Envelope) {
+  await db
+    .update(versions)
+    .set({ vehicleId: NO_VEHICLE, deleted: true, writeId, outbox: 'queued' })
+    .where(and(isNotNull(versions.outbox), versions.moved, isAmong(versions.vehicleId, vehicleIds)));
+}
+
 /** A vehicle's tombstone stands for all its records, so they need none of their own. */
 async function eraseRecordsOf(db: Db, vehicleIds: string[]) {
   for (const table of [...Object.values(recordTables), deletedEntries, unreadRecords]) {
     if ('vehicleId' in getTableColumns(table)) await db.delete(table).where(isAmong(sql`vehicleId`, vehicleIds));
   }
   await db.delete(deviceState).where(isAmong(sql`substr(id, 1, 36)`, vehicleIds));
-  await db.delete(versions).where(and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle')));
+  const theirs = and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle'));
+  if (await db.$count(versions, and(isNotNull(versions.outbox), theirs))) await mustPullFromStart.write(db, true);
+  await db.delete(versions).where(theirs);
 }
 
-export async function storeEnvelopes(db: Db, incoming: Envelope[], outbox: OutboxState | null, touched: Touched) {
+export async function storeEnvelopes(db: Db, incoming: LocalEnvelope[], outbox: OutboxState | null, touched: Touched) {
   const owners = await versionsById(db, new Set(incoming.flatMap(({ vehicleId }) => vehicleId ?? [])));
   const envelopes = incoming.filter(
     (envelope) => isVehicleTombstone(envelope) || !owners.get(envelope.vehicleId ?? '')?.deleted,
@@ -63,19 +77,26 @@ export async function storeEnvelopes(db: Db, incoming: Envelope[], outbox: Outbo
   await upsertRows(
     db,
     versions,
-    envelopes.map(({ id, kind, vehicleId, updatedAt, writeId, data }) => ({
+    envelopes.map(({ id, kind, vehicleId, updatedAt, writeId, data, withParent = false, writtenAt = null }) => ({
       id,
       kind,
       vehicleId,
       updatedAt,
       writeId,
       deleted: !data,
+      withParent,
+      writtenAt,
       outbox,
       // What comes from the server has every field.
-      ...(!outbox && { unseenFields: null }),
+      ...(!outbox && { unseenFields: null, moved: false }),
     })),
   );
 
-  const deletedVehicles = envelopes.filter(isVehicleTombstone).map(({ id }) => id);
-  if (deletedVehicles.length > 0) await eraseRecordsOf(db, deletedVehicles);
+  const tombstones = envelopes.filter(isVehicleTombstone);
+  if (!tombstones[0]) return;
+  const vehicleIds = tombstones.map(({ id }) => id);
+  if (outbox) await endUnsentMoves(db, vehicleIds, tombstones[0]);
+  await eraseRecordsOf(db, vehicleIds);
+  // A series that has moved on may have left an occurrence behind.
+  for (const { id } of await db.select({ id: series.id }).from(series)) touched.series.add(id);
 }

@@ -1,7 +1,10 @@
 import { type Day, dayOf } from '@/domain/measures/calendar';
-import { type Envelope, isVehicleTombstone, LOWEST_STAMP, owningVehicleId } from '@/domain/records/envelope';
+import { isVehicleTombstone, LOWEST_STAMP, owningVehicleId } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/records/refusal';
 import { type DataOf, type RecordInput, type RecordKind, recordSchemas } from '@/domain/records/schemas';
+import { parentIdOf } from '@/domain/sync/belonging';
+import { withMendedText } from '@/domain/sync/mendedText';
+import type { SyncedEnvelope } from '@/domain/sync/syncProtocol';
 
 import type { Db } from './connection';
 import { settleDerived, Touched } from './derive';
@@ -9,17 +12,18 @@ import { serverClockOffset } from './deviceState';
 import { guardWrite } from './guards';
 import { rowsById, versionsById } from './rows';
 import type { OutboxState } from './schema';
-import { storeEnvelopes } from './storeEnvelopes';
+import { type LocalEnvelope, storeEnvelopes } from './storeEnvelopes';
+import { noteArriving } from './syncState';
 
 /** Only a user's writes meet the gates: sync, the merge at sign-in and a restore never refuse a record. */
 export type Origin = 'user' | 'sync' | 'restore';
 
 export type ClockAndIds = { now: () => number; newId: () => string };
 
-type Draft = Omit<Envelope, 'updatedAt' | 'writeId'>;
+type Draft = Omit<SyncedEnvelope, 'updatedAt' | 'writeId'>;
 
 function validData<K extends RecordKind>(kind: K, record: RecordInput<K>) {
-  const parsed = recordSchemas[kind].safeParse(record);
+  const parsed = recordSchemas[kind].safeParse(withMendedText(record));
   if (!parsed.success) throw new Refusal({ code: 'invalid' }, { cause: parsed.error });
   return parsed.data as DataOf<K>;
 }
@@ -30,6 +34,9 @@ const draftOf = <K extends RecordKind>(kind: K, record: { id: string }, data: Da
   vehicleId: owningVehicleId(kind, record.id, record),
   data,
 });
+
+const validDrafts = <K extends RecordKind>(kind: K, records: RecordInput<K>[]) =>
+  records.map((record) => draftOf(kind, record, validData(kind, record)));
 
 export class Transaction {
   readonly now: number;
@@ -56,7 +63,17 @@ export class Transaction {
 
   /** Adds or replaces records. Derived columns on them are ignored. */
   put<K extends RecordKind>(kind: K, records: RecordInput<K>[]) {
-    return this.stamp(records.map((record) => draftOf(kind, record, validData(kind, record))));
+    return this.stamp(validDrafts(kind, records));
+  }
+
+  /** As `put`, for records that another device may import too: a new one yields to whatever the account has. */
+  async putImported<K extends RecordKind>(kind: K, records: RecordInput<K>[]) {
+    await this.stamp(validDrafts(kind, records), LOWEST_STAMP);
+    if (kind === 'vehicle')
+      await noteArriving(
+        this.db,
+        records.map(({ id }) => id).filter((id) => this.addedVehicles.has(id)),
+      );
   }
 
   /** Adds a record that another device may generate too. One that was edited or deleted since stays so. */
@@ -67,7 +84,13 @@ export class Transaction {
   }
 
   async remove(kind: RecordKind, ids: string[]) {
-    if (ids.length > 0) await this.putTombstones(kind, await rowsById(this.db, kind, ids));
+    if (ids.length === 0) return;
+    const rows = await rowsById(this.db, kind, ids);
+    const parentId = (data: DataOf<RecordKind>) => parentIdOf({ kind, data }) ?? '';
+    const parents = await versionsById(this.db, rows.map(parentId));
+    await this.stamp(
+      rows.map((row) => ({ ...draftOf(kind, row, null), withParent: parents.get(parentId(row))?.deleted })),
+    );
   }
 
   /** Also keeps a record that doesn't exist yet from being generated. */
@@ -76,7 +99,7 @@ export class Transaction {
   }
 
   /** Stores versions as they are stamped; the caller has decided that they win. */
-  async store(envelopes: Envelope[], outbox: OutboxState | null) {
+  async store(envelopes: LocalEnvelope[], outbox: OutboxState | null) {
     if (envelopes[0])
       await this.beforeWrite?.(
         envelopes[0].kind,
@@ -92,7 +115,7 @@ export class Transaction {
     return settleDerived(this.db, this.touched, this.today);
   }
 
-  private async stamp(drafts: Draft[]) {
+  private async stamp(drafts: Draft[], firstStamp?: number) {
     if (drafts.length === 0) return;
     if (this.origin === 'user') await guardWrite(this, drafts);
     const serverNow = this.now + ((await serverClockOffset.read(this.db)) ?? 0);
@@ -104,7 +127,10 @@ export class Transaction {
     const stamped = drafts.map((draft) => ({
       ...draft,
       writeId,
-      updatedAt: Math.max(serverNow, (before.get(draft.id)?.updatedAt ?? LOWEST_STAMP) + 1),
+      writtenAt: this.now,
+      updatedAt:
+        (before.has(draft.id) ? null : firstStamp) ??
+        Math.max(serverNow, (before.get(draft.id)?.updatedAt ?? LOWEST_STAMP) + 1),
     }));
     await this.store(stamped, 'queued');
   }

@@ -10,7 +10,7 @@ export class ExplainedError extends Error {}
 export const inputFaultText = ({ t, number }: Format, { code, limit = 0 }: InputFault) =>
   t(`input.${code}`, { limit: limit < 10_000 ? String(limit) : number(limit) });
 
-const isStorageFull = (error: unknown): boolean =>
+export const isStorageFull = (error: unknown): boolean =>
   error instanceof Error &&
   (/full|quota|no space|disk I\/O/i.test(`${error.name} ${error.message}`) || isStorageFull(error.cause));
 

@@ -2,7 +2,9 @@ import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
 import { SessionOver } from '@/api/signedIn';
 import { adoptUnreadRecords, hasUnreadRecords } from '@/db/adoptVersions';
 import { outboxCounts, requeueRefused } from '@/db/outbox';
+import { isStorageFull } from '@/i18n/failureText';
 
+import { lostEntries } from './deletedVehicles';
 import { type FileLink, filesToUpload, uploadFile } from './files';
 import { type RecordLink, syncRecords } from './records';
 import { RepeatingTask } from './RepeatingTask';
@@ -15,7 +17,7 @@ const AFTER_WRITE_MS = 400;
 export type SyncEndReason = 'sessionOver' | 'accountDeleted';
 
 type Options = FileLink &
-  Pick<RecordLink, 'now'> & {
+  Pick<RecordLink, 'now' | 'onVehiclesDeleted'> & {
     onStatus: (change: Partial<SyncStatus>) => void;
     onEnded: (ending: SyncEndReason) => void;
   };
@@ -27,10 +29,16 @@ export async function backlogOf(link: FileLink) {
   return {
     needNewerServer,
     needsNewerApp: await link.logbook.read(hasUnreadRecords),
+    lostEntries: (await link.logbook.read(lostEntries.read)) ?? 0,
     unsent: queued + refused + needNewerServer + files.length,
     failed: refused + failedFileIds.length,
     failedFileIds,
   };
+}
+
+function troubleOf(error: unknown): SyncStatus['trouble'] {
+  if (error instanceof RequestFailure) return error.status ? 'server' : 'offline';
+  return isStorageFull(error) ? 'deviceFull' : 'server';
 }
 
 /** Keeps one logbook in step with its account. Files go by themselves, so that a slow one holds no record up. */
@@ -82,7 +90,7 @@ export function startSync(options: Options) {
       passOnEnding(error);
       await reportBacklog({
         ...ended,
-        trouble: error instanceof RequestFailure && !error.status ? 'offline' : 'server',
+        trouble: troubleOf(error),
       });
       throw error;
     }

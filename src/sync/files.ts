@@ -12,6 +12,7 @@ export type FileLink = {
     /** Those of them that are on this device. */
     held<F extends FileRef>(files: F[]): Promise<F[]>;
     formPart(file: FileRef): Promise<Blob>;
+    read(file: FileRef): Promise<Uint8Array | null>;
     write(file: FileRef, content: Uint8Array): Promise<void>;
   };
 };

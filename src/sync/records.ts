@@ -1,10 +1,9 @@
 import type { AxiosRequestConfig } from 'axios';
 
 import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
-import type { SignedInRequest } from '@/api/signedIn';
 import { adoptVersions } from '@/db/adoptVersions';
-import { deviceValue, serverClockOffset } from '@/db/deviceState';
-import type { Logbook } from '@/db/logbook';
+import { completeReturnedEntries } from '@/db/commands/returnedEntries';
+import { serverClockOffset } from '@/db/deviceState';
 import {
   capQueuedStamps,
   markRefused,
@@ -12,65 +11,116 @@ import {
   queuedEnvelopes,
   requeueEverything,
   requeueRefused,
+  restampQueued,
 } from '@/db/outbox';
+import { vehicles } from '@/db/schema';
+import { arrivingVehicles, mustPullFromStart, type SyncPosition, syncPosition } from '@/db/syncState';
 import type { Transaction } from '@/db/transaction';
-import type { Envelope } from '@/domain/records/envelope';
+import { type Envelope, isVehicleTombstone } from '@/domain/records/envelope';
 import { LIMITS } from '@/domain/records/limits';
 import { readRecordData } from '@/domain/records/schemas';
 import { syncAnswerSchema } from '@/domain/sync/syncProtocol';
+
+import { setAsideUnsent, settleStranded } from './deletedVehicles';
+import type { FileLink } from './files';
 
 const PAGE_TIMEOUT_MS = 90_000;
 // A character takes up to three bytes, and the request has a little around its records.
 const PUSH_CHARACTERS = LIMITS.pushBytes / 3 - 1024;
 
-type Position = { cursor: number; checkpoint?: string | null; recordFormat?: string | null };
+// Clocks drift by less between two syncs.
+const CLOCK_DRIFT_MS = 2000;
 
-const syncPosition = deviceValue<Position>('syncPosition');
-
-export type RecordLink = {
-  logbook: Logbook;
-  request: SignedInRequest;
+export type RecordLink = FileLink & {
   now: () => number;
   /** Called only while there is more than one page to go, with a share from 0 to 1. */
   onProgress?: (share: number) => void;
   onRejected?: (error: unknown) => void;
+  onVehiclesDeleted?: (names: string[]) => void;
 };
 
-const positionOf = async ({ logbook }: RecordLink): Promise<Position> =>
+const positionOf = async ({ logbook }: RecordLink): Promise<SyncPosition> =>
   (await logbook.read(syncPosition.read)) ?? { cursor: 0 };
 
+/** `doubt` is how far off the new offset may be, as the answer took that long. */
+async function followServerClock(
+  tx: Transaction,
+  from: SyncPosition,
+  serverTime: number,
+  offset: number,
+  doubt: number,
+) {
+  const change = Math.abs(offset - ((await serverClockOffset.read(tx.db)) ?? 0));
+  if (change > doubt + CLOCK_DRIFT_MS && from.serverTime !== undefined)
+    await restampQueued(tx, offset, from.serverTime, serverTime);
+  await serverClockOffset.write(tx.db, offset);
+}
+
 /** The answer and the position that it leads to are stored together, so a crash repeats a request and skips nothing. */
-async function sendAndAdopt(link: RecordLink, request: AxiosRequestConfig, from: Position, judged: Envelope[] = []) {
+async function sendAndAdopt(
+  link: RecordLink,
+  request: AxiosRequestConfig,
+  from: SyncPosition,
+  judged: Envelope[] = [],
+) {
+  const sentAt = link.now();
   const body = await link.request({ ...request, timeout: PAGE_TIMEOUT_MS });
   const arrivedAt = link.now();
   const answer = syncAnswerSchema.parse(body);
-  await link.logbook.write(async (tx) => {
+  const { checkpoint, recordFormat, serverTime } = answer;
+  const deletedVehicles = await link.logbook.write(async (tx) => {
+    await followServerClock(tx, from, serverTime, serverTime - arrivedAt, arrivedAt - sentAt);
+    if (judged.length === 0) await capQueuedStamps(tx, serverTime);
+    const names = await setAsideUnsent(tx, answer.records);
     await adoptVersions(tx, answer.records, judged);
-    if (answer.recordFormat !== from.recordFormat) await requeueRefused(tx);
-    if (judged.length === 0) await capQueuedStamps(tx, answer.serverTime);
+    if (answer.cursor >= answer.latest) await completeReturnedEntries(tx);
+    if (recordFormat !== from.recordFormat) await requeueRefused(tx);
+
     // A push that followed straight on from the cursor need not be pulled back.
     const cursor = answer.since === from.cursor ? answer.cursor : from.cursor;
-    await syncPosition.write(tx.db, { cursor, checkpoint: answer.checkpoint, recordFormat: answer.recordFormat });
-    await serverClockOffset.write(tx.db, answer.serverTime - arrivedAt);
+    await syncPosition.write(tx.db, { cursor, checkpoint, recordFormat, serverTime });
+    return names;
   }, 'sync');
+  if (deletedVehicles.length > 0) link.onVehiclesDeleted?.(deletedVehicles);
   return answer;
 }
 
+/** Answers where to pull from. */
+async function beginPull({ db }: Transaction): Promise<SyncPosition> {
+  const stored = await syncPosition.read(db);
+  if (stored && !(await mustPullFromStart.read(db))) return stored;
+  if (!stored)
+    await arrivingVehicles.write(
+      db,
+      (await db.select({ id: vehicles.id }).from(vehicles)).map(({ id }) => id),
+    );
+  const start = { ...(stored ?? { serverTime: 0 }), cursor: 0 };
+  if (stored) await syncPosition.write(db, start);
+  await mustPullFromStart.write(db, null);
+  return start;
+}
+
 async function pullAll(link: RecordLink) {
-  let start: number | undefined;
-  for (;;) {
-    const from = await positionOf(link);
-    start ??= from.cursor;
+  const { logbook } = link;
+  for (let start = Infinity; ;) {
+    const from = await logbook.write(beginPull, 'sync');
+    start = Math.min(start, from.cursor);
     const params = { since: from.cursor, checkpoint: from.checkpoint };
     const { cursor, latest } = await sendAndAdopt(link, { url: '/sync/pull', params }, from);
-    if (cursor >= latest) return;
-    link.onProgress?.((cursor - start) / (latest - start));
+    if (cursor < latest) link.onProgress?.((cursor - start) / (latest - start));
+    else if (!(await logbook.read(mustPullFromStart.read))) break;
   }
+  await logbook.write(async (tx) => {
+    await settleStranded(tx, link.files);
+    await arrivingVehicles.write(tx.db, null);
+  }, 'sync');
 }
 
 function fittingOnePush(envelopes: Envelope[]) {
+  // The answer to the others may show that more has to be moved off a deleted vehicle.
+  const others = envelopes.filter((envelope) => !isVehicleTombstone(envelope));
   let characters = 0;
-  return envelopes.filter(
+  return (others.length > 0 ? others : envelopes).filter(
     (envelope, index) => (characters += JSON.stringify(envelope).length + 1) <= PUSH_CHARACTERS || index === 0,
   );
 }
@@ -83,18 +133,21 @@ async function setAside(tx: Transaction, refused: Envelope[], { problem }: Reque
   await markRefused(tx, refused.filter(isTooNew), 'needsNewerServer');
 }
 
+/** Answers whether the server changed more than it was sent. */
 async function pushAll(link: RecordLink) {
   const { logbook } = link;
   const { queued } = await logbook.read(outboxCounts);
   let most: number = LIMITS.pushRecords;
   let done = 0;
+  let changedMore = false;
   for (;;) {
     const records = fittingOnePush(await logbook.read((db) => queuedEnvelopes(db, most)));
-    if (records.length === 0) return;
+    if (records.length === 0) return changedMore;
     const from = await positionOf(link);
     try {
       const data = { records, checkpoint: from.checkpoint };
-      await sendAndAdopt(link, { method: 'POST', url: '/sync/push', data }, from, records);
+      const answer = await sendAndAdopt(link, { method: 'POST', url: '/sync/push', data }, from, records);
+      changedMore ||= answer.cursor < answer.latest;
       done += records.length;
       if (done < queued) link.onProgress?.(done / queued);
     } catch (error) {
@@ -113,14 +166,17 @@ async function pushAll(link: RecordLink) {
 
 /** Pulls, which also reads the server's clock, and then pushes the outbox. */
 export async function syncRecords(link: RecordLink) {
-  const round = () => pullAll(link).then(() => pushAll(link));
+  async function round() {
+    do await pullAll(link);
+    while ((await pushAll(link)) || (await link.logbook.read(mustPullFromStart.read)));
+  }
   try {
     await round();
   } catch (error) {
     if (problemCodeOf(error) !== 'serverBehind') throw error;
     await link.logbook.write(async (tx) => {
       await requeueEverything(tx);
-      await syncPosition.write(tx.db, null);
+      await syncPosition.write(tx.db, { ...(await syncPosition.read(tx.db)), cursor: 0, checkpoint: null });
     }, 'sync');
     await round();
   }

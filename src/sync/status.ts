@@ -3,7 +3,7 @@ export type SyncStatus = {
   /** From 0 to 1, during a sync of several pages. */
   progress: number | null;
   syncedAt: number | null;
-  trouble: 'offline' | 'server' | null;
+  trouble: 'offline' | 'server' | 'deviceFull' | null;
   /** Records and files that exist only on this device, the failed ones included. */
   unsent: number;
   failed: number;
@@ -13,6 +13,10 @@ export type SyncStatus = {
   needNewerServer: number;
   /** Whether the account holds something that this app is too old to show. */
   needsNewerApp: boolean;
+  /** The names of vehicles that another device has just deleted. They are stored nowhere. */
+  deletedVehicles: string[];
+  /** Unsent entries that went with such a vehicle. */
+  lostEntries: number;
 };
 
 export const NOT_SYNCED: SyncStatus = {
@@ -26,4 +30,6 @@ export const NOT_SYNCED: SyncStatus = {
   overQuota: false,
   needNewerServer: 0,
   needsNewerApp: false,
+  deletedVehicles: [],
+  lostEntries: 0,
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { LIMITS } from '@/domain/records/limits';
 
-import { purgeDiscardedFiles } from '../../server/sync/files';
+import { purgeDiscarded } from '../../server/sync/discarded';
 import { later, problem, serverForTests } from '../support/accountServer';
 import { aPhoto, envelope, JPEG, rewritten } from '../support/api';
 import { anExpense, aVehicle } from '../support/records';
@@ -99,15 +99,16 @@ describe('files', () => {
     expect((await user.upload(photo.id, jpegOf(LIMITS.attachmentBytes))).status).toBe(200);
   });
 
-  it("keeps a deleted attachment's file for an undo, and then erases it", async () => {
+  it("keeps a deleted attachment's file for 30 days, and then erases it", async () => {
     const { user, photo } = await userWithPhoto();
     const write = (updatedAt, data) => user.push([rewritten(photo, { updatedAt, data })]);
     await write(2000, null);
     expect((await user.download(photo.id)).status).toBe(404);
+    await later(29 * DAY, () => purgeDiscarded(server.db));
     await write(3000, photo.data);
     expect((await user.download(photo.id)).body).toEqual(JPEG);
     await write(4000, null);
-    await later(8 * DAY, () => purgeDiscardedFiles(server.db));
+    await later(31 * DAY, () => purgeDiscarded(server.db));
     await write(5000, photo.data);
     expect((await user.download(photo.id)).status).toBe(404);
   });

@@ -47,20 +47,24 @@ export function serverForTests(environment = () => ({})) {
   return server;
 }
 
-const USER_TABLES = ['records', 'checkpoints', 'clamped_writes', 'files'];
+const USER_TABLES = ['records', 'discarded_records', 'checkpoints', 'clamped_writes', 'files', 'file_contents'];
 
 /** Backs one account up, and returns the function that restores it. */
 export async function backUp(db, userId) {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
-  const rows = await Promise.all(
-    USER_TABLES.map((table) => db.selectFrom(table).selectAll().where('user_id', '=', userId).execute()),
-  );
+  const rowsOf = (table) => db.selectFrom(table).where('user_id', '=', userId);
+  const rows = {};
+  for (const table of USER_TABLES) rows[table] = await rowsOf(table).selectAll().execute();
+  rows.file_parts = await db
+    .selectFrom('file_parts')
+    .selectAll()
+    .where('content_id', 'in', rowsOf('file_contents').select('id'))
+    .execute();
   return async () => {
     await db.updateTable('users').set(user).where('id', '=', userId).execute();
-    for (const [index, table] of USER_TABLES.entries()) {
-      await db.deleteFrom(table).where('user_id', '=', userId).execute();
-      if (rows[index].length > 0) await db.insertInto(table).values(rows[index]).execute();
-    }
+    for (const table of [...USER_TABLES].reverse()) await db.deleteFrom(table).where('user_id', '=', userId).execute();
+    for (const [table, values] of Object.entries(rows))
+      if (values.length > 0) await db.insertInto(table).values(values).execute();
   };
 }
 

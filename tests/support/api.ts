@@ -30,6 +30,8 @@ export function apiAt(url) {
     push: (records, more = {}) => send('POST', '/sync/push', { token, body: { records, ...more } }),
     pull: (since = 0) => send('GET', `/sync/pull?since=${since}`, { token }),
     download: (id) => send('GET', `/attachments/${id}`, { token }),
+    details: () => send('GET', '/account', { token }),
+    change: (action, body) => send('POST', `/account/${action}`, { token, body }),
     erase: () => send('DELETE', '/account', { token }),
     upload(id, content = JPEG) {
       const body = new FormData();

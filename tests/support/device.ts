@@ -29,6 +29,7 @@ export async function openDevice(server, { email }, { skew = 0, newId = randomUU
     files: {
       held: async (files) => files.filter(({ id }) => storage.has(id)),
       formPart: async ({ id }) => new Blob([storage.get(id)]),
+      read: async ({ id }) => storage.get(id) ?? null,
       write: async ({ id }, content) => void storage.set(id, Buffer.from(content)),
     },
     sync: () => syncRecords(device),

@@ -25,7 +25,6 @@ export function trialBuild() {
       ...require('./accountServer'),
       ...require('./device'),
       ...require('@/sync/engine'),
-      ...require('@/domain/backup/archive'),
     };
     jest.dontMock('drizzle-orm/sqlite-core');
   });

@@ -1,20 +1,23 @@
 import { not, sql } from 'drizzle-orm';
 
 import { longerEntitlement } from '@/domain/account/plan';
-import type { Archive, Stamped } from '@/domain/backup/archive';
+import type { LogContents, LogWithFiles, Stamped } from '@/domain/backup/contents';
 import { idRenewal } from '@/domain/backup/renewIds';
+import { occurrenceId } from '@/domain/costs/recurring';
 import type { ReportProgress } from '@/domain/files/progress';
 import { type Envelope, owningVehicleId } from '@/domain/records/envelope';
-import { derivedId } from '@/domain/records/ids';
 import { type AttachmentRecord, RECORD_KINDS, type RecordKind } from '@/domain/records/schemas';
+import { traitsOf } from '@/domain/records/traits';
 
 import { inBatches } from '../bulk';
 import type { Db } from '../connection';
 import { storedCurrency, storedEntitlement } from '../reads/account';
 import { pagedRows } from '../reads/pagedRows';
-import { versionsById } from '../rows';
-import { vehicles, versions } from '../schema';
+import { type VersionRow, versionsById } from '../rows';
+import { recordTables, vehicles, versions } from '../schema';
+import { noteArriving } from '../syncState';
 import type { Transaction } from '../transaction';
+import { completeReturnedEntries } from './returnedEntries';
 
 const RECORDS_A_BATCH = 1000;
 
@@ -23,7 +26,7 @@ export const settledCurrency = async (db: Db) =>
   (await db.$count(vehicles, not(vehicles.sample))) > 0 ? storedCurrency(db) : null;
 
 /** The currency and the plan are not settled by which was written last. */
-async function restoreAccountRecords(tx: Transaction, { records }: Archive) {
+async function restoreAccountRecords(tx: Transaction, { records }: LogContents) {
   const [currency] = records.currency;
   if (currency && !(await settledCurrency(tx.db))) await tx.put('currency', [currency]);
   const [entitlement] = records.entitlement;
@@ -46,18 +49,38 @@ async function storeUnlessNewer(tx: Transaction, envelopes: Envelope[]) {
   return winners.filter(({ data }) => data).length;
 }
 
+/** A file may come back for an entry that has been moved since. */
+async function followParents(tx: Transaction) {
+  for (const kind of RECORD_KINDS) {
+    const [{ parent }, table] = [traitsOf(kind), recordTables[kind]];
+    if (!parent || !('vehicleId' in table)) continue;
+    const home = sql<string>`(select vehicleId from ${versions} as owner where owner.id = ${table}.${sql.identifier(parent)} and not owner.deleted)`;
+    const strays = await tx.db
+      .select({ record: table, vehicleId: home })
+      .from(table)
+      .where(sql`${table}.vehicleId <> ${home}`);
+    await tx.put(
+      kind,
+      strays.map(({ record, vehicleId }) => ({ ...record, vehicleId })),
+    );
+  }
+}
+
 export type FileWriter = (file: AttachmentRecord, content: Uint8Array) => Promise<unknown>;
 
 /** Adds an archive to the log, and removes nothing from it. Write it with origin 'restore'. */
 export async function restoreArchive(
   tx: Transaction,
-  archive: Archive,
+  archive: LogWithFiles,
   keep: FileWriter,
   reportProgress: ReportProgress,
 ) {
   const { records, skippedPeriods } = archive;
-  const deleted = await pagedRows<{ id: string }>(tx.db, versions, ['id'], sql`deleted`);
-  const { idOf, renew } = idRenewal(archive, new Set(deleted.map(({ id }) => id)));
+  const stamps = await pagedRows<VersionRow>(tx.db, versions, ['id', 'kind', 'vehicleId', 'deleted']);
+  const known = new Map(stamps.map((version) => [version.id, version]));
+  const { idOf, renew } = idRenewal(archive, known);
+  const arriving = records.vehicle.map(({ id }) => idOf(id)).filter((id) => !known.has(id));
+  await noteArriving(tx.db, arriving);
   const writeId = tx.newId();
   const envelopeOf = (kind: RecordKind, record: Stamped): Envelope => {
     const { id, updatedAt, ...data } = renew(record);
@@ -70,7 +93,7 @@ export async function restoreArchive(
   let [done, restored, missingFiles] = [0, 0, 0];
   for (const file of records.attachment) {
     await reportProgress(done++ / steps);
-    const content = archive.fileOf(file);
+    const content = await archive.fileOf(file);
     if (content) await keep(renew(file), content);
     else missingFiles++;
   }
@@ -85,11 +108,28 @@ export async function restoreArchive(
     }
   }
 
+  const stored = await versionsById(
+    tx.db,
+    records.series.map(({ id }) => idOf(id)),
+  );
   const tombstones = skippedPeriods.flatMap(({ seriesId, period, updatedAt }): Envelope[] => {
-    const series = records.series.find(({ id }) => id === seriesId);
-    const id = derivedId(idOf(seriesId), period);
-    return series ? [{ id, kind: 'expense', vehicleId: idOf(series.vehicleId), updatedAt, writeId, data: null }] : [];
+    const owner = stored.get(idOf(seriesId));
+    return owner
+      ? [
+          {
+            id: occurrenceId(owner.id, period),
+            kind: 'expense',
+            vehicleId: owner.vehicleId,
+            updatedAt,
+            writeId,
+            data: null,
+          },
+        ]
+      : [];
   });
   await storeUnlessNewer(tx, tombstones);
+  await tx.settle();
+  await followParents(tx);
+  await completeReturnedEntries(tx);
   return { restored, missingFiles };
 }

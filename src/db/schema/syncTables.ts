@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { WrittenEnvelope } from '@/domain/records/envelope';
 import type { DataOf, RecordKind } from '@/domain/records/schemas';
@@ -29,6 +29,12 @@ export const versions = sqliteTable('versions', {
   outbox: text().$type<OutboxState>(),
   /** Fields that the app didn't know when it last took this record, so the server may hold values for them. */
   unseenFields: optionalJson<string[]>(),
+  /** Whether it was deleted along with the record that it belongs to. */
+  withParent: flag(),
+  /** For an unsent write that was made here: its time on this device's own clock. */
+  writtenAt: integer(),
+  /** Whether an unsent write took it to another vehicle. A trigger sets it. */
+  moved: flag(),
 });
 
 /** Pulled records that only a newer app can read whole, as they came. */

@@ -1,29 +1,46 @@
 import { derivedId } from '../records/ids';
 import type { RecordKind } from '../records/schemas';
-import { traitsOf } from '../records/traits';
 import { successorId } from '../reminders/reminderSchedule';
-import type { LogContents, Stamped } from './archive';
+import { isFinalDelete } from '../sync/syncProtocol';
+import type { LogContents, Stamped } from './contents';
+
+/** What the log knows of each id, live or deleted. */
+export type KnownIds = Map<string, { kind: RecordKind; vehicleId: string | null; deleted: boolean }>;
 
 /**
- * What the account has deleted comes back under a new id, and a deleted vehicle's records with it. The new ids
- * derive from the old ones, so restoring twice, or on two devices, makes no copies.
+ * A vehicle's deletion is final, so it comes back under a new id, and its records with it. The new ids derive from
+ * the old ones, so restoring twice, or on two devices, makes no copies. A record that the log still knows, as one
+ * that was moved to another vehicle, keeps the id that it has there.
  */
-function newIdsFor({ records }: LogContents, deletedIds: Set<string>) {
+function newIdsFor({ records }: LogContents, known: KnownIds) {
   const renewed = new Map<string, string>();
   const current = (id: string) => renewed.get(id) ?? id;
-  function renew(id: string, vehicleId = id) {
-    let candidate = renewed.has(vehicleId) ? derivedId(id, current(vehicleId)) : id;
-    while (deletedIds.has(candidate)) candidate = derivedId(candidate, 'restored');
-    if (candidate !== id) renewed.set(id, candidate);
+  const isGone = (id: string) => [known.get(id)].some((version) => version?.deleted && isFinalDelete(version));
+
+  /** The id, and after each that was deleted, the one that a restore gives or gave in its place. */
+  function lineage(id: string): string[] {
+    return known.get(id)?.deleted ? [id, ...lineage(derivedId(id, 'restored'))] : [id];
+  }
+  function choose(id: string, candidates: string[]) {
+    const usable = candidates.filter((each) => !isGone(each));
+    const live = usable.find((each) => known.get(each)?.deleted === false);
+    const chosen = live ?? usable.find((each) => known.has(each)) ?? usable.at(-1) ?? id;
+    if (chosen === id) renewed.delete(id);
+    else renewed.set(id, chosen);
   }
 
-  for (const { id } of records.vehicle) renew(id);
-  for (const [kind, list] of Object.entries(records) as [RecordKind, Stamped[]][]) {
-    if (kind === 'vehicle' || !traitsOf(kind).renewsId) continue;
-    for (const record of list) renew(record.id, 'vehicleId' in record ? record.vehicleId : undefined);
+  const laterVehicleIds = new Map(records.vehicle.map(({ id }) => [id, lineage(id).slice(1)]));
+  for (const record of Object.values<Stamped[]>(records).flat()) {
+    let { id } = record;
+    const later = ('vehicleId' in record && laterVehicleIds.get(record.vehicleId)) || [];
+    choose(record.id, [record.id, ...later.map((vehicleId) => (id = derivedId(id, vehicleId)))].flatMap(lineage));
   }
 
-  // Occurrences and successors must keep the ids that their series and predecessors give them.
+  // What takes its id from another record must keep the one that it is given.
+  const seriesIds = new Set(records.series.map(({ id }) => id));
+  for (const { id, seriesId } of records.expense)
+    if (seriesId && seriesIds.has(seriesId) && seriesId === derivedId(id, 'series') && !known.has(current(seriesId)))
+      choose(seriesId, lineage(derivedId(current(id), 'series')));
   for (const { id, seriesId, period } of records.expense)
     if (seriesId && period !== null && id === derivedId(seriesId, period))
       renewed.set(id, derivedId(current(seriesId), period));
@@ -46,8 +63,8 @@ function newIdsFor({ records }: LogContents, deletedIds: Set<string>) {
 }
 
 /** `idOf` gives a record's id after the restore, and `renew` the record with all its references following. */
-export function idRenewal(contents: LogContents, deletedIds: Set<string>) {
-  const idOf = newIdsFor(contents, deletedIds);
+export function idRenewal(contents: LogContents, known: KnownIds) {
+  const idOf = newIdsFor(contents, known);
   // An id is unique, so whatever equals one refers to it, and no list of references is needed.
   function renew<T>(value: T): T {
     if (typeof value === 'string') return idOf(value) as T;

@@ -1,6 +1,7 @@
-import { isZip, manifestPath, zipEntry, zipListing } from '../backup/archive';
+import { manifestPath } from '../backup/archiveFormat';
 import { LIMITS } from '../records/limits';
 import { FileFault } from './faults';
+import { isZip, zipEntry, zipListing } from './zipInMemory';
 
 const OLD_WORKBOOK = [0xd0, 0xcf, 0x11, 0xe0];
 

@@ -1,16 +1,22 @@
 import * as z from 'zod/mini';
 
 import { longerEntitlement } from '../account/plan';
-import {
-  type Envelope,
-  isLaterWrite,
-  isVehicleTombstone,
-  LOWEST_STAMP,
-  owningVehicleId,
-  type WrittenEnvelope,
-} from '../records/envelope';
+import { type Envelope, isLaterWrite, LOWEST_STAMP, owningVehicleId, type WrittenEnvelope } from '../records/envelope';
 import { optional, recordId } from '../records/fields';
 import { type Entitlement, type RecordKind, recordSchemas } from '../records/schemas';
+
+/** `withParent` marks the tombstone of a record that was deleted along with the one that it belongs to. */
+export type SyncedEnvelope = Envelope & { withParent?: boolean };
+
+/**
+ * A record that was moved to a vehicle and erased with it leaves a tombstone under this vehicle, for the devices
+ * that still have it where it was before.
+ */
+export const NO_VEHICLE = '00000000-0000-0000-0000-000000000000';
+
+/** For a tombstone: whether no write can bring its record back. */
+export const isFinalDelete = ({ kind, vehicleId }: Pick<WrittenEnvelope, 'kind' | 'vehicleId'>) =>
+  kind === 'vehicle' || vehicleId === NO_VEHICLE;
 
 const count = z.int().check(z.gte(0));
 
@@ -22,6 +28,7 @@ const envelopeOf = (kind: RecordKind) =>
     updatedAt: count,
     writeId: recordId,
     data: z.nullable(recordSchemas[kind]),
+    withParent: z.optional(z.boolean()),
   });
 
 const namesItsVehicle = ({ id, kind, vehicleId, data }: Envelope) =>
@@ -47,6 +54,7 @@ const writtenEnvelope = z.object({
   updatedAt: count,
   writeId: recordId,
   data: z.custom<WrittenEnvelope['data']>((data) => typeof data === 'object'),
+  withParent: z.optional(z.boolean()),
 });
 
 export const syncAnswerSchema = z.object({
@@ -72,6 +80,7 @@ export type ProblemCode =
   | 'tooManyAttempts'
   | 'emailTaken'
   | 'wrongCredentials'
+  | 'wrongPassword'
   | 'wrongCode'
   | 'identityRefused'
   | 'providerOff'
@@ -79,6 +88,7 @@ export type ProblemCode =
   | 'accountDeleted'
   | 'serverBehind'
   | 'quotaExceeded'
+  | 'storageFull'
   | 'unavailable';
 
 /** The body of every error. `ids` names the records at fault in a push. */
@@ -86,8 +96,8 @@ export type Problem = { code: ProblemCode; message: string; ids?: string[] };
 
 /** Whether a pushed version replaces the stored one. Only the server asks, so every device gets the same outcome. */
 export function supersedes(pushed: Envelope, stored: Envelope) {
-  if (pushed.writeId === stored.writeId || isVehicleTombstone(stored)) return false;
-  if (isVehicleTombstone(pushed)) return true;
+  if (pushed.writeId === stored.writeId || (!stored.data && isFinalDelete(stored))) return false;
+  if (!pushed.data && isFinalDelete(pushed)) return true;
   // What a device generated, such as its region's currency, never displaces what the account has.
   if (pushed.updatedAt === LOWEST_STAMP) return false;
   const isLater = isLaterWrite(pushed, stored);

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 
 import { withPremiumOffer } from '@/components/actions/tryAction';
-import { ARCHIVE_BYTES } from '@/domain/backup/archive';
 import type { ReportProgress } from '@/domain/files/progress';
 import { FileFault } from '@/domain/import/faults';
 import { LIMITS, megabytes } from '@/domain/records/limits';
@@ -15,7 +14,6 @@ function faultText(error: unknown) {
   const limit = {
     tooLarge: megabytes(LIMITS.importBytes),
     tooManyRows: LIMITS.importRows,
-    archiveTooLarge: megabytes(ARCHIVE_BYTES),
   }[error.code as string];
   return format.t(`fileFault.${error.code}`, { detail: error.detail, limit: format.number(limit ?? 0) });
 }

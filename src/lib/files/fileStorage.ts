@@ -20,7 +20,7 @@ export function fileStorage(profileKey: string) {
     remove: async (name: string) => existing(name)?.delete(),
     async clear() {
       if (folder.exists) folder.delete();
-      emptiedOutgoingFolder();
+      await removeOutgoing();
     },
   };
 }
@@ -31,6 +31,8 @@ export function discardCached(uri: string) {
 }
 
 export const takeCached = (uri: string): Promise<Uint8Array> => new File(uri).bytes().finally(() => discardCached(uri));
+
+export const removeOutgoing = async () => void emptiedOutgoingFolder();
 
 /** Holds the one file that is being shared. */
 export function emptiedOutgoingFolder() {

@@ -22,7 +22,11 @@ export const fileStorage: typeof Phone.fileStorage = (profileKey) => {
     },
     names: async () => (await (await storage()).keys()).map((request) => new URL(request.url).pathname.slice(1)),
     remove: async (name) => void (await (await storage()).delete(`/${name}`)),
-    clear: async () => void (await caches.delete(cacheName)),
+    async clear() {
+      objectUrls.forEach((url) => URL.revokeObjectURL(url));
+      objectUrls.clear();
+      await Promise.all([caches.delete(cacheName), removeOutgoing()]);
+    },
   };
 };
 
@@ -30,3 +34,9 @@ export const discardCached = (uri: string) => URL.revokeObjectURL(uri);
 
 export const takeCached: typeof Phone.takeCached = async (uri) =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+export const OUTGOING_NAME = 'outgoing';
+
+/** A page can't tell when a download has ended, so its copy stays until this is called. Mostly there is none. */
+export const removeOutgoing = async () =>
+  (await navigator.storage.getDirectory()).removeEntry(OUTGOING_NAME).catch(() => undefined);

@@ -46,13 +46,22 @@ export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFil
   };
 }
 
+/** Reads nothing of it yet. */
+export const chooseDocument = async (type: string | string[]) =>
+  (await getDocumentAsync({ type, base64: false })).assets?.[0] ?? null;
+
 /** `checkSize` gets its say before anything is read. */
 export async function pickDocument(
   type: string | string[],
   checkSize: (bytes: number) => void,
 ): Promise<PickedFile | null> {
-  const file = (await getDocumentAsync({ type, base64: false })).assets?.[0];
+  const file = await chooseDocument(type);
   if (!file) return null;
-  checkSize(file.size ?? 0);
+  try {
+    checkSize(file.size ?? 0);
+  } catch (error) {
+    discardCached(file.uri);
+    throw error;
+  }
   return { name: file.name, content: await takeCached(file.uri).catch(refuse('fileUnreadable')) };
 }

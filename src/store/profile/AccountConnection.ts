@@ -29,6 +29,7 @@ export class AccountConnection {
         },
         formPart: async (file) =>
           formPart((await storage.uri(storedFileName(file))) ?? '', storedFileName(file), file.fileType),
+        read: (file) => storage.read(storedFileName(file)),
         write: (file, content) => storage.write(storedFileName(file), content, file.fileType),
       },
     };

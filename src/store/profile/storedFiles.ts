@@ -14,7 +14,8 @@ import { currentProfile, readLog } from './currentProfile';
 
 /** Puts a file on the device, ready to be attached. */
 export async function storeOnDevice({ name, content }: PickedFile, id = newId()): Promise<StoredFile> {
-  const file = { id, fileType: checkedFileType(content), name: name.slice(-LIMITS.nameLength), bytes: content.length };
+  const shortName = name.slice(-LIMITS.nameLength).replace(/^[\udc00-\udfff]/, '');
+  const file = { id, fileType: checkedFileType(content), name: shortName, bytes: content.length };
   currentProfile().newFileIds.add(id);
   await currentProfile().files.write(storedFileName(file), content, file.fileType);
   return file;

@@ -4,9 +4,11 @@ import { Footnote } from '@/components/display/Footnote';
 import { Page } from '@/components/layout/Page';
 import { PageFooter } from '@/components/layout/PageFooter';
 import { ScrollArea } from '@/components/layout/ScrollArea';
+import { chooseDocument } from '@/lib/files/pickFile';
+import { readInParts } from '@/lib/files/readInParts';
 import { useFormat } from '@/store/selectors';
 
-import { pickArchive, restoreFrom, shareArchive } from '../archiveActions';
+import { restoreFrom, shareArchive } from '../archiveActions';
 import { FileTaskStatus } from '../components/FileTaskStatus';
 import { useFileTask } from '../useFileTask';
 
@@ -14,8 +16,9 @@ export function MyDataScreen() {
   const { t } = useFormat();
   const job = useFileTask();
   const restore = async () => {
-    const file = await pickArchive().catch(job.fail);
-    if (file) await job.run((reportProgress) => restoreFrom(file.content, reportProgress));
+    // Phones give zip files many types, so no type is hidden and the content decides.
+    const file = await chooseDocument('*/*').catch(job.fail);
+    if (file) await job.run((reportProgress) => readInParts(file, (source) => restoreFrom(source, reportProgress)));
   };
   return (
     <Page title={t('settings.myData')}>
