@@ -1,8 +1,10 @@
 import { dequal } from 'dequal';
 import { and, between, eq, gt, inArray, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
-import type { Envelope } from '@/domain/records/envelope';
+import { type Envelope, LOWEST_STAMP } from '@/domain/records/envelope';
 import { defaultValueOf, fieldNamesOf } from '@/domain/records/schemas';
+import { withMendedText } from '@/domain/sync/mendedText';
+import type { SyncedEnvelope } from '@/domain/sync/syncProtocol';
 
 import { isAmong } from './bulk';
 import type { Db } from './connection';
@@ -24,7 +26,7 @@ const syncedFields = ({ kind, unseenFields }: VersionRow, row: Row = {}) =>
   ) as Envelope['data'];
 
 export async function envelopesOf(db: Db, queued: VersionRow[]): Promise<SyncedEnvelope[]> {
- const rows = new Map<string, Row>();
+  const rows = new Map<string, Row>();
   for (const kind of new Set(queued.map((version) => version.kind))) {
     const ids = queued.filter((version) => version.kind === kind).map(({ id }) => id);
     for (const row of await rowsById(db, kind, ids)) rows.set(row.id, withMendedText(row));
@@ -39,11 +41,17 @@ export async function envelopesOf(db: Db, queued: VersionRow[]): Promise<SyncedE
 /** A vehicle's tombstone comes last, so that what was moved off it arrives before the server erases the rest. */
 export async function queuedEnvelopes(db: Db, limit: number) {
   const endsVehicle = sql`(${versions.kind} = 'vehicle' and ${versions.deleted})`;
-  const queued = (which: SQL, most: number) => db.select().from(versions).where(and(eq(versions.outbox, 'queued'), which)).limit(most);
+  const queued = (which: SQL, most: number) =>
+    db
+      .select()
+      .from(versions)
+      .where(and(eq(versions.outbox, 'queued'), which))
+      .limit(most);
   const first = await queued(not(endsVehicle), limit);
-  return envelopesOf(db, first.length < limit ? [...first, ...(await queued(endsVehicle, limit - first.length))] : first);
-};
-  });
+  return envelopesOf(
+    db,
+    first.length < limit ? [...first, ...(await queued(endsVehicle, limit - first.length))] : first,
+  );
 }
 
 /** One that was edited since gets another chance. */
@@ -56,17 +64,41 @@ export async function markRefused({ db }: Transaction, refused: Envelope[], outb
   await db.update(versions).set({ outbox }).where(isAmong(versions.id, ids));
 }
 
+/** The server's time, and what had to be added to the device's clock to get it. */
+export type ClockReading = { serverTime: number; offset: number };
+
 /**
- * For when the device's clock turns out to have been reset since the last sync. A write gets the time that the clock,
- * as it now runs, gives it, unless that would be before that sync or in the future.
+ * For when the device's clock was reset between two syncs. A write takes the new offset if it was more likely made
+ * after the reset than before it, as it surely was if the old offset puts it outside that stretch of time.
  */
-export async function restampQueued({ db }: Transaction, clockOffset: number, lastSync: number, serverNow: number) {
-  const updatedAt = sql`${versions.writtenAt} + ${clockOffset}`;
-  await db.update(versions).set({ updatedAt }).where(and(isNotNull(versions.outbox), gt(versions.updatedAt, LOWEST_STAMP), between(updatedAt, lastSync, serverNow)));
+export async function restampQueued({ db }: Transaction, last: ClockReading, now: ClockReading) {
+  const [ifBefore, ifAfter] = [
+    sql`(${versions.writtenAt} + ${last.offset})`,
+    sql`(${versions.writtenAt} + ${now.offset})`,
+  ];
+  const isPossible = (time: SQL) => between(time, last.serverTime, now.serverTime);
+  const isLikelier = sql`(not ${isPossible(ifBefore)} or ${ifAfter} - ${last.serverTime} > ${now.serverTime} - ${ifBefore})`;
+  await db
+    .update(versions)
+    .set({ updatedAt: ifAfter })
+    .where(
+      and(
+        isNotNull(versions.outbox),
+        gt(versions.writtenAt, 0),
+        gt(versions.updatedAt, LOWEST_STAMP),
+        isPossible(ifAfter),
+        isLikelier,
+      ),
+    );
 }
 
-/** Writes made while the clock ran fast would pass their lead on to every edit that follows them. */
-export async function capQueuedStamps({ db }: Transaction, serverNow: number) {
+/** Call with each pull. No later reset of the clock changes these stamps. */
+export async function settleQueuedStamps({ db }: Transaction, serverNow: number) {
+  await db
+    .update(versions)
+    .set({ writtenAt: 0 })
+    .where(and(isNotNull(versions.outbox), gt(versions.writtenAt, 0)));
+  // Writes made while the clock ran fast would pass their lead on to every edit that follows them.
   await db
     .update(versions)
     .set({ updatedAt: serverNow })

@@ -13,7 +13,7 @@ import type { Touched } from './derive';
 import { storeLinkedExpenses } from './derive/linkedExpenses';
 import { versionsById } from './rows';
 import { deletedEntries, deviceState, type OutboxState, recordTables, series, unreadRecords, versions } from './schema';
-import { mustPullFromStart } from './syncState';
+import { mustPullFromStart, syncPosition } from './syncState';
 
 export type LocalEnvelope = SyncedEnvelope & { writtenAt?: number };
 
@@ -41,6 +41,8 @@ async function storeKind<K extends RecordKind>(db: Db, kind: K, envelopes: Envel
   await storeLinkedExpenses(db, kind, envelopes);
 }
 
+const isRecordOf = (vehicleIds: string[]) => and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle'));
+
 /** The server can't erase what it doesn't know to be on these vehicles. */
 async function endUnsentMoves(db: Db, vehicleIds: string[], { writeId }: Envelope) {
   await db
@@ -55,9 +57,7 @@ async function eraseRecordsOf(db: Db, vehicleIds: string[]) {
     if ('vehicleId' in getTableColumns(table)) await db.delete(table).where(isAmong(sql`vehicleId`, vehicleIds));
   }
   await db.delete(deviceState).where(isAmong(sql`substr(id, 1, 36)`, vehicleIds));
-  const theirs = and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle'));
-  if (await db.$count(versions, and(isNotNull(versions.outbox), theirs))) await mustPullFromStart.write(db, true);
-  await db.delete(versions).where(theirs);
+  await db.delete(versions).where(isRecordOf(vehicleIds));
 }
 
 export async function storeEnvelopes(db: Db, incoming: LocalEnvelope[], outbox: OutboxState | null, touched: Touched) {
@@ -96,6 +96,9 @@ export async function storeEnvelopes(db: Db, incoming: LocalEnvelope[], outbox: 
   if (!tombstones[0]) return;
   const vehicleIds = tombstones.map(({ id }) => id);
   if (outbox) await endUnsentMoves(db, vehicleIds, tombstones[0]);
+  const hasAccount = !outbox || (await syncPosition.read(db));
+  if (hasAccount && (await db.$count(versions, and(isNotNull(versions.outbox), isRecordOf(vehicleIds)))))
+    await mustPullFromStart.write(db, true);
   await eraseRecordsOf(db, vehicleIds);
   // A series that has moved on may have left an occurrence behind.
   for (const { id } of await db.select({ id: series.id }).from(series)) touched.series.add(id);

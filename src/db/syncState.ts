@@ -5,7 +5,9 @@ export type SyncPosition = {
   cursor: number;
   checkpoint?: string | null;
   recordFormat?: string | null;
-  serverTime?: number;
+
+  /** On the server's clock. */
+  pulledAt?: number;
 };
 
 /** Null until this log has had an answer from its account. */

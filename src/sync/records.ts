@@ -5,13 +5,14 @@ import { adoptVersions } from '@/db/adoptVersions';
 import { completeReturnedEntries } from '@/db/commands/returnedEntries';
 import { serverClockOffset } from '@/db/deviceState';
 import {
-  capQueuedStamps,
+  type ClockReading,
   markRefused,
   outboxCounts,
   queuedEnvelopes,
   requeueEverything,
   requeueRefused,
   restampQueued,
+  settleQueuedStamps,
 } from '@/db/outbox';
 import { vehicles } from '@/db/schema';
 import { arrivingVehicles, mustPullFromStart, type SyncPosition, syncPosition } from '@/db/syncState';
@@ -43,17 +44,11 @@ const positionOf = async ({ logbook }: RecordLink): Promise<SyncPosition> =>
   (await logbook.read(syncPosition.read)) ?? { cursor: 0 };
 
 /** `doubt` is how far off the new offset may be, as the answer took that long. */
-async function followServerClock(
-  tx: Transaction,
-  from: SyncPosition,
-  serverTime: number,
-  offset: number,
-  doubt: number,
-) {
-  const change = Math.abs(offset - ((await serverClockOffset.read(tx.db)) ?? 0));
-  if (change > doubt + CLOCK_DRIFT_MS && from.serverTime !== undefined)
-    await restampQueued(tx, offset, from.serverTime, serverTime);
-  await serverClockOffset.write(tx.db, offset);
+async function followServerClock(tx: Transaction, { pulledAt }: SyncPosition, now: ClockReading, doubt: number) {
+  const offset = (await serverClockOffset.read(tx.db)) ?? 0;
+  if (pulledAt !== undefined && Math.abs(now.offset - offset) > doubt + CLOCK_DRIFT_MS)
+    await restampQueued(tx, { serverTime: pulledAt, offset }, now);
+  await serverClockOffset.write(tx.db, now.offset);
 }
 
 /** The answer and the position that it leads to are stored together, so a crash repeats a request and skips nothing. */
@@ -67,10 +62,11 @@ async function sendAndAdopt(
   const body = await link.request({ ...request, timeout: PAGE_TIMEOUT_MS });
   const arrivedAt = link.now();
   const answer = syncAnswerSchema.parse(body);
+  const isPull = judged.length === 0;
   const { checkpoint, recordFormat, serverTime } = answer;
   const deletedVehicles = await link.logbook.write(async (tx) => {
-    await followServerClock(tx, from, serverTime, serverTime - arrivedAt, arrivedAt - sentAt);
-    if (judged.length === 0) await capQueuedStamps(tx, serverTime);
+    await followServerClock(tx, from, { serverTime, offset: serverTime - arrivedAt }, arrivedAt - sentAt);
+    if (isPull) await settleQueuedStamps(tx, serverTime);
     const names = await setAsideUnsent(tx, answer.records);
     await adoptVersions(tx, answer.records, judged);
     if (answer.cursor >= answer.latest) await completeReturnedEntries(tx);
@@ -78,7 +74,12 @@ async function sendAndAdopt(
 
     // A push that followed straight on from the cursor need not be pulled back.
     const cursor = answer.since === from.cursor ? answer.cursor : from.cursor;
-    await syncPosition.write(tx.db, { cursor, checkpoint, recordFormat, serverTime });
+    await syncPosition.write(tx.db, {
+      cursor,
+      checkpoint,
+      recordFormat,
+      pulledAt: isPull ? serverTime : from.pulledAt,
+    });
     return names;
   }, 'sync');
   if (deletedVehicles.length > 0) link.onVehiclesDeleted?.(deletedVehicles);
@@ -94,7 +95,7 @@ async function beginPull({ db }: Transaction): Promise<SyncPosition> {
       db,
       (await db.select({ id: vehicles.id }).from(vehicles)).map(({ id }) => id),
     );
-  const start = { ...(stored ?? { serverTime: 0 }), cursor: 0 };
+  const start = { ...(stored ?? { pulledAt: 0 }), cursor: 0 };
   if (stored) await syncPosition.write(db, start);
   await mustPullFromStart.write(db, null);
   return start;

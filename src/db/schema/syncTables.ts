@@ -31,7 +31,7 @@ export const versions = sqliteTable('versions', {
   unseenFields: optionalJson<string[]>(),
   /** Whether it was deleted along with the record that it belongs to. */
   withParent: flag(),
-  /** For an unsent write that was made here: its time on this device's own clock. */
+  /** For an unsent write that was made here: its time on this device's own clock, or 0 once a pull has followed. */
   writtenAt: integer(),
   /** Whether an unsent write took it to another vehicle. A trigger sets it. */
   moved: flag(),

@@ -3,7 +3,7 @@ ALTER TABLE versions ADD unseenFields TEXT;
 ALTER TABLE versions ADD withParent INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE versions ADD writtenAt INTEGER;
 ALTER TABLE versions ADD moved INTEGER NOT NULL DEFAULT 0;
-UPDATE versions SET writtenAt = updatedAt WHERE outbox IS NOT NULL AND updatedAt > 0;
+UPDATE versions SET writtenAt = 0 WHERE outbox IS NOT NULL AND updatedAt > 0;
 CREATE TRIGGER recordMoved AFTER UPDATE OF vehicleId ON versions
 WHEN new.outbox IS NOT NULL AND new.vehicleId <> old.vehicleId BEGIN
   UPDATE versions SET moved = 1 WHERE id = new.id;
