@@ -119,6 +119,7 @@ function checkIos(scheme) {
     info.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes(scheme)),
     `iOS lacks ${scheme}:`,
   );
+  assert.equal(info.RCTAsyncStorageExcludeFromBackup, false);
   assertSameSet(
     Object.keys(info).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
     Object.keys(IOS_PERMISSIONS),
@@ -137,6 +138,23 @@ function checkAndroidResources() {
     assert.ok(defined.includes(name), `Android lacks the resource ${name}`);
 }
 
+/** The log is copied, and shared preferences, which hold the tokens, are not. */
+async function checkAndroidBackup({ $: application }) {
+  const rulesAt = (attribute, folder = 'xml') =>
+    XML.parseXMLAsync(text(`android/app/src/main/res/${folder}/${basename(application[attribute])}.xml`));
+  const included = ({ include }) => include.map(({ $ }) => `${$.domain}/${$.path}`);
+  const log = ['file/SQLite', 'database/.'];
+  assert.equal(application['android:allowBackup'], 'true');
+  const rules = (await rulesAt('android:dataExtractionRules'))['data-extraction-rules'];
+  assertSameSet(included(rules['cloud-backup'][0]), log);
+  assertSameSet(included(rules['device-transfer'][0]), [...log, 'file/files']);
+  assertSameSet(included((await rulesAt('android:fullBackupContent'))['full-backup-content']), log);
+  assertSameSet(included((await rulesAt('android:fullBackupContent', 'xml-v28'))['full-backup-content']), [
+    ...log,
+    'file/files',
+  ]);
+}
+
 async function checkAndroid(scheme) {
   const manifest = await manifestAt(join(copy, 'android/app/src/main/AndroidManifest.xml'));
   const [application] = manifest.application;
@@ -147,6 +165,7 @@ async function checkAndroid(scheme) {
     assert.match(allText(`${MODULE}/java`).join('\n'), new RegExp(`class ${className} : CardWidget\\("${kind}"\\)`));
   }
   checkAndroidResources();
+  await checkAndroidBackup(application);
 
   const links = application.activity
     .flatMap((activity) => activity['intent-filter'] ?? [])
@@ -179,7 +198,9 @@ try {
   const [, scheme] = text('src/domain/widgets/widgets.ts').match(/APP_LINK = '(\w+):/);
   checkIos(scheme);
   await checkAndroid(scheme);
-  console.log('The native projects have their widgets, app group, links and modules, and no unused permission.');
+  console.log(
+    'The native projects have their widgets, app group, links, modules and backup rules, and no unused permission.',
+  );
 } finally {
   rmSync(copy, { recursive: true });
 }
