@@ -22,7 +22,7 @@ async function withAlerts(reminders) {
     cancel: async (id) => scheduled.delete(id),
   };
   /** As at a launch of the app. */
-  async function launch({ day = dayOf(log.clock.now), language = 'en', hour = 9 } = {}) {
+  async function launch({ day = dayOf(log.clock.now), language = 'en', hour = 9, withRepeats = false } = {}) {
     log.clock.now = atHour(day).getTime();
     for (const [id, { date }] of scheduled) if (date <= log.clock.now) scheduled.delete(id);
     await loadCatalogue(language);
@@ -33,7 +33,8 @@ async function withAlerts(reminders) {
       today: day,
     });
     await alertSender(log.log, notifier, [reminderAlerts, paymentAlerts])({ format, hour, now: log.clock.now });
-    return [...scheduled.values()].map(({ date }) => `${dayOf(date)} ${date.getHours()}h`).sort();
+    const listed = [...scheduled].filter(([id]) => withRepeats || !/dueDay:.*:/.test(id));
+    return listed.map(([, { date }]) => `${dayOf(date)} ${date.getHours()}h`).sort();
   }
   const drive = (odometer, date = '2025-11-28') =>
     log.store({ reading: [aReading(log.car, { date, odometer: km(odometer) })] });
@@ -53,6 +54,22 @@ test('an alert whose time has passed is sent at once, and only once', async () =
   await log.launch();
   await log.launch();
   expect(log.shown).toEqual(['Due 1 Nov 2025']);
+});
+
+test('an overdue alert is repeated weekly, since a phone that was off drops it', async () => {
+  const log = await withAlerts([{ dueDate: '2025-12-01', leadDays: 0 }]);
+  const days = async (day) => (await log.launch({ day, withRepeats: true })).map((text) => text.slice(5, 10));
+  expect(await days('2025-11-28')).toEqual(['12-01', '12-08', '12-15', '12-22', '12-29']);
+  expect(await days('2025-12-23')).toEqual(['12-29', '01-05', '01-12']);
+  expect(log.shown).toEqual([]);
+  expect(await days('2026-03-04')).toEqual(['03-09', '03-16', '03-23']);
+  expect(log.shown).toEqual(['Due 1 Dec 2025']);
+});
+
+test('an alert that moves into the past is sent at once, and not again at its old time', async () => {
+  const log = await withAlerts([{ dueDate: '2025-11-28', leadDays: 0 }]);
+  expect(await log.launch({ hour: 18 })).toEqual(['2025-11-28 18h']);
+  expect([await log.launch({ hour: 9 }), log.shown.length]).toEqual([[], 1]);
 });
 
 test('a distance alert fires once for each state', async () => {

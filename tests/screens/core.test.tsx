@@ -81,7 +81,7 @@ test('acceptance check 5: Mark done', async () => {
   expect(await count(jobs)).toBe(1);
   const due = plusMonths(today, 24);
   expect([...tray.scheduled.values()].map(({ date }) => date.getTime())).toEqual(
-    [plusDays(due, -14), due].map((day) => atHour(day, 9).getTime()),
+    [-14, 0, 7, 14, 21, 28].map((days) => atHour(plusDays(due, days), 9).getTime()),
   );
 });
 

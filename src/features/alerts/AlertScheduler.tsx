@@ -24,19 +24,20 @@ function oneRunAtATime(sources: AlertSource[]) {
   };
 }
 
-/** Schedules afresh at launch, after every change, and when the language or the alert hour changes. */
+/** Schedules afresh at launch, after every change, and when the language, the alert hour or the time zone changes. */
 export function AlertScheduler({ sources }: { sources: AlertSource[] }) {
   const format = useFormat();
   const revision = useStored((state) => state.runtime.revision);
   const hour = useStored((state) => state.settings.alertHour);
   const granted = useStored((state) => state.runtime.notifications === 'granted');
+  const zone = useStored((state) => new Date(state.runtime.now).getTimezoneOffset());
   const [send] = useState(() => oneRunAtATime(sources));
 
   useEffect(() => {
     if (!granted) return;
     const timer = setTimeout(() => send({ format, hour }), SETTLING_MS);
     return () => clearTimeout(timer);
-  }, [send, granted, format, hour, revision]);
+  }, [send, granted, format, hour, revision, zone]);
 
   useEffect(() => {
     void checkPermission();

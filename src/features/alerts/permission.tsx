@@ -3,18 +3,14 @@ import { NoticeBox } from '@/components/display/NoticeBox';
 import { notifier } from '@/lib/notifications/notifier';
 import { appStore, useStored } from '@/store/appStore';
 import { runtimeChanged } from '@/store/runtime/runtimeSlice';
-import { currentFormat, useFormat } from '@/store/selectors';
+import { useFormat } from '@/store/selectors';
 
 export const checkPermission = async () =>
   void appStore.dispatch(runtimeChanged({ notifications: await notifier.permission() }));
 
 /** Asked when there is first something to be reminded of, so that the question makes sense. */
 export function askToNotify() {
-  void tryAction(async () =>
-    appStore.dispatch(
-      runtimeChanged({ notifications: await notifier.askPermission(currentFormat().t('tab.reminders')) }),
-    ),
-  );
+  void tryAction(async () => appStore.dispatch(runtimeChanged({ notifications: await notifier.askPermission() })));
 }
 
 export function PermissionNotice() {

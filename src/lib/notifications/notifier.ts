@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
+import { translator } from '@/i18n/translator';
+
 import type { Notifier, NotifierPermission } from './notifierContract';
 
 const channelId = 'reminders';
@@ -21,8 +23,22 @@ const permissionOf = ({ granted, canAskAgain }: Notifications.NotificationPermis
 // A date that passes on its way to the system is rejected or dropped.
 const SCHEDULING_MS = 2000;
 
+let channelName: string | undefined;
+
+/** Before Android 13, and on a restored phone, alerts are allowed without the app ever having asked. */
+async function ensureChannel() {
+  const name = translator.t('tab.reminders');
+  if (name !== channelName)
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  channelName = name;
+}
+
 export const notifier: Notifier = {
   async schedule(identifier, date, title, body, path) {
+    await ensureChannel();
     const isAhead = date.getTime() > Date.now() + SCHEDULING_MS;
     await Notifications.scheduleNotificationAsync({
       identifier,
@@ -36,11 +52,8 @@ export const notifier: Notifier = {
     await Notifications.dismissAllNotificationsAsync();
   },
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
-  async askPermission(name) {
-    await Notifications.setNotificationChannelAsync(channelId, {
-      name,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+  async askPermission() {
+    await ensureChannel();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
   onTap(listener) {

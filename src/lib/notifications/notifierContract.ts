@@ -6,8 +6,7 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   permission(): Promise<NotifierPermission>;
-  /** Android lists the app's notifications under `channelName`. */
-  askPermission(channelName: string): Promise<NotifierPermission>;
+  askPermission(): Promise<NotifierPermission>;
   /** Also reports the tap that started the app. */
   onTap(listener: (path: string) => void): () => void;
   /** Null where the app can't open the place where permission is given. */
