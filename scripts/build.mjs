@@ -34,6 +34,18 @@ function precompress(folder) {
   }
 }
 
+/** Runs in the worker. The server is asked first, so that a reload brings a new version. */
+async function newestPage({ request }) {
+  const patienceMs = 2000;
+  const fresh = fetch(request);
+  const answer = await Promise.race([
+    fresh.catch(() => null),
+    new Promise((resolve) => setTimeout(resolve, patienceMs)),
+  ]);
+  if (answer && answer.status < 500) return answer;
+  return (await globalThis.caches.match('/index.html', { ignoreSearch: true })) ?? fresh;
+}
+
 /** Lets the web build open with no connection, as the phone app does. */
 async function addOfflineWorker(folder) {
   const { generateSW } = await import('workbox-build');
@@ -43,8 +55,14 @@ async function addOfflineWorker(folder) {
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 8_000_000,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/health/],
+    directoryIndex: null,
+    runtimeCaching: [
+      {
+        urlPattern: ({ request, url }) => request.mode === 'navigate' && url.pathname !== '/health',
+        handler: newestPage,
+      },
+    ],
+    skipWaiting: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
     swDest: join(folder, 'offline.js'),

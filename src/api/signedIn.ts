@@ -13,6 +13,11 @@ export type SignedInRequest = (request: AxiosRequestConfig) => Promise<unknown>;
 
 const isUnauthorized = (error: unknown) => error instanceof RequestFailure && error.status === 401;
 
+export const withToken = (request: AxiosRequestConfig, accessToken: string) => ({
+  ...request,
+  headers: { ...request.headers, Authorization: `Bearer ${accessToken}` },
+});
+
 /** Sends requests as one user. All that meet a 401 wait for the same refresh, and are repeated once. */
 export function signedInRequests(http: AxiosInstance, vault: TokenStorage, signal?: AbortSignal): SignedInRequest {
   let renewal: Promise<TokenPair> | null = null;
@@ -39,12 +44,7 @@ export function signedInRequests(http: AxiosInstance, vault: TokenStorage, signa
   }
 
   return async (request) => {
-    const sendWith = ({ accessToken }: TokenPair) =>
-      sendRequest(http, {
-        ...request,
-        signal,
-        headers: { ...request.headers, Authorization: `Bearer ${accessToken}` },
-      });
+    const sendWith = ({ accessToken }: TokenPair) => sendRequest(http, withToken({ ...request, signal }, accessToken));
     const tokens = await storedTokens();
     try {
       return await sendWith(tokens);

@@ -58,7 +58,7 @@ export class Logbook {
         return answer;
       });
       const tags = this.tags('written');
-      if (tx.erasedVehicle) await this.overwriteDeleted();
+      if (tx.hasErased) await this.overwriteDeleted();
       if (tags.length > 0 || tx.hasStored) for (const listener of this.listeners) listener({ origin, tags });
       return result;
     });

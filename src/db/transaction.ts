@@ -47,7 +47,8 @@ export class Transaction {
   /** These take records even if they start out archived. */
   readonly addedVehicles = new Set<string>();
   hasStored = false;
-  erasedVehicle = false;
+  /** Whether something was deleted for good, so that its traces must be overwritten. */
+  hasErased = false;
   /** Lets a command see records as they were. */
   beforeWrite?: (kind: RecordKind, ids: string[]) => Promise<void>;
 
@@ -106,7 +107,12 @@ export class Transaction {
         envelopes.map(({ id }) => id),
       );
     this.hasStored ||= envelopes.length > 0;
-    this.erasedVehicle ||= envelopes.some(isVehicleTombstone);
+    this.hasErased ||= envelopes.some(isVehicleTombstone);
+    const erasedRenters = envelopes
+      .filter(({ data }) => data && 'erasedOn' in data && data.erasedOn)
+      .map(({ id }) => id);
+    if (erasedRenters.length > 0)
+      this.hasErased ||= (await rowsById(this.db, 'contract', erasedRenters)).some(({ erasedOn }) => !erasedOn);
     await storeEnvelopes(this.db, envelopes, outbox, this.touched);
   }
 

@@ -25,7 +25,7 @@ import { syncAnswerSchema } from '@/domain/sync/syncProtocol';
 import { setAsideUnsent, settleStranded } from './deletedVehicles';
 import type { FileLink } from './files';
 
-const PAGE_TIMEOUT_MS = 90_000;
+export const PAGE_TIMEOUT_MS = 90_000;
 // A character takes up to three bytes, and the request has a little around its records.
 const PUSH_CHARACTERS = LIMITS.pushBytes / 3 - 1024;
 

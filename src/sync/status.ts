@@ -1,3 +1,5 @@
+import type { LoginDetails } from '@/domain/account/credentials';
+
 export type SyncStatus = {
   running: boolean;
   /** From 0 to 1, during a sync of several pages. */
@@ -17,6 +19,8 @@ export type SyncStatus = {
   deletedVehicles: string[];
   /** Unsent entries that went with such a vehicle. */
   lostEntries: number;
+  /** Null until the server has said. */
+  login: LoginDetails | null;
 };
 
 export const NOT_SYNCED: SyncStatus = {
@@ -32,4 +36,5 @@ export const NOT_SYNCED: SyncStatus = {
   needsNewerApp: false,
   deletedVehicles: [],
   lostEntries: 0,
+  login: null,
 };

@@ -10,7 +10,6 @@ import { readLog } from '@/store/profile/currentProfile';
 import { aContract, aVehicle, premium } from '../support/records';
 import { fillIn, openWith, press, see, settle } from './support/app';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///printed.pdf' })) }));
 jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() }));
 
 const car = aVehicle();

@@ -50,6 +50,8 @@ export const loginDetailsSchema = z.object({
 });
 export type LoginDetails = z.infer<typeof loginDetailsSchema>;
 
+export const awaitsConfirmation = ({ email, confirmed, sendsMail }: LoginDetails) => !!email && sendsMail && !confirmed;
+
 export const tokenPairSchema = z.object({ accessToken: token, refreshToken: token });
 export const signInAnswerSchema = z.extend(tokenPairSchema, {
   user: z.object({ id: z.string(), email: z.nullable(z.string()) }),

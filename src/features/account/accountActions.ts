@@ -1,8 +1,16 @@
 import { RequestFailure } from '@/api/client';
 import { SessionOver } from '@/api/signedIn';
-import { askYesNo } from '@/components/overlay/askYesNo';
+import { askEitherOr, askYesNo } from '@/components/overlay/askYesNo';
 import { showToastMessage } from '@/components/overlay/toast';
-import { type AuthRequest, forgotAnswerSchema, signInAnswerSchema } from '@/domain/account/credentials';
+import type { Joining } from '@/db/commands/joinAccount';
+import {
+  type AccountAction,
+  type AccountRequest,
+  type AuthRequest,
+  forgotAnswerSchema,
+  type SignInAnswer,
+  signInAnswerSchema,
+} from '@/domain/account/credentials';
 import { isOneOf } from '@/domain/records/vocabulary';
 import { ExplainedError } from '@/i18n/failureText';
 import type { PlatformAccount } from '@/lib/account/platformAccount';
@@ -11,6 +19,7 @@ import {
   deleteAccount,
   dropSession,
   enterAccount,
+  sendAccountRequest,
   sendAuthRequest,
   signOut,
 } from '@/store/account/accountSync';
@@ -18,10 +27,13 @@ import { loadAccount } from '@/store/account/savedAccount';
 import { appStore } from '@/store/appStore';
 import { currentFormat } from '@/store/selectors';
 
+import { askToJoin } from './askToJoin';
+
 const EXPLAINED = [
   'emailTaken',
   'wrongCredentials',
   'wrongCode',
+  'wrongPassword',
   'tooManyAttempts',
   'identityRefused',
   'providerOff',
@@ -43,24 +55,45 @@ async function askToLeave(question: { title: string; yes: string; text: string }
   return askYesNo({ ...question, text, destructive: true });
 }
 
+/** What becomes of the records on this device. Null if the user backs out. */
+async function askAboutRecords(answer: SignInAnswer): Promise<{ joining?: Joining } | null> {
+  const { t } = currentFormat();
+  // Another tab may have signed in since this one loaded.
+  await loadAccount();
+  const {
+    account: { holder },
+    runtime,
+  } = appStore.getState();
+  if (holder?.id === answer.user.id || (!holder && runtime.logStatus !== 'open')) return {};
+
+  // Under the same address it is the same person, whose account the server has lost.
+  const offer = {
+    title: t('account.keep.title'),
+    text: t('account.keep.text'),
+    yes: t('account.keep.yes'),
+    no: t('account.switch.yes'),
+  };
+  const keeps = !holder || (holder.email === answer.user.email && (await askEitherOr(offer)));
+  if (keeps === null) return null;
+  if (keeps) return askToJoin(answer, !!holder).then((joining) => joining && { joining }, explain);
+  const text = t('account.switch.text', { name: holder?.email ?? t('account.unnamed') });
+  return (await askToLeave({ title: t('account.switch.title'), yes: t('account.switch.yes'), text })) ? {} : null;
+}
+
 export async function signInBy<Action extends 'login' | 'register' | 'reset' | 'platform'>(
   action: Action,
   request: AuthRequest<Action>,
 ) {
   const { t } = currentFormat();
-  const signInAnswer = signInAnswerSchema.parse(await sendAuthRequest(action, request).catch(explain));
-  // Another tab may have signed in since this one loaded.
-  await loadAccount();
-  const { holder } = appStore.getState().account;
-  if (holder && holder.id !== signInAnswer.user.id) {
-    const text = t('account.switch.text', { name: holder.email ?? t('account.unnamed') });
-    if (!(await askToLeave({ title: t('account.switch.title'), yes: t('account.switch.yes'), text }))) {
-      dropSession(signInAnswer.refreshToken);
-      throw new ExplainedError(t('account.switch.kept'));
-    }
-  }
-  await enterAccount(signInAnswer);
+  const answer = signInAnswerSchema.parse(await sendAuthRequest(action, request).catch(explain));
+  const agreed = await askAboutRecords(answer);
+  if (agreed) return enterAccount(answer, agreed.joining);
+  dropSession(answer.refreshToken);
+  throw new ExplainedError(t('account.switch.kept'));
 }
+
+export const changeLogin = <Action extends AccountAction>(action: Action, request: AccountRequest<Action>) =>
+  sendAccountRequest(action, request).catch(explain);
 
 /** Answers whether the user went through with it. */
 export async function signInWithPlatform({ provider, prove }: PlatformAccount) {

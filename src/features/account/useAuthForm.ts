@@ -17,7 +17,7 @@ function faultText({ code, path: [name] = [], input: typed }: z.core.$ZodRawIssu
 }
 
 /** A form that is checked by the schema of the request that it sends. */
-export function useAuthForm<Values extends Record<string, string>>(
+export function useAuthForm<Values extends Record<string, string | undefined>>(
   schema: z.ZodMiniType<Values, Values>,
   defaults: NoInfer<Values>,
   send: (request: Values) => Promise<void>,

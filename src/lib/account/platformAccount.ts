@@ -1,3 +1,4 @@
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { AuthRequest } from '@/domain/account/credentials';
@@ -12,11 +13,13 @@ export type PlatformAccount = {
 
 async function proveToApple(): Promise<Proof | null> {
   const { AppleAuthenticationScope, signInAsync } = await import('expo-apple-authentication');
+  const nonce = randomUUID();
   try {
     const { identityToken, authorizationCode } = await signInAsync({
       requestedScopes: [AppleAuthenticationScope.EMAIL],
+      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
-    return { identityToken: identityToken ?? '', authorizationCode: authorizationCode ?? undefined };
+    return { identityToken: identityToken ?? '', authorizationCode: authorizationCode ?? undefined, nonce };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
     throw error;

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
+import { databaseFiles } from './databaseFiles';
 import { lockStorage } from './storageLock';
 
 const fileName = (profileKey: string) => `log-${profileKey}.db`;
@@ -11,9 +12,30 @@ const JOURNAL = Platform.select({
   default: 'PRAGMA journal_mode = WAL',
 });
 
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** In a browser SQLite starts with the first call, and a second one fails until it has. */
+function inTurn<T>(call: () => Promise<T>) {
+  const turn = lastTurn.then(lockStorage).then(call);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
+/** Deleting a database leaves its journal, and a browser has room for only six files. */
+async function deleteStrayJournals() {
+  const names = (await databaseFiles()).map(({ name }) => name);
+  for (const name of names)
+    if (!names.includes(name.replace(/-(journal|wal|shm)$/, ''))) await deleteDatabaseAsync(name);
+}
+
+/** The keys of the logs on this device, the largest first. */
+export const storedProfileKeys = async () =>
+  (await databaseFiles()).sort((a, b) => b.size - a.size).flatMap(({ name }) => /^log-(.+)\.db$/.exec(name)?.[1] ?? []);
+
 export async function openSqlite(profileKey: string) {
-  await lockStorage();
-  const database = await openDatabaseAsync(fileName(profileKey), { useNewConnection: true });
+  const database = await inTurn(() =>
+    deleteStrayJournals().then(() => openDatabaseAsync(fileName(profileKey), { useNewConnection: true })),
+  );
   await database.execAsync(
     `${JOURNAL}; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`,
   );
@@ -43,4 +65,10 @@ export async function openSqlite(profileKey: string) {
   };
 }
 
-export const deleteSqlite = (profileKey: string) => deleteDatabaseAsync(fileName(profileKey));
+export const deleteSqlite = (profileKey: string) =>
+  inTurn(async () => {
+    // A phone objects to deleting a file that isn't there.
+    const names = Platform.OS === 'web' ? null : (await databaseFiles()).map(({ name }) => name);
+    for (const name of ['', '-journal', '-wal', '-shm'].map((ending) => fileName(profileKey) + ending))
+      if (!names || names.includes(name)) await deleteDatabaseAsync(name);
+  });

@@ -1,14 +1,28 @@
+import type { AxiosRequestConfig } from 'axios';
+
 import { problemCodeOf, sendRequest } from '@/api/client';
 import { http } from '@/api/http';
 import { SessionOver } from '@/api/signedIn';
-import type { AuthAction, AuthRequest, SignInAnswer } from '@/domain/account/credentials';
+import { joinAccount, type Joining } from '@/db/commands/joinAccount';
+import {
+  type AccountAction,
+  type AccountRequest,
+  type AuthAction,
+  type AuthRequest,
+  awaitsConfirmation,
+  loginDetailsSchema,
+  type SignInAnswer,
+} from '@/domain/account/credentials';
+import { lostEntries } from '@/sync/deletedVehicles';
 import { backlogOf, type SyncEndReason } from '@/sync/engine';
 import { NOT_SYNCED } from '@/sync/status';
 
 import { appStore } from '../appStore';
-import { currentProfile } from '../profile/currentProfile';
+import { currentProfile, writeLog } from '../profile/currentProfile';
 import type { Profile } from '../profile/Profile';
 import { eraseProfile, startProfile } from '../profile/profileLifecycle';
+import { sweepFiles } from '../profile/storedFiles';
+import { noteHolder } from '../profile/storedProfiles';
 import { changeAccount } from './savedAccount';
 import { syncChanged } from './syncSlice';
 
@@ -36,16 +50,57 @@ async function withSyncStopped(change: () => Promise<void>) {
 
 const markSignedOut = () => changeAccount({ signedIn: false });
 
+const inUsersLanguage = () => ({ 'Accept-Language': appStore.getState().settings.language });
+
+async function requestLoginDetails(request: AxiosRequestConfig) {
+  const { holder } = account();
+  const login = loginDetailsSchema.parse(await (await currentProfile().connect()).link.request(request));
+  if (leaving || !holder || holder.id !== account().holder?.id) return login;
+  appStore.dispatch(syncChanged({ login }));
+  if (login.email && login.email !== holder.email) await changeAccount({ holder: { ...holder, email: login.email } });
+  return login;
+}
+
+export const sendAccountRequest = <Action extends AccountAction>(action: Action, data: AccountRequest<Action>) =>
+  requestLoginDetails({ method: 'POST', url: `/account/${action}`, data, headers: inUsersLanguage() });
+
 /** Starts the signed-in user's sync, unless it is running. */
 export async function keepSyncing(onEnded: (reason: SyncEndReason) => void) {
   if (!account().signedIn || leaving) return;
+  const status = () => appStore.getState().sync;
   (await currentProfile().connect()).startSync({
-    onStatus: (change) => appStore.dispatch(syncChanged(change)),
+    onStatus(change) {
+      appStore.dispatch(syncChanged(change));
+      const { login } = status();
+      // An older server has no such route, and the next sync asks again.
+      if (change.syncedAt && (!login || awaitsConfirmation(login)))
+        requestLoginDetails({ url: '/account' }).catch(() => undefined);
+    },
+    onVehiclesDeleted(names) {
+      appStore.dispatch(syncChanged({ deletedVehicles: [...status().deletedVehicles, ...names] }));
+      sweepFiles().catch(() => undefined);
+    },
     onEnded(reason) {
       if (!leaving)
         void withSyncStopped(reason === 'accountDeleted' ? eraseProfile : markSignedOut).then(() => onEnded(reason));
     },
   });
+}
+
+/** For a device whose session has ended: the server still tells its old token of a deletion. */
+export async function eraseIfAccountDeleted(onEnded: (reason: SyncEndReason) => void) {
+  const profile = currentProfile();
+  const tokens = await profile.tokens.read();
+  const outcome =
+    tokens && (await sendAuthRequest('refresh', { refreshToken: tokens.refreshToken }).catch(problemCodeOf));
+  if (outcome !== 'accountDeleted' || leaving || account().signedIn || account().profileKey !== profile.key) return;
+  await withSyncStopped(eraseProfile);
+  onEnded('accountDeleted');
+}
+
+export async function dismissDeletedVehicles() {
+  await writeLog((tx) => lostEntries.write(tx.db, null), 'sync');
+  appStore.dispatch(syncChanged({ deletedVehicles: [], lostEntries: 0 }));
 }
 
 export const syncAndRetry = async () => (await currentProfile().connect()).retryFailed();
@@ -57,7 +112,7 @@ export const sendAuthRequest = <Action extends AuthAction>(action: Action, data:
     method: 'POST',
     url: `/auth/${action}`,
     data,
-    headers: { 'Accept-Language': appStore.getState().settings.language },
+    headers: inUsersLanguage(),
   });
 
 /** Nobody waits for this: offline, the session is left to expire, and its tokens are gone from the device. */
@@ -72,13 +127,15 @@ export const signOut = () =>
     await eraseProfile();
   });
 
-/** What was on this device only becomes the account's. Another user's data is erased first: ask before calling. */
-export async function enterAccount({ user, ...tokens }: SignInAnswer) {
+/** With `joining`, the log on this device becomes the account's. Without it another user's is erased: ask first. */
+export async function enterAccount({ user, ...tokens }: SignInAnswer, joining?: Joining) {
   const { holder } = account();
-  if (holder && holder.id !== user.id) await signOut();
+  if (joining) await withSyncStopped(() => writeLog((tx) => joinAccount(tx, joining), 'sync'));
+  else if (holder && holder.id !== user.id) await signOut();
   if (!account().profileKey) await startProfile();
   await currentProfile().tokens.write(tokens);
   await changeAccount({ holder: user, signedIn: true });
+  await noteHolder(await currentProfile().logbook);
 }
 
 /** The server's copy goes first, so a failure leaves everything as it was. */

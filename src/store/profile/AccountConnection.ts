@@ -36,7 +36,7 @@ export class AccountConnection {
   }
 
   /** Does nothing if it is running. */
-  startSync(listeners: Pick<Parameters<typeof startSync>[0], 'onStatus' | 'onEnded'>) {
+  startSync(listeners: Pick<Parameters<typeof startSync>[0], 'onStatus' | 'onEnded' | 'onVehiclesDeleted'>) {
     if (this.sync || this.abort.signal.aborted) return;
     const { syncNow } = (this.sync = startSync({ ...this.link, ...listeners, now: () => Date.now() }));
     this.watchers = [

@@ -2,7 +2,7 @@ import { Logbook } from '@/db/logbook';
 import { tokenStorage } from '@/lib/account/tokenStorage';
 import { fileStorage } from '@/lib/files/fileStorage';
 import { newId } from '@/lib/runtime/newId';
-import { deleteSqlite, openSqlite } from '@/lib/sqlite/sqlite';
+import { openSqlite } from '@/lib/sqlite/sqlite';
 
 import type { AccountConnection } from './AccountConnection';
 
@@ -41,12 +41,6 @@ export class Profile {
 
   async dispose() {
     await this.disconnect();
-    await (await this.logbook).close();
-  }
-
-  /** Also removes its records, files and tokens from the device. */
-  async erase() {
-    await this.dispose();
-    await Promise.all([deleteSqlite(this.key), this.files.clear(), this.tokens.clear()]);
+    await (await this.logbook.catch(() => null))?.close();
   }
 }

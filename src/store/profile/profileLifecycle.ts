@@ -11,9 +11,11 @@ import { changeAccount, loadAccount } from '../account/savedAccount';
 import { appStore } from '../appStore';
 import { queryCache } from '../queries/queryCache';
 import { logChanged, runtimeChanged } from '../runtime/runtimeSlice';
-import { changeSettings, loadSettings } from '../settings/savedSettings';
+import { loadSettings } from '../settings/savedSettings';
 import { currentProfile, setCurrentProfile } from './currentProfile';
+import { forgetRecordSettings } from './forgetRecordSettings';
 import { Profile } from './Profile';
+import { eraseStoredProfile, markForErasure, noteHolder, settleStoredProfiles } from './storedProfiles';
 
 const KINDS_IN_STORE: RecordKind[] = ['vehicle', 'entitlement', 'currency'];
 
@@ -32,7 +34,7 @@ async function showInStore(logbook: Logbook) {
     appStore.dispatch(queryCache.util.invalidateTags(tags));
     appStore.dispatch(logChanged());
   });
-  await refreshPlanStatus(logbook);
+  await Promise.all([refreshPlanStatus(logbook), noteHolder(logbook)]);
 }
 
 export async function openProfile(profileKey: string) {
@@ -49,6 +51,7 @@ export async function openProfile(profileKey: string) {
 
 export async function startApp() {
   await loadAccount();
+  await settleStoredProfiles();
   const { profileKey } = appStore.getState().account;
   if (profileKey) void openProfile(profileKey);
   await loadSettings();
@@ -70,10 +73,15 @@ export async function eraseProfile() {
   const { profileKey } = appStore.getState().account;
   if (!profileKey) return;
   const profile = currentProfile();
+  await markForErasure(profileKey);
   await changeAccount(NO_ACCOUNT);
   // Before the slow part, during which the user may already start another profile.
   setCurrentProfile(null);
   appStore.dispatch(queryCache.util.resetApiState());
   appStore.dispatch(runtimeChanged({ logStatus: 'opening', currency: null, entitlement: null, vehiclesInUse: 0 }));
-  await Promise.all([profile.erase(), notifier.cancelAll(), changeSettings({ activeVehicleId: null })]);
+  await Promise.all([
+    profile.dispose().then(() => eraseStoredProfile(profileKey)),
+    notifier.cancelAll(),
+    forgetRecordSettings(),
+  ]);
 }

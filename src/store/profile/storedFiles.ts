@@ -5,7 +5,7 @@ import { checkedFileType, storedFileName } from '@/domain/files/fileType';
 import { LIMITS } from '@/domain/records/limits';
 import { Refusal } from '@/domain/records/refusal';
 import type { FileType } from '@/domain/records/vocabulary';
-import { fileStorage } from '@/lib/files/fileStorage';
+import { fileStorage, removeOutgoing } from '@/lib/files/fileStorage';
 import type { PickedFile } from '@/lib/files/pickFile';
 import { newId } from '@/lib/runtime/newId';
 
@@ -49,10 +49,11 @@ export const fileContent = (file: NamedFile) => fromStorage(file, (storage, name
 
 const idOf = (name: string) => name.replace(/\.\w+$/, '');
 
-/** Run at launch: removes the files of deleted records and abandoned forms. */
+/** Removes the files of deleted records and abandoned forms, and the copy of what was last shared. */
 export async function sweepFiles() {
   const { files: storage, newFileIds } = currentProfile();
   const names = await storage.names();
   const unused = new Set(await readLog((db) => unusedFiles(db, names.map(idOf))));
   for (const name of names) if (unused.has(idOf(name)) && !newFileIds.has(idOf(name))) await storage.remove(name);
+  await removeOutgoing();
 }

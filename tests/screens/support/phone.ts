@@ -12,13 +12,28 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  const digestStringAsync = async (algorithm, text) => createHash(algorithm).update(text).digest('hex');
+  return { randomUUID: () => randomUUID(), digestStringAsync, CryptoDigestAlgorithm: { SHA256: 'sha256' } };
+});
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' }],
 }));
 jest.mock('expo-sqlite', () => jest.requireActual('./sqliteModule'));
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsModule'));
-jest.mock('@/lib/files/fileStorage', () => jest.requireActual('./fileShelfModule'));
+jest.mock('expo-file-system', () => jest.requireActual('./fileSystemModule'));
+afterAll(() => {
+  const { Directory, PHONE_FOLDER } = jest.requireActual('./fileSystemModule');
+  new Directory(PHONE_FOLDER).delete();
+});
+jest.mock('expo-secure-store', () => jest.requireActual('./secureStoreModule'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({
+    uri: jest.requireActual('./fileSystemModule').cachedFile('printed.pdf', '%PDF-1.4'),
+  })),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

@@ -1,14 +1,19 @@
 import Sqlite from 'better-sqlite3';
 
 import { sqliteConnection } from '../../support/logbook';
+import { Directory, File, Paths } from './fileSystemModule';
 
 const databases = new Map();
+// The databases are in memory, and an empty file stands for each.
+const folder = new Directory(Paths.document, 'SQLite');
 
 /** Set `disk.full` to make commits fail. */
 export const disk = { full: false };
 
 export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new Sqlite(':memory:'));
+  folder.create({ idempotent: true });
+  new File(folder, name).write('');
   const connection = sqliteConnection(databases.get(name));
   return {
     execAsync: (script) =>
@@ -26,4 +31,7 @@ export async function openDatabaseAsync(name) {
   };
 }
 
-export const deleteDatabaseAsync = async (name) => void databases.delete(name);
+export async function deleteDatabaseAsync(name) {
+  new File(folder, name).delete();
+  databases.delete(name);
+}

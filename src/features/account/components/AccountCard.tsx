@@ -9,6 +9,7 @@ import { useFormat } from '@/store/selectors';
 
 import { openSignIn, retrySync } from '../lazyAccount';
 import { type Summary, syncSummary } from '../syncSummary';
+import { StorageNotice } from './StorageNotice';
 
 export function AccountCard() {
   const format = useFormat();
@@ -25,18 +26,21 @@ export function AccountCard() {
   };
   const { text, icon, tone } = signedIn ? syncSummary(format, status, now) : invitation;
   return (
-    <TouchTarget
-      onPress={signedIn ? retrySync : openSignIn}
-      accessibilityHint={signedIn ? t('sync.now') : undefined}
-      className="mx-4 mt-3 flex-row items-center gap-3 rounded-xl border border-line p-4"
-    >
-      <View className="flex-1">
-        <AppText weight="heavy">{holder ? (holder.email ?? t('account.unnamed')) : t('account.deviceOnly')}</AppText>
-        <AppText size="small" tone="muted">
-          {text}
-        </AppText>
-      </View>
-      <AppIcon name={icon} size={signedIn ? 24 : 20} tone={tone} />
-    </TouchTarget>
+    <>
+      <TouchTarget
+        onPress={signedIn ? retrySync : openSignIn}
+        accessibilityHint={signedIn ? t('sync.now') : undefined}
+        className="mx-4 mt-3 flex-row items-center gap-3 rounded-xl border border-line p-4"
+      >
+        <View className="flex-1">
+          <AppText weight="heavy">{holder ? (holder.email ?? t('account.unnamed')) : t('account.deviceOnly')}</AppText>
+          <AppText size="small" tone="muted">
+            {text}
+          </AppText>
+        </View>
+        <AppIcon name={icon} size={signedIn ? 24 : 20} tone={tone} />
+      </TouchTarget>
+      {!signedIn && <StorageNotice about="mayBeCleared" />}
+    </>
   );
 }

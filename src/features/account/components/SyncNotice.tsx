@@ -1,18 +1,22 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { SERVER_URL } from '@/api/serverUrl';
 import { AppText } from '@/components/display/AppText';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { ProgressBar } from '@/components/display/ProgressBar';
+import { awaitsConfirmation } from '@/domain/account/credentials';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
 import { openSignIn, retrySync } from '../lazyAccount';
+import { DeletedVehicleNotice } from './DeletedVehicleNotice';
+import { StorageNotice } from './StorageNotice';
 
 export function SyncNotice() {
   const { t, percent } = useFormat();
   const { holder, signedIn } = useStored((state) => state.account);
-  const { progress, failed, overQuota, needNewerServer, needsNewerApp } = useStored((state) => state.sync);
+  const { progress, failed, overQuota, needNewerServer, needsNewerApp, login } = useStored((state) => state.sync);
 
   if (holder && !signedIn)
     return (
@@ -34,6 +38,16 @@ export function SyncNotice() {
   const retry = [{ label: t('sync.retry'), onPress: retrySync }];
   return (
     <>
+      <DeletedVehicleNotice />
+      <StorageNotice about="nearlyFull" />
+      {login && awaitsConfirmation(login) && (
+        <NoticeBox
+          mood="accent"
+          icon="mail-outline"
+          text={t('account.address.notice', { email: login.email })}
+          actions={[{ label: t('account.address.confirmOrCorrect'), onPress: () => router.navigate('/account/email') }]}
+        />
+      )}
       {needsNewerApp && <NoticeBox icon="arrow-up-circle-outline" text={t('sync.updateApp')} />}
       {needNewerServer > 0 && (
         <NoticeBox

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { showToastMessage } from '@/components/overlay/toast';
 import { useStored } from '@/store/appStore';
@@ -12,6 +13,11 @@ function showEnding(ending: SyncEndReason) {
   else showToastMessage(currentFormat().t('account.delete.done'));
 }
 
+const checkForDeletion = () =>
+  void loadSync()
+    .then(({ eraseIfAccountDeleted }) => eraseIfAccountDeleted(showEnding))
+    .catch(() => undefined);
+
 export function SyncStarter() {
   // Each tick of the clock starts sync if it isn't running, as after a deletion that failed.
   const tick = useStored(({ account, runtime }) => account.signedIn && runtime.logStatus === 'open' && runtime.now);
@@ -22,5 +28,16 @@ export function SyncStarter() {
         () => undefined,
       );
   }, [tick]);
+
+  const minuteWithoutSession = useStored(
+    ({ account, runtime }) =>
+      !!account.holder && !account.signedIn && runtime.logStatus === 'open' && Math.floor(runtime.now / 60_000),
+  );
+  useEffect(() => {
+    if (!minuteWithoutSession) return;
+    checkForDeletion();
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && checkForDeletion());
+    return () => foreground.remove();
+  }, [minuteWithoutSession]);
   return null;
 }

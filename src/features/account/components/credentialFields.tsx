@@ -2,11 +2,12 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { IconButton } from '@/components/controls/IconButton';
+import { NumberField } from '@/components/form/NumberField';
 import { type BoundField, TextField } from '@/components/form/TextField';
 import { PASSWORD_LENGTH } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
-type Props<Values extends FieldValues> = BoundField<Values> & { onDone?: () => void };
+type Props<Values extends FieldValues> = BoundField<Values> & { label?: string; onDone?: () => void };
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -46,4 +47,9 @@ export function PasswordField<Values extends FieldValues>({ isNew, ...props }: P
       {...props}
     />
   );
+}
+
+export function CodeField<Values extends FieldValues>(props: Props<Values>) {
+  const { t } = useFormat();
+  return <NumberField label={t('account.reset.code')} autoComplete="one-time-code" whole {...props} />;
 }

@@ -2,13 +2,12 @@ import { useState } from 'react';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { FormPage } from '@/components/form/FormPage';
-import { NumberField } from '@/components/form/NumberField';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { authRequests } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
 import { AuthIntro } from '../components/AuthIntro';
-import { EmailField, PasswordField } from '../components/credentialFields';
+import { CodeField, EmailField, PasswordField } from '../components/credentialFields';
 import { loadActions } from '../lazyAccount';
 import { useAuthForm } from '../useAuthForm';
 
@@ -36,13 +35,7 @@ function CodeStep({ email, mailed, onRestart }: Asked & { onRestart: () => void 
   return (
     <FormPage form={form} title={t('account.reset.title')}>
       <AuthIntro text={t(mailed ? 'account.reset.mailed' : 'account.reset.fromOperator', { email })} />
-      <NumberField
-        control={form.control}
-        name="code"
-        label={t('account.reset.code')}
-        autoComplete="one-time-code"
-        whole
-      />
+      <CodeField control={form.control} name="code" />
       <PasswordField control={form.control} name="password" isNew onDone={form.submit} />
       <ActionButton look="plain" label={t('account.reset.restart')} onPress={onRestart} className="m-4" />
     </FormPage>

@@ -1,0 +1,5 @@
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/account/screens/EmailAddressScreen')).EmailAddressScreen,
+);
