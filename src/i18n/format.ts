@@ -47,7 +47,7 @@ export function createFormat(choices: FormatChoices) {
       maximumFractionDigits: most,
       ...options,
       // iOS would round halves to even.
-    }).format(Math.sign(value) * roundTo(Math.abs(value), most) || 0);
+    }).format(Math.sign(value) * roundTo(Math.abs(value), options?.style === 'percent' ? most + 2 : most) || 0);
   const number = (value: number, least = 0, most = least) => digits(value, least, most);
   const price = (amount: number, least: number, most = least) =>
     digits(amount, least, most, { style: 'currency', currency });
