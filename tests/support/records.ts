@@ -60,6 +60,8 @@ export const aJob = (vehicle, fields = {}) => ({
   cost: null,
   garage: '',
   garageId: null,
+  work: [],
+  costSummed: false,
   foreign: null,
   note: '',
   ...fields,

@@ -1,5 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { PaperType, TireSeason, WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
 import type { ForeignAmount } from '@/domain/records/fields';
 import type { DataOf } from '@/domain/records/schemas';
 
@@ -15,6 +16,8 @@ export const jobs = sqliteTable('jobs', {
   garageId: text(),
   note: str(),
   foreign: optionalJson<ForeignAmount>(),
+  work: json<WorkPiece[]>().default([]),
+  costSummed: flag().default(false),
   // derived
   search: str(),
   marked: flag(),
@@ -37,6 +40,10 @@ export const reminders = sqliteTable('reminders', {
   snoozedUntil: text(),
   doneOn: text(),
   doneBy: text(),
+  donePiece: int().default(0),
+  doneAt: integer(),
+  startedByWork: flag().default(false),
+  paperId: text(),
   // derived
   successorId: str(),
 });
@@ -52,4 +59,46 @@ export const favourites = sqliteTable('favourites', {
   address: str(),
 });
 
-export const maintenanceTables = { job: jobs, reminder: reminders, favourite: favourites };
+export const ownGarages = sqliteTable('ownGarages', {
+  ...key(),
+  name: str(),
+  phone: str(),
+  lat: real(),
+  lng: real(),
+  starred: flag(),
+  services: json<string[]>(),
+  hours: str(),
+  address: str(),
+});
+
+export const papers = sqliteTable('papers', {
+  ...ofVehicle(),
+  type: str<PaperType>(),
+  title: str(),
+  number: str(),
+  note: str(),
+  addedOn: str(),
+  expiresOn: text(),
+  renewsId: text(),
+});
+
+export const tireSets = sqliteTable('tireSets', {
+  ...ofVehicle(),
+  name: str(),
+  season: str<TireSeason>(),
+  size: str(),
+  storage: str(),
+  note: str(),
+  boughtOn: text(),
+  fittedAt: integer(),
+  retired: flag(),
+});
+
+export const maintenanceTables = {
+  job: jobs,
+  reminder: reminders,
+  paper: papers,
+  tireSet: tireSets,
+  favourite: favourites,
+  ownGarage: ownGarages,
+};

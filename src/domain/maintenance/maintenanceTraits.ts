@@ -5,35 +5,27 @@ import { reminderSchemas } from '../reminders/reminderSchemas';
 import { expensesOfJob } from './jobExpenses';
 import { maintenanceSchemas } from './maintenanceSchemas';
 
+const PLAIN = {
+  parent: null,
+  fileIds: null,
+  searchText: null,
+  gate: null,
+  isReading: false,
+  renewsId: true,
+  linkedExpenses: null,
+  fault: null,
+} as const;
+
 export const maintenanceTraits = {
   job: {
-    parent: null,
-    fileIds: null,
-    searchText: ({ garage, note }) => [garage, note],
-    gate: null,
+    ...PLAIN,
+    searchText: ({ garage, note, work }) => [garage, note, ...work.flatMap((piece) => [piece.title, piece.note])],
     isReading: true,
-    renewsId: true,
     linkedExpenses: expensesOfJob,
-    fault: null,
   },
-  reminder: {
-    parent: null,
-    fileIds: null,
-    searchText: null,
-    gate: null,
-    isReading: false,
-    renewsId: true,
-    linkedExpenses: null,
-    fault: reminderFault,
-  },
-  favourite: {
-    parent: null,
-    fileIds: null,
-    searchText: null,
-    gate: null,
-    isReading: false,
-    renewsId: true,
-    linkedExpenses: null,
-    fault: null,
-  },
+  reminder: { ...PLAIN, parent: 'paperId', fault: reminderFault },
+  paper: PLAIN,
+  tireSet: PLAIN,
+  favourite: PLAIN,
+  ownGarage: PLAIN,
 } satisfies TraitTable<keyof (typeof maintenanceSchemas & typeof reminderSchemas & typeof garageSchemas)>;

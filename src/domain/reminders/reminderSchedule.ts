@@ -21,7 +21,15 @@ export const countedFrom = (done: WorkDone, interval: Interval) => ({
   dueOdometer: done.odometer !== null && interval.intervalDistance ? done.odometer + interval.intervalDistance : null,
 });
 
-export const UNTOUCHED = { snoozedUntil: null, doneOn: null, doneBy: null };
+export const UNTOUCHED = {
+  snoozedUntil: null,
+  doneOn: null,
+  doneBy: null,
+  donePiece: 0,
+  doneAt: null,
+  startedByWork: false,
+  paperId: null,
+};
 
 export const newReminder = (
   basics: Pick<ReminderRecord, 'id' | 'vehicleId' | 'type'> & Interval & Leads,

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import * as field from '../records/fields';
-import { optional, recordId } from '../records/fields';
+import { optional, recordId, withDefault } from '../records/fields';
 import { LIMITS } from '../records/limits';
 import { REMINDER_TYPES } from '../records/vocabulary';
 
@@ -23,7 +23,15 @@ export const reminderSchemas = {
     anniversary: optional(field.day),
     snoozedUntil: optional(field.day),
     doneOn: optional(field.day),
-    /** The job or expense that completed it. */
+    /** The job, expense or paper that completed it. */
     doneBy: optional(recordId),
+    /** The key of that job's piece of work. */
+    donePiece: withDefault(field.whole(0, 9999), 0),
+    /** The odometer that its successor was counted from. */
+    doneAt: optional(field.metres),
+    /** Set on one that was never open: it stands for the work that started the reminder. */
+    startedByWork: withDefault(z.boolean(), false),
+    /** The paper whose expiry this is. */
+    paperId: optional(recordId),
   }),
 };

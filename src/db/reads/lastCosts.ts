@@ -1,0 +1,62 @@
+import { and, desc, eq, gt } from 'drizzle-orm';
+
+import type { WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
+import { type CostedJob, costOfPieces, isSameWork } from '@/domain/maintenance/workPieces';
+import type { ReminderRecord } from '@/domain/records/schemas';
+import { roundFinder } from '@/domain/reminders/reminderRounds';
+
+import { isAmong } from '../bulk';
+import type { Db } from '../connection';
+import { expenses, jobs, reminders } from '../schema';
+
+function knownCost(job: CostedJob, isMeant: (piece: WorkPiece) => boolean) {
+  const { cents, isWhole } = costOfPieces(job, isMeant);
+  return isWhole ? cents : 0;
+}
+
+/**
+ * What each reminder's work cost last time, by reminder id: the piece or bill that last completed it, or else the
+ * latest piece with its type and title. Work that was free or has no known cost is left out.
+ */
+export async function lastCostsOf(db: Db, open: ReminderRecord[]): Promise<Map<string, number>> {
+  const vehicleIds = new Set(open.map(({ vehicleId }) => vehicleId));
+  const { id, successorId, doneBy, donePiece } = reminders;
+  const roundsOf = roundFinder(
+    await db
+      .select({ id, successorId, doneBy, donePiece, billed: expenses.amount })
+      .from(reminders)
+      .leftJoin(expenses, and(eq(expenses.id, doneBy), eq(expenses.source, 'own')))
+      .where(isAmong(reminders.vehicleId, vehicleIds)),
+  );
+  const visits = await db
+    .select({
+      id: jobs.id,
+      vehicleId: jobs.vehicleId,
+      type: jobs.type,
+      work: jobs.work,
+      cost: jobs.cost,
+      foreign: jobs.foreign,
+    })
+    .from(jobs)
+    .where(and(isAmong(jobs.vehicleId, vehicleIds), gt(jobs.cost, 0)))
+    .orderBy(desc(jobs.date));
+  const visitsById = new Map(visits.map((visit) => [visit.id, visit]));
+
+  function* costsOf(reminder: ReminderRecord) {
+    for (const round of roundsOf(reminder.id).reverse()) {
+      const visit = visitsById.get(round.doneBy ?? '');
+      yield visit ? knownCost(visit, ({ key }) => key === round.donePiece) : (round.billed ?? 0);
+    }
+    for (const visit of visits)
+      if (visit.vehicleId === reminder.vehicleId) yield knownCost(visit, (piece) => isSameWork(piece, reminder));
+  }
+
+  const costs = new Map<string, number>();
+  for (const reminder of open)
+    for (const cents of costsOf(reminder)) {
+      if (cents <= 0) continue;
+      costs.set(reminder.id, cents);
+      break;
+    }
+  return costs;
+}
