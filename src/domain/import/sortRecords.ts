@@ -78,7 +78,19 @@ class RecordSorter {
       const { type, odometer, garage } = entry;
       return this.add(
         'job',
-        { line, date, type, odometer, garage, garageId: null, foreign: null, cost: amount, note },
+        {
+          line,
+          date,
+          type,
+          odometer,
+          garage,
+          garageId: null,
+          foreign: null,
+          work: [],
+          costSummed: false,
+          cost: amount,
+          note,
+        },
         foreign,
       );
     }
