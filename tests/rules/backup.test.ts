@@ -67,9 +67,17 @@ test('a deleted vehicle comes back under new ids that still fit together, and on
   expect(withoutIds(after)).toEqual(withoutIds(before));
   const idsIn = (tables) => JSON.stringify(tables).match(ID);
   const kept = new Set(idsIn(after).filter((id) => idsIn(before).includes(id)));
-  expect(kept).toEqual(new Set([records.favourite[0].id, ...Object.values(SINGLETON_IDS)]));
-  const [done, next] = [true, false].map((isDone) => after.reminder.find(({ doneOn }) => !!doneOn === isDone));
-  expect(done).toMatchObject({ successorId: next.id, doneBy: after.job[0].id });
+  expect(kept).toEqual(
+    new Set([
+      ...[...records.favourite, ...(records.ownGarage ?? [])].map(({ id }) => id),
+      ...Object.values(SINGLETON_IDS),
+    ]),
+  );
+  const [done, next] = [true, false].map((isDone) =>
+    after.reminder.find(({ doneOn, paperId }) => !paperId && !!doneOn === isDone),
+  );
+  expect(done.successorId).toBe(next.id);
+  expect(after.job.map(({ id }) => id)).toContain(done.doneBy);
   expect([...files.keys()].sort()).toEqual(after.attachment.map(({ id }) => id));
   expect([...files.keys()]).toContain(after.report.flatMap(({ zones }) => zones)[0].photoId);
 

@@ -1,21 +1,19 @@
-import { createHash } from 'node:crypto';
-
 import { getTableName } from 'drizzle-orm';
 
 import { RequestFailure } from '@/api/client';
-import { completeReminder } from '@/db/commands/reminders';
-import { catchUpSeries, saveSeries } from '@/db/commands/series';
+import { joinAccount } from '@/db/commands/joinAccount';
+import { catchUpSeries } from '@/db/commands/series';
 import { queuedEnvelopes } from '@/db/outbox';
 import { rowById } from '@/db/rows';
 import { recordTables } from '@/db/schema';
-import { withPriceFrom } from '@/domain/costs/recurring';
-import { plusDays } from '@/domain/measures/calendar';
-import { derivedId } from '@/domain/records/ids';
+import { isVehicleTombstone } from '@/domain/records/envelope';
 import { successorId } from '@/domain/reminders/reminderSchedule';
 
 import { backUp, serverForTests } from '../support/accountServer';
+import { archiveOf, restoreOn } from '../support/archives';
 import { answerOf, noAnswer, openDevice } from '../support/device';
-import { aFill, aJob, anExpense, aReminder, aSeries, aVehicle, km, storeRecords } from '../support/records';
+import { aJob, aReminder, aSeries, aVehicle, storeRecords } from '../support/records';
+import { chanceFrom, contentOf, randomEdit } from '../support/simulatedOwner';
 
 // SYNC_SEEDS=1000 runs the long set; a failing seed is in its test's name.
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 20) }, (_, index) => index + 1);
@@ -26,55 +24,8 @@ const server = serverForTests();
 const realNow = Date.now;
 afterEach(() => void (Date.now = realNow));
 
-function chanceFrom(seed) {
-  let draws = 0;
-  const below = (limit) => createHash('md5').update(`${seed}/${draws++}`).digest().readUInt32BE() % limit;
-  return { below, pick: (list) => list[below(list.length)], newId: () => derivedId(seed, draws++) };
-}
-
-/** Something that a user might do on one device. */
-function randomEdit({ below, pick, newId }, device) {
-  const any = (table, where = () => true) =>
-    pick(device.rows(table).filter((row) => row.source !== 'fill' && row.source !== 'job' && where(row)));
-  const vehicle = any('vehicles');
-  const reading = () => ({ date: plusDays('2025-01-01', below(60)), odometer: km(below(5000)) });
-  const add = (kind, make, fields) => (tx) => tx.put(kind, [make(vehicle, { id: newId(), ...fields })]);
-  const on = (table, work, where) => {
-    const row = any(table, where);
-    return async (tx) => row && work(tx, row);
-  };
-  const change = (kind, fields) =>
-    on(`${kind}s`, async (tx, { id }) => tx.put(kind, [{ ...(await rowById(tx.db, kind, id)), ...fields }]));
-  const remove = (kind) => on(`${kind}s`, (tx, { id }) => tx.remove(kind, [id]));
-
-  if (!vehicle || below(25) === 0) return (tx) => tx.put('vehicle', [aVehicle({ id: newId() })]);
-  if (below(60) === 0) return remove('vehicle');
-  return pick([
-    () => add('fill', aFill, { ...reading(), fullTank: below(4) > 0 }),
-    () => add('fill', aFill, reading()),
-    () => add('job', aJob, { ...reading(), cost: 1 + below(9999) }),
-    () => add('expense', anExpense),
-    () => add('series', aSeries, { startDate: plusDays('2025-03-01', below(100)) }),
-    () => add('reminder', aReminder, { intervalMonths: 6, date: '2025-01-01' }),
-    () => change('vehicle', { name: `Car ${below(999)}` }),
-    () => change('fill', reading()),
-    () => change('expense', { amount: 1 + below(9999) }),
-    () => change('reminder', { title: `Task ${below(999)}` }),
-    () => remove(pick(['fill', 'job', 'expense', 'reminder'])),
-    () =>
-      on('series', async (tx, { id }) =>
-        saveSeries(tx, withPriceFrom(await rowById(tx.db, 'series', id), below(4), 1 + below(9999))),
-      ),
-    () =>
-      on(
-        'reminders',
-        (tx, { id, vehicleId }) => completeReminder(tx, id, { id: newId(), vehicleId, ...reading() }),
-        (row) => !row.doneOn,
-      ),
-  ])();
-}
-
-it.each(SEEDS)('seed %i: three devices end equal, with the latest write of each record', async (seed) => {
+/** Three devices edit, restore and sync over a bad network. Answers with them at rest, and with what truly happened. */
+async function simulate(seed) {
   const chance = chanceFrom(seed);
   const { below, pick, newId } = chance;
   let time = Date.parse('2025-06-15T12:00:00Z');
@@ -85,33 +36,30 @@ it.each(SEEDS)('seed %i: three devices end equal, with the latest write of each 
   const devices = [];
   for (const skew of [0, DAY, -DAY]) devices.push(await openDevice(server, user, { skew, newId }));
 
-  // What should stand at the end, by the true order of events and not by any stamp.
-  const latest = new Map();
-  const noted = new Set();
-  async function note(device) {
-    for (const write of await device.logbook.read((db) => queuedEnvelopes(db, 10_000))) {
-      const before = latest.get(write.id);
-      const isFinal = before?.kind === 'vehicle' && !before.data;
-      if (!noted.has(write.id + write.writeId) && !isFinal && (write.updatedAt > 0 || !before))
-        latest.set(write.id, write);
-      noted.add(write.id + write.writeId);
-    }
-  }
-  async function edit(device) {
+  // The user's writes in the true order of events, whatever their stamps say.
+  const history = { writes: [], restored: [], attached: new Map() };
+  async function writesOf(device, work) {
+    const queued = () => device.logbook.read((db) => queuedEnvelopes(db, 10_000));
+    const before = new Set((await queued()).map(({ id, writeId }) => id + writeId));
     tick();
-    await device.logbook.write(randomEdit(chance, device), 'restore');
-    await note(device);
+    await work();
+    return (await queued()).filter(({ id, writeId }) => !before.has(id + writeId));
   }
+  const edit = async (device) =>
+    history.writes.push(
+      ...(await writesOf(device, () => device.logbook.write(randomEdit(chance, device, history.attached), 'restore'))),
+    );
 
   const shared = aVehicle({ id: newId() });
-  await storeRecords(devices[0].logbook, {
-    vehicle: [shared],
-    series: [aSeries(shared, { id: newId() })],
+  const first = {
+    vehicle: [shared, aVehicle({ id: newId() })],
+    job: [aJob(shared, { id: newId(), note: 'First job' })],
+    series: [aSeries(shared, { id: newId(), note: 'First series' })],
     reminder: [aReminder(shared, { id: newId(), intervalMonths: 6, date: '2025-01-01' })],
-  });
-  await note(devices[0]);
-  // One device may start without an account, never having seen the server's clock.
-  const latecomer = devices[1 + below(3)];
+  };
+  history.writes.push(...(await writesOf(devices[0], () => storeRecords(devices[0].logbook, first))));
+  // One device may start without an account, never having seen the server's clock, and sign in later.
+  const [latecomer, signsInAt] = [devices[1 + below(3)], below(STEPS)];
   for (const device of devices) if (device !== latecomer) await device.sync();
 
   const delayed = [];
@@ -133,53 +81,102 @@ it.each(SEEDS)('seed %i: three devices end equal, with the latest write of each 
       return answer;
     };
   }
+  // An upload finds no record when another device has just deleted it.
   const ignoringLoss = (error) => {
-    if (!(error instanceof RequestFailure) || (error.status && ![429, 503].includes(error.status))) throw error;
+    if (!(error instanceof RequestFailure) || (error.status && ![404, 429, 503].includes(error.status))) throw error;
   };
 
-  let restore;
+  let restoreServer, archive;
   for (let step = 0; step < STEPS; step++) {
     const device = pick(devices);
-    const roll = below(20);
+    const roll = below(21);
+    if (step === signsInAt)
+      await latecomer?.logbook.write(
+        (tx) => joinAccount(tx, { sampleIds: [], replacesCurrency: null, startsOver: false }),
+        'sync',
+      );
     if (roll < 11) await edit(device);
-    else if (roll < 17) await device.sync().catch(ignoringLoss);
+    else if (roll < 17)
+      await (device === latecomer && step < signsInAt ? edit(device) : device.syncWithFiles().catch(ignoringLoss));
     else if (roll < 18) await device.restart();
-    else
+    else if (roll < 20)
       await delayed
         .splice(below(delayed.length + 1), 1)[0]?.()
         .catch(() => undefined);
-    if (seed % 4 === 0 && step === 20) restore = await backUp(server.db, user.id);
-    if (step === 50) await restore?.();
+    else if (archive && seed % 2 === 1)
+      history.restored.push(...(await writesOf(device, () => restoreOn(device, archive))));
+    else
+      archive = await archiveOf({
+        ...device,
+        storage: new Map(device.rows('attachments').map(({ id, name }) => [id, contentOf(name)])),
+      });
+    if (seed % 4 === 0 && step === 20) restoreServer = await backUp(server.db, user.id);
+    if (step === 50) await restoreServer?.();
     tick();
   }
 
   time += 3 * DAY;
-  for (const device of [...devices, ...devices]) {
+  const newPhone = await openDevice(server, user);
+  for (const device of [...devices, ...devices, ...devices, newPhone]) {
     Object.assign(device, { skew: 0, network: (_, deliver) => deliver() });
-    await device.sync();
+    await device.syncWithFiles();
     await device.logbook.write(catchUpSeries);
   }
+  return { devices, newPhone, ...history };
+}
 
-  const [first, ...others] = devices;
+function contentsOf(device) {
   const tables = ['versions', ...Object.values(recordTables).map(getTableName)];
-  const contents = (device) => Object.fromEntries(tables.map((table) => [table, device.rows(table)]));
-  for (const other of others) expect(contents(other)).toEqual(contents(first));
+  const shared = ({ uploadState: _state, withParent: _flag, ...row }) => row;
+  return Object.fromEntries(tables.map((table) => [table, device.rows(table).map(shared)]));
+}
 
-  const versions = new Map(first.rows('versions').map((version) => [version.id, version]));
-  const standing = [...latest.values()].filter(({ id, vehicleId }) => id === vehicleId || latest.get(vehicleId).data);
-  expect([...versions.keys()].sort()).toEqual(standing.map(({ id }) => id).sort());
-  for (const { id, kind, data, updatedAt } of standing) {
-    expect(versions.get(id).outbox).toBeNull();
-    if (updatedAt === 0) continue;
-    expect(await first.logbook.read((db) => rowById(db, kind, id))).toEqual(data && expect.objectContaining(data));
+const repeatsIn = (list) => list.filter((item, index) => list.indexOf(item) !== index);
+
+it.each(SEEDS)('seed %i: all devices end equal, no record loses a file, and no amount counts twice', async (seed) => {
+  const { devices, newPhone, writes, restored, attached } = await simulate(seed);
+  const contents = contentsOf(newPhone);
+  for (const device of devices) expect(contentsOf(device)).toEqual(contents);
+
+  const latest = new Map(writes.filter(({ updatedAt }) => updatedAt > 0).map((write) => [write.id, write]));
+  const deletedVehicles = writes.filter(isVehicleTombstone).map(({ id }) => id);
+  const wasOnDeletedVehicle = (matches) =>
+    [...writes, ...restored].some((write) => matches(write) && deletedVehicles.includes(write.vehicleId));
+  expect(
+    contents.versions.filter(({ id, vehicleId }) => deletedVehicles.includes(vehicleId) && id !== vehicleId),
+  ).toEqual([]);
+  expect(contents.vehicles.filter(({ id }) => deletedVehicles.includes(id))).toEqual([]);
+  for (const { id, kind, data } of latest.values()) {
+    const isThis = (write) => write.id === id;
+    if (kind === 'attachment' || restored.some(isThis) || wasOnDeletedVehicle(isThis)) continue;
+    const row = await newPhone.logbook.read((db) => rowById(db, kind, id));
+    // An occurrence follows its series in all that wasn't set by hand.
+    const expected = data?.seriesId
+      ? { period: data.period, ...(data.amount !== data.generated.amount && { amount: data.amount }) }
+      : data;
+    if (!wasOnDeletedVehicle((write) => write.id === data?.seriesId))
+      expect(row).toEqual(expected && expect.objectContaining(expected));
   }
 
-  const occurrences = first
-    .rows('expenses')
-    .flatMap(({ seriesId, period }) => (seriesId ? [`${seriesId}/${period}`] : []));
-  expect(new Set(occurrences).size).toBe(occurrences.length);
+  const { attachments, jobs, fills, series, expenses, vehicles } = contents;
+  for (const [name, note] of attached) {
+    const owner = jobs.find((job) => job.note === note);
+    // An archive brings a deleted job back with the files that it had then.
+    if (!owner || restored.some(({ data }) => data?.note === note)) continue;
+    expect(attachments.filter((file) => file.name === name)).toMatchObject([
+      { name, ownerId: owner.id, vehicleId: owner.vehicleId },
+    ]);
+  }
+  expect(attachments.map(({ id }) => id)).toEqual(
+    expect.arrayContaining(vehicles.flatMap(({ photoId }) => photoId ?? [])),
+  );
+  for (const { id, name } of attachments)
+    expect([id, (await server.as(newPhone.tokens).download(id)).body]).toEqual([id, contentOf(name)]);
+
+  const amounts = expenses.filter(({ source }) => source === 'own').map(({ note, date }) => `${note} on ${date}`);
+  expect(repeatsIn([...amounts, ...[...jobs, ...fills, ...series].map(({ note }) => note)])).toEqual([]);
   // However many devices marked a reminder done, all generated the one successor that it names.
-  const successors = new Set([...latest.values()].map(({ id }) => successorId(id)));
-  expect(standing.filter(({ id, updatedAt }) => updatedAt === 0 && !successors.has(id))).toEqual([]);
-  for (const device of devices) device.database.close();
+  const successors = new Set([...writes, ...contents.versions].map(({ id }) => successorId(id)));
+  expect(contents.versions.filter(({ id, updatedAt }) => updatedAt === 0 && !successors.has(id))).toEqual([]);
+  for (const device of [...devices, newPhone]) device.database.close();
 });

@@ -6,6 +6,7 @@ import Sqlite from 'better-sqlite3';
 import { createHttpClient } from '@/api/client';
 import { signedInRequests } from '@/api/signedIn';
 import { Logbook } from '@/db/logbook';
+import { filesToUpload, uploadFile } from '@/sync/files';
 import { syncRecords } from '@/sync/records';
 
 import { PASSWORD } from './api';
@@ -33,6 +34,10 @@ export async function openDevice(server, { email }, { skew = 0, newId = randomUU
       write: async ({ id }, content) => void storage.set(id, Buffer.from(content)),
     },
     sync: () => syncRecords(device),
+    async syncWithFiles() {
+      await device.sync();
+      for (const file of await filesToUpload(device)) await uploadFile(device, file);
+    },
     rows: (table) => device.database.prepare(`select * from ${table} order by id`).all(),
     /** Keeps only what is on disk. */
     async restart() {
