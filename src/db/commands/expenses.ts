@@ -1,5 +1,4 @@
-import { occurrenceOf, withPriceFrom } from '@/domain/costs/recurring';
-import { derivedId } from '@/domain/records/ids';
+import { occurrenceOf, seriesIdOf, withPriceFrom } from '@/domain/costs/recurring';
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
 
 import { existingRow, rowById } from '../rows';
@@ -25,7 +24,7 @@ type ExpenseOptions = {
 /** The expense keeps its id and gives the series one, so it stays one entry whatever another device does with it. */
 async function startSeries(tx: Transaction, first: ExpenseRecord, recurring: Pick<SeriesRecord, 'repeat' | 'endDate'>) {
   const { vehicleId, category, note, date: startDate, amount } = first;
-  const id = derivedId(first.id, 'series');
+  const id = seriesIdOf(first.id);
   const prices = [{ fromPeriod: 0, amount }];
   const started: SeriesRecord = { id, vehicleId, category, note, startDate, prices, interrupted: null, ...recurring };
   await tx.put('series', [started]);

@@ -63,7 +63,12 @@ async function reschedule(tx: Transaction, before: SeriesRecord, after: SeriesRe
     const moved = movedPeriod(period);
     const owned = expense ? await attachmentsOf(tx.db, expense.id) : [];
     files.push(...owned);
-    const place = { vehicleId: after.vehicleId, id: moved === undefined ? tx.newId() : occurrenceId(after.id, moved) };
+    // The expense that the series was made from keeps its own id.
+    const ownId = expense && expense.id !== occurrenceId(before.id, period) ? expense.id : null;
+    const place = {
+      vehicleId: after.vehicleId,
+      id: ownId ?? (moved === undefined ? tx.newId() : occurrenceId(after.id, moved)),
+    };
     if (moved !== undefined) written.set(moved, expense && { ...expense, ...place, period: moved });
     else if (expense && (isSetByHand(expense) || owned.length > 0))
       oneOffs.push({ ...expense, ...place, seriesId: null, period: null, generated: null });
@@ -83,7 +88,9 @@ async function reschedule(tx: Transaction, before: SeriesRecord, after: SeriesRe
   );
   await tx.putTombstones(
     'expense',
-    [...written].flatMap(([period, expense]) => (expense ? [] : occurrenceOf(after, period))),
+    [...written].flatMap(([period, expense]) =>
+      expense?.id === occurrenceId(after.id, period) ? [] : occurrenceOf(after, period),
+    ),
   );
   await tx.put(
     'attachment',

@@ -63,7 +63,7 @@ export async function setArchived(tx: Transaction, id: string, archived: boolean
   const vehicle = await existingRow(tx.db, 'vehicle', id);
   if (vehicle.archived === archived) return;
   if (archived) await interruptSeries(tx, id, tx.today);
-  await tx.put('vehicle', [{ ...vehicle, archived }]);
+  await tx.put('vehicle', [{ ...vehicle, archived, sale: null }]);
 }
 
 /** Final, for the vehicle and all its records. */

@@ -11,7 +11,7 @@ export async function settleOdometerRange(db: Db, vehicleIds: string[]) {
   await db
     .update(vehicles)
     .set({
-      currentOdometer: sql`max(initialOdometer, ${logged('last')})`,
+      currentOdometer: sql`max(initialOdometer, ${logged('last')}, iif(archived, coalesce(sale ->> 'odometer', 0), 0))`,
       // A form's odometer that was left empty is stored as 0, and is no reading.
       earliestOdometer: sql`min(coalesce(nullif(initialOdometer, 0), ${logged('first')}), ${logged('first')})`,
     })

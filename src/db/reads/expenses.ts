@@ -6,9 +6,9 @@ import { fileCountOf } from './attachments';
 import { matchesWords, type WordQuery } from './search';
 import { type CostScope, inScope } from './totals';
 
-export type ExpenseQuery = CostScope & WordQuery & { limit: number };
+export type ExpenseQuery = CostScope & WordQuery & { limit: number; largestFirst?: boolean };
 
-export const expensePage = (db: Db, { limit, search, labels, ...scope }: ExpenseQuery) =>
+export const expensePage = (db: Db, { limit, largestFirst, search, labels, ...scope }: ExpenseQuery) =>
   db
     .select({
       ...getTableColumns(expenses),
@@ -34,7 +34,7 @@ export const expensePage = (db: Db, { limit, search, labels, ...scope }: Expense
         ),
       ),
     )
-    .orderBy(desc(expenses.date), sql`expenses.rowid desc`)
+    .orderBy(desc(largestFirst ? expenses.amount : expenses.date), sql`expenses.rowid desc`)
     .limit(limit);
 
 export type ExpenseItem = Awaited<ReturnType<typeof expensePage>>[number];

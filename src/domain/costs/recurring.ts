@@ -81,3 +81,6 @@ export function rescheduledPrices(before: SeriesRecord, after: Schedule): Series
 /** Archiving may end a series that had yet to start. */
 export const seriesFault = ({ startDate, endDate, interrupted }: DataOf<'series'>): RefusalReason | null =>
   endDate && endDate < startDate && !interrupted ? { code: 'endBeforeStart' } : null;
+
+/** Two devices that make one expense recurring make one series. */
+export const seriesIdOf = (expenseId: string) => derivedId(expenseId, 'series');

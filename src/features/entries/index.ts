@@ -7,7 +7,7 @@ export {
   type ReadingValues,
 } from './components/OdometerField';
 export { useChosenVehicle, VehicleField } from './components/VehicleField';
-export { addEntry, DeleteEntryButton, editEntry, editReading, entryMenu } from './entryActions';
+export { addEntry, editEntry, editReading, entryMenu } from './entryActions';
 export { TOPIC_ICONS } from './icons';
 export type { RecordListProps } from './recordList';
 export { RecordList, withSubtotals } from './components/RecordList';
@@ -15,3 +15,6 @@ export { SavedRow } from './components/SavedRow';
 
 export { CurrencyFields } from './components/CurrencyFields';
 export { currencyDefaults, type CurrencyValues, readPayment } from './currencyValues';
+
+export { DeleteButton } from './components/DeleteButton';
+export { DeleteEntryButton } from './components/DeleteEntryButton';

@@ -13,6 +13,7 @@ import type { VehicleRow } from '@/db/schema';
 import { addEntry } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
 import { readLog, writeLog } from '@/store/profile/currentProfile';
+import { sweepFiles } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
 export const addVehicle = () => router.navigate('/vehicle/form');
@@ -70,6 +71,7 @@ async function askToDelete({ id, name }: VehicleRow) {
   await writeLog((tx) => deleteVehicle(tx, id));
   leaveScreen();
   showToastMessage(t('common.deleted'));
+  await sweepFiles();
 }
 
 export function vehicleMenu(vehicle: VehicleRow) {

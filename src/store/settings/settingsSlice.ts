@@ -15,6 +15,8 @@ export type Preferences = UnitChoices & {
   leadDistance: { km: number; mi: number };
   alertHour: number;
   activeVehicleId: string | null;
+  /** Home lists every vehicle's reminders and expenses. New entries still go to the active vehicle. */
+  homeShowsAll: boolean;
   /** For each vehicle's fuel, the tank at which the user saw that consumption is up. */
   seenHighTanks: Record<string, string>;
 };
@@ -27,6 +29,7 @@ const defaults = (): Preferences => ({
   leadDistance: { km: 500, mi: 300 },
   alertHour: 9,
   activeVehicleId: null,
+  homeShowsAll: false,
   seenHighTanks: {},
 });
 

@@ -30,6 +30,8 @@ export function everyScreen() {
       '/my-data',
       '/sign-in',
       '/register',
+      '/account/email',
+      '/account/password',
       '/forgot-password',
     ],
     ...['fuel', 'maintenance', 'expenses', 'rentals'].map((tab) => `/vehicle/${car.id}?tab=${tab}`),

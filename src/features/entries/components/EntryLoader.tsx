@@ -9,13 +9,14 @@ import type { Db } from '@/db/connection';
 import { attachmentsOf } from '@/db/reads/attachments';
 import { rowById } from '@/db/rows';
 import type { RowOf, VehicleRow } from '@/db/schema';
+import type { RecordKind } from '@/domain/records/schemas';
 import { newId } from '@/lib/runtime/newId';
 import { useStored } from '@/store/appStore';
 import { useLog } from '@/store/queries/useLog';
 import { activeAmong, useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
-type EntryKind = 'fill' | 'job' | 'expense' | 'reading' | 'reminder' | 'series' | 'contract';
+type EntryKind = { [K in RecordKind]: RowOf<K> extends { vehicleId: string } ? K : never }[RecordKind];
 
 export type EntryProps<K extends EntryKind> = {
   /** The saved record's id, or the one that a new record will have. */

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 
 import { deleteWithUndo, tryAction } from '@/components/actions/tryAction';
-import { IconButton } from '@/components/controls/IconButton';
-import { leaveScreen } from '@/components/layout/leaveScreen';
 import { type MenuAction, showMenu } from '@/components/overlay/askChoice';
 import { deleteEntry } from '@/db/commands/recentlyDeleted';
 import { entryWithReading } from '@/db/reads/readings';
@@ -10,7 +8,7 @@ import { existingRow } from '@/db/rows';
 import type { Fuel } from '@/domain/records/vocabulary';
 import type { Reading } from '@/domain/vehicles/odometer';
 import { readLog } from '@/store/profile/currentProfile';
-import { currentFormat, useFormat } from '@/store/selectors';
+import { currentFormat } from '@/store/selectors';
 
 const FORMS = {
   fill: '/fuel',
@@ -40,17 +38,6 @@ export function entryMenu(title: string, entry: EntryRef, more: (MenuAction | fa
     ...more,
     { icon: 'trash-outline', label: t('common.delete'), destructive: true, run: () => deleteSaved(entry) },
   ]);
-}
-
-/** In the header of a form that edits a saved entry. */
-export function DeleteEntryButton({ entry, form }: { entry: EntryRef; form: { release: () => void } }) {
-  const { t } = useFormat();
-  const remove = async () => {
-    if (!(await deleteSaved(entry))) return;
-    form.release();
-    leaveScreen();
-  };
-  return <IconButton icon="trash-outline" label={t('common.delete')} onPress={remove} />;
 }
 
 /** Opens whatever holds this reading. */
