@@ -1,18 +1,23 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/fuel/tanks';
-import type { Day, Month } from '@/domain/measures/calendar';
+import { type Day, type Month, monthOf, plusDays } from '@/domain/measures/calendar';
 import type { FuelUse } from '@/domain/measures/units';
 import type { Fuel } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
-import { expenses, fills, tankGroups, tankMonths, vehicles } from '../schema';
+import { expenses, fills, fuelMonths, tankGroups, tankMonths, vehicles } from '../schema';
 import { isDoubtfulTank } from './fills';
 import { fuelSummaries } from './fuelSummaries';
 import { edgeReading } from './readings';
-import { type CostScope, inMonths, isCounted, ofVehiclesIn } from './totals';
+import { type CostScope, inMonths, isByDays, isCounted, ofVehiclesIn } from './totals';
 
 export type MonthFuelUse = FuelUse & { month: Month; fuel: Fuel };
+
+const fillMonth = sql<Month>`substr(date, 1, 7)`;
+const fillsIn = (scope: CostScope) => and(ofVehiclesIn(fills.vehicleId, scope), inMonths(fills.date, scope));
+const monthsIn = (table: typeof tankMonths | typeof fuelMonths, scope: CostScope) =>
+  and(ofVehiclesIn(table.vehicleId, scope), inMonths(table.month, scope));
 
 /** As negative amounts, to be added to the months that count them. */
 async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
@@ -29,7 +34,7 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> 
     if (!summary?.omitsDoubtful) continue;
     const rows = await db
       .select({
-        month: sql<Month>`substr(date, 1, 7)`,
+        month: fillMonth,
         fuel: fills.fuel,
         distance: sql<number>`-tankDistance`,
         quantity: sql<number>`-tankQuantity`,
@@ -43,32 +48,106 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> 
 
 /** A tank counts in the month that it ended. Rows of one month and fuel add up. */
 export async function fuelUseByMonth(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
-  const { month, fuel } = tankMonths;
-  const all = await db
-    .select({ month, fuel, distance: sql<number>`sum(distance)`, quantity: sql<number>`sum(quantity)` })
-    .from(tankMonths)
-    .where(and(ofVehiclesIn(tankMonths.vehicleId, scope), inMonths(month, scope)))
-    .groupBy(month, fuel);
+  const all = isByDays(scope)
+    ? await db
+        .select({
+          month: fillMonth,
+          fuel: fills.fuel,
+          distance: sql<number>`sum(tankDistance)`,
+          quantity: sql<number>`sum(tankQuantity)`,
+        })
+        .from(fills)
+        .where(and(fillsIn(scope), isNotNull(fills.reach)))
+        .groupBy(fillMonth, fills.fuel)
+    : await db
+        .select({
+          month: tankMonths.month,
+          fuel: tankMonths.fuel,
+          distance: sql<number>`sum(distance)`,
+          quantity: sql<number>`sum(quantity)`,
+        })
+        .from(tankMonths)
+        .where(monthsIn(tankMonths, scope))
+        .groupBy(tankMonths.month, tankMonths.fuel);
   return [...all, ...(await doubtfulTanks(db, scope))];
 }
 
-/** Each vehicle's last known reading at the end of that day, or its earliest if there was none yet. */
-export async function odometersOn(db: Db, scope: CostScope, day: Day): Promise<Record<string, number>> {
+/** What was paid for how much, leaving out fill-ups whose price is unknown. */
+export async function fuelBoughtByMonth(db: Db, scope: CostScope) {
+  const rows = isByDays(scope)
+    ? await db
+        .select({
+          month: fillMonth,
+          fuel: fills.fuel,
+          cost: sql<number>`sum(total)`,
+          quantity: sql<number>`sum(quantity)`,
+        })
+        .from(fills)
+        .where(and(fillsIn(scope), isNotNull(fills.total)))
+        .groupBy(fillMonth, fills.fuel)
+    : await db
+        .select({
+          month: fuelMonths.month,
+          fuel: fuelMonths.fuel,
+          cost: sql<number>`sum(cost)`,
+          quantity: sql<number>`sum(pricedQuantity)`,
+        })
+        .from(fuelMonths)
+        .where(monthsIn(fuelMonths, scope))
+        .groupBy(fuelMonths.month, fuelMonths.fuel);
+  return rows.filter(({ quantity }) => quantity > 0);
+}
+
+/** Those with a fuel that has fill-ups, but no figure from full tank to full tank. */
+export const vehiclesWithoutTanks = (db: Db, scope: CostScope) =>
+  db
+    .select({ id: vehicles.id, name: vehicles.name, distanceUnit: vehicles.distanceUnit })
+    .from(vehicles)
+    .where(
+      and(
+        ofVehiclesIn(vehicles.id, scope),
+        sql`exists (select fuel from ${fuelMonths} where vehicleId = vehicles.id except select fuel from ${tankMonths} where vehicleId = vehicles.id and distance > 0)`,
+      ),
+    )
+    .orderBy(vehicles.name);
+
+/** Each vehicle's last known reading at the end of each day, or its earliest if there was none yet. */
+export async function odometersOn(db: Db, scope: CostScope, days: Day[]) {
+  const day = sql<Day>`days.value`;
   const logged = sql`coalesce(${edgeReading('last', sql`date <= ${day}`)} ->> 'odometer', 0)`;
+  const atSale = sql`iif(archived and sale ->> 'date' <= ${day}, coalesce(sale ->> 'odometer', 0), 0)`;
   const rows = await db
     .select({
       id: vehicles.id,
-      odometer: sql<number>`max(earliestOdometer, ${logged}, iif(addedOn <= ${day}, initialOdometer, 0))`,
+      position: sql<number>`days.key`,
+      odometer: sql<number>`max(earliestOdometer, ${logged}, ${atSale}, iif(addedOn <= ${day}, initialOdometer, 0))`,
     })
     .from(vehicles)
+    .crossJoin(sql`json_each(${JSON.stringify(days)}) as days`)
     .where(ofVehiclesIn(vehicles.id, scope));
-  return Object.fromEntries(rows.map(({ id, odometer }) => [id, odometer]));
+  const byDay = days.map(() => new Map<string, number>());
+  for (const { id, position, odometer } of rows) byDay[position]?.set(id, odometer);
+  return byDay;
 }
+
+/** From the last reading before the period to the last one in it. */
+export async function distanceDriven(db: Db, scope: CostScope) {
+  const { from, to = '9999' } = scope;
+  // A month sorts before its own days, so it stands for the eve of its first.
+  const eve = from && from !== monthOf(from) ? plusDays(from, -1) : (from ?? '');
+  const [before = 0, after = 0] = (await odometersOn(db, scope, [eve, `${to}-99`])).map((odometers) =>
+    [...odometers.values()].reduce((sum, odometer) => sum + odometer, 0),
+  );
+  return after - before;
+}
+
+/** For a query over `vehicles`. Without any reading, it is later than every day. */
+export const firstReadingDay = () =>
+  sql<Day>`min(coalesce(${edgeReading('first')} ->> 'date', '9999'), iif(initialOdometer > 0, addedOn, '9999'))`;
 
 /** Costs from before a vehicle's first reading, which no known distance goes with. */
 export async function costsBeforeReadings(db: Db, scope: CostScope) {
-  const firstDay = sql`min(coalesce(${edgeReading('first')} ->> 'date', '9999'), iif(initialOdometer > 0, addedOn, '9999'))`;
-  const early = sql`select sum(amount) from ${expenses} where vehicleId = vehicles.id and ${isCounted(expenses)} and date < ${firstDay} and ${inMonths(sql`+date`, scope)}`;
+  const early = sql`select sum(amount) from ${expenses} where vehicleId = vehicles.id and ${isCounted(expenses)} and date < ${firstReadingDay()} and ${inMonths(sql`+date`, scope)}`;
   const [row] = await db
     .select({ amount: sql<number>`coalesce(sum((${early})), 0)` })
     .from(vehicles)

@@ -2,9 +2,19 @@ import type { Db } from '@/db/connection';
 import { jobHistory } from '@/db/reads/jobs';
 import { costsBy, type CostScope } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
+import type { VehicleRow } from '@/db/schema';
+import { sumOfAmounts } from '@/domain/costs/amounts';
 import { compareText } from '@/domain/measures/calendar';
 import { grid, html, type Printable } from '@/features/documents';
 import { type Format, joinDetails, NO_FIGURE } from '@/i18n/format';
+
+/** Names the period and the vehicles that a report covers. */
+export function scopeSubtitle({ t }: Format, periodName: string, scope: CostScope, vehicles: VehicleRow[]) {
+  const vehicle = vehicles.find(({ id }) => id === scope.vehicleId);
+  if (vehicle) return joinDetails(periodName, vehicle.name, vehicle.plate);
+  const leavesOut = !scope.withArchived && vehicles.some(({ archived }) => archived);
+  return joinDetails(periodName, t('vehicle.all'), leavesOut && t('export.withoutArchived'));
+}
 
 export async function costReport(db: Db, format: Format, scope: CostScope, periodName: string): Promise<Printable> {
   const { t, money } = format;
@@ -13,12 +23,8 @@ export async function costReport(db: Db, format: Format, scope: CostScope, perio
   const categories = await costsBy(db, 'category', scope);
   const byVehicle = scope.vehicleId ? [] : await costsBy(db, 'vehicleId', scope);
   const nameOf = (id: string) => joinDetails(vehicles.get(id)?.name, vehicles.get(id)?.plate);
-  const leavesOut = !scope.vehicleId && !scope.withArchived && [...vehicles.values()].some(({ archived }) => archived);
 
-  const totalRow = [
-    html`<b>${t('statistics.total')}</b>`,
-    html`<b>${money(months.reduce((sum, { amount }) => sum + amount, 0))}</b>`,
-  ];
+  const totalRow = [html`<b>${t('statistics.total')}</b>`, html`<b>${money(sumOfAmounts(months))}</b>`];
   const jobRows = (await jobHistory(db, scope)).map(({ vehicleId, date, type, odometer, garage, note, cost }) => [
     format.day(date),
     vehicles.get(vehicleId)?.name,
@@ -31,11 +37,7 @@ export async function costReport(db: Db, format: Format, scope: CostScope, perio
     rows.length > 0 && html`<h2>${title}</h2>${grid([heading, t('field.amount')], rows)}`;
   return {
     title: t('export.reportTitle'),
-    subtitle: joinDetails(
-      periodName,
-      scope.vehicleId ? nameOf(scope.vehicleId) : t('vehicle.all'),
-      leavesOut && t('export.withoutArchived'),
-    ),
+    subtitle: scopeSubtitle(format, periodName, scope, [...vehicles.values()]),
     body: html`${amounts(t('export.monthlyTotals'), t('statistics.period.month'), [...months.map(({ key, amount }) => [format.month(key), money(amount)]), totalRow])}
     ${amounts(
       t('statistics.byCategory'),

@@ -1,68 +1,107 @@
 import type { Db } from '@/db/connection';
-import { type CostScope, totalCost } from '@/db/reads/totals';
-import { costsBeforeReadings, fuelUseByMonth, odometersOn } from '@/db/reads/trends';
-import { allVehicles } from '@/db/reads/vehicles';
-import { chartRange, chartSlots, type Period } from '@/domain/costs/period';
+import { fuelSummaries } from '@/db/reads/fuelSummaries';
+import { type CostScope, ofVehiclesIn, totalCost } from '@/db/reads/totals';
+import {
+  costsBeforeReadings,
+  distanceDriven,
+  fuelBoughtByMonth,
+  fuelUseByMonth,
+  odometersOn,
+  vehiclesWithoutTanks,
+} from '@/db/reads/trends';
+import { vehicles } from '@/db/schema';
+import { chartMonths, chartRange } from '@/domain/costs/period';
 import { totalFuelUse } from '@/domain/fuel/tanks';
-import { type Day, firstDayOf, lastDayOf, monthOf, plusDays } from '@/domain/measures/calendar';
+import { lastDayOf, type Month, monthOf } from '@/domain/measures/calendar';
+import type { Fuel } from '@/domain/records/vocabulary';
 import { residualValue } from '@/domain/vehicles/residualValue';
+import { saleOf } from '@/domain/vehicles/sale';
 
-type Query = { scope: CostScope; period: Period; today: Day };
+import type { PeriodQuery } from './periodFigures';
 
-const sumOf = (numbers: number[]) => numbers.reduce((sum, each) => sum + each, 0);
+const MOST_ESTIMATES = 6;
+// Value changes slowly, so a fleet's is worked out for fewer months than one vehicle's.
+const MOST_VALUATIONS = 1000;
 
-async function consumptionTrends(db: Db, { scope, period, today }: Query) {
-  const fuelUses = await fuelUseByMonth(db, { ...scope, ...chartRange(period) });
-  const slots = chartSlots(
+/** For each fuel among the rows, the chart's months with the rows that fall in them. */
+function byFuelAndMonth<Row extends { fuel: Fuel; month: Month }>(rows: Row[], { period, today }: PeriodQuery) {
+  const grouped: Record<string, Row[]> = {};
+  for (const row of rows) (grouped[row.fuel + row.month] ??= []).push(row);
+  const months = chartMonths(
     period,
-    fuelUses.map(({ month }) => month),
+    rows.map(({ month }) => month),
     monthOf(today),
   );
-  return [...new Set(fuelUses.map(({ fuel }) => fuel))].map((fuel) => ({
+  return [...new Set(rows.map(({ fuel }) => fuel))].map((fuel) => ({
     fuel,
-    points: slots.map(({ key, months }) => ({
-      key,
-      fuelUse: totalFuelUse(fuelUses.filter((fuelUse) => fuelUse.fuel === fuel && months.includes(fuelUse.month))),
-    })),
+    months: months.map((key) => ({ key, rows: grouped[fuel + key] ?? [] })),
   }));
 }
 
-/** At the end of each month or year, up to today. */
-async function valueTrend(db: Db, { scope, period, today }: Query, vehicleIds: string[]) {
-  const valued = (await allVehicles(db)).filter(
-    ({ id, purchaseDate, purchasePrice }) => vehicleIds.includes(id) && purchaseDate && purchasePrice,
-  );
-  const points = [];
-  for (const { key, months } of valued.length > 0
-    ? chartSlots(
-        period,
-        valued.map(({ purchaseDate }) => monthOf(purchaseDate ?? today)),
-        monthOf(today),
-      )
-    : []) {
-    const [day = today] = [lastDayOf(months[months.length - 1] ?? key), today].sort();
-    const owned = key > today ? [] : valued.filter(({ purchaseDate }) => (purchaseDate ?? '') <= day);
-    const odometers = owned.length > 0 ? await odometersOn(db, scope, day) : {};
-    const values = owned.map((vehicle) => {
-      const odometer = odometers[vehicle.id] ?? 0;
-      // How far it had gone before its first reading isn't known, so only its age counts then.
-      return residualValue(vehicle, day === today || odometer > vehicle.earliestOdometer ? odometer : 0, day) ?? 0;
-    });
-    points.push({ key, value: values.length > 0 ? sumOf(values) : null });
-  }
-  return { points, leavesSomeOut: valued.length < vehicleIds.length };
+/** A fuel with no full-tank figure has its estimate instead, or the reason why it has none. */
+async function fuelEstimates(db: Db, scope: CostScope) {
+  const without = await vehiclesWithoutTanks(db, scope);
+  const listed = [];
+  for (const vehicle of without.slice(0, MOST_ESTIMATES))
+    for (const summary of await fuelSummaries(db, vehicle.id))
+      if (summary.isEstimate || !summary.average) listed.push({ vehicle, summary });
+  return { listed, hasMore: without.length > MOST_ESTIMATES };
 }
 
-export async function trendFigures(db: Db, query: Query) {
-  const { scope, today } = query;
-  const before = await odometersOn(db, scope, scope.from ? plusDays(firstDayOf(scope.from), -1) : '');
-  const after = await odometersOn(db, scope, scope.to ? lastDayOf(scope.to) : today);
-  const leftOut = await costsBeforeReadings(db, scope);
+/** At the end of each month, up to today. A vehicle counts from its purchase to its sale. */
+async function valueTrend(db: Db, { scope, period, today }: PeriodQuery) {
+  const covered = await db.select().from(vehicles).where(ofVehiclesIn(vehicles.id, scope));
+  const valued = covered.filter(({ purchaseDate, purchasePrice }) => purchaseDate && purchasePrice);
+  const months = chartMonths(
+    period,
+    valued.map(({ purchaseDate }) => monthOf(purchaseDate ?? today)),
+    monthOf(today),
+  );
+  const past = valued.length > 0 ? months.filter((month) => month < today) : [];
+  const every = Math.ceil((past.length * valued.length) / MOST_VALUATIONS);
+  const lastDay = period.kind === 'custom' ? period.to : today;
+  const days = past
+    .filter((_, index) => (past.length - 1 - index) % every === 0)
+    .map((month) => (month === monthOf(lastDay) ? lastDay : lastDayOf(month)));
+
+  const odometers = await odometersOn(db, scope, days);
+  const values = new Map<Month, number>();
+  days.forEach((day, index) => {
+    for (const vehicle of valued) {
+      if (day < (vehicle.purchaseDate ?? '') || day > (saleOf(vehicle)?.date ?? today)) continue;
+      const odometer = odometers[index]?.get(vehicle.id) ?? 0;
+      // How far it had gone before its first reading isn't known, so only its age counts then.
+      const value = residualValue(vehicle, day === today || odometer > vehicle.earliestOdometer ? odometer : 0, day);
+      values.set(monthOf(day), (values.get(monthOf(day)) ?? 0) + (value ?? 0));
+    }
+  });
   return {
-    leftOut,
-    cost: (await totalCost(db, scope)).amount - leftOut,
-    distance: sumOf(Object.values(after)) - sumOf(Object.values(before)),
-    consumption: await consumptionTrends(db, query),
-    value: await valueTrend(db, query, Object.keys(after)),
+    points: months.map((key) => ({ key, value: values.get(key) ?? null })),
+    leavesSomeOut: valued.length < covered.length,
   };
 }
+
+export async function trendFigures(db: Db, query: PeriodQuery) {
+  const { scope, period } = query;
+  const charted = { ...scope, ...chartRange(period) };
+  const total = (await totalCost(db, scope)).amount;
+  const leftOut = await costsBeforeReadings(db, scope);
+  return {
+    total,
+    leftOut,
+    cost: total - leftOut,
+    distance: await distanceDriven(db, scope),
+    consumption: byFuelAndMonth(await fuelUseByMonth(db, charted), query).map(({ fuel, months }) => ({
+      fuel,
+      points: months.map(({ key, rows }) => ({ key, fuelUse: totalFuelUse(rows) })),
+    })),
+    estimates: await fuelEstimates(db, scope),
+    prices: byFuelAndMonth(await fuelBoughtByMonth(db, charted), query).map(({ fuel, months }) => ({
+      fuel,
+      points: months.map(({ key, rows: [bought] }) => ({ key, bought })),
+    })),
+    value: await valueTrend(db, query),
+  };
+}
+
+export type TrendFigures = Awaited<ReturnType<typeof trendFigures>>;

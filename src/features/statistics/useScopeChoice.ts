@@ -2,45 +2,46 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { CostScope } from '@/db/reads/totals';
-import { monthRange, type Period, PERIOD_KINDS } from '@/domain/costs/period';
-import { firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/measures/calendar';
+import { dayRangeFault, type Period, PERIOD_KINDS, periodRange } from '@/domain/costs/period';
+import { type Day, firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/measures/calendar';
 import { isOneOf } from '@/domain/records/vocabulary';
 import type { Format } from '@/i18n/format';
+import { useStored } from '@/store/appStore';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 /** An empty month is the current one, also after midnight. */
 type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean };
 
-export const periodText = ({ t, month }: Format, period: Period) =>
-  period.kind === 'all'
-    ? t('statistics.allTime')
-    : period.kind === 'year'
-      ? String(yearOf(period.month))
-      : month(period.month, 'short');
+export function periodText({ t, month, day }: Format, period: Period) {
+  if (period.kind === 'custom') return `${day(period.from)} – ${day(period.to)}`;
+  if (period.kind === 'all') return t('statistics.allTime');
+  return period.kind === 'year' ? String(yearOf(period.month)) : month(period.month, 'short');
+}
+
+type ScopeParams = Partial<Record<'kind' | 'month' | 'from' | 'to' | 'vehicleId' | 'archived', string>>;
+
+function periodFromParams({ kind, month: named = '', from = '', to = '' }: ScopeParams, today: Day): Period {
+  const month = isRealDay(firstDayOf(named)) && named < monthOf(today) ? named : '';
+  if (kind === 'custom' && !dayRangeFault({ from, to }, today)) return { kind, month, from, to };
+  return { kind: isOneOf(PERIOD_KINDS, kind) ? kind : 'month', month };
+}
 
 /** The period and the vehicles that figures are about. It starts from the address, and `params` hands it on to another screen. */
-export function useScopeChoice() {
+export function useScopeChoice(fixedKind?: Period['kind']) {
   const { today } = useFormat();
-  const {
-    kind,
-    month = '',
-    vehicleId = null,
-    archived,
-  } = useLocalSearchParams<Partial<Record<'kind' | 'month' | 'vehicleId' | 'archived', string>>>();
+  const address = useLocalSearchParams<ScopeParams>();
+  const usualUnit = useStored((state) => state.settings.distanceUnit);
   const vehicles = useVehicles() ?? [];
   const [choice, setChoice] = useState<ScopeChoice>({
-    period: {
-      kind: isOneOf(PERIOD_KINDS, kind) ? kind : 'month',
-      month: isRealDay(firstDayOf(month)) ? month : '',
-    },
-    vehicleId,
-    withArchived: !!archived,
+    period: periodFromParams({ ...address, kind: fixedKind ?? address.kind }, today),
+    vehicleId: address.vehicleId ?? null,
+    withArchived: !!address.archived,
   });
   const vehicle = vehicles.find(({ id }) => id === choice.vehicleId);
   const { withArchived } = choice;
   const period = { ...choice.period, month: choice.period.month || monthOf(today) };
-  const scope: CostScope = { ...monthRange(period), vehicleId: vehicle?.id ?? null, withArchived };
+  const scope: CostScope = { ...periodRange(period), vehicleId: vehicle?.id ?? null, withArchived };
   const params = { ...period, vehicleId: vehicle?.id, archived: withArchived ? '1' : undefined };
   return {
     period,
@@ -48,6 +49,10 @@ export function useScopeChoice() {
     params,
     vehicles,
     vehicle,
+    /** For distances: the vehicle's own, or for all of them the usual one, if any vehicle has it. */
+    unit:
+      (vehicle ?? vehicles.find(({ distanceUnit }) => distanceUnit === usualUnit) ?? vehicles[0])?.distanceUnit ??
+      usualUnit,
     change: (change: Partial<ScopeChoice>) =>
       setChoice({
         ...choice,

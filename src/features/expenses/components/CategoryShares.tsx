@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ProgressBar } from '@/components/display/ProgressBar';
 import { EntryRow } from '@/components/lists/EntryRow';
 import type { CostScope } from '@/db/reads/totals';
+import { shareAmong } from '@/domain/costs/amounts';
 import type { CostCategory } from '@/domain/records/vocabulary';
 import { TOPIC_ICONS } from '@/features/entries';
 import { useFormat } from '@/store/selectors';
@@ -12,7 +13,7 @@ type Props = { shares: { key: CostCategory; amount: number }[]; scope: CostScope
 /** Each category opens its entries. */
 export function CategoryShares({ shares, scope: { vehicleId, withArchived, from, to } }: Props) {
   const { t, money } = useFormat();
-  const total = shares.reduce((sum, { amount }) => sum + amount, 0);
+
   const open = (category: CostCategory) =>
     router.navigate({
       pathname: '/costs',
@@ -27,7 +28,7 @@ export function CategoryShares({ shares, scope: { vehicleId, withArchived, from,
       figure={money(amount)}
       onPress={() => open(key)}
     >
-      <ProgressBar share={amount / total} />
+      <ProgressBar share={shareAmong(shares, amount)} />
     </EntryRow>
   ));
 }

@@ -20,6 +20,7 @@ const readCosts = async (db: Db, query: ExpenseQuery) => ({
   totals: await costsByMonth(db, query),
 });
 
+/** The entries of one category, or without one, of all. */
 export function CategoryCostsScreen() {
   const { t, dayInYear } = useFormat();
   const { category: named, vehicleId, archived, from, to } = useLocalSearchParams<Record<string, string>>();
@@ -27,10 +28,10 @@ export function CategoryCostsScreen() {
   const paging = usePaging();
   const vehicles = useVehicles();
   const page = useLog(readCosts, { category, vehicleId, withArchived: !!archived, from, to, limit: paging.limit });
-  if (!category) return <MissingPage record={null} />;
+  if (named && !category) return <MissingPage record={null} />;
 
   return (
-    <Page title={t(`category.${category}`)}>
+    <Page title={category ? t(`category.${category}`) : t('vehicle.tab.expenses')}>
       <MonthlyList
         items={page?.items}
         totals={page?.totals}

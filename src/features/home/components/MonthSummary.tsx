@@ -14,6 +14,7 @@ import { quickEntries } from '../quickEntries';
 export function MonthSummary({ vehicle, total, fuels }: { vehicle: VehicleRow; total: number; fuels: FuelSummary[] }) {
   const format = useFormat();
   const { t } = format;
+  const entries = quickEntries(format, vehicle);
   return (
     <View className="gap-1.5 px-4 pb-2 pt-3">
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
@@ -28,8 +29,15 @@ export function MonthSummary({ vehicle, total, fuels }: { vehicle: VehicleRow; t
         <HomeAverages vehicle={vehicle} summaries={fuels} />
       </View>
       <View className="flex-row flex-wrap gap-x-1.5">
-        {quickEntries(format, vehicle).map(({ label, run }, index) => (
-          <PillChip key={label} icon="add" className="grow" highlighted={index === 0} label={label} onPress={run} />
+        {entries.map(({ label, run }, index) => (
+          <PillChip
+            key={label}
+            icon="add"
+            className={entries.length === 4 ? 'grow basis-2/5' : 'grow'}
+            highlighted={index === 0}
+            label={label}
+            onPress={run}
+          />
         ))}
       </View>
     </View>

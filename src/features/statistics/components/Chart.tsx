@@ -1,66 +1,101 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { clsx } from 'clsx';
+import { useRef, useState } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/display/AppText';
 import { lazyComponent } from '@/components/layout/lazyComponent';
 import { GroupHeading } from '@/components/lists/GroupHeading';
+import { yearOf } from '@/domain/measures/calendar';
 import { useFormat } from '@/store/selectors';
 
-import type { PlotPoint, PlotProps } from './Plot';
+import { nearestPoint, percentUp, timeTicksOf, valueAxisOf } from '../chartAxes';
+import { BarPlot } from './BarPlot';
+import { type ChartPoint, expectedSpan, PLOT_HEIGHT } from './plotContract';
 
-const Plot = lazyComponent(() => import('./Plot').then((module) => module.Plot));
+const LinePlot = lazyComponent(() => import('./LinePlot').then((module) => module.LinePlot));
 
-/** `key` is a month or a year; `text` is the exact figure. */
-export type ChartPoint = PlotPoint & { key: string; text: string };
+const TICK_TEXT = { size: 'tiny', tone: 'muted', maxFontSizeMultiplier: 1.2 } as const;
 
-const HEIGHT = 150;
-const MOST_NAMED_MONTHS = 7;
-const MOST_NAMED_YEARS = 6;
+type Props = {
+  title: string;
+  /** What the axis counts. */
+  unit: string;
+  shape: 'bars' | 'line' | 'projection';
+  points: ChartPoint[];
+};
 
-/** A plot with its text equivalent: spoken as its name, and shown as a list on request. */
-export function Chart({ title, shape, points }: { title: string; shape: PlotProps['shape']; points: ChartPoint[] }) {
-  const { t, month, monthName } = useFormat();
-  const [width, setWidth] = useState(0);
+/** A plot between its axes. A touch shows a value; all of them are spoken as its name, and listed on request. */
+export function Chart({ title, unit, shape, points }: Props) {
+  const { t, month, monthName, number } = useFormat();
+  const width = useRef(1);
+  const [touchedKey, setTouchedKey] = useState<string>();
   const [listed, setListed] = useState(false);
-  const isYearly = points[0]?.key.length === 4;
-  const nameOf = (key: string) => (isYearly ? key : month(key));
-  const ticks =
-    isYearly && points.length > MOST_NAMED_YEARS
-      ? [points[0], points[points.length - 1]].filter((point) => !!point)
-      : points;
+
+  const valued = points.filter(({ y }) => y !== null);
+  const selected = valued.find(({ key }) => key === touchedKey) ?? (shape === 'bars' ? undefined : valued.at(-1));
+  const axis = valueAxisOf(
+    valued.flatMap((point) => [point.y ?? 0, ...(point.expected ? expectedSpan(point) : [])]),
+    shape === 'bars',
+  );
+  const plot = { points, axis, selectedKey: selected?.key };
+  const tickHeight = PLOT_HEIGHT / (axis.ticks.length - 1);
+  const nameOf = (key: string, style?: 'short') => (key.includes('-') ? month(key, style) : key);
+  const describe = ({ key, text }: ChartPoint) => `${nameOf(key)}: ${text}`;
+  const select = ({ nativeEvent }: GestureResponderEvent) =>
+    setTouchedKey(points[nearestPoint(points, nativeEvent.locationX / width.current) ?? 0]?.key);
 
   return (
     <View className="pt-3">
+      <View className="mx-4 flex-row justify-between gap-x-3">
+        <AppText size="caption" tone="muted">
+          {unit}
+        </AppText>
+        <AppText size="caption" weight="strong" className="flex-1 text-right">
+          {selected && `${nameOf(selected.key, 'short')}: ${selected.text}`}
+        </AppText>
+      </View>
       <View
         accessible
         role="img"
-        aria-label={[title, ...points.map(({ key, text }) => `${nameOf(key)}: ${text}`)].join('; ')}
-        className="mx-4"
+        aria-label={[title, ...valued.map(describe)].join('; ')}
+        className="mx-4 flex-row gap-2 pb-7 pt-5"
       >
-        <View
-          pointerEvents="none"
-          style={{ height: HEIGHT }}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          {width > 0 && <Plot shape={shape} points={points} width={width} height={HEIGHT} />}
+        <View pointerEvents="none" className="items-end justify-center" style={{ height: PLOT_HEIGHT }}>
+          {[...axis.ticks].reverse().map((tick) => (
+            <View key={tick} className="justify-center" style={{ height: tickHeight }}>
+              <AppText {...TICK_TEXT}>{number(tick, axis.decimals)}</AppText>
+            </View>
+          ))}
         </View>
-        <View className="flex-row justify-between pt-1.5">
-          {ticks.map(({ key, strong }) => (
-            <AppText
+        <View
+          pointerEvents="box-only"
+          className="flex-1"
+          style={{ height: PLOT_HEIGHT }}
+          onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={select}
+        >
+          {axis.ticks.map((tick) => (
+            <View
+              key={tick}
+              className={clsx('absolute inset-x-0 h-px', tick === 0 && axis.low < 0 ? 'bg-muted' : 'bg-line')}
+              style={{ bottom: `${percentUp(axis, tick)}%` }}
+            />
+          ))}
+          {shape === 'bars' ? <BarPlot {...plot} /> : <LinePlot {...plot} dashed={shape === 'projection'} />}
+          {timeTicksOf(points.map(({ key }) => key)).map(({ index, key, style }) => (
+            <View
               key={key}
-              size="tiny"
-              weight={strong ? 'heavy' : 'regular'}
-              tone={strong ? 'ink' : 'muted'}
-              maxFontSizeMultiplier={1.2}
-              className={ticks === points ? 'flex-1 text-center' : ''}
+              className="absolute top-full -ml-5 mt-2 w-10 items-center"
+              style={{ left: `${(100 * (index + 0.5)) / points.length}%` }}
             >
-              {isYearly ? key : monthName(key, points.length > MOST_NAMED_MONTHS ? 'narrow' : 'short')}
-            </AppText>
+              <AppText {...TICK_TEXT}>{style === 'year' ? yearOf(key) : monthName(key, style)}</AppText>
+            </View>
           ))}
         </View>
       </View>
-      {listed && points.map(({ key, text }) => <GroupHeading key={key} title={nameOf(key)} total={text} />)}
+      {listed && valued.map(({ key, text }) => <GroupHeading key={key} title={nameOf(key)} total={text} />)}
       <ActionButton
         look="plain"
         label={t(listed ? 'statistics.hideFigures' : 'statistics.showFigures')}

@@ -5,10 +5,12 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { Footnote } from '@/components/display/Footnote';
 import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
+import { totalCost } from '@/db/reads/totals';
 import { exportCsv } from '@/features/csv';
 import { showDocument } from '@/features/documents';
 import { PremiumGate } from '@/features/premium';
 import { readLog } from '@/store/profile/currentProfile';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { ScopePicker } from '../components/ScopePicker';
@@ -19,6 +21,7 @@ function ExportChoices() {
   const format = useFormat();
   const { t } = format;
   const chosen = useScopeChoice();
+  const total = useLog(totalCost, chosen.scope)?.amount;
   const [running, setRunning] = useState<string | null>(null);
   const exports = {
     csv: () => exportCsv(chosen.scope),
@@ -34,7 +37,7 @@ function ExportChoices() {
   return (
     <Page title={t('settings.export')}>
       <ScrollArea>
-        <ScopePicker chosen={chosen} />
+        <ScopePicker chosen={chosen} total={total} />
         {(Object.keys(exports) as (keyof typeof exports)[]).flatMap((kind) => [
           <ActionButton
             key={kind}

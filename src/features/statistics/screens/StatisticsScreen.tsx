@@ -1,49 +1,49 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { IconButton } from '@/components/controls/IconButton';
-import { AppIcon } from '@/components/display/AppIcon';
 import { EmptyState } from '@/components/display/EmptyState';
-import { Footnote } from '@/components/display/Footnote';
-import { ProgressBar } from '@/components/display/ProgressBar';
 import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { SectionHeading } from '@/components/layout/SectionHeading';
-import { EntryRow } from '@/components/lists/EntryRow';
-import type { Db } from '@/db/connection';
-import { costsBy, costsByMonth, type CostScope } from '@/db/reads/totals';
-import { barsOf, chartRange, type Period } from '@/domain/costs/period';
-import { monthOf } from '@/domain/measures/calendar';
 import { fromCents } from '@/domain/measures/units';
+import { BudgetMeter, ExpectedCosts } from '@/features/budget';
 import { CategoryShares } from '@/features/expenses';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
-import { useFormat, useIsAllowed } from '@/store/selectors';
+import { useFormat } from '@/store/selectors';
 
 import { Chart } from '../components/Chart';
 import { ScopePicker } from '../components/ScopePicker';
+import { StatisticsLinks } from '../components/StatisticsLinks';
+import { VehicleShares } from '../components/VehicleShares';
+import { periodFigures } from '../periodFigures';
 import { useScopeChoice } from '../useScopeChoice';
-
-const MOST_VEHICLE_SHARES = 10;
-
-const figuresOf = async (db: Db, { scope, period }: { scope: CostScope; period: Period }) => ({
-  period,
-  categories: await costsBy(db, 'category', scope),
-  byMonth: await costsByMonth(db, { ...scope, ...chartRange(period) }),
-  byVehicle: scope.vehicleId ? [] : await costsBy(db, 'vehicleId', scope),
-});
 
 export function StatisticsScreen() {
   const format = useFormat();
-  const { t, money } = format;
+  const { t, money, today } = format;
   const chosen = useScopeChoice();
-  const { scope, period, vehicles } = chosen;
-  const figures = useLog(figuresOf, { scope, period });
-  const total = figures?.categories.reduce((sum, { amount }) => sum + amount, 0);
-  const bars = figures ? barsOf(figures.period, figures.byMonth, monthOf(format.today)) : [];
-  const shares = figures && vehicles.length > 1 ? figures.byVehicle : [];
-  const rest = shares.slice(MOST_VEHICLE_SHARES);
-  const unlocked = useIsAllowed('statistics');
+  const { scope, period, vehicle, vehicles } = chosen;
+  const figures = useLog(periodFigures, { scope, period, today });
+  // The total and the chart are drawn first, and the lists under them a frame later.
+  const listed = useDeferredValue(figures, null);
+
+  const points = (figures?.bars ?? []).map(({ key, amount }) => {
+    const expected = figures?.forecast?.byMonth[key] ?? 0;
+    return {
+      key,
+      y: key > today && !amount && !expected ? null : fromCents(amount),
+      expected: fromCents(expected),
+      text: joinDetails(
+        (key <= today || amount) && money(amount),
+        expected && t('forecast.expected', { amount: format.roundMoney(expected) }),
+      ),
+      figure: format.number(fromCents(amount)),
+      faint: figures?.period.kind === 'month' && key !== figures.period.month,
+    };
+  });
 
   return (
     <Page
@@ -58,59 +58,35 @@ export function StatisticsScreen() {
       }
     >
       <ScrollArea>
-        <ScopePicker chosen={chosen} />
-        {bars.some(({ amount }) => amount > 0) && (
-          <Chart
-            title={t('statistics.costChart')}
-            shape="bars"
-            points={bars.map(({ key, amount }) => ({
-              key,
-              y: amount,
-              text: money(amount),
-              figure: format.number(fromCents(amount)),
-              strong: period.kind !== 'month' || key === period.month,
-            }))}
-          />
+        <ScopePicker chosen={chosen} total={figures?.total}>
+          {figures?.period.kind === 'year' && (
+            <BudgetMeter spent={figures.total} forecast={figures.forecast} budget={figures.budget} vehicle={vehicle} />
+          )}
+        </ScopePicker>
+        {points.some(({ y, expected }) => y || expected) && (
+          <Chart title={t('statistics.costChart')} unit={format.currencySymbol()} shape="bars" points={points} />
         )}
-        {total === 0 && (
-          <EmptyState icon="bar-chart-outline" title={t('statistics.emptyTitle')} text={t('statistics.emptyText')} />
-        )}
-        {figures && !!total && (
+        {listed && (
           <>
-            <SectionDivider />
-            <SectionHeading title={t('statistics.byCategory')} />
-            <CategoryShares shares={figures.categories} scope={scope} />
-            {shares.length > 0 && <SectionHeading title={t('statistics.byVehicle')} />}
-            {shares.slice(0, MOST_VEHICLE_SHARES).map(({ key, amount }) => (
-              <EntryRow
-                key={key}
-                icon="car-sport-outline"
-                title={vehicles.find(({ id }) => id === key)?.name ?? ''}
-                detail={format.percent(amount / total)}
-                figure={money(amount)}
-                onPress={() => chosen.change({ vehicleId: key })}
-              >
-                <ProgressBar share={amount / total} />
-              </EntryRow>
-            ))}
-            {rest.length > 0 && (
-              <Footnote>
-                {t('statistics.otherVehicles', {
-                  count: rest.length,
-                  amount: money(rest.reduce((sum, { amount }) => sum + amount, 0)),
-                })}
-              </Footnote>
+            {listed.forecast && <ExpectedCosts forecast={listed.forecast} vehicles={vehicle ? [vehicle] : vehicles} />}
+            {listed.categories.length === 0 ? (
+              <EmptyState
+                icon="bar-chart-outline"
+                title={t('statistics.emptyTitle')}
+                text={t('statistics.emptyText')}
+              />
+            ) : (
+              <>
+                <SectionDivider />
+                <SectionHeading title={t('statistics.byCategory')} />
+                <CategoryShares shares={listed.categories} scope={scope} />
+                {vehicles.length > 1 && <VehicleShares shares={listed.byVehicle} chosen={chosen} />}
+              </>
             )}
+            <SectionDivider />
+            <StatisticsLinks chosen={chosen} budget={listed.budget} />
           </>
         )}
-        <SectionDivider />
-        <EntryRow
-          icon={unlocked ? 'trending-up-outline' : 'lock-closed-outline'}
-          title={t('trends.title')}
-          detail={joinDetails(t('premium.adds.statistics.text'), !unlocked && t('trends.withPremium'))}
-          figure={<AppIcon name="chevron-forward" />}
-          onPress={() => router.navigate({ pathname: '/trends', params: chosen.params })}
-        />
       </ScrollArea>
     </Page>
   );

@@ -1,0 +1,1 @@
+export { openOwnership } from './openOwnership';

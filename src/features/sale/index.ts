@@ -1,0 +1,2 @@
+export { SaleNotice } from './components/SaleNotice';
+export { saleActions } from './saleActions';
