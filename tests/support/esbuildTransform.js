@@ -7,6 +7,7 @@ module.exports = {
       loader: 'ts',
       format: 'cjs',
       target: 'node20',
+      define: { 'import.meta.url': JSON.stringify(require('node:url').pathToFileURL(sourcefile).href) },
       sourcemap: 'inline',
       supported: { 'dynamic-import': false },
     }),
