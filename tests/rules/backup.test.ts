@@ -4,17 +4,21 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { saveExpense } from '@/db/commands/expenses';
+import { deleteEntry, putBackEntry } from '@/db/commands/recentlyDeleted';
 import { recordTables } from '@/db/schema';
 import { ARCHIVE_VERSION } from '@/domain/backup/archiveFormat';
+import { emptyRecords } from '@/domain/backup/contents';
 import { FileFault } from '@/domain/import/faults';
+import { plusDays } from '@/domain/measures/calendar';
 import { derivedId, SINGLETON_IDS } from '@/domain/records/ids';
 import { RECORD_KINDS } from '@/domain/records/schemas';
 
-import { archiveOf, openArchive, restoreOn } from '../support/archives';
+import { archiveOf, archiveOfContents, openArchive, restoreOn } from '../support/archives';
 import { everyRecord, INVOICE } from '../support/everyRecord';
 import { TODAY } from '../support/importing';
 import { openTestLog } from '../support/logbook';
-import { aVehicle, storeRecords } from '../support/records';
+import { anExpense, aVehicle, storeRecords } from '../support/records';
 
 const RELEASE_1 = readFileSync(join(__dirname, '../fixtures/release-1/backup.zip'));
 
@@ -135,4 +139,37 @@ test('a damaged archive is refused, or gives the same records', async () => {
     },
   );
   await fc.assert(property, { seed: 8, numRuns: 200 });
+});
+
+test('an entry that an archive brings back leaves Recently deleted, so it is not put back as well', async () => {
+  const { book, records, content } = await archivedLog();
+  const before = await tablesOf(book);
+  await book.log.write((tx) => deleteEntry(tx, 'fill', records.fill[0].id));
+  await restore(book, content);
+  await book.log.write((tx) => putBackEntry(tx, records.fill[0].id));
+  expect(await tablesOf(book)).toEqual(before);
+});
+
+test('a series that was made from a future expense keeps its ties when its vehicle comes back', async () => {
+  const [book, car] = [await emptyLog(), aVehicle()];
+  await storeRecords(book.log, { vehicle: [car] });
+  await book.log.write((tx) =>
+    saveExpense(tx, anExpense(car, { date: plusDays(TODAY, 40) }), { recurring: { repeat: 'monthly', endDate: null } }),
+  );
+  const content = await archiveOf({ logbook: book.log, storage: new Map() }, TODAY);
+  await book.log.write((tx) => tx.remove('vehicle', [car.id]));
+  await restore(book, content);
+  await restore(book, content);
+  const { expense, series } = await tablesOf(book);
+  expect(series.map(({ id }) => id)).toEqual(expense.map(({ id }) => derivedId(id, 'series')));
+  const skipped = book.database.prepare("select id from versions where deleted and kind = 'expense'").pluck().all();
+  expect(skipped).toEqual([derivedId(series[0].id, 0)]);
+});
+
+test('an archive says when its app could not read everything, and takes a text that was cut inside an emoji', async () => {
+  const vehicle = [{ ...aVehicle({ plate: 'AB-123-CD-4567\ufffd\ufffd\ufffd' }), updatedAt: 1 }];
+  const contents = { records: { ...emptyRecords(), vehicle }, skippedPeriods: [] };
+  const archive = await openArchive(await archiveOfContents(contents, null, { unreadRecords: 2 }));
+  expect(archive).toMatchObject({ unreadRecords: 2, records: { vehicle: [{ plate: 'AB-123-CD-4567\ufffd' }] } });
+  expect((await openArchive(RELEASE_1)).unreadRecords).toBe(0);
 });

@@ -4,6 +4,7 @@ import { text } from 'node:stream/consumers';
 
 import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT, UnsecuredJWT } from 'jose';
 
+import { sha256 } from '../../server/accounts/sessions';
 import { openTestServer, problem, serverForTests } from '../support/accountServer';
 
 const CLAIMS = {
@@ -20,7 +21,15 @@ const provider = createServer(async (request, response) => {
   if (request.method === 'POST') posted.push({ path: request.url, ...fields });
   response.statusCode = fields.code === 'used' ? 400 : request.url === '/down' ? 500 : 200;
   const keys = [{ ...(await exportJWK(signing.publicKey)), kid: 'one', alg: 'RS256' }];
-  response.end(JSON.stringify(request.method === 'GET' ? { keys } : { refresh_token: `for-${fields.code}` }));
+  response.end(
+    JSON.stringify(
+      request.method === 'GET'
+        ? { keys }
+        : fields.code === 'used'
+          ? { error: 'invalid_grant' }
+          : { refresh_token: `for-${fields.code}` },
+    ),
+  );
 });
 
 const server = serverForTests(async () => {
@@ -92,13 +101,23 @@ it('refuses a provider without an audience, and blames no token when the keys ar
 });
 
 it("revokes Apple's token when the account is deleted", async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
   expect(await signIn('apple', { sub: 'leaver' }, { authorizationCode: 'used' })).toEqual(
     problem(401, 'identityRefused'),
   );
+  expect(logged.mock.calls).toEqual([[expect.stringContaining('invalid_grant')]]);
+  logged.mockRestore();
   await signIn('apple', { sub: 'leaver' }, { authorizationCode: 'code' });
   await server.as((await signIn('apple', { sub: 'leaver' })).body).erase();
   const revocation = posted.at(-1);
   expect(revocation).toMatchObject({ path: '/auth/revoke', token: 'for-code', client_id: CLAIMS.apple.aud });
   const { payload } = await jwtVerify(revocation.client_secret, developer.publicKey);
   expect(payload).toMatchObject({ iss: 'TEAM', sub: CLAIMS.apple.aud, aud: CLAIMS.apple.iss });
+});
+
+it("takes Apple's token only with the nonce that it was made for, and only once", async () => {
+  const statuses = [(await signIn('apple', {}, { nonce: 'secret' })).status];
+  for (const nonce of [undefined, 'another', sha256('secret'), 'secret', 'secret'])
+    statuses.push((await signIn('apple', { nonce: sha256('secret') }, { nonce })).status);
+  expect(statuses).toEqual([401, 401, 401, 401, 200, 401]);
 });

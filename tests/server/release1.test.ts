@@ -1,11 +1,15 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import pg from 'pg';
 
 import { totalCost } from '@/db/reads/totals';
 import { downloadFile } from '@/sync/files';
 
-import { serverForTests } from '../support/accountServer';
+import { accountMigrations } from '../../server/tables';
+import { emptyStorage, serverForTests } from '../support/accountServer';
 import { openDevice } from '../support/device';
 import { INVOICE } from '../support/everyRecord';
 import { anExpense, storeRecords } from '../support/records';
@@ -13,10 +17,30 @@ import { anExpense, storeRecords } from '../support/records';
 // Written by release 1.0.0: one account with a record of each kind, a tombstone and a file. It never changes.
 const STORED = join(__dirname, '../fixtures/release-1/server.sqlite');
 
-const DATA_DIR = mkdtempSync(join(tmpdir(), 'vehicle-log-'));
-copyFileSync(STORED, join(DATA_DIR, 'vehicle-log.db'));
-const server = serverForTests(() => ({ DATA_DIR, DATABASE_URL: '' }));
-afterAll(() => rmSync(DATA_DIR, { recursive: true }));
+/** On PostgreSQL the same rows go into the tables that release 1 made there. */
+async function copyToPostgres(connectionString) {
+  const db = new Kysely({ dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString }) }) });
+  await new Migrator({ db, provider: { getMigrations: async () => accountMigrations } }).migrateTo('accounts-001');
+  const stored = new Sqlite(join(database.storage.DATA_DIR, 'vehicle-log.db'));
+  for (const table of ['users', 'sessions', 'records', 'checkpoints', 'files', 'secrets'])
+    for (const row of stored.prepare(`select * from ${table}`).all())
+      await db
+        .insertInto(table)
+        .values({ ...row })
+        .execute();
+  stored.close();
+  await db.destroy();
+}
+
+let database;
+const server = serverForTests(async () => {
+  database = await emptyStorage();
+  const { DATA_DIR, DATABASE_URL } = database.storage;
+  copyFileSync(STORED, join(DATA_DIR, 'vehicle-log.db'));
+  if (DATABASE_URL) await copyToPostgres(DATABASE_URL);
+  return database.storage;
+});
+afterAll(() => database.remove());
 
 it("gives a new device the first release's records and file, and takes new ones", async () => {
   const device = await openDevice(server, { email: 'owner@example.com' });

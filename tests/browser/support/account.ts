@@ -1,4 +1,5 @@
-import { PASSWORD } from '../../support/api';
+import { apiAt, envelope, PASSWORD } from '../../support/api';
+import { aVehicle } from '../../support/records';
 import { button, expect, fillIn, openTab, shown } from './app';
 
 /** Fills in and sends the sign-in or the registration form, whichever is open. */
@@ -16,4 +17,27 @@ export async function signIn(page, email) {
 export async function expectSynced(page) {
   await openTab(page, 'More');
   await expect(shown(page, 'Up to date · synced just now')).toBeVisible();
+}
+
+export async function userWithCar(server, name = 'Clio') {
+  const user = await apiAt(server.url).newUser();
+  await user.push([envelope('vehicle', aVehicle({ name }))]);
+  return user;
+}
+
+export const kindsHeld = async (user) => (await user.pull()).body.records.map(({ kind }) => kind).sort();
+export const comeToFront = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+export const inDialog = (page, name) => button(page.locator('[aria-modal]').last(), name);
+
+export async function addExpense(page, amount) {
+  await openTab(page, 'Home');
+  await button(page, 'Expense').click();
+  await fillIn(page, { Amount: amount });
+  await button(page, 'Save').click();
+}
+
+export async function inSettings(page, row) {
+  await openTab(page, 'More');
+  await button(page, 'Settings').click();
+  await button(page, row).click();
 }

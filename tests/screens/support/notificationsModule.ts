@@ -5,11 +5,13 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const AndroidImportance = { HIGH: 6 };
 
 export const setNotificationHandler = () => undefined;
-export const setNotificationChannelAsync = async () => null;
+const channels = new Set();
+export const setNotificationChannelAsync = async (id) => void channels.add(id);
 export const getPermissionsAsync = async () => ({ granted: tray.allowed, canAskAgain: false });
 export const requestPermissionsAsync = getPermissionsAsync;
 
 export async function scheduleNotificationAsync({ identifier, content, trigger }) {
+  if (!channels.has(trigger.channelId)) throw new Error('Android would show this in a channel that is not ours');
   if (trigger.date) tray.scheduled.set(identifier, { ...content, date: trigger.date });
   else tray.shown.push(content);
 }

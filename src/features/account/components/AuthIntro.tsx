@@ -12,7 +12,7 @@ export function AuthIntro({ text }: { text?: string }) {
   return (
     <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
       <IconCircle icon={text ? 'key-outline' : 'cloud-outline'} />
-      <AppText size="small" tone="muted" className="flex-1">
+      <AppText size="small" tone="muted" className="min-w-0 flex-1">
         {text ?? t(holder ? 'account.sessionOver' : profileKey ? 'account.joins' : 'account.pitch')}
       </AppText>
     </View>

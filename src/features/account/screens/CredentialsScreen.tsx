@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
@@ -12,19 +12,20 @@ import { AuthIntro } from '../components/AuthIntro';
 import { EmailField, PasswordField } from '../components/credentialFields';
 import { PlatformButton } from '../components/PlatformButton';
 import { loadActions } from '../lazyAccount';
+import { switchAuthScreen, takeTypedEmail } from '../switchAuthScreen';
 import { useAuthForm } from '../useAuthForm';
 
 function CredentialsScreen({ action }: { action: 'login' | 'register' }) {
   const { t } = useFormat();
   const email = useStored((state) => state.account.holder?.email ?? '');
-  const form = useAuthForm(authRequests[action], { email, password: '' }, async (request) => {
+  const [typed] = useState(takeTypedEmail);
+  const form = useAuthForm(authRequests[action], { email: typed || email, password: '' }, async (request) => {
     await (await loadActions()).signInBy(action, request);
     leaveScreen();
   });
   const isNew = action === 'register';
   const title = t(isNew ? 'account.register' : 'account.signIn');
 
-  // These screens replace one another, so that signing in leads back to where the user came from.
   return (
     <FormPage form={form} title={title} submitLabel={title}>
       <AuthIntro />
@@ -33,12 +34,16 @@ function CredentialsScreen({ action }: { action: 'login' | 'register' }) {
       <View className="gap-1 p-4">
         <PlatformButton onSignedIn={leaveScreen} />
         {!isNew && (
-          <ActionButton look="plain" label={t('account.forgot')} onPress={() => router.replace('/forgot-password')} />
+          <ActionButton
+            look="plain"
+            label={t('account.forgot')}
+            onPress={() => switchAuthScreen('/forgot-password', form.getValues('email'))}
+          />
         )}
         <ActionButton
           look="plain"
           label={t(isNew ? 'account.haveAccount' : 'account.noAccount')}
-          onPress={() => router.replace(isNew ? '/sign-in' : '/register')}
+          onPress={() => switchAuthScreen(isNew ? '/sign-in' : '/register', form.getValues('email'))}
         />
       </View>
     </FormPage>

@@ -9,6 +9,7 @@ import { useFormat } from '@/store/selectors';
 import { AuthIntro } from '../components/AuthIntro';
 import { CodeField, EmailField, PasswordField } from '../components/credentialFields';
 import { loadActions } from '../lazyAccount';
+import { takeTypedEmail } from '../switchAuthScreen';
 import { useAuthForm } from '../useAuthForm';
 
 type Asked = { email: string; mailed: boolean };
@@ -43,7 +44,9 @@ function CodeStep({ email, mailed, onRestart }: Asked & { onRestart: () => void 
 }
 
 export function LostPasswordScreen() {
-  const [{ email, mailed }, setAsked] = useState<{ email: string; mailed?: boolean }>({ email: '' });
+  const [{ email, mailed }, setAsked] = useState<{ email: string; mailed?: boolean }>(() => ({
+    email: takeTypedEmail(),
+  }));
   return mailed === undefined ? (
     <EmailStep email={email} onAsked={setAsked} />
   ) : (
