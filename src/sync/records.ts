@@ -2,6 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
 import { adoptVersions } from '@/db/adoptVersions';
+import { deleteRestoredCopies } from '@/db/commands/restoredCopies';
 import { completeReturnedEntries } from '@/db/commands/returnedEntries';
 import { serverClockOffset } from '@/db/deviceState';
 import {
@@ -69,6 +70,7 @@ async function sendAndAdopt(
     if (isPull) await settleQueuedStamps(tx, serverTime);
     const names = await setAsideUnsent(tx, answer.records);
     await adoptVersions(tx, answer.records, judged);
+    if (isPull) await deleteRestoredCopies(tx, answer.records);
     if (answer.cursor >= answer.latest) await completeReturnedEntries(tx);
     if (recordFormat !== from.recordFormat) await requeueRefused(tx);
 

@@ -9,6 +9,7 @@ import { deleteEntry, putBackEntry } from '@/db/commands/recentlyDeleted';
 import { recordTables } from '@/db/schema';
 import { ARCHIVE_VERSION } from '@/domain/backup/archiveFormat';
 import { emptyRecords } from '@/domain/backup/contents';
+import { seriesIdOf } from '@/domain/costs/recurring';
 import { FileFault } from '@/domain/import/faults';
 import { plusDays } from '@/domain/measures/calendar';
 import { derivedId, SINGLETON_IDS } from '@/domain/records/ids';
@@ -161,7 +162,7 @@ test('a series that was made from a future expense keeps its ties when its vehic
   await restore(book, content);
   await restore(book, content);
   const { expense, series } = await tablesOf(book);
-  expect(series.map(({ id }) => id)).toEqual(expense.map(({ id }) => derivedId(id, 'series')));
+  expect(series.map(({ id }) => id)).toEqual(expense.map(({ id }) => seriesIdOf(id)));
   const skipped = book.database.prepare("select id from versions where deleted and kind = 'expense'").pluck().all();
   expect(skipped).toEqual([derivedId(series[0].id, 0)]);
 });

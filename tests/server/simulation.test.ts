@@ -163,6 +163,9 @@ it.each(SEEDS)('seed %i: all devices end equal, no record loses a file, and no a
     const owner = jobs.find((job) => job.note === note);
     // An archive brings a deleted job back with the files that it had then.
     if (!owner || restored.some(({ data }) => data?.note === note)) continue;
+    // What waits in Recently deleted goes with its vehicle.
+    const last = latest.get(writes.find(({ data }) => data?.name === name).id);
+    if (!last.data && deletedVehicles.includes(last.vehicleId)) continue;
     expect(attachments.filter((file) => file.name === name)).toMatchObject([
       { name, ownerId: owner.id, vehicleId: owner.vehicleId },
     ]);

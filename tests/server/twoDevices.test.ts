@@ -157,6 +157,17 @@ describe.each(['A', 'B'])('when %s syncs first', (first) => {
     await expectFiles(job, invoices, van);
   });
 
+  it('an entry that A moves counts once when B deletes its vehicle and restores that', async () => {
+    const archive = await archiveOf(a);
+    await moveJob();
+    await on(b, deleteVehicle, car.id);
+    await restoreOn(b, archive);
+    await sync();
+    await sync();
+    await expectTotal(TOTAL);
+    await expectFiles(job, invoices, van);
+  });
+
   it.each([DAY, 5 * MINUTE])(
     'the later edit wins after a clock that was %i ms fast is corrected offline',
     async (skew) => {

@@ -17,6 +17,7 @@ import { type VersionRow, versionsById } from '../rows';
 import { recordTables, vehicles, versions } from '../schema';
 import { noteArriving } from '../syncState';
 import type { Transaction } from '../transaction';
+import { noteRenewals } from './restoredCopies';
 import { completeReturnedEntries } from './returnedEntries';
 
 const RECORDS_A_BATCH = 1000;
@@ -78,7 +79,8 @@ export async function restoreArchive(
   const { records, skippedPeriods } = archive;
   const stamps = await pagedRows<VersionRow>(tx.db, versions, ['id', 'kind', 'vehicleId', 'deleted']);
   const known = new Map(stamps.map((version) => [version.id, version]));
-  const { idOf, renew } = idRenewal(archive, known);
+  const { idOf, renew, renewals } = idRenewal(archive, known);
+  await noteRenewals(tx, renewals);
   const arriving = records.vehicle.map(({ id }) => idOf(id)).filter((id) => !known.has(id));
   await noteArriving(tx.db, arriving);
   const writeId = tx.newId();

@@ -1,3 +1,4 @@
+import { seriesIdOf } from '../costs/recurring';
 import { derivedId } from '../records/ids';
 import type { RecordKind } from '../records/schemas';
 import { successorId } from '../reminders/reminderSchedule';
@@ -39,8 +40,8 @@ function newIdsFor({ records }: LogContents, known: KnownIds) {
   // What takes its id from another record must keep the one that it is given.
   const seriesIds = new Set(records.series.map(({ id }) => id));
   for (const { id, seriesId } of records.expense)
-    if (seriesId && seriesIds.has(seriesId) && seriesId === derivedId(id, 'series') && !known.has(current(seriesId)))
-      choose(seriesId, lineage(derivedId(current(id), 'series')));
+    if (seriesId && seriesIds.has(seriesId) && seriesId === seriesIdOf(id) && !known.has(current(seriesId)))
+      choose(seriesId, lineage(seriesIdOf(current(id))));
   for (const { id, seriesId, period } of records.expense)
     if (seriesId && period !== null && id === derivedId(seriesId, period))
       renewed.set(id, derivedId(current(seriesId), period));
@@ -59,12 +60,15 @@ function newIdsFor({ records }: LogContents, known: KnownIds) {
     for (let period = 0; period < 12 * (lastYear - Number(startDate.slice(0, 4)) + 2); period++)
       if (completing.has(derivedId(id, period))) renewed.set(derivedId(id, period), derivedId(current(id), period));
   }
-  return current;
+  return { idOf: current, renewals: [...laterVehicleIds.values()].filter((ids) => ids.length > 0) };
 }
 
-/** `idOf` gives a record's id after the restore, and `renew` the record with all its references following. */
+/**
+ * `idOf` gives a record's id after the restore, and `renew` the record with all its references following.
+ * `renewals` has the later ids of each vehicle that had been deleted.
+ */
 export function idRenewal(contents: LogContents, known: KnownIds) {
-  const idOf = newIdsFor(contents, known);
+  const { idOf, renewals } = newIdsFor(contents, known);
   // An id is unique, so whatever equals one refers to it, and no list of references is needed.
   function renew<T>(value: T): T {
     if (typeof value === 'string') return idOf(value) as T;
@@ -72,5 +76,11 @@ export function idRenewal(contents: LogContents, known: KnownIds) {
     if (typeof value !== 'object' || value === null) return value;
     return Object.fromEntries(Object.entries(value).map(([name, part]) => [name, renew(part)])) as T;
   }
-  return { idOf, renew };
+  return { idOf, renew, renewals };
 }
+
+/** The ids that such renewals would have given a copy of this record. */
+export const copyIdsOf = (id: string, renewals: string[][]) =>
+  renewals.flatMap((vehicleIds) =>
+    vehicleIds.map((_, first) => vehicleIds.slice(first).reduce((copy, vehicleId) => derivedId(copy, vehicleId), id)),
+  );
