@@ -26,9 +26,10 @@ const currency = (code) => ({ id: SINGLETON_IDS.currency, code });
 for (const chosen of ['EUR', 'USD'])
   test(`a dollar log asks before it joins a euro account, and ${chosen} is chosen`, async ({ page, server }) => {
     const user = await userWithCar(server);
-    // Without the question, the one that is not chosen would win as the later write.
+
     await user.push([envelope('currency', currency('EUR'))]);
     await openWith(page, { vehicle: [aVehicle()], currency: [currency('USD')] }, { path: '/sign-in' });
+    // Without the question, the one that is not chosen would win as the later write.
     if (chosen === 'USD') await user.push([envelope('currency', currency('EUR'), { updatedAt: Date.now() })]);
     await submitCredentials(page, user.email);
     await inDialog(page, 'Cancel').click();

@@ -224,6 +224,21 @@ it('lets a device that never had the files put a job back after 29 days', async 
   await expectFiles(job, invoices);
 });
 
+it('catches a phone that was restored from an old backup up, and takes nothing back', async () => {
+  await on(b, putEntry, 'job', { ...job, cost: 11_000 });
+  const backup = b.database.serialize();
+  await b.sync();
+  await on(b, putEntry, 'job', { ...job, cost: 12_000 });
+  await on(b, deleteEntry, 'fill', fill.id);
+  await on(b, deleteVehicle, van.id);
+  await b.sync();
+  await b.restart(backup);
+  await on(b, putEntry, 'expense', anExpense(car, { amount: 700 }));
+  await syncInTurn(b, a);
+  await expectTotal(12_000 + expense.amount + 700);
+  expect(idsOf(b.rows('vehicles'))).toEqual([car.id]);
+});
+
 it('tells B what it logged on a car that A had deleted', async () => {
   const names = [];
   b.onVehiclesDeleted = (deleted) => names.push(...deleted);

@@ -39,10 +39,10 @@ export async function openDevice(server, { email }, { skew = 0, newId = randomUU
       for (const file of await filesToUpload(device)) await uploadFile(device, file);
     },
     rows: (table) => device.database.prepare(`select * from ${table} order by id`).all(),
-    /** Keeps only what is on disk. */
-    async restart() {
+    /** Keeps only what is on disk, or starts from a backup of it. */
+    async restart(backup = device.database.serialize()) {
       const before = device.database;
-      device.database = new Sqlite(before.serialize());
+      device.database = new Sqlite(backup);
       before.close();
       await launch();
     },

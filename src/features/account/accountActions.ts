@@ -60,11 +60,8 @@ async function askAboutRecords(answer: SignInAnswer): Promise<{ joining?: Joinin
   const { t } = currentFormat();
   // Another tab may have signed in since this one loaded.
   await loadAccount();
-  const {
-    account: { holder },
-    runtime,
-  } = appStore.getState();
-  if (holder?.id === answer.user.id || (!holder && runtime.logStatus !== 'open')) return {};
+  const { holder, profileKey } = appStore.getState().account;
+  if (holder?.id === answer.user.id || !profileKey) return {};
 
   // Under the same address it is the same person, whose account the server has lost.
   const offer = {

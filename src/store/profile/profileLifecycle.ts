@@ -49,12 +49,15 @@ export async function openProfile(profileKey: string) {
   appStore.dispatch(runtimeChanged({ logStatus }));
 }
 
-export async function startApp() {
+async function openSavedProfile() {
   await loadAccount();
   await settleStoredProfiles();
   const { profileKey } = appStore.getState().account;
   if (profileKey) void openProfile(profileKey);
-  await loadSettings();
+}
+
+export async function startApp() {
+  await Promise.all([openSavedProfile(), loadSettings()]);
   appStore.dispatch(runtimeChanged({ settingsLoaded: true }));
 }
 
