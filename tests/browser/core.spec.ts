@@ -98,7 +98,7 @@ test('acceptance check 6: Category totals', async ({ page }) => {
   }
   await openTab(page, 'Statistics');
   await expect(button(page, 'Insurance €50.00')).toBeVisible();
-  await expect(page.getByRole('img', { name: /€80.00$/ }).locator('svg')).toHaveText('80');
+  await expect(page.getByRole('img', { name: /€80.00$/ }).locator('.font-strong')).toHaveText('80');
   await button(page, 'Tax €30.00').click();
   await expect(button(page, /^Tax .*Clio €30.00/)).toBeVisible();
 });

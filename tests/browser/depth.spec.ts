@@ -138,7 +138,7 @@ test("a vehicle's records are searched and filtered; archiving and deleting say 
     /Fill-ups: 14\s+Maintenance jobs: 1\s+Expenses: 6\s+Reminders: 3/,
   );
   await button(page.getByRole('dialog'), 'Delete').click();
-  await expect(shown(page, '1 of 2 free')).toBeVisible();
+  await expect(shown(page, 'Free plan: 1 of 2 used')).toBeVisible();
 });
 
 test('a long tank asks whether a fill-up was missed, and a reading out of order leads to its entry', async ({
@@ -171,7 +171,7 @@ test('the sample vehicle is marked, and units and currency change the display on
   await button(page, 'Change currency').click();
   await expect(button(page, 'Currency AUD')).toBeVisible();
   await page.goto('/vehicles');
-  await expect(shown(page, '1 of 2 free')).toBeVisible();
+  await expect(shown(page, 'Free plan: 1 of 2 used')).toBeVisible();
   await button(page, /^Sample car Sample/).click();
   await button(page, /10.408.gal .*A\$70.53 15.41 km\/L/)
     .first()

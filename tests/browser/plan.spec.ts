@@ -13,7 +13,7 @@ test('acceptance check 1: Free tier limit', async ({ page }) => {
   await button(page, 'Restore').click();
   await expect(page.getByRole('status')).toContainText('no active plan');
   await button(page, 'Back').click();
-  await expect(shown(page, '2 of 2 free')).toBeVisible();
+  await expect(shown(page, 'Free plan is full')).toBeVisible();
   await expect(button(page, /^Car \d/)).toHaveCount(2);
 });
 

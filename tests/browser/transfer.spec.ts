@@ -39,7 +39,7 @@ test('a table is previewed, corrected, imported and undone', async ({ page }) =>
   await button(page, 'Done').click();
   await expect(shown(page, /Müller/)).toBeVisible();
   await page.goto('/vehicles');
-  await expect(shown(page, '1 of 2 free')).toBeVisible();
+  await expect(shown(page, 'Free plan: 1 of 2 used')).toBeVisible();
 });
 
 test('an archive is restored, and downloads again with the same records and files', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { fills, jobs, vehicles } from '@/db/schema';
 import { atHour, dayOf, plusDays, plusMonths } from '@/domain/measures/calendar';
@@ -18,7 +18,7 @@ const withFullTankAt = (odometer) => {
 
 test('acceptance check 1: Free tier limit', async () => {
   await openWith({ vehicle: [aVehicle(), aVehicle({ name: 'Kangoo' })] }, '/vehicles');
-  await see('2 of 2 free');
+  await see('Free plan is full');
   await press('Add vehicle');
   await see(/The free plan holds 2 vehicles/);
   expect(await count(vehicles)).toBe(2);
@@ -97,9 +97,7 @@ test('acceptance check 6: Category totals', async () => {
   await see('€50.00');
   await see('€30.00');
   const chart = screen.getByRole('img', { name: /€80\.00$/ });
-  fireEvent(chart.children[0], 'layout', { nativeEvent: { layout: { width: 358 } } });
-  await settle();
-  expect(screen.UNSAFE_getAllByProps({ text: '80' })).not.toHaveLength(0);
+  expect(within(chart).getAllByText('80')).not.toHaveLength(0);
 });
 
 test('a double tap on Save makes one record', async () => {

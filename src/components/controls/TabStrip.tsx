@@ -14,8 +14,8 @@ export function TabStrip<T>({ label, options, value, onChange }: ChoiceProps<T>)
     strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - ROOM_BEFORE_TAB), animated: false });
   return (
     <View className="border-b border-line">
-      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" aria-label={label} className="flex-row px-2">
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+        <View role="tablist" aria-label={label} className="grow flex-row justify-between px-2.5">
           {options.map((option) => {
             const selected = option.value === value;
             return (
@@ -25,7 +25,7 @@ export function TabStrip<T>({ label, options, value, onChange }: ChoiceProps<T>)
                 aria-selected={selected}
                 onLayout={selected ? reveal : undefined}
                 onPress={() => onChange(option.value)}
-                className="min-w-11 px-2"
+                className="min-w-11 px-1.5"
               >
                 <View
                   className={clsx(
@@ -33,7 +33,7 @@ export function TabStrip<T>({ label, options, value, onChange }: ChoiceProps<T>)
                     selected ? 'border-accent' : 'border-transparent',
                   )}
                 >
-                  <AppText size="small" weight="strong" tone={selected ? 'accent' : 'muted'}>
+                  <AppText size="small" weight="strong" className="tracking-tight" tone={selected ? 'accent' : 'muted'}>
                     {option.label}
                   </AppText>
                 </View>

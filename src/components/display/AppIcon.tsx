@@ -3,13 +3,15 @@ import { clsx } from 'clsx';
 import { Text, type TextStyle } from 'react-native';
 
 import { TEXT_TONES, type Tone } from './AppText';
+import { DrawnIcon, type DrawnIconName, isDrawnIcon } from './DrawnIcon';
 
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof glyphs | DrawnIconName;
 
 type Props = { name: IconName; size?: number; tone?: Tone; style?: TextStyle };
 
 /** An Ionicon, hidden from screen readers: the control around it carries the name. The font is loaded once, at the root. */
 export function AppIcon({ name, size = 20, tone = 'muted', style }: Props) {
+  if (isDrawnIcon(name)) return <DrawnIcon name={name} size={size} tone={tone} />;
   return (
     <Text
       aria-hidden

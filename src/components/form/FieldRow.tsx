@@ -9,20 +9,27 @@ export type FieldFrame = { label: string; hint?: string; below?: ReactNode };
 
 type Props = FieldFrame & { error?: string; errorId?: string; children: ReactNode };
 
-/** The label at the left, or above where text is large; the hint and the error under the value. */
+// Such a word would not fit the label's column.
+const LONG_WORD = /\S{15}/;
+
+/** The label at the left, or above where it is long or text is large; the hint and the error under the value. */
 export function FieldRow({ label, hint, error, errorId, below, children }: Props) {
+  const isAbove = LONG_WORD.test(label);
   return (
     <View className={clsx('mx-4 border-b', error ? 'border-bad' : 'border-line web:focus-within:border-accent')}>
+      {isAbove && (
+        <AppText aria-hidden size="small" tone="muted" className="pt-2">
+          {label}
+        </AppText>
+      )}
       <View className="flex-row flex-wrap items-start gap-x-2 py-1.5">
-        <View aria-hidden className="min-h-11 min-w-[6.5rem] max-w-[60%] justify-center">
-          <AppText size="small" tone="muted" className="max-w-[9rem]">
-            {label}
-          </AppText>
-        </View>
+        <AppText aria-hidden size="small" tone="muted" className="w-[7rem] max-w-full py-3">
+          {!isAbove && label}
+        </AppText>
         <View className="max-w-full grow basis-32">
           {children}
           {!!hint && !error && (
-            <AppText size="caption" tone="muted" className="-mt-1.5 pb-0.5">
+            <AppText size="caption" tone="muted" className="pb-0.5">
               {hint}
             </AppText>
           )}

@@ -6,5 +6,5 @@ export function NumberField<Values extends FieldValues>({
   whole,
   ...props
 }: TextFieldProps<Values> & { whole?: boolean }) {
-  return <TextField inputMode={whole ? 'numeric' : 'decimal'} autoCorrect={false} {...props} />;
+  return <TextField boxed inputMode={whole ? 'numeric' : 'decimal'} autoCorrect={false} {...props} />;
 }

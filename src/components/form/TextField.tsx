@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactNode, useContext, useEffect, useId, useImperativeHandle, useRef } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
@@ -16,6 +17,8 @@ export type TextFieldProps<Values extends FieldValues> = BoundField<Values> &
   FieldFrame &
   Omit<TextInputProps, 'value'> & {
     optional?: boolean;
+    /** Shows where to type, and keeps the unit beside it. */
+    boxed?: boolean;
     /** At the right: a unit, or a button. */
     suffix?: ReactNode;
     /** What the return key does in place of moving on. */
@@ -31,6 +34,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   below,
   optional,
+  boxed,
   suffix,
   onDone,
   onTyped,
@@ -79,7 +83,10 @@ export function TextField<Values extends FieldValues>({
           placeholderTextColor={usePalette().muted}
           autoComplete="off"
           style={TABULAR}
-          className="min-h-11 w-16 flex-1 px-0 py-2.5 font-regular text-[1rem] text-ink web:outline-none"
+          className={clsx(
+            'min-h-11 w-16 flex-1 py-2.5 font-regular text-[1rem] text-ink web:outline-none',
+            boxed ? '-ml-2 max-w-[9rem] rounded-lg bg-band px-2' : 'px-0',
+          )}
           {...(!input.multiline && returnKey)}
           {...input}
         />

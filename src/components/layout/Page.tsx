@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { useFormat } from '@/store/selectors';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
 import { leaveScreen } from './leaveScreen';
+import { newScrollDirection, ScrollDirection } from './scrollDirection';
 
 export type PageProps = {
   /** Text, or a control in its place. */
@@ -23,6 +24,7 @@ export type PageProps = {
 
 export function Page({ title, tab, actions, banded, children }: PageProps) {
   const { t } = useFormat();
+  const [scrollDirection] = useState(newScrollDirection);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: top, paddingBottom: tab ? 0 : bottom }}>
@@ -44,7 +46,9 @@ export function Page({ title, tab, actions, banded, children }: PageProps) {
           <View className="max-w-full flex-row items-center">{actions}</View>
         </View>
       </View>
-      <View className={clsx('flex-1', banded && 'bg-band')}>{children}</View>
+      <View className={clsx('flex-1', banded && 'bg-band')}>
+        <ScrollDirection value={scrollDirection}>{children}</ScrollDirection>
+      </View>
     </View>
   );
 }

@@ -1,10 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { ScrollView } from 'react-native';
+
+import { ScrollDirection } from './scrollDirection';
 
 /** Leaves room at its end for a floating pill. */
 export function ScrollArea({ children }: { children: ReactNode }) {
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="pb-24">
+    <ScrollView
+      tabIndex={0}
+      onScroll={useContext(ScrollDirection).onScroll}
+      scrollEventThrottle={100}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="pb-24"
+    >
       {children}
     </ScrollView>
   );

@@ -1,6 +1,8 @@
 import { dequal } from 'dequal';
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { FlatList } from 'react-native';
+
+import { ScrollDirection } from '../layout/scrollDirection';
 
 const FIRST_PAGE = 24;
 const FIRST_SCREEN = 8;
@@ -61,6 +63,8 @@ export function PagedList<T extends { id: string }>({
       windowSize={5}
       onEndReached={() => paging?.showMore(items?.length ?? 0)}
       onEndReachedThreshold={1}
+      onScroll={useContext(ScrollDirection).onScroll}
+      scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerClassName="pb-24"

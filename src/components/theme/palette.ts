@@ -40,3 +40,9 @@ export const PALETTES = { light, dark };
 
 /** For the active tab's icon and the app icon, never for text. */
 export const BRAND_GRADIENT = ['#535AFF', '#397AFF', '#10ACFF'] as const;
+
+/** Tell vehicles without a photo apart. */
+export const CAR_PAINTS = {
+  light: [light.accent, '#0B7A75', '#7A3EB1', '#B4540A', '#B02A6B', '#4C7A1E', '#0A6FB4', '#4B5563'],
+  dark: [dark.accent, '#6FD6CF', '#CFA8F5', '#F7B077', '#F59AC4', '#B2DB82', '#7CC8F7', '#C3C9D4'],
+};

@@ -1,6 +1,6 @@
-import { occurrenceOf, periodInMonthOf } from '../costs/recurring';
+import { comingPayments, type ScheduledSeries } from '../costs/comingPayments';
 import { type Day, firstDayOf, type Month, monthOf, monthsBetween, plusDays } from '../measures/calendar';
-import type { ReminderRecord, SeriesRecord } from '../records/schemas';
+import type { ReminderRecord } from '../records/schemas';
 import { byUrgency, type DrivingPace, type Outlook, outlookOf } from '../reminders/reminderOutlook';
 
 /** Both ends included. */
@@ -45,21 +45,9 @@ export function remindersAhead<R extends Watched>(ranked: R[], span: DaySpan, co
   }));
 }
 
-type RunningSeries = SeriesRecord & { nextDate: Day | null };
-
-function unstoredExpenses(series: RunningSeries, lastDay: Day) {
-  if (!series.nextDate) return [];
-  const end = series.endDate && series.endDate < lastDay ? series.endDate : lastDay;
-  const first = periodInMonthOf(series, series.nextDate);
-  const expenses = [];
-  for (let next = occurrenceOf(series, first); next.date <= end; next = occurrenceOf(series, first + expenses.length))
-    expenses.push(next);
-  return expenses;
-}
-
 /** The running month's total today, on each first of a month, and on each day that a recurring expense falls. */
-export function monthTotalsAhead(stored: Record<Month, number>, running: RunningSeries[], span: DaySpan) {
-  const coming = running.flatMap((series) => unstoredExpenses(series, span.lastDay));
+export function monthTotalsAhead(stored: Record<Month, number>, running: ScheduledSeries[], span: DaySpan) {
+  const coming = running.flatMap((series) => comingPayments(series, span.lastDay));
   const added = new Map<Day, number>();
   for (const { date, amount } of coming) added.set(date, (added.get(date) ?? 0) + amount);
   const firsts = monthsBetween(monthOf(span.today), monthOf(span.lastDay)).map(firstDayOf);

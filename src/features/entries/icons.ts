@@ -2,13 +2,13 @@ import type { IconName } from '@/components/display/AppIcon';
 import type { CostCategory, ReminderType } from '@/domain/records/vocabulary';
 
 export const TOPIC_ICONS: Record<CostCategory | ReminderType | 'charge', IconName> = {
-  fuel: 'flame-outline',
+  fuel: 'fuel-pump',
   charge: 'flash-outline',
   insurance: 'shield-checkmark-outline',
   repair: 'build-outline',
   maintenance: 'construct-outline',
-  tax: 'document-text-outline',
-  parking: 'car-outline',
+  tax: 'business-outline',
+  parking: 'parking-sign',
   toll: 'trail-sign-outline',
   finance: 'card-outline',
   cleaning: 'sparkles-outline',

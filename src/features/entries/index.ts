@@ -18,3 +18,5 @@ export { currencyDefaults, type CurrencyValues, readPayment } from './currencyVa
 
 export { DeleteButton } from './components/DeleteButton';
 export { DeleteEntryButton } from './components/DeleteEntryButton';
+
+export { noVehicleText } from './noVehicleText';

@@ -10,7 +10,10 @@ import { deleteVehicle, setArchived } from '@/db/commands/vehicles';
 import { interruptedSeries } from '@/db/reads/series';
 import { recordCounts } from '@/db/reads/vehicles';
 import type { VehicleRow } from '@/db/schema';
+import { saleOf } from '@/domain/vehicles/sale';
 import { addEntry } from '@/features/entries';
+import { openOwnership } from '@/features/ownership';
+import { saleActions } from '@/features/sale';
 import { joinDetails } from '@/i18n/format';
 import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { sweepFiles } from '@/store/profile/storedFiles';
@@ -83,7 +86,9 @@ export function vehicleMenu(vehicle: VehicleRow) {
       label: t('odometer.update'),
       run: () => addEntry('reading', { vehicleId: id }),
     },
-    {
+    { icon: 'pie-chart-outline', label: t('ownership.title'), run: () => openOwnership(id) },
+    ...saleActions(vehicle),
+    !saleOf(vehicle) && {
       icon: 'archive-outline',
       label: t(archived ? 'vehicle.unarchive' : 'vehicle.archive'),
       run: () => (archived ? unarchive(id) : archive(vehicle)),

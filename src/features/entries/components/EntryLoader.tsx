@@ -16,6 +16,8 @@ import { useLog } from '@/store/queries/useLog';
 import { activeAmong, useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
+import { noVehicleText } from '../noVehicleText';
+
 type EntryKind = { [K in RecordKind]: RowOf<K> extends { vehicleId: string } ? K : never }[RecordKind];
 
 export type EntryProps<K extends EntryKind> = {
@@ -47,7 +49,8 @@ const savedEntry = async (db: Db, { kind, id, completes }: Params & { kind: Entr
 
 /** Finds what the address names, and shows the form once it can be filled in. */
 export function EntryLoader<K extends EntryKind>({ kind, Form }: { kind: K; Form: ComponentType<EntryProps<K>> }) {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const { id, vehicleId, completes } = useLocalSearchParams<Params>();
   const [freshId] = useState(newId);
   const activeId = useStored((state) => state.settings.activeVehicleId);
@@ -67,7 +70,7 @@ export function EntryLoader<K extends EntryKind>({ kind, Form }: { kind: K; Form
       {vehicle ? (
         <EmptyState icon="archive-outline" title={t('vehicle.archived')} text={t('refusal.archived')} />
       ) : (
-        <EmptyState icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
+        <EmptyState icon="car-sport-outline" {...noVehicleText(format, vehicles.length > 0)}>
           <ActionButton label={t('vehicle.add')} onPress={() => router.replace('/vehicle/form')} />
         </EmptyState>
       )}

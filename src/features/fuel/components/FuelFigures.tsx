@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { AppText } from '@/components/display/AppText';
 import { LabelledFigure } from '@/components/display/LabelledFigure';
 import type { FuelOverview } from '@/db/reads/fuelOverview';
 import type { VehicleRow } from '@/db/schema';
@@ -12,7 +13,7 @@ import { averageExplanation, wordingOf } from '../fuelText';
 import { AgainstAverage } from './AgainstAverage';
 import { HighConsumptionNotice } from './HighConsumptionNotice';
 
-const HALF = 'basis-36 pt-3';
+const HALF = 'min-w-[40%] basis-32 pt-3';
 
 function FiguresOfFuel({
   summary,
@@ -26,20 +27,25 @@ function FiguresOfFuel({
   const format = useFormat();
   const { t } = format;
   const { fuel, average, isEstimate, lastTank, bought } = summary;
-  const named = (label: string) => joinDetails(label, isNamed && t(`fuel.${fuel}`));
+
   const priced = fromThousandths(bought.pricedQuantity, quantityUnitOf(fuel, format.volumeUnit));
   return (
     <>
+      {isNamed && (
+        <AppText size="small" weight="strong" tone="accent" className="-mb-2 basis-full pt-3">
+          {t(`fuel.${fuel}`)}
+        </AppText>
+      )}
       <LabelledFigure
         className={HALF}
-        label={named(t(isEstimate ? 'fill.estimate' : 'fill.average'))}
+        label={t(isEstimate ? 'fill.estimate' : 'fill.average')}
         value={format.economy(average, fuel)}
         explanation={averageExplanation(format, summary, unit)}
       />
       {lastTank && average && (
         <LabelledFigure
           className={HALF}
-          label={named(t(`${wordingOf(fuel)}.lastTank`))}
+          label={t(`${wordingOf(fuel)}.lastTank`)}
           value={format.economy(lastTank, fuel)}
         >
           <AgainstAverage tank={lastTank} average={average} fuel={fuel} />
@@ -48,7 +54,7 @@ function FiguresOfFuel({
       {priced > 0 && (
         <LabelledFigure
           className={HALF}
-          label={named(t('fill.averagePrice'))}
+          label={t('fill.averagePrice')}
           value={`${format.price(fromCents(bought.cost) / priced, 2, 3)}/${format.quantityUnit(fuel)}`}
         />
       )}
@@ -79,8 +85,11 @@ export function FuelFigures({
         ))}
         {centsAMetre !== null && (
           <LabelledFigure
-            className={HALF}
-            label={t('fill.costPer100', { unit })}
+            className={fuels.length > 1 ? 'basis-full pt-3' : HALF}
+            label={joinDetails(
+              t('fill.costPer100', { unit }),
+              fuels.length > 1 && fuels.map(({ fuel }) => t(`fuel.${fuel}`)).join(' + '),
+            )}
             value={money(centsAMetre * toMetres(100, unit))}
           />
         )}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { TouchTarget } from '@/components/controls/TouchTarget';
@@ -15,8 +16,9 @@ export function HomeAverages({ vehicle, summaries }: { vehicle: VehicleRow; summ
   const format = useFormat();
   const { t } = format;
   usePreparedFillForm(vehicle.id);
+  const isWide = summaries.length > 1;
   return (
-    <View className="max-w-full items-end gap-1 pb-0.5">
+    <View className={clsx('max-w-full flex-row flex-wrap gap-x-6 pb-0.5', isWide && 'basis-full')}>
       {summaries.map((summary) => {
         const { fuel, average, isEstimate } = summary;
         const label = t(isEstimate ? 'home.estimate' : 'home.average', {
@@ -29,7 +31,7 @@ export function HomeAverages({ vehicle, summaries }: { vehicle: VehicleRow; summ
             key={fuel}
             accessible
             onPress={explanation ? () => showExplanation(label, explanation) : undefined}
-            className="max-w-full items-end justify-end"
+            className={clsx('max-w-full justify-end', !isWide && 'items-end')}
           >
             <AppText weight="heavy">{format.economy(average, fuel)}</AppText>
             <AppText size="caption" tone="muted">

@@ -4,7 +4,9 @@ import { tryWrite } from '@/components/actions/tryAction';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { EmptyState } from '@/components/display/EmptyState';
 import { addSampleVehicle } from '@/db/commands/addSampleVehicle';
+import { noVehicleText } from '@/features/entries';
 import { defaultLeads } from '@/features/reminders';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat, useSettings } from '@/store/selectors';
 
 import { addVehicle } from '../vehicleActions';
@@ -12,6 +14,7 @@ import { addVehicle } from '../vehicleActions';
 export function FirstVehicle() {
   const { t, currency } = useFormat();
   const { distanceUnit } = useSettings();
+  const hasArchived = !!useVehicles()?.length;
   const addSample = () =>
     tryWrite((tx) =>
       addSampleVehicle(
@@ -22,10 +25,10 @@ export function FirstVehicle() {
     );
 
   return (
-    <EmptyState icon="car-sport-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')}>
+    <EmptyState icon="car-sport-outline" {...noVehicleText(useFormat(), hasArchived)}>
       <ActionButton label={t('vehicle.add')} onPress={addVehicle} />
       <ActionButton look="tint" label={t('more.import')} onPress={() => router.navigate('/import')} />
-      <ActionButton look="plain" label={t('vehicle.trySample')} onPress={addSample} />
+      {!hasArchived && <ActionButton look="plain" label={t('vehicle.trySample')} onPress={addSample} />}
     </EmptyState>
   );
 }

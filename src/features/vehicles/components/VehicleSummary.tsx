@@ -8,13 +8,18 @@ import type { Db } from '@/db/connection';
 import { markedReadings } from '@/db/reads/readings';
 import { totalCost } from '@/db/reads/totals';
 import type { VehicleRow } from '@/db/schema';
+import { saleOf } from '@/domain/vehicles/sale';
 import { editReading } from '@/features/entries';
+import { SaleNotice } from '@/features/sale';
 import { joinDetails, NO_FIGURE } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { unarchive } from '../vehicleActions';
 import { fullName, makeAndModel, valueText, VehicleIdentity } from './VehicleIdentity';
+
+// With word joiners, so that a plate stays on one line.
+const unbroken = (plate: string) => plate.replace(/ /g, '\u00a0').replace(/-/g, '-\u2060');
 
 const summaryOf = async (db: Db, vehicleId: string) => ({
   total: (await totalCost(db, { vehicleId })).amount,
@@ -29,6 +34,7 @@ export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
   const fuels = [fuel, secondFuel].flatMap((each) => (each ? t(`fuel.${each}`) : [])).join(' + ');
   const marked = summary?.marked ?? [];
   const value = valueText(format, vehicle);
+  const isSold = !!saleOf(vehicle);
   const review = () =>
     showMenu(
       t('odometer.marked'),
@@ -44,19 +50,25 @@ export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
       <View className="flex-row px-4 py-3">
         <VehicleIdentity
           vehicle={vehicle}
-          detail={joinDetails(fullName(vehicle) !== makeAndModel(vehicle) && makeAndModel(vehicle), year, fuels, plate)}
+          detail={joinDetails(
+            fullName(vehicle) !== makeAndModel(vehicle) && makeAndModel(vehicle),
+            year,
+            fuels,
+            unbroken(plate),
+          )}
         />
       </View>
       <TintBox className="mx-4 mb-1">
         <LabelledFigure label={t('field.odometer')} value={distance(vehicle.currentOdometer, distanceUnit)} />
         <LabelledFigure label={t('vehicle.totalCost')} value={summary ? format.money(summary.total) : ' '} />
         <LabelledFigure
-          label={t('vehicle.shortValue')}
+          label={t(isSold ? 'sale.price' : 'vehicle.shortValue')}
           value={value}
           explanation={value === NO_FIGURE && t('trends.noValue')}
         />
       </TintBox>
-      {archived && (
+      <SaleNotice vehicle={vehicle} />
+      {archived && !isSold && (
         <NoticeBox
           mood="accent"
           icon="archive-outline"
