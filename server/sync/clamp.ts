@@ -18,11 +18,7 @@ export async function clampStamps(
     .selectFrom('clamped_writes')
     .selectAll()
     .where('user_id', '=', userId)
-    .where(
-      'record_id',
-      'in',
-      pushed.map(({ id }) => id),
-    )
+
     .execute();
   const given = new Map(remembered.map(({ write_id, record_id, stamp }) => [write_id + record_id, stamp]));
 

@@ -47,7 +47,7 @@ export async function keepTogether(draft: PushDraft) {
     const named = new Set(changed.flatMap(fileIdsOf));
     const returnedOrMoved = changed.filter(({ id, data, vehicleId }) => {
       const before = draft.before(id)?.envelope;
-      return data && (!before?.data || before.vehicleId !== vehicleId);
+      return data && before && (!before.data || before.vehicleId !== vehicleId);
     });
     await draft.load([...named]);
     const children = await draft.loadChildren(returnedOrMoved.map(({ id }) => id));

@@ -159,6 +159,7 @@ describe.each(['A', 'B'])('when %s syncs first', (first) => {
 
   it('an entry that A moves counts once when B deletes its vehicle and restores that', async () => {
     const archive = await archiveOf(a);
+    await on(a, putEntry, 'fill', { ...fill, note: 'Edited' });
     await moveJob();
     await on(b, deleteVehicle, car.id);
     await restoreOn(b, archive);

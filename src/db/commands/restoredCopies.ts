@@ -21,8 +21,13 @@ export async function noteRenewals({ db }: Transaction, renewals: string[][]) {
 export async function deleteRestoredCopies(tx: Transaction, pulled: WrittenEnvelope[]) {
   const renewals = pulled.length > 0 && (await vehicleRenewals.read(tx.db));
   if (!renewals) return;
+  // What came for a vehicle that is deleted here was not taken, and its copy is the only one.
+  const taken = await versionsById(
+    tx.db,
+    pulled.map(({ id }) => id),
+  );
   const copyIds = pulled.flatMap(({ id, kind, data }) => {
-    const ids = data && kind !== 'attachment' ? copyIdsOf(id, renewals) : [];
+    const ids = taken.get(id)?.deleted === false && kind !== 'attachment' ? copyIdsOf(id, renewals) : [];
     return data?.seriesId === seriesIdOf(id) ? [...ids.map(seriesIdOf), ...ids] : ids;
   });
   for (const { id, kind } of (await versionsById(tx.db, copyIds)).values())
