@@ -6,9 +6,13 @@ import type { Envelope } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/records/refusal';
 import type { DataOf } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
+import { isOneOf } from '@/domain/records/vocabulary';
+import { BINDING_STATES } from '@/domain/rentals/contracts';
+import { outlivesPlan } from '@/domain/rentals/outlivesPlan';
 
 import type { Db } from './connection';
-import { planStatusOf } from './reads/account';
+import { planStatusOf, storedEntitlement } from './reads/account';
+import { reportsOf } from './reads/rentals';
 import { rowById, rowsById, versionsById } from './rows';
 import { contracts } from './schema';
 
@@ -59,16 +63,47 @@ async function guardVehicleRecords(tx: Writer, writes: Write[]) {
   if (owners.some((vehicle) => vehicle.archived)) throw new Refusal({ code: 'archived' });
 }
 
+const FINISHING_KINDS = ['report', 'payment', 'charge', 'instalment'] as const;
+const FINISHING_FIELDS = ['state', 'settledOn', 'keepsDeposit', 'pdfId'];
+
+/** Whether it only returns, pays or completes a contract that was out when the plan ended. */
+async function finishesRental({ db }: Writer, { id, kind, data }: Write) {
+  const part =
+    isOneOf(FINISHING_KINDS, kind) && ((data as DataOf<typeof kind> | null) ?? (await rowById(db, kind, id)));
+  const contract = await rowById(db, 'contract', part ? part.contractId : id);
+  if (!contract || !outlivesPlan(contract, await reportsOf(db, contract.id), await storedEntitlement(db))) return false;
+  if (part) return true;
+  const after = data as DataOf<'contract'> | null;
+  return (
+    !!after &&
+    BINDING_STATES.includes(after.state) &&
+    Object.keys(changedFields<object>(contract, after)).every((name) => FINISHING_FIELDS.includes(name))
+  );
+}
+
+async function guardPlan(tx: Writer, need: PremiumNeed, writes: Write[]) {
+  if (isAllowed(need, await planStatusOf(tx.db), tx.now)) return;
+  for (const write of writes) if (!(await finishesRental(tx, write))) throw new Refusal({ code: 'premium', need });
+}
+
+const erasing = new WeakSet<Writer>();
+
+/** Personal details can always be erased, also without a plan and on an archived vehicle. */
+export async function asErasure<T>(tx: Writer, erase: () => Promise<T>) {
+  erasing.add(tx);
+  return erase().finally(() => erasing.delete(tx));
+}
+
 /** The rules that no screen, link or import may get round. The writes are all of one kind. */
 export async function guardWrite(tx: Writer, writes: Write[]) {
   const kind = writes[0]?.kind;
-  if (!kind) return;
+  if (!kind || erasing.has(tx)) return;
   const { gate, fault } = traitsOf(kind);
   for (const { data } of writes) {
     const reason = data && fault?.(data);
     if (reason) throw new Refusal(reason);
   }
   if (kind === 'vehicle') return guardVehicles(tx, writes);
-  if (gate) await requirePlan(tx, gate);
+  if (gate) await guardPlan(tx, gate, writes);
   await guardVehicleRecords(tx, writes);
 }

@@ -1,130 +1,193 @@
+import { dequal } from 'dequal';
+import { sql } from 'drizzle-orm';
+
+import { LOWEST_STAMP } from '@/domain/records/envelope';
+import { derivedId } from '@/domain/records/ids';
 import { Refusal } from '@/domain/records/refusal';
-import type { RecordOf } from '@/domain/records/schemas';
-import { REPORT_PHASES } from '@/domain/records/vocabulary';
-import {
-  checkRentalPeriod,
-  type ConditionReport,
-  isOpenContract,
-  NEXT_STATES,
-  type RentalContract,
-  type RentalState,
-  unpaidInstalments,
-} from '@/domain/rentals/contracts';
+import { type RecordInput, type RecordOf, withDefaults } from '@/domain/records/schemas';
+import { checkRentalPeriod, isOpenContract, type RentalContract } from '@/domain/rentals/contracts';
+import { amountsDue, sumOfAmounts } from '@/domain/rentals/ledger';
+import type { RentalRates } from '@/domain/rentals/rates';
+import { isSignedReport, reportOfPhase } from '@/domain/rentals/reports';
+import { unpaidInstalments } from '@/domain/rentals/schedule';
+import { fingerprintOf, momentAfter, signedContract, TERMS_OF_REPORTS } from '@/domain/rentals/signatures';
 
-import { deviceValue } from '../deviceState';
-import { instalmentsOf, overlappingContract, reportsOf } from '../reads/rentals';
-import { existingRow, rowById } from '../rows';
+import { existingRental, lessorDetails, overlappingContracts, type Rental, rentalById } from '../reads/rentals';
+import { existingRow } from '../rows';
+import { agreements, contracts } from '../schema';
 import type { Transaction } from '../transaction';
-import { changeAttachments, type FileChanges, type StoredFile } from './attachments';
-import { checkReading, type ReadingOptions } from './checkReading';
+import { changeAttachments, type StoredFile } from './attachments';
+import { dropReportDrafts } from './conditionReports';
 import { deleteEntry } from './recentlyDeleted';
+import { markCoveredInstalments } from './rentalPayments';
+import { putWithoutPdf } from './rentalPdfs';
+import { chargePriceChange } from './rentalSettlement';
+import { undoable } from './undo';
 
-// A report's PDF shows these above the renter's signature.
-const SIGNED_TERMS = ['renterName', 'renterLicence', 'renterContact', 'start', 'allowance'] as const;
-
-async function checkFree(tx: Transaction, contract: RentalContract) {
-  const other = await overlappingContract(tx.db, contract);
+async function checkBookable(tx: Transaction, contract: RentalContract) {
+  checkRentalPeriod(contract);
+  const [other] = await overlappingContracts(tx.db, contract);
   if (other) throw new Refusal({ code: 'overlap', other });
 }
 
-/** A PDF that no longer says what its record says is dropped. */
-const dropPdf = (tx: Transaction, owner: { pdfId: string | null } | null) =>
-  tx.remove('attachment', [owner?.pdfId ?? '']);
+const SCHEDULE_TERMS = ['start', 'end', 'price', 'schedule'] as const;
 
-export async function saveContract(tx: Transaction, entered: Omit<RentalContract, 'state' | 'pdfId'>) {
-  const before = await rowById(tx.db, 'contract', entered.id);
-  if (before && !isOpenContract(before)) throw new Refusal({ code: 'contractClosed' });
-  const contract: RentalContract = { ...entered, state: before?.state ?? 'draft', pdfId: null };
+async function planInstalments(tx: Transaction, contract: RentalContract, before: Rental | null) {
+  const stored = before?.instalments ?? [];
   if (
-    before &&
-    SIGNED_TERMS.some((term) => before[term] !== contract[term]) &&
-    (await reportsOf(tx.db, contract.id)).some(({ signatureId }) => signatureId)
-  ) {
-    throw new Refusal({ code: 'termsSigned' });
-  }
-  checkRentalPeriod(contract);
-  await checkFree(tx, contract);
-  await tx.put('contract', [contract]);
-  await dropPdf(tx, before);
-
-  // Instalments that stay the same aren't written again, which could undo a payment marked on another device.
-  const stored = await instalmentsOf(tx.db, contract.id);
-  const unpaid = unpaidInstalments(
-    contract,
-    stored.filter(({ paidAt }) => paidAt !== null),
+    sumOfAmounts(stored) === contract.price &&
+    SCHEDULE_TERMS.every((term) => before?.contract[term] === contract[term])
+  )
+    return;
+  const open = new Set(
+    before ? amountsDue(before, tx.today).flatMap(({ id, open, amount }) => (open > 0 || amount === 0 ? id : [])) : [],
   );
+  const [paid, unpaid] = [stored.filter(({ id }) => !open.has(id)), stored.filter(({ id }) => open.has(id))];
+  const planned = unpaidInstalments(contract, before ? { contract: before.contract, paid, unpaid } : undefined);
   await tx.remove(
     'instalment',
-    stored.filter(({ id, paidAt }) => paidAt === null && !unpaid.some((kept) => kept.id === id)).map(({ id }) => id),
+    unpaid.filter(({ id }) => !planned.some((kept) => kept.id === id)).map(({ id }) => id),
   );
+  // Those that stay the same aren't written again, which could undo a payment marked on another device.
   await tx.put(
     'instalment',
-    unpaid.filter(
+    planned.filter(
       (next) =>
         !stored.some(({ id, amount, dueDate }) => id === next.id && amount === next.amount && dueDate === next.dueDate),
     ),
   );
+  await markCoveredInstalments(tx, contract.id);
 }
 
-export async function moveContract(tx: Transaction, id: string, state: RentalState) {
-  const contract = await existingRow(tx.db, 'contract', id);
-  if (contract.state === state) return;
-  if (!NEXT_STATES[contract.state].includes(state)) throw new Refusal({ code: 'contractClosed' });
-  if (state === 'active') await checkFree(tx, contract);
-  if (state === 'completed' && !(await reportsOf(tx.db, id)).some(({ phase }) => phase === 'return'))
-    throw new Refusal({ code: 'returnReportMissing' });
-  await tx.put('contract', [{ ...contract, state, pdfId: null }]);
-  await dropPdf(tx, contract);
+/** Once the return is signed, the agreed price stays and a change to it is a charge of its own. */
+export const isPriceAgreed = ({ reports }: Rental) =>
+  reports.some((report) => report.phase === 'return' && isSignedReport(report));
+
+export async function saveContract(tx: Transaction, entered: RecordInput<'contract'>) {
+  const before = await rentalById(tx.db, entered.id);
+  const { state = 'draft', signature = null, extensions = [] } = before?.contract ?? {};
+  const contract = { ...withDefaults('contract', entered), state, signature, extensions };
+  if (before) {
+    if (!isOpenContract(before.contract)) throw new Refusal({ code: 'contractClosed' });
+    if (
+      before.reports.some(isSignedReport) &&
+      TERMS_OF_REPORTS.some((term) => !dequal(before.contract[term], contract[term]))
+    )
+      throw new Refusal({ code: 'termsSigned' });
+    if (isPriceAgreed(before) && contract.price !== before.contract.price) {
+      await chargePriceChange(tx, before, contract.price);
+      contract.price = before.contract.price;
+    }
+  }
+  await checkBookable(tx, contract);
+  await putWithoutPdf(tx, 'contract', contract);
+  await planInstalments(tx, contract, before);
 }
+
+/** The renter has the car, or will have it. */
+export const isExtendable = ({ contract, reports }: Rental) =>
+  contract.state === 'active' && !reportOfPhase(reports, 'return');
+
+export type Extension = { end: string; addedPrice: number; addedAllowance: number };
+
+/** What was signed stands, and the extension is noted beside it. */
+export const extendContract = (tx: Transaction, id: string, extension: Extension) =>
+  undoable(tx, async () => {
+    const before = await existingRental(tx.db, id);
+    const { end, price, allowance, extensions } = before.contract;
+    if (!isExtendable(before)) throw new Refusal({ code: 'contractClosed' });
+    if (extension.end <= end) throw new Refusal({ code: 'notExtended' });
+    const contract = {
+      ...before.contract,
+      end: extension.end,
+      price: price + extension.addedPrice,
+      allowance: allowance === null ? null : allowance + extension.addedAllowance,
+      extensions: [...extensions, { at: momentAfter(before, tx.now), before: { end, price, allowance } }],
+    };
+    await checkBookable(tx, contract);
+    await putWithoutPdf(tx, 'contract', contract);
+    await planInstalments(tx, contract, before);
+  });
+
+const agreementId = (contractId: string) => derivedId(contractId, 'agreement');
+
+export const hasSignature = ({ contract, reports }: Rental) =>
+  !!signedContract(contract) || reports.some(isSignedReport);
+
+/** Fixes the lessor's present details in an active contract. They can be taken again until the renter signs anything. */
+export async function agreeLessor(tx: Transaction, contractId: string) {
+  const rental = await existingRental(tx.db, contractId);
+  const { contract, agreement, currentLessor } = rental;
+  if (contract.state !== 'active' || hasSignature(rental)) throw new Refusal({ code: 'contractClosed' });
+  await tx.put('agreement', [
+    { ...currentLessor, id: agreement?.id ?? agreementId(contractId), vehicleId: contract.vehicleId, contractId },
+  ]);
+  // A signature under edited terms would count again if the edit were taken back.
+  await replaceSignature(tx, contract, null);
+}
+
+export async function confirmContract(tx: Transaction, id: string) {
+  const contract = await existingRow(tx.db, 'contract', id);
+  if (contract.state === 'active') return;
+  if (contract.state !== 'draft') throw new Refusal({ code: 'contractClosed' });
+  await checkBookable(tx, contract);
+  await putWithoutPdf(tx, 'contract', { ...contract, state: 'active' });
+  if (!hasSignature(await existingRental(tx.db, id))) await agreeLessor(tx, id);
+}
+
+export async function cancelContract(tx: Transaction, id: string) {
+  const contract = await existingRow(tx.db, 'contract', id);
+  if (contract.state === 'completed') throw new Refusal({ code: 'contractClosed' });
+  await putWithoutPdf(tx, 'contract', { ...contract, state: 'cancelled' });
+}
+
+async function replaceSignature(tx: Transaction, contract: RentalContract, signature: RentalContract['signature']) {
+  await putWithoutPdf(tx, 'contract', { ...contract, signature });
+  if (contract.signature) await tx.remove('attachment', [contract.signature.fileId]);
+}
+
+/** Signing a draft confirms it. */
+export const signContract = (tx: Transaction, id: string, drawing: StoredFile) =>
+  undoable(tx, async () => {
+    await confirmContract(tx, id);
+    const rental = await existingRental(tx.db, id);
+    const { contract } = rental;
+    await replaceSignature(tx, contract, {
+      fileId: drawing.id,
+      at: momentAfter(rental, tx.now),
+      fingerprint: fingerprintOf(contract),
+    });
+    await changeAttachments(tx, contract, { added: [drawing], removedIds: [] });
+  });
 
 export async function deleteContract(tx: Transaction, id: string) {
-  const { state, vehicleId } = await existingRow(tx.db, 'contract', id);
-  if (state === 'active') throw new Refusal({ code: 'activeContract' });
-  for (const phase of REPORT_PHASES) await reportDraft({ vehicleId, contractId: id, phase }).write(tx.db, null);
+  const contract = await existingRow(tx.db, 'contract', id);
+  if (contract.state === 'active') throw new Refusal({ code: 'activeContract' });
+  await dropReportDrafts(tx, contract);
   return deleteEntry(tx, 'contract', id);
 }
 
-export async function setPaid(tx: Transaction, id: string, paid: boolean) {
-  await tx.put('instalment', [{ ...(await existingRow(tx.db, 'instalment', id)), paidAt: paid ? tx.now : null }]);
+/** Contracts that release 1 confirmed have no agreement, so they are given the details that are about to be replaced. */
+export async function saveLessor(tx: Transaction, details: RecordOf<'lessor'>) {
+  const { name, address, terms } = await lessorDetails(tx.db);
+  const unfixed = await tx.db
+    .select({ contractId: contracts.id, vehicleId: contracts.vehicleId })
+    .from(contracts)
+    .where(sql`state != 'draft' and id not in (select contractId from ${agreements})`);
+  const stamp = { updatedAt: LOWEST_STAMP, writeId: tx.newId() };
+  await tx.store(
+    unfixed.map((owner) => ({
+      ...stamp,
+      id: agreementId(owner.contractId),
+      kind: 'agreement',
+      vehicleId: owner.vehicleId,
+      data: { ...owner, name, address, terms },
+    })),
+    'queued',
+  );
+  await tx.put('lessor', [details]);
 }
 
-/** What has been filled in of a report that isn't saved yet. */
-export const reportDraft = <Values>({
-  vehicleId,
-  contractId,
-  phase,
-}: Pick<ConditionReport, 'vehicleId' | 'contractId' | 'phase'>) =>
-  deviceValue<Values>(`${vehicleId}/${contractId}/${phase}`);
+export const rentalRatesId = (vehicleId: string) => derivedId(vehicleId, 'rentalRates');
 
-export async function saveReport(
-  tx: Transaction,
-  report: ConditionReport,
-  files: FileChanges,
-  options?: ReadingOptions,
-) {
-  const before = await rowById(tx.db, 'report', report.id);
-  if (before?.signatureId) throw new Refusal({ code: 'reportSigned' });
-  if ((await existingRow(tx.db, 'contract', report.contractId)).state !== 'active')
-    throw new Refusal({ code: 'contractClosed' });
-
-  const other = (await reportsOf(tx.db, report.contractId)).find(({ phase }) => phase !== report.phase);
-  const isReturn = report.phase === 'return';
-  // A signed return report states the distance since the checkout.
-  if (!isReturn && other?.signatureId) throw new Refusal({ code: 'reportSigned' });
-  if (other && (isReturn ? report.odometer < other.odometer : report.odometer > other.odometer)) {
-    throw new Refusal({ code: isReturn ? 'odometerLow' : 'odometerHigh', reading: other, sameDay: false });
-  }
-  await checkReading(tx, 'report', report, options);
-  await tx.put('report', [report]);
-  await dropPdf(tx, before);
-  await changeAttachments(tx, report, files);
-  await reportDraft(report).write(tx.db, null);
-}
-
-export async function attachPdf(tx: Transaction, kind: 'contract' | 'report', id: string, pdf: StoredFile) {
-  const owner = await existingRow(tx.db, kind, id);
-  await tx.put(kind, [{ ...owner, pdfId: pdf.id }]);
-  await changeAttachments(tx, owner, { added: [pdf], removedIds: owner.pdfId ? [owner.pdfId] : [] });
-}
-
-export const saveLessor = (tx: Transaction, details: RecordOf<'lessor'>) => tx.put('lessor', [details]);
+export const saveRentalRates = (tx: Transaction, rates: RentalRates) => tx.put('rentalRates', [rates]);

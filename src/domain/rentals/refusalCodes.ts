@@ -5,4 +5,6 @@ export type RentalRefusalCode =
   | 'contractTooLong'
   | 'belowPaid'
   | 'reportSigned'
-  | 'termsSigned';
+  | 'termsSigned'
+  | 'notExtended'
+  | 'contractOpen';

@@ -1,2 +1,2 @@
-export { ContractList } from './components/ContractList';
+export { RentalsToday, VehicleRentalTag, ContractList } from './lazyParts';
 export { paymentAlerts } from './paymentAlerts';

@@ -1,5 +1,5 @@
-import { paymentPage } from '@/db/reads/rentals';
-import { alertOfInstalment } from '@/domain/rentals/contracts';
+import { unpaidAmounts } from '@/db/reads/rentalLists';
+import { alertOfAmountDue } from '@/domain/rentals/ledger';
 import type { AlertSource } from '@/features/alerts';
 import { joinDetails } from '@/i18n/format';
 
@@ -7,11 +7,15 @@ const MOST_AHEAD = 200;
 
 /** A renter's name stays out of them, since they show on a locked screen. */
 export const paymentAlerts: AlertSource = async (db, { format: { t, money, day, today }, hour }) =>
-  (await paymentPage(db, { state: 'due', today, limit: MOST_AHEAD, withArchived: false })).map((payment) => ({
-    ...alertOfInstalment(payment, hour),
-    path: `/rentals/${payment.contractId}`,
-    words: () => ({
-      title: joinDetails(t('rental.paymentAlert'), payment.vehicleName),
-      body: joinDetails(money(payment.amount), t('reminder.dueOn', { date: day(payment.dueDate) })),
-    }),
-  }));
+  (await unpaidAmounts(db, { today, withArchived: false }))
+    // The charges fall due while the host is settling up.
+    .filter(({ state, id, contractId }) => state === 'due' && id !== contractId)
+    .slice(0, MOST_AHEAD)
+    .map((due) => ({
+      ...alertOfAmountDue(due, hour),
+      path: `/rentals/${due.contractId}`,
+      words: () => ({
+        title: joinDetails(t('rental.paymentAlert'), due.vehicleName),
+        body: joinDetails(money(due.open), t('reminder.dueOn', { date: day(due.dueDate) })),
+      }),
+    }));

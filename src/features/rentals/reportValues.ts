@@ -2,30 +2,34 @@ import type { StoredFile } from '@/db/commands/attachments';
 import type { VehicleRow } from '@/db/schema';
 import type { InputReader } from '@/domain/input/inputReader';
 import { BODY_ZONES, type DistanceUnit } from '@/domain/records/vocabulary';
-import type { ConditionReport } from '@/domain/rentals/contracts';
+import type { KnownDamage } from '@/domain/rentals/damage';
+import { type BodyZone, type ConditionReport, photoIdsOf, type ZoneState } from '@/domain/rentals/reports';
 import { readingDefaults, type ReadingValues, readReading } from '@/features/entries';
 import type { Format } from '@/i18n/format';
 
-type ZoneItem = ConditionReport['zones'][number];
-export type Zone = ZoneItem['zone'];
+export type FigureValues = ReadingValues & { fuelLevel: string };
 
-export type ReportValues = ReadingValues &
-  Record<`${Zone}Condition`, ZoneItem['condition']> &
-  Record<`${Zone}Note` | 'fuelLevel', string> &
-  Record<`${Zone}Photos`, StoredFile[]> & { signature: StoredFile | null };
+export type ReportValues = FigureValues &
+  Record<`${BodyZone}Condition`, ZoneState['condition']> &
+  Record<`${BodyZone}Note`, string> &
+  Record<`${BodyZone}Photos`, StoredFile[]> & { signature: StoredFile | null };
 
+/** A zone starts from its known damage. */
 export function reportDefaults(
   format: Format,
   vehicle: VehicleRow,
   saved: ConditionReport | null,
   files: StoredFile[],
+  known: KnownDamage[],
 ): ReportValues {
   const zones = BODY_ZONES.flatMap((zone) => {
-    const item = saved?.zones.find((each) => each.zone === zone);
+    const entered = saved?.zones.find((each) => each.zone === zone);
+    const isDecided = entered && (entered.condition !== 'ok' || saved?.repairedZones.includes(zone));
+    const item = isDecided ? entered : (known.find((damage) => damage.zone === zone) ?? entered);
     const parts = {
       Condition: item?.condition ?? 'ok',
       Note: item?.note ?? '',
-      Photos: files.filter(({ id }) => id === item?.photoId),
+      Photos: (saved ? photoIdsOf(saved, zone) : []).flatMap((photoId) => files.filter(({ id }) => id === photoId)),
     };
     return Object.entries(parts).map(([part, value]) => [zone + part, value] as const);
   });
@@ -42,20 +46,27 @@ export const filesOf = (values: ReportValues) => [
   ...(values.signature ? [values.signature] : []),
 ];
 
+export function readFigures<Values extends FigureValues>(reader: InputReader<Values>, unit: DistanceUnit) {
+  const input = reader as unknown as InputReader<FigureValues>;
+  const { date, odometer } = readReading(input, unit);
+  return {
+    date,
+    odometer: odometer ?? 0,
+    fuelLevel: input.whole('fuelLevel', { required: true, min: 0, max: 100 }) ?? 0,
+  };
+}
+
 export function readReport(input: InputReader<ReportValues>, unit: DistanceUnit) {
   const { values } = input;
-  const reading = readReading(input, unit);
   return {
-    ...reading,
-    odometer: reading.odometer ?? 0,
-    fuelLevel: input.whole('fuelLevel', { required: true, min: 0, max: 100 }) ?? 0,
+    ...readFigures(input, unit),
     zones: BODY_ZONES.map((zone) => ({
       zone,
       condition: values[`${zone}Condition`],
       note: input.note(`${zone}Note`),
       photoId: values[`${zone}Photos`][0]?.id ?? null,
     })),
+    morePhotos: BODY_ZONES.flatMap((zone) => values[`${zone}Photos`].slice(1).map(({ id }) => ({ zone, photoId: id }))),
     signatureId: values.signature?.id ?? null,
-    pdfId: null,
   };
 }

@@ -14,6 +14,7 @@ import { showMenu } from '@/components/overlay/askChoice';
 import { SyncNotice } from '@/features/account';
 import { addEntry } from '@/features/entries';
 import { ExpenseRow } from '@/features/expenses';
+import { RentalsToday } from '@/features/rentals';
 import { FirstVehicle } from '@/features/vehicles';
 import { useStored } from '@/store/appStore';
 import { useLog } from '@/store/queries/useLog';
@@ -77,6 +78,7 @@ export function DashboardScreen() {
             actions={[{ label: t('home.openSample'), onPress: () => openVehicle('fuel') }]}
           />
         )}
+        <RentalsToday vehicleId={showsAll ? null : vehicleId} />
         <SectionDivider />
         <ComingUp figures={dashboard} />
         <SectionDivider />

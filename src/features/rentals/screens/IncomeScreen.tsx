@@ -1,43 +1,43 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ChipChoice } from '@/components/controls/ChipChoice';
+import { FloatingPill } from '@/components/controls/FloatingPill';
+import { PillChip } from '@/components/controls/PillChip';
 import { EmptyState } from '@/components/display/EmptyState';
 import { LabelledFigure } from '@/components/display/LabelledFigure';
 import { TintBox } from '@/components/display/TintBox';
 import { Page } from '@/components/layout/Page';
 import { PagedList, usePaging } from '@/components/lists/PagedList';
 import { ToggleRow } from '@/components/lists/ToggleRow';
-import type { Db } from '@/db/connection';
-import { incomeTotals, paymentPage } from '@/db/reads/rentals';
-import type { Day } from '@/domain/measures/calendar';
-import { PAYMENT_STATES, type PaymentState } from '@/domain/rentals/contracts';
+import { type IncomeEntry, incomeOverview } from '@/db/reads/rentalIncome';
+import type { UnpaidAmount } from '@/db/reads/rentalLists';
+import { PAYMENT_STATES, type PaymentState } from '@/domain/rentals/ledger';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
-import { PaymentRow } from '../components/PaymentRow';
+import { AmountDueRow } from '../components/AmountDueRow';
+import { ReceiptRow } from '../components/ReceiptRow';
 import { openRental } from '../rentalActions';
-
-/** Until the user chooses, it opens on the most pressing state that has any money in it. */
-async function incomeOf(
-  db: Db,
-  { chosen, ...query }: { chosen: PaymentState | null; today: Day; limit: number; withArchived: boolean },
-) {
-  const totals = await incomeTotals(db, query);
-  const state = chosen ?? PAYMENT_STATES.find((each) => totals[each] > 0) ?? 'due';
-  return { totals, state, payments: await paymentPage(db, { ...query, state }) };
-}
+import { renterText } from '../rentalText';
 
 export function IncomeScreen() {
-  const { t, money, today } = useFormat();
+  const format = useFormat();
+  const { t, money, today } = format;
   const paging = usePaging();
   const [chosen, setChosen] = useState<PaymentState | null>(null);
   const [withArchived, setWithArchived] = useState(false);
   const hasArchived = useVehicles()?.some(({ archived }) => archived);
-  const income = useLog(incomeOf, { chosen, today, withArchived, limit: paging.limit });
+  const income = useLog(incomeOverview, { chosen, today, withArchived, limit: paging.limit });
   const states = PAYMENT_STATES.map((value) => ({ value, label: t(`rental.payment.${value}`) }));
+
+  const addPayout = () => {
+    setChosen('paid');
+    router.navigate('/rentals/payout');
+  };
 
   const header = income && (
     <>
@@ -56,21 +56,39 @@ export function IncomeScreen() {
   );
 
   return (
-    <Page title={t('rental.income')}>
-      <PagedList
-        items={income?.payments}
+    <Page
+      title={t('rental.income')}
+      actions={
+        <PillChip
+          className="mr-3"
+          icon="trending-up-outline"
+          label={t('rental.profit.title')}
+          onPress={() => router.navigate({ pathname: '/rentals/profit', params: { kind: 'year' } })}
+        />
+      }
+    >
+      <PagedList<IncomeEntry | UnpaidAmount>
+        items={income?.rows}
         paging={paging}
         header={header}
         empty={<EmptyState icon="cash-outline" title={t('rental.noPaymentsTitle')} text={t('rental.noPaymentsText')} />}
-        row={(payment) => (
-          <PaymentRow
-            instalment={payment}
-            contractState={payment.contractState}
-            detail={joinDetails(payment.renterName, payment.vehicleName)}
-            onPress={() => openRental(payment.contractId)}
-          />
-        )}
+        row={(item) => {
+          const { renterName, erasedOn, vehicleName } = item;
+          const detail = joinDetails(renterName && renterText(format, { renterName, erasedOn }), vehicleName);
+          return 'source' in item ? (
+            <ReceiptRow entry={item} detail={joinDetails(item.platform, detail)} />
+          ) : (
+            <AmountDueRow
+              due={item}
+              contractId={item.contractId}
+              isNext={item.isNext}
+              detail={detail}
+              onPress={() => openRental(item.contractId)}
+            />
+          );
+        }}
       />
+      <FloatingPill label={t('rental.payout.add')} onPress={addPayout} />
     </Page>
   );
 }

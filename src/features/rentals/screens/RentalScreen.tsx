@@ -1,84 +1,60 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
 
-import { tryAction } from '@/components/actions/tryAction';
+import { ensurePremium } from '@/components/actions/premiumOffer';
+import { showDone } from '@/components/actions/tryAction';
 import { ActionButton } from '@/components/controls/ActionButton';
+import { ChipWrap } from '@/components/controls/ChipWrap';
 import { IconButton } from '@/components/controls/IconButton';
-import { AppText } from '@/components/display/AppText';
+import { PillChip } from '@/components/controls/PillChip';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { Page } from '@/components/layout/Page';
-import { PageFooter } from '@/components/layout/PageFooter';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { EntryRow } from '@/components/lists/EntryRow';
-import { askYesNo } from '@/components/overlay/askYesNo';
-import { moveContract } from '@/db/commands/rentals';
+import { isExtendable, signContract } from '@/db/commands/rentals';
 import { rentalById } from '@/db/reads/rentals';
-import { Refusal } from '@/domain/records/refusal';
-import { isOpenContract, type RentalState } from '@/domain/rentals/contracts';
-import { askToNotify } from '@/features/alerts';
-import { ExplainedError } from '@/i18n/failureText';
-import { writeLog } from '@/store/profile/currentProfile';
+import { dayOf } from '@/domain/measures/calendar';
+import { REPORT_PHASES } from '@/domain/records/vocabulary';
+import { isOpenContract, isSettled } from '@/domain/rentals/contracts';
+import { reportOfPhase } from '@/domain/rentals/reports';
+import { signedContract } from '@/domain/rentals/signatures';
+import { stageOf } from '@/domain/rentals/stage';
+import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
-import { ContractTag } from '../components/ContractList';
-import { PaymentRow } from '../components/PaymentRow';
+import { ContractMoney } from '../components/ContractMoney';
+import { FactRows } from '../components/FactRows';
+import { LessorNotice } from '../components/LessorNotice';
+import { NextStepFooter } from '../components/NextStepFooter';
 import { ReportRows } from '../components/ReportRows';
-import { openPdf } from '../documents/openPdf';
-import { contractMenu } from '../rentalActions';
-import { closingFacts, contractTerms, overlapText, renterFacts } from '../rentalText';
-
-function FactRow({ label, value }: { label: string; value: string }) {
-  return (
-    <View
-      accessible
-      className="mx-4 flex-row flex-wrap items-center justify-between gap-x-4 border-t border-line py-2.5"
-    >
-      <AppText size="small" tone="muted" className="shrink">
-        {label}
-      </AppText>
-      <AppText className="shrink">{value}</AppText>
-    </View>
-  );
-}
+import { askForSignature } from '../components/SigningSheet';
+import { StageTag } from '../components/StageTag';
+import { openClosingPdf, openPdf } from '../documents/openPdf';
+import { settlementFacts } from '../moneyText';
+import { askToCancel, contractMenu, openContractPage, tryConfirming } from '../rentalActions';
+import { closingFacts, contractTerms, extensionFacts, overlapText, renterFacts, renterText } from '../rentalText';
+import { useWallTime } from '../useWallTime';
 
 export function RentalScreen() {
   const format = useFormat();
   const { t } = format;
   const { id } = useLocalSearchParams<{ id: string }>();
+  const now = useWallTime();
   const rental = useLog(rentalById, id);
   if (!rental) return <MissingPage record={rental} />;
-  const { contract, vehicle, clash, lessor } = rental;
-  const facts = [
-    ...renterFacts(format, rental).slice(1),
-    ...contractTerms(format, rental),
-    ...closingFacts(format, rental),
-  ].filter(([, value]) => value);
+  const { contract, vehicle, reports, clash } = rental;
+  const [checkedOutOn = null, returnedOn = null] = REPORT_PHASES.map((phase) => reportOfPhase(reports, phase)?.date);
+  const stage = stageOf({ ...contract, checkedOutOn, returnedOn }, now);
+  const [renter, signed] = [renterText(format, contract), signedContract(contract)];
 
-  const nameTheOther = (error: unknown) => {
-    throw error instanceof Refusal && error.reason.code === 'overlap'
-      ? new ExplainedError(overlapText(format, error.reason.other))
-      : error;
-  };
-  const move = (state: RentalState) =>
-    tryAction(() =>
-      writeLog((tx) => moveContract(tx, id, state)).then(() => state === 'active' && askToNotify(), nameTheOther),
-    );
-  const cancel = async () => {
-    if (
-      await askYesNo({
-        title: t('rental.cancelTitle'),
-        text: t('rental.cancelText'),
-        yes: t('rental.cancel'),
-        no: t('rental.keep'),
-        destructive: true,
-      })
-    )
-      await move('cancelled');
+  const sign = async () => {
+    const drawing = (await ensurePremium('rentals')) && (await askForSignature());
+    const undo = drawing && (await tryConfirming((tx) => signContract(tx, id, drawing)));
+    if (undo) showDone(t('report.signed'), undo);
   };
 
   return (
@@ -88,57 +64,73 @@ export function RentalScreen() {
         <IconButton
           icon="ellipsis-vertical"
           size={20}
-          label={t('common.optionsFor', { name: contract.renterName })}
-          onPress={() => contractMenu(contract, leaveScreen)}
+          label={t('common.optionsFor', { name: renter })}
+          onPress={() => contractMenu(contract, { archived: vehicle.archived, onDeleted: leaveScreen })}
         />
       }
     >
       <ScrollArea>
         {clash && <NoticeBox mood="bad" text={overlapText(format, clash)} />}
-        {!lessor.name && (
-          <NoticeBox
-            mood="accent"
-            text={t('rental.lessor.missing')}
-            actions={[{ label: t('common.add'), onPress: () => router.navigate('/rentals/lessor') }]}
-          />
-        )}
+        <LessorNotice rental={rental} />
         <EntryRow
           icon="person-outline"
-          title={contract.renterName}
-          detail={vehicle.name}
-          figure={<ContractTag state={contract.state} />}
+          title={renter}
+          detail={joinDetails(vehicle.name, vehicle.plate)}
+          figure={<StageTag stage={stage} />}
         />
-        {facts.map(([label, value]) => (
-          <FactRow key={label} label={label} value={value} />
-        ))}
-        <ActionButton
-          look="tint"
-          icon="document-text-outline"
-          className="mx-4 mb-4 mt-1"
-          label={t('rental.generate')}
-          onPress={() => openPdf(id)}
+        <ChipWrap className="px-4 pb-2">
+          {isSettled(contract) && (
+            <PillChip
+              highlighted
+              icon="receipt-outline"
+              label={t('rental.settle.pdf')}
+              onPress={() => openClosingPdf(id)}
+            />
+          )}
+          <PillChip
+            highlighted={!isSettled(contract)}
+            icon="document-text-outline"
+            label={t('rental.generate')}
+            onPress={() => openPdf(id)}
+          />
+          {isOpenContract(contract) && !signed && (
+            <PillChip icon="pencil-outline" label={t('rental.sign')} onPress={sign} />
+          )}
+          {isExtendable(rental) && (
+            <PillChip
+              icon="calendar-outline"
+              label={t('rental.extend.action')}
+              onPress={() => openContractPage('extend', id)}
+            />
+          )}
+          {contract.state === 'completed' && (
+            <PillChip
+              icon="calculator-outline"
+              label={t('rental.settle.name')}
+              onPress={() => openContractPage('settle', id)}
+            />
+          )}
+        </ChipWrap>
+        <FactRows
+          rows={[
+            ...renterFacts(format, rental).slice(1),
+            ...contractTerms(format, rental),
+            [t('report.signed'), signed ? format.day(dayOf(signed.signature.at)) : ''],
+            ...extensionFacts(format, rental),
+            ...closingFacts(format, rental, reports),
+            ...(isSettled(contract) ? settlementFacts(format, rental).outcome : []),
+          ]}
         />
         <SectionDivider />
         <SectionHeading title={t('report.reports')} />
         <ReportRows rental={rental} />
         <SectionDivider />
-        <SectionHeading title={t('rental.payments')} />
-        {rental.instalments.map((instalment) => (
-          <PaymentRow key={instalment.id} instalment={instalment} contractState={contract.state} />
-        ))}
+        <ContractMoney rental={rental} />
         {isOpenContract(contract) && (
-          <ActionButton look="danger" className="m-4" label={t('rental.cancel')} onPress={cancel} />
+          <ActionButton look="danger" className="m-4" label={t('rental.cancel')} onPress={() => askToCancel(id)} />
         )}
       </ScrollArea>
-      {isOpenContract(contract) && (
-        <PageFooter>
-          {contract.state === 'draft' ? (
-            <ActionButton label={t('rental.confirm')} onPress={() => move('active')} />
-          ) : (
-            <ActionButton label={t('rental.complete')} onPress={() => move('completed')} />
-          )}
-        </PageFooter>
-      )}
+      <NextStepFooter contractId={id} stage={stage} />
     </Page>
   );
 }

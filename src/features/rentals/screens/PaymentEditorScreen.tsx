@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { FormPage } from '@/components/form/FormPage';
+import { MoneyField } from '@/components/form/MoneyField';
+import { SheetField } from '@/components/form/SheetField';
+import { ToggleField } from '@/components/form/ToggleField';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { deleteLedgerLine, savePayment } from '@/db/commands/rentalPayments';
+import { amountsDue, sumOfOpen } from '@/domain/rentals/ledger';
+import { PAYMENT_METHODS } from '@/domain/rentals/rentalSchemas';
+import { DeleteButton } from '@/features/entries';
+import { joinDetails } from '@/i18n/format';
+import { newId } from '@/lib/runtime/newId';
+import { useFormat } from '@/store/selectors';
+
+import { type RentalFormProps, RentalLoader } from '../components/RentalLoader';
+import { typedCents } from '../rateValues';
+
+function PaymentForm({ rental, id: savedId }: RentalFormProps) {
+  const format = useFormat();
+  const { t, today } = format;
+  const { contract, payments } = rental;
+  const saved = payments.find((payment) => payment.id === savedId) ?? null;
+  const [id] = useState(() => saved?.id ?? newId());
+  const dues = amountsDue(rental, today);
+  const form = useRecordForm({
+    kind: 'payment',
+    saved,
+    defaults: {
+      date: saved?.date ?? today,
+      amount: typedCents(format, saved ? Math.abs(saved.amount) : dues.find(({ open }) => open > 0)?.open),
+      method: (saved ?? payments.at(-1))?.method ?? null,
+      isRefund: !!saved && saved.amount < 0,
+    },
+    read: (input) => ({
+      ...{ id, vehicleId: contract.vehicleId, contractId: contract.id, method: input.values.method },
+      date: input.day('date', { required: true }) ?? '',
+      amount: (input.values.isRefund ? -1 : 1) * (input.cents('amount', { required: true }) ?? 0),
+    }),
+    write: savePayment,
+  });
+  const { control } = form;
+  const methods = [
+    { value: null, label: t('rental.method.none') },
+    ...PAYMENT_METHODS.map((value) => ({ value, label: t(`rental.method.${value}`) })),
+  ];
+  return (
+    <FormPage
+      form={form}
+      title={t(saved ? 'rental.receipt.edit' : 'rental.receipt.add')}
+      actions={saved && <DeleteButton form={form} remove={(tx) => deleteLedgerLine(tx, 'payment', saved)} />}
+    >
+      <MoneyField
+        control={control}
+        name="amount"
+        label={t('field.amount')}
+        hint={saved ? undefined : joinDetails(t('rental.settle.owed'), format.money(sumOfOpen(dues)))}
+      />
+      <DateTimeField control={control} name="date" label={t('field.date')} />
+      <SheetField control={control} name="method" label={t('rental.method.label')} options={methods} />
+      <ToggleField
+        control={control}
+        name="isRefund"
+        label={t('rental.receipt.refund')}
+        hint={t('rental.receipt.refundHint')}
+      />
+    </FormPage>
+  );
+}
+
+export function PaymentEditorScreen() {
+  return <RentalLoader Form={PaymentForm} />;
+}
