@@ -1,1 +1,5 @@
-export { CategoryCostsScreen as default } from '@/features/expenses/screens/CategoryCostsScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/expenses/screens/CategoryCostsScreen')).CategoryCostsScreen,
+);

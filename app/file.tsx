@@ -1,1 +1,3 @@
-export { FileScreen as default } from '@/features/files/screens/FileScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/files/screens/FileScreen')).FileScreen);

@@ -1,1 +1,5 @@
-export { JobEditorScreen as default } from '@/features/maintenance/screens/JobEditorScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/maintenance/screens/JobEditorScreen')).JobEditorScreen,
+);

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/settings/screens/PrivacyScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/settings/screens/PrivacyScreen')).PrivacyScreen);

@@ -1,1 +1,5 @@
-export { SeriesEditorScreen as default } from '@/features/expenses/screens/SeriesEditorScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/expenses/screens/SeriesEditorScreen')).SeriesEditorScreen,
+);

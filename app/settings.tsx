@@ -1,1 +1,5 @@
-export { PreferencesScreen as default } from '@/features/settings/screens/PreferencesScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/settings/screens/PreferencesScreen')).PreferencesScreen,
+);

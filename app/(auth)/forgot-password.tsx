@@ -1,1 +1,5 @@
-export { LostPasswordScreen as default } from '@/features/account/screens/LostPasswordScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/account/screens/LostPasswordScreen')).LostPasswordScreen,
+);

@@ -1,1 +1,5 @@
-export { NewAccountScreen as default } from '@/features/account/screens/CredentialsScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/account/screens/CredentialsScreen')).NewAccountScreen,
+);

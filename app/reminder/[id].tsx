@@ -1,1 +1,3 @@
-export { ReminderScreen as default } from '@/features/reminders/screens/ReminderScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/reminders/screens/ReminderScreen')).ReminderScreen);

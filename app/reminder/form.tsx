@@ -1,1 +1,5 @@
-export { ReminderEditorScreen as default } from '@/features/reminders/screens/ReminderEditorScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/reminders/screens/ReminderEditorScreen')).ReminderEditorScreen,
+);

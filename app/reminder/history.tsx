@@ -1,1 +1,5 @@
-export { ReminderHistoryScreen as default } from '@/features/reminders/screens/ReminderHistoryScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/reminders/screens/ReminderHistoryScreen')).ReminderHistoryScreen,
+);

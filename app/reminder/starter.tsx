@@ -1,1 +1,5 @@
-export { StarterRemindersScreen as default } from '@/features/reminders/screens/StarterRemindersScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/reminders/screens/StarterRemindersScreen')).StarterRemindersScreen,
+);

@@ -1,1 +1,5 @@
-export { VehicleEditorScreen as default } from '@/features/vehicles/screens/VehicleEditorScreen';
+import { lazyComponent } from '@/components/layout/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/vehicles/screens/VehicleEditorScreen')).VehicleEditorScreen,
+);

@@ -5,7 +5,8 @@ import { migrate } from './migrations';
 import { type LogTag, tagsOfStatement } from './tags';
 import { type ClockAndIds, type Origin, Transaction } from './transaction';
 
-export type LogChange = { origin: Origin; tags: LogTag[] };
+/** `stored` leaves out the kinds of which only derived figures changed. */
+export type LogChange = { origin: Origin; tags: LogTag[]; stored: LogTag[] };
 
 /** One user's records on this device. Everything waits in one queue, so no read sees half a write. */
 export class Logbook {
@@ -59,7 +60,8 @@ export class Logbook {
       });
       const tags = this.tags('written');
       if (tx.hasErased) await this.overwriteDeleted();
-      if (tags.length > 0 || tx.hasStored) for (const listener of this.listeners) listener({ origin, tags });
+      if (tags.length > 0 || tx.hasStored)
+        for (const listener of this.listeners) listener({ origin, tags, stored: this.tags('stored') });
       return result;
     });
   }
@@ -90,7 +92,7 @@ export class Logbook {
     return { reads, done };
   }
 
-  private tags(use: 'read' | 'written') {
+  private tags(use: 'read' | 'written' | 'stored') {
     return [...new Set([...this.statements].flatMap((statement) => tagsOfStatement(statement)[use]))];
   }
 

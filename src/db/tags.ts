@@ -24,11 +24,18 @@ const tagsIn = (text = '') => [...new Set(text.split(/\W+/).flatMap((word) => TA
 
 const WRITTEN_TABLE = /^\s*(?:insert into|update|delete from) \S+/i;
 
-const known = new Map<string, { read: LogTag[]; written: LogTag[] }>();
+// Only derived columns are set by `update`.
+const STORED_TABLE = /^\s*(?:insert into|delete from) \S+/i;
+
+const known = new Map<string, { read: LogTag[]; written: LogTag[]; stored: LogTag[] }>();
 
 /** Taken from the tables that a statement names, so that no query can forget one. */
 export function tagsOfStatement(statement: string) {
-  const tags = known.get(statement) ?? { read: tagsIn(statement), written: tagsIn(WRITTEN_TABLE.exec(statement)?.[0]) };
+  const tags = known.get(statement) ?? {
+    read: tagsIn(statement),
+    written: tagsIn(WRITTEN_TABLE.exec(statement)?.[0]),
+    stored: tagsIn(STORED_TABLE.exec(statement)?.[0]),
+  };
   known.set(statement, tags);
   return tags;
 }

@@ -24,7 +24,7 @@ export function NoticeBox({ text, mood = 'due', icon = 'alert-circle-outline', a
         className={clsx('max-w-full grow flex-row gap-2', actions.length > 1 ? 'basis-full pt-2.5' : 'basis-52 py-2.5')}
       >
         <AppIcon name={icon} size={18} tone={mood} />
-        <AppText size="small" tone={mood} className="flex-1">
+        <AppText size="small" tone={mood} className="min-w-0 flex-1">
           {text}
         </AppText>
       </View>

@@ -14,7 +14,6 @@ import {
 import { InputReader } from '@/domain/input/inputReader';
 import { dayOf } from '@/domain/measures/calendar';
 import { Refusal, type RefusalReason } from '@/domain/records/refusal';
-import { recordSchemas } from '@/domain/records/schemas';
 import { inputFaultText } from '@/i18n/failureText';
 import { hapticFeedback } from '@/lib/device/haptics';
 import { isSaving, setSaving } from '@/store/queries/screenPresence';
@@ -24,9 +23,6 @@ import { withPremiumOffer } from '../actions/tryAction';
 import { leaveScreen } from '../layout/leaveScreen';
 import { useLeaveGuard } from './useLeaveGuard';
 import { type FieldMessage, useSubmission } from './useSubmission';
-
-// After the form has been drawn.
-const WARM_UP_MS = 200;
 
 export type EntryFormOptions<Values extends FieldValues, Entry, Saved> = {
   defaults: Values;
@@ -66,14 +62,7 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(
   const { isDirty } = useFormState({ control });
   const release = useLeaveGuard(guardsLeaving && isDirty);
   const { key } = useRoute();
-  useEffect(() => {
-    // The schemas load while the user types, not when they save.
-    const warmUp = setTimeout(() => recordSchemas.fill.safeParse({}), WARM_UP_MS);
-    return () => {
-      clearTimeout(warmUp);
-      setSaving(key, false);
-    };
-  }, [key]);
+  useEffect(() => () => setSaving(key, false), [key]);
 
   async function send(entered: Entry) {
     // The form can still be tapped while it closes.

@@ -15,11 +15,11 @@ export function LinkRow({ label, onPress, icon, value, tone = 'ink' }: LinkProps
     >
       {icon && <AppIcon name={icon} size={22} tone={tone === 'ink' ? 'muted' : tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText weight="strong" tone={tone} className="shrink">
+        <AppText weight="strong" tone={tone} className="max-w-full shrink">
           {label}
         </AppText>
         {value !== undefined && (
-          <AppText size="small" tone="muted" className="shrink">
+          <AppText size="small" tone="muted" className="max-w-full shrink">
             {value}
           </AppText>
         )}

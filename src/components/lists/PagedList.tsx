@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import { ScrollDirection } from '../layout/scrollDirection';
 
-const FIRST_PAGE = 24;
+export const FIRST_PAGE = 24;
 const FIRST_SCREEN = 8;
 
 export type Paging = { limit: number; showMore: (loaded: number) => void };
@@ -25,6 +25,8 @@ export type ListProps<T> = {
   header?: ReactElement;
   footer?: ReactElement;
   paging?: Paging;
+  /** For a list whose header takes half the screen. */
+  hasTallHeader?: boolean;
 };
 
 type RowProps<T> = { item: T; row: (item: T) => ReactNode };
@@ -45,6 +47,7 @@ export function PagedList<T extends { id: string }>({
   header,
   footer,
   paging,
+  hasTallHeader,
 }: ListProps<T>) {
   return (
     <FlatList
@@ -59,7 +62,8 @@ export function PagedList<T extends { id: string }>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={items ? empty : null}
-      initialNumToRender={FIRST_SCREEN}
+      initialNumToRender={hasTallHeader ? FIRST_SCREEN - 3 : FIRST_SCREEN}
+      maxToRenderPerBatch={5}
       windowSize={5}
       onEndReached={() => paging?.showMore(items?.length ?? 0)}
       onEndReachedThreshold={1}

@@ -10,7 +10,7 @@ export { useChosenVehicle, VehicleField } from './components/VehicleField';
 export { addEntry, editEntry, editReading, entryMenu } from './entryActions';
 export { TOPIC_ICONS } from './icons';
 export type { RecordListProps } from './recordList';
-export { RecordList, withSubtotals } from './components/RecordList';
+export { firstPageQuery, RecordList, withSubtotals } from './components/RecordList';
 export { SavedRow } from './components/SavedRow';
 
 export { CurrencyFields } from './components/CurrencyFields';

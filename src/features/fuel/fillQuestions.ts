@@ -1,5 +1,5 @@
 import { askEitherOr, askYesNo } from '@/components/overlay/askYesNo';
-import { fillsOn, recentFills } from '@/db/reads/fills';
+import { fillsOn } from '@/db/reads/fills';
 import { pumpFiguresOf } from '@/domain/fuel/fillRules';
 import { isSameFill, likelyTypo } from '@/domain/fuel/likelyTypo';
 import type { PumpFigures } from '@/domain/fuel/pumpFigures';
@@ -15,14 +15,14 @@ import { pumpLabels } from './fuelText';
 /** Answers with the values to change, none if the figures stand, or null if the user wants to keep editing. */
 export async function askAboutTypo(
   values: FillValues,
-  entryId: string,
+  others: FillRecord[],
 ): Promise<Partial<Record<keyof PumpFigures, string>> | null> {
   const format = currentFormat();
   const { t } = format;
   const { fuel } = values;
   const unit = quantityUnitOf(fuel, format.volumeUnit);
-  const recent = (await readLog((db) => recentFills(db, values.vehicleId)))
-    .filter((fill) => fill.fuel === fuel && fill.id !== entryId)
+  const recent = others
+    .filter((fill) => fill.fuel === fuel)
     .map((fill) => ({
       ...pumpFiguresOf(fill, unit),
       ...((fill.foreign?.currency ?? '') !== values.currency && { total: null }),
@@ -43,7 +43,7 @@ export async function askAboutTypo(
     no: t('fill.typo.keep', { typed }),
   });
   if (!isTypo) return isTypo === null ? null : {};
-  const more = await askAboutTypo({ ...values, [typo.name]: likely }, entryId);
+  const more = await askAboutTypo({ ...values, [typo.name]: likely }, others);
   return more && { [typo.name]: likely, ...more };
 }
 

@@ -17,6 +17,7 @@ import { useFormat } from '@/store/selectors';
 
 import { askAboutDouble, askAboutTypo } from './fillQuestions';
 import { fillDefaults, type FillValues, habitValues, readFill } from './fillValues';
+import { useRehearsedSave } from './useRehearsedSave';
 
 type Start = { fuel: Fuel; recent: FillRecord[] };
 
@@ -33,8 +34,13 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
     defaults,
     read,
     async confirm(_, values) {
+      const recent =
+        values.vehicleId === defaults.vehicleId
+          ? start.recent
+          : await readLog((db) => recentFills(db, values.vehicleId));
+      const others = recent.filter((fill) => fill.id !== id);
       const changes = (...names: (keyof FillValues)[]) => names.some((name) => values[name] !== defaults[name]);
-      const corrected = changes('quantity', 'total', 'unitPrice') ? await askAboutTypo(values, id) : {};
+      const corrected = changes('quantity', 'total', 'unitPrice') ? await askAboutTypo(values, others) : {};
       if (!corrected) return null;
       // With all three typed, the total carried the same slip.
       const total = values.quantity && values.unitPrice && Object.keys(corrected).length > 0 ? '' : values.total;
@@ -49,6 +55,8 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
       leaveWithMessage(joinDetails(format.t('common.saved'), tank && format.economy(tank, stored.fuel)));
     },
   });
+
+  useRehearsedSave(start.recent[0]);
 
   const offered = useRef(habitValues(format, start.fuel, start.recent));
   /** A new fill-up takes on the habits of the vehicle and fuel that were picked, where the user has changed nothing. */

@@ -22,8 +22,8 @@ function inTurn<T>(call: () => Promise<T>) {
 }
 
 /** Deleting a database leaves its journal, and a browser has room for only six files. */
-async function deleteStrayJournals() {
-  const names = (await databaseFiles()).map(({ name }) => name);
+async function deleteStrayJournals(files = databaseFiles()) {
+  const names = (await files).map(({ name }) => name);
   for (const name of names)
     if (!names.includes(name.replace(/-(journal|wal|shm)$/, ''))) await deleteDatabaseAsync(name);
 }
@@ -33,9 +33,14 @@ export const storedProfileKeys = async () =>
   (await databaseFiles()).sort((a, b) => b.size - a.size).flatMap(({ name }) => /^log-(.+)\.db$/.exec(name)?.[1] ?? []);
 
 export async function openSqlite(profileKey: string) {
-  const database = await inTurn(() =>
-    deleteStrayJournals().then(() => openDatabaseAsync(fileName(profileKey), { useNewConnection: true })),
-  );
+  const open = () => openDatabaseAsync(fileName(profileKey), { useNewConnection: true });
+  const database = await inTurn(async () => {
+    // SQLite starts while the files are listed.
+    const files = databaseFiles();
+    const opened = await open().catch(() => null);
+    await deleteStrayJournals(files);
+    return opened ?? open();
+  });
   await database.execAsync(
     `${JOURNAL}; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`,
   );

@@ -29,8 +29,8 @@ export async function refreshPlanStatus(logbook: Logbook) {
 }
 
 async function showInStore(logbook: Logbook) {
-  logbook.onChange(({ tags }) => {
-    if (KINDS_IN_STORE.some((kind) => tags.includes(kind))) void refreshPlanStatus(logbook);
+  logbook.onChange(({ tags, stored }) => {
+    if (KINDS_IN_STORE.some((kind) => stored.includes(kind))) void refreshPlanStatus(logbook);
     appStore.dispatch(queryCache.util.invalidateTags(tags));
     appStore.dispatch(logChanged());
   });

@@ -7,7 +7,7 @@ import { FloatingPill } from '@/components/controls/FloatingPill';
 import type { IconName } from '@/components/display/AppIcon';
 import { EmptyState } from '@/components/display/EmptyState';
 import { MonthlyList } from '@/components/lists/MonthlyList';
-import { usePaging } from '@/components/lists/PagedList';
+import { FIRST_PAGE, usePaging } from '@/components/lists/PagedList';
 import type { Db } from '@/db/connection';
 import type { WordQuery } from '@/db/reads/search';
 import { costsByMonth } from '@/db/reads/totals';
@@ -21,6 +21,14 @@ import type { RecordListProps } from '../recordList';
 
 type Dated = { id: string; date: Day };
 type PageQuery<Filter> = WordQuery & { vehicleId: string; limit: number; filter: Filter | null };
+
+export const firstPageQuery = <Filter,>(vehicleId: string): PageQuery<Filter> => ({
+  vehicleId,
+  limit: FIRST_PAGE,
+  search: '',
+  labels: {},
+  filter: null,
+});
 
 /** Adds the subtotals of the months on the page. A narrowed list has none, since they would count hidden rows. */
 export const withSubtotals =
@@ -71,7 +79,13 @@ export function RecordList<T extends Dated, Filter>({
   const labels = search
     ? { ...moreLabels, ...Object.fromEntries(filters.map(({ value, label }) => [String(value), label])) }
     : {};
-  const page = useLog(read, { labels, vehicleId: vehicle.id, limit: paging.limit, search: search ?? '', filter });
+  const page = useLog(read, {
+    ...firstPageQuery(vehicle.id),
+    labels,
+    limit: paging.limit,
+    search: search ?? '',
+    filter,
+  });
 
   const top = (
     <>
@@ -100,7 +114,15 @@ export function RecordList<T extends Dated, Filter>({
 
   return (
     <>
-      <MonthlyList items={page?.items} totals={page?.totals} paging={paging} header={top} empty={empty} row={row} />
+      <MonthlyList
+        hasTallHeader
+        items={page?.items}
+        totals={page?.totals}
+        paging={paging}
+        header={top}
+        empty={empty}
+        row={row}
+      />
       {!vehicle.archived && (
         <FloatingPill label={t(`${wording ?? kind}.add`)} onPress={() => addEntry(kind, { vehicleId: vehicle.id })} />
       )}

@@ -3,7 +3,7 @@ import { fuelOverview } from '@/db/reads/fuelOverview';
 import { fuelsOfVehicle } from '@/domain/fuel/fillRules';
 import { isDoubtful } from '@/domain/fuel/tanks';
 import { FUELS } from '@/domain/records/vocabulary';
-import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
+import { firstPageQuery, RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
@@ -22,6 +22,9 @@ export function FillList(props: RecordListProps) {
   const [main] = overview?.fuels ?? [];
   // Null while nothing is in doubt, so that a shift of the median draws no row again.
   const doubtAbove = main?.doubtful.length ? main.doubtAbove : null;
+  // Likewise without the odometer.
+  const { fuel: mainFuel, secondFuel, distanceUnit, archived } = vehicle;
+  const ofRows = { fuel: mainFuel, secondFuel, distanceUnit, archived };
   const fuels = vehicle.secondFuel ? fuelsOfVehicle(vehicle) : [];
   return (
     <RecordList
@@ -43,8 +46,14 @@ export function FillList(props: RecordListProps) {
       }}
       summary={overview && <FuelFigures overview={overview} vehicle={vehicle} />}
       row={(fill) => (
-        <FillRow fill={fill} vehicle={vehicle} asks={isDoubtful({ ...fill, reach: fill.reach ?? 0 }, { doubtAbove })} />
+        <FillRow fill={fill} vehicle={ofRows} asks={isDoubtful({ ...fill, reach: fill.reach ?? 0 }, { doubtAbove })} />
       )}
     />
   );
+}
+
+/** Keeps what the list opens with cached. */
+export function usePreparedFillList(vehicleId: string) {
+  useLog(fuelOverview, vehicleId);
+  useLog(readFills, firstPageQuery<FillFilter>(vehicleId));
 }

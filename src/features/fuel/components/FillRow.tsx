@@ -24,7 +24,15 @@ const explainMissingFigure = (fill: FillItem) =>
     await showExplanation(t('fill.why.title'), text);
   });
 
-export function FillRow({ fill, vehicle, asks }: { fill: FillItem; vehicle: VehicleRow; asks: boolean }) {
+export function FillRow({
+  fill,
+  vehicle,
+  asks,
+}: {
+  fill: FillItem;
+  vehicle: Pick<VehicleRow, 'fuel' | 'secondFuel' | 'distanceUnit' | 'archived'>;
+  asks: boolean;
+}) {
   const format = useFormat();
   const { t } = format;
   const { id, fuel, total, odometer } = fill;

@@ -21,7 +21,7 @@ import { fullName, makeAndModel, valueText, VehicleIdentity } from './VehicleIde
 // With word joiners, so that a plate stays on one line.
 const unbroken = (plate: string) => plate.replace(/ /g, '\u00a0').replace(/-/g, '-\u2060');
 
-const summaryOf = async (db: Db, vehicleId: string) => ({
+export const vehicleSummaryOf = async (db: Db, vehicleId: string) => ({
   total: (await totalCost(db, { vehicleId })).amount,
   marked: await markedReadings(db, { vehicleId }),
 });
@@ -29,7 +29,7 @@ const summaryOf = async (db: Db, vehicleId: string) => ({
 export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
   const format = useFormat();
   const { t, distance } = format;
-  const summary = useLog(summaryOf, vehicle.id);
+  const summary = useLog(vehicleSummaryOf, vehicle.id);
   const { year, fuel, secondFuel, plate, distanceUnit, archived } = vehicle;
   const fuels = [fuel, secondFuel].flatMap((each) => (each ? t(`fuel.${each}`) : [])).join(' + ');
   const marked = summary?.marked ?? [];

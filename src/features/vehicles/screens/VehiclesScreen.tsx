@@ -13,10 +13,11 @@ import { matchesSearch, searchText } from '@/domain/input/searchText';
 import { LIMITS } from '@/domain/records/limits';
 import { useStored } from '@/store/appStore';
 import { useLog } from '@/store/queries/useLog';
-import { useVehicles } from '@/store/queries/useVehicles';
+import { useActiveVehicle, useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { FirstVehicle } from '../components/FirstVehicle';
+import { PreparedVehicle } from '../components/PreparedVehicle';
 import { VehicleCard } from '../components/VehicleCard';
 import { addVehicle } from '../vehicleActions';
 
@@ -40,6 +41,7 @@ function FreePlaces() {
 export function VehiclesScreen() {
   const { t, today } = useFormat();
   const vehicles = useVehicles();
+  const active = useActiveVehicle();
   const reminders = useLog(openReminders, { today });
   const [query, setQuery] = useState('');
   const searchable = (vehicles?.length ?? 0) > MOST_WITHOUT_SEARCH;
@@ -73,6 +75,7 @@ export function VehiclesScreen() {
         )}
       />
       {!!vehicles?.length && <FloatingPill label={t('vehicle.add')} onPress={addVehicle} />}
+      {active && <PreparedVehicle id={active.id} />}
     </Page>
   );
 }
