@@ -35,6 +35,22 @@ class TransactionalSqlite extends SqliteDialect {
 
 const BUSY_MS = 5000;
 
+const STATEMENTS_KEPT = 200;
+
+/** Kysely prepares each query afresh, which is slow for one with thousands of parameters. */
+function withStatementsKept(database: Sqlite.Database) {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(source: string) {
+      if (kept.size > STATEMENTS_KEPT) kept.clear();
+      const statement = kept.get(source) ?? database.prepare(source);
+      kept.set(source, statement);
+      return statement;
+    },
+  };
+}
+
 function sqliteIn(folder: string) {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(folder, 'vehicle-log.db'), { timeout: BUSY_MS });
@@ -44,7 +60,9 @@ function sqliteIn(folder: string) {
   database.pragma('secure_delete = ON');
   // A push touches pages all over an index; rarer checkpoints copy each of them fewer times.
   database.pragma('wal_autocheckpoint = 10000');
-  return new TransactionalSqlite({ database });
+  // Or each push would copy those pages to a temporary file as well.
+  database.pragma('temp_store = MEMORY');
+  return new TransactionalSqlite({ database: withStatementsKept(database) });
 }
 
 function postgresAt(connectionString: string) {

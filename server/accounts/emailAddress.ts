@@ -5,7 +5,7 @@ import type { ServerSettings } from '../settings';
 import { type Caller, countAttempt } from './attempts';
 import { mailCode } from './codeMail';
 import { forgetCodes, newCode, wrongCode } from './codes';
-import { checkCurrentPassword, emailTaken, loginOf, passwordUser } from './passwords';
+import { emailTaken, loginOf, passwordUser, requireOwnPassword } from './passwords';
 import { notSignedIn, sha256 } from './sessions';
 
 export async function loginDetailsOf(db: ServerDb, settings: ServerSettings, userId: string): Promise<LoginDetails> {
@@ -41,7 +41,7 @@ export async function proposeEmail(
 ) {
   const { userId, language } = caller;
   const isChange = email !== (await loginDetailsOf(db, settings, userId)).email;
-  if (isChange) await checkCurrentPassword(db, caller, currentPassword);
+  if (isChange) await requireOwnPassword(db, caller, currentPassword);
   if (!settings.SMTP_URL) {
     if (isChange) await db.transaction().execute((tx) => setEmail(tx, userId, email, null));
     return;

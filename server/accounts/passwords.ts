@@ -48,7 +48,7 @@ export async function checkPassword(db: ServerDb, { email, password }: AuthReque
 }
 
 /** For a signed-in user, to whom a 401 would say that the session is over. */
-export async function checkCurrentPassword(db: ServerDb, caller: Caller, password = '') {
+export async function requireOwnPassword(db: ServerDb, caller: Caller, password = '') {
   if (!(await isPasswordOf(db, caller, password)))
     throw new Rejection('wrongPassword', 'The current password is wrong.');
 }
@@ -60,7 +60,7 @@ export async function changePassword(
   { currentPassword, password }: AccountRequest<'password'>,
 ) {
   const { userId, sessionId } = caller;
-  await checkCurrentPassword(db, caller, currentPassword);
+  await requireOwnPassword(db, caller, currentPassword);
   const password_hash = await hashOf(password);
   await db.transaction().execute(async (tx) => {
     await tx.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
