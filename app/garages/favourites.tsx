@@ -1,5 +1,5 @@
 import { lazyComponent } from '@/components/layout/lazyComponent';
 
 export default lazyComponent(() =>
-  import('@/features/garages/screens/FavouritesScreen').then((module) => module.FavouritesScreen),
+  import('@/features/garages/screens/MyGaragesScreen').then((module) => module.MyGaragesScreen),
 );

@@ -8,6 +8,7 @@ import { TOWN_GARAGES, writeExport } from '../support/garages';
 import { aJob, aVehicle } from '../support/records';
 import { CLI, startServerProcess } from '../support/serverProcess';
 import { button, choose, expect, field, fillIn, openWith, shown, test as base } from './support/app';
+import { save } from './support/steps';
 
 const test = base.extend({
   loadedServer: [
@@ -60,8 +61,8 @@ test("without a city it centres on the last search, else on the region's city", 
   await expect(map(page).getByRole('button', { name: 'Pneus du Parc' })).toBeVisible();
   await searchFor(page, 'lodz');
   await expect(map(page).getByRole('button', { name: 'Koło-Serwis' })).toBeVisible();
-  await button(page, 'Favourites').click();
-  await expect(shown(page, 'No favourites yet')).toBeVisible();
+  await button(page, 'My garages').click();
+  await expect(shown(page, 'No garages yet')).toBeVisible();
   await page.goto('/garages');
   await expect(shown(page, 'Around Łódź')).toBeVisible();
 
@@ -104,9 +105,12 @@ test('garages nearby are filtered, starred, compared offline and picked for a jo
 
   await page.route(/\/garages\?/, (route) => route.abort());
   await choose(page, 'Services', 'Brakes');
-  await expect(shown(page, /only your favourites are shown/)).toBeVisible();
+  await expect(shown(page, /your favourites are shown/)).toBeVisible();
   await expect(shown(page, 'Atelier Léa')).toBeVisible();
-  await button(page, 'Favourites').click();
+  await button(page, 'My garages').click();
+  await button(page, /^atelier l.a 2 visits/i).click();
+  await button(page, /^It is Atelier Léa/).click();
+  await expect(shown(page, 'Names from your jobs')).toBeHidden();
   await button(page, 'Compare').click();
   await expect(field(page, 'Atelier Léa, You spent: €200.00')).toBeVisible();
   await expect(field(page, 'Pneus du Parc, Opening hours: Always open')).toBeVisible();
@@ -135,4 +139,33 @@ base('with nothing loaded the app says so', async ({ page }) => {
   await openWith(page, { vehicle: [aVehicle({ city: 'Lyon' })] }, { path: '/garages' });
   await expect(shown(page, /^No garages have been loaded/)).toBeVisible();
   await expect(shown(page, 'Around Lyon')).toBeVisible();
+});
+
+base("the user's own garages are added, starred, called and compared with no server", async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 45.75, longitude: 4.85 });
+  await page.route(/\/garages\?/, (route) => route.abort());
+  const car = aVehicle();
+  await openWith(page, { vehicle: [car], job: [aJob(car, { garage: 'kwik-fit', cost: 9000 })] }, { path: '/garages' });
+  await button(page, 'My garages').click();
+  await button(page, /^kwik-fit/).click();
+  await button(page, 'Add as a new garage').click();
+  await fillIn(page, { Name: 'Kwik Fit', Phone: '01632 960000' });
+  await button(page, 'I am there now').click();
+  await expect(button(page, 'On the map')).toBeVisible();
+  await page.getByRole('switch', { name: 'Tires' }).click();
+  await save(page);
+  await button(page, 'Add garage').click();
+  await fillIn(page, { Name: 'Corner garage' });
+  await save(page);
+  await button(page, 'Add Kwik Fit to favourites').click();
+  await expect(button(page, 'Remove Kwik Fit from favourites')).toBeVisible();
+
+  await button(page, 'Compare').click();
+  await expect(field(page, 'Kwik Fit, You spent: €90.00')).toBeVisible();
+  await expect(field(page, 'Kwik Fit, Services: Tires')).toBeVisible();
+  await page.goto('/garages');
+  await button(page, 'Show map').click();
+  await map(page).getByRole('button', { name: 'Kwik Fit' }).click();
+  await expect(button(page, 'Call 01632 960000')).toBeVisible();
 });

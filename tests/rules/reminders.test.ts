@@ -1,6 +1,6 @@
 import { saveExpense } from '@/db/commands/expenses';
 import { saveJob } from '@/db/commands/jobs';
-import { occurrenceFor } from '@/db/reads/reminderBills';
+import { billsFor } from '@/db/reads/reminderBills';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
 import { toMetres } from '@/domain/measures/units';
 import { drivingPaceOf, outlookOf } from '@/domain/reminders/reminderOutlook';
@@ -91,9 +91,9 @@ describe('marking done', () => {
 
   test('makes exactly one successor, which counts from the job and follows its corrections', async () => {
     const log = await overdue();
-    const job = aJob(log.car, { date: '2025-11-20', odometer: km(12_000) });
-    await log.run(saveJob, job, { completes: log.reminder.id });
-    await log.run(saveJob, aJob(log.car, { date: today }), { completes: log.reminder.id });
+    const job = aJob(log.car, { type: 'oil', date: '2025-11-20', odometer: km(12_000) });
+    await log.run(saveJob, job, { plans: [{ completes: log.reminder.id }] });
+    await log.run(saveJob, aJob(log.car, { type: 'oil', date: today }), { plans: [{ completes: log.reminder.id }] });
     expect(await log.open()).toMatchObject([
       { dueDate: '2026-11-20', dueOdometer: km(22_000), outlook: { state: 'upcoming' } },
     ]);
@@ -105,7 +105,7 @@ describe('marking done', () => {
 
   test('a job without an odometer counts from the last reading', async () => {
     const log = await overdue();
-    await log.run(saveJob, aJob(log.car, { date: today }), { completes: log.reminder.id });
+    await log.run(saveJob, aJob(log.car, { type: 'oil', date: today }), { plans: [{ completes: log.reminder.id }] });
     expect(await log.open()).toMatchObject([{ dueOdometer: km(19_000) }]);
   });
 
@@ -119,20 +119,20 @@ describe('marking done', () => {
     expect(await log.open()).toEqual([]);
   });
 
-  test('insurance marked done early takes the payment that its series is about to make', async () => {
+  test('insurance marked done early is offered the payment that its series is about to make', async () => {
     const log = await overdue({ type: 'insurance', dueDate: '2025-12-05', lastDoneDate: '2024-12-05' });
     await log.store({ series: [aSeries(log.car, { repeat: 'yearly', startDate: '2024-12-05' })] });
-    expect(await log.read(occurrenceFor, log.reminder)).toMatchObject({ date: '2025-12-05', amount: 5000 });
+    expect(await log.read(billsFor, log.reminder, today)).toMatchObject([{ date: '2025-12-05', amount: 5000 }]);
   });
 
-  test('insurance takes the payment that its series has made', async () => {
+  test('insurance is offered the payment that its series has made', async () => {
     const log = await overdue({ type: 'insurance' });
     await log.store({ series: [aSeries(log.car, { repeat: 'yearly', startDate: '2024-10-01' })] });
-    expect(await log.read(occurrenceFor, log.reminder)).toMatchObject({ date: '2025-10-01' });
+    expect(await log.read(billsFor, log.reminder, today)).toMatchObject([{ date: '2025-10-01' }]);
     expect(
-      await log.read(occurrenceFor, { ...log.reminder, lastDoneDate: '2025-10-01', dueDate: '2026-10-01' }),
-    ).toMatchObject({ date: '2026-10-01' });
-    expect(await log.read(occurrenceFor, { ...log.reminder, type: 'tax' })).toBeNull();
+      await log.read(billsFor, { ...log.reminder, lastDoneDate: '2025-10-01', dueDate: '2026-10-01' }, today),
+    ).toMatchObject([{ date: '2026-10-01' }]);
+    expect(await log.read(billsFor, { ...log.reminder, type: 'tax' }, today)).toEqual([]);
   });
 });
 

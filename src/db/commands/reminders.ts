@@ -1,55 +1,71 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { dequal } from 'dequal';
+import { eq } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
 import type { ReminderRecord } from '@/domain/records/schemas';
-import { type Completion, newReminder, successorOf, type WorkDone } from '@/domain/reminders/reminderSchedule';
-import { previousReading } from '@/domain/vehicles/odometer';
+import { type DoneMark, recountRounds } from '@/domain/reminders/reminderRounds';
+import {
+  type Completion,
+  newReminder,
+  NOT_DONE,
+  successorOf,
+  watchingEveryInterval,
+  type WorkDone,
+} from '@/domain/reminders/reminderSchedule';
 
-import { isAmong } from '../bulk';
-import { readingsAround } from '../reads/readings';
+import { roundsAround, roundsDoneBy } from '../reads/reminderRounds';
+import { type DatedWork, odometerOfWork } from '../reads/workDone';
 import { existingRow, rowById } from '../rows';
-import { reminders } from '../schema';
+import { deletedEntries } from '../schema';
 import type { Transaction } from '../transaction';
 import { saveReading } from './fills';
+import type { Undo } from './undo';
 
-type Work = { id: string; vehicleId: string; date: Day; odometer?: number | null };
+/** Sets or takes away the work of one round, and lets the other rounds follow. */
+async function markRound(tx: Transaction, id: string, mark: DoneMark) {
+  const stored = await roundsAround(tx.db, id);
+  // An open round that waits in Recently deleted follows too, so that it is right if it is put back.
+  const isWaiting = eq(deletedEntries.id, stored.at(-1)?.successorId ?? '');
+  const [deleted] = await tx.db.select().from(deletedEntries).where(isWaiting);
+  const waiting = deleted?.records.flatMap((each) => (each.kind === 'reminder' ? each.record : [])) ?? [];
 
-/** Work without an odometer counts from the last reading up to its day. */
-export async function whereWorkWasDone(tx: Transaction, { vehicleId, date, odometer }: Omit<Work, 'id'>) {
-  if (typeof odometer === 'number') return { date, odometer };
-  const around = await readingsAround(tx.db, { vehicleId, from: date, to: date });
-  const nearest = around && (previousReading(date, { ...around, later: null }) ?? around.later ?? around.floor);
-  return { date, odometer: nearest?.odometer ?? 0 };
-}
+  const rounds = recountRounds([...stored, ...waiting], id, mark);
+  const records = rounds.splice(stored.length).map((record) => ({ kind: 'reminder' as const, record }));
+  if (deleted) await tx.db.update(deletedEntries).set({ records }).where(isWaiting);
+  await tx.put(
+    'reminder',
+    rounds.filter((round, index) => !dequal(round, stored[index])),
+  );
 
-export async function completeReminder(tx: Transaction, id: string, work: Work) {
-  // Deleted on another device while the form was open: the work is still worth saving.
-  const reminder = await rowById(tx.db, 'reminder', id);
-  if (!reminder || reminder.doneOn) return;
-  await tx.put('reminder', [{ ...reminder, doneOn: work.date, doneBy: work.id }]);
-  const successor = successorOf(reminder, await whereWorkWasDone(tx, work));
+  const last = rounds.at(-1);
+  const successor = last?.doneOn && last.doneBy && successorOf(last, { date: last.doneOn, odometer: last.doneAt });
   if (successor) await tx.generate('reminder', successor);
 }
 
-/** Correcting the date or odometer of the work moves the reminder that counts from it. Call before saving the work. */
-export async function followCorrectedWork(tx: Transaction, kind: 'job' | 'expense', work: Work) {
-  const before: Work | null = await rowById(tx.db, kind, work.id);
-  if (!before || (before.date === work.date && before.odometer === work.odometer)) return;
-  const done = await whereWorkWasDone(tx, work);
+const markDoneBy = async (tx: Transaction, id: string, work: DatedWork, donePiece: number) =>
+  markRound(tx, id, { doneOn: work.date, doneBy: work.id, donePiece, doneAt: await odometerOfWork(tx.db, work) });
 
-  for (const reminder of await tx.db
-    .select()
-    .from(reminders)
-    .where(and(eq(reminders.vehicleId, work.vehicleId), sql`doneBy = ${work.id}`))) {
-    await tx.put('reminder', [{ ...reminder, doneOn: work.date }]);
-    const successor = await rowById(tx.db, 'reminder', reminder.successorId);
-    if (!successor || successor.doneOn || successor.lastDoneDate !== before.date) continue;
-    const moved = successorOf(
-      { ...successor, dueDate: reminder.dueDate, anniversary: successor.anniversary && reminder.anniversary },
-      done,
-    );
-    if (moved) await tx.put('reminder', [{ ...moved, id: successor.id }]);
-  }
+/** A round is completed once, and one job or bill completes one round. */
+export async function completeReminder(tx: Transaction, id: string, work: DatedWork, pieceKey = 0) {
+  const rounds = await roundsAround(tx.db, id);
+  // It may have been deleted on another device while the form was open: the work is still worth saving.
+  const isOpen = rounds.some((round) => round.id === id && !round.doneOn && round.vehicleId === work.vehicleId);
+  if (isOpen && !rounds.some(({ doneBy }) => doneBy === work.id)) await markDoneBy(tx, id, work, pieceKey);
+}
+
+export const reopenRound = (tx: Transaction, id: string) => markRound(tx, id, NOT_DONE);
+
+/** For a bill that was logged before Mark done. */
+export async function completeWithBill(tx: Transaction, id: string, bill: DatedWork): Promise<Undo> {
+  await completeReminder(tx, id, bill);
+  return (later) => reopenRemindersDoneBy(later, [bill.id]);
+}
+
+/** Correcting the date or odometer of the work moves the reminder that counts from it. Call before saving the work. */
+export async function followCorrectedWork(tx: Transaction, kind: 'job' | 'expense', work: DatedWork) {
+  const before: DatedWork | null = await rowById(tx.db, kind, work.id);
+  if (!before || (before.date === work.date && before.odometer === work.odometer)) return;
+  for (const { id, donePiece } of await roundsDoneBy(tx.db, [work.id])) await markDoneBy(tx, id, work, donePiece);
 }
 
 export async function snoozeReminder(tx: Transaction, id: string, snoozedUntil: Day | null) {
@@ -58,22 +74,30 @@ export async function snoozeReminder(tx: Transaction, id: string, snoozedUntil: 
 
 /** Called when work is deleted. Answers what `completeRemindersAgain` needs if it is put back. */
 export async function reopenRemindersDoneBy(tx: Transaction, workIds: string[]): Promise<Completion[]> {
-  const done = await tx.db.select().from(reminders).where(isAmong(reminders.doneBy, workIds));
-  await tx.put(
-    'reminder',
-    done.map((reminder) => ({ ...reminder, doneOn: null, doneBy: null })),
-  );
-  return done.map(({ id, doneBy }) => ({ reminderId: id, workId: doneBy ?? '' }));
+  const done = await roundsDoneBy(tx.db, workIds);
+  for (const { id } of done) await reopenRound(tx, id);
+  return done.map(({ id, doneBy, donePiece }) => ({ reminderId: id, workId: doneBy ?? '', pieceKey: donePiece }));
 }
 
 export async function completeRemindersAgain(tx: Transaction, completions: Completion[]) {
-  for (const { reminderId, workId } of completions) {
-    const work = (await rowById(tx.db, 'job', workId)) ?? (await rowById(tx.db, 'expense', workId));
-    if (work) await completeReminder(tx, reminderId, work);
+  for (const { reminderId, workId, pieceKey } of completions) {
+    const paper = await rowById(tx.db, 'paper', workId);
+    const work = paper
+      ? { ...paper, date: paper.addedOn }
+      : ((await rowById(tx.db, 'job', workId)) ?? (await rowById(tx.db, 'expense', workId)));
+    if (work) await completeReminder(tx, reminderId, work, pieceKey);
   }
 }
 
-export const saveReminder = (tx: Transaction, reminder: ReminderRecord) => tx.put('reminder', [reminder]);
+export async function saveReminder(tx: Transaction, entered: ReminderRecord) {
+  const { currentOdometer } = await existingRow(tx.db, 'vehicle', entered.vehicleId);
+  const reminder = watchingEveryInterval(entered, { date: tx.today, odometer: currentOdometer });
+  await tx.put('reminder', [reminder]);
+
+  const paper = await rowById(tx.db, 'paper', reminder.paperId ?? '');
+  if (paper && reminder.dueDate && reminder.dueDate !== paper.expiresOn)
+    await tx.put('paper', [{ ...paper, expiresOn: reminder.dueDate }]);
+}
 
 type StarterReminder = { basics: Omit<Parameters<typeof newReminder>[0], 'id' | 'vehicleId'>; done: WorkDone };
 

@@ -1,18 +1,12 @@
 import { and, desc, eq, gt } from 'drizzle-orm';
 
-import type { WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
-import { type CostedJob, costOfPieces, isSameWork } from '@/domain/maintenance/workPieces';
+import { isSameWork, knownCostOf } from '@/domain/maintenance/workPieces';
 import type { ReminderRecord } from '@/domain/records/schemas';
 import { roundFinder } from '@/domain/reminders/reminderRounds';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';
 import { expenses, jobs, reminders } from '../schema';
-
-function knownCost(job: CostedJob, isMeant: (piece: WorkPiece) => boolean) {
-  const { cents, isWhole } = costOfPieces(job, isMeant);
-  return isWhole ? cents : 0;
-}
 
 /**
  * What each reminder's work cost last time, by reminder id: the piece or bill that last completed it, or else the
@@ -45,16 +39,16 @@ export async function lastCostsOf(db: Db, open: ReminderRecord[]): Promise<Map<s
   function* costsOf(reminder: ReminderRecord) {
     for (const round of roundsOf(reminder.id).reverse()) {
       const visit = visitsById.get(round.doneBy ?? '');
-      yield visit ? knownCost(visit, ({ key }) => key === round.donePiece) : (round.billed ?? 0);
+      yield visit ? knownCostOf(visit, ({ key }) => key === round.donePiece) : round.billed;
     }
     for (const visit of visits)
-      if (visit.vehicleId === reminder.vehicleId) yield knownCost(visit, (piece) => isSameWork(piece, reminder));
+      if (visit.vehicleId === reminder.vehicleId) yield knownCostOf(visit, (piece) => isSameWork(piece, reminder));
   }
 
   const costs = new Map<string, number>();
   for (const reminder of open)
     for (const cents of costsOf(reminder)) {
-      if (cents <= 0) continue;
+      if (cents === null || cents <= 0) continue;
       costs.set(reminder.id, cents);
       break;
     }

@@ -1,21 +1,21 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 
+import { knownCostOf } from '@/domain/maintenance/workPieces';
 import { type Day, plusMonths } from '@/domain/measures/calendar';
-import type { ReminderType } from '@/domain/records/vocabulary';
 import { byUrgency, drivingPaceOf, outlookOf, PACE_MONTHS } from '@/domain/reminders/reminderOutlook';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';
-import { expenses, jobs, reminders, vehicles, versions } from '../schema';
+import { expenses, jobs, papers, reminders, vehicles, versions } from '../schema';
 import { edgeReading } from './readings';
 import { ofVehiclesIn } from './totals';
 
 async function pacedVehicles(db: Db, ids: Set<string>, today: Day) {
   const since = plusMonths(today, -PACE_MONTHS);
-  const { id, name, distanceUnit, currentOdometer, archived } = vehicles;
+  const { id, name, plate, distanceUnit, currentOdometer, archived } = vehicles;
   const rows = await db
     .select({
-      vehicle: { id, name, distanceUnit, currentOdometer, archived },
+      vehicle: { id, name, plate, distanceUnit, currentOdometer, archived },
       added: { date: vehicles.addedOn, odometer: vehicles.initialOdometer },
       first: edgeReading('first', sql`date >= ${since}`),
       last: edgeReading('last', sql`date >= ${since}`),
@@ -65,16 +65,32 @@ export async function openReminders(db: Db, { today, vehicleId }: { today: Day; 
 
 export type OpenReminder = Awaited<ReturnType<typeof openReminders>>[number];
 
-type HistoryQuery = { vehicleId?: string | null; type?: ReminderType; limit: number };
+type HistoryQuery = { vehicleId?: string | null; ids?: string[]; limit: number };
 
-export const doneReminders = (db: Db, { vehicleId, type, limit }: HistoryQuery) =>
-  db
-    .select({ ...getTableColumns(reminders), jobId: jobs.id, odometer: jobs.odometer, amount: expenses.amount })
+/** The rounds whose job, bill or paper still exists, newest first, each with the cost of its own work. */
+export async function doneReminders(db: Db, { vehicleId, ids, limit }: HistoryQuery) {
+  const rows = await db
+    .select({ round: reminders, job: jobs, billed: expenses.amount, renewalId: papers.id })
     .from(reminders)
     .leftJoin(jobs, eq(jobs.id, reminders.doneBy))
     .leftJoin(expenses, eq(expenses.id, reminders.doneBy))
-    .where(and(ofVehicles(vehicleId), isNotNull(reminders.doneOn), type && eq(reminders.type, type)))
+    .leftJoin(papers, eq(papers.id, reminders.doneBy))
+    .where(
+      and(
+        ofVehicles(vehicleId),
+        ids && isAmong(reminders.id, ids),
+        isNotNull(sql`coalesce(${jobs.id}, ${expenses.id}, ${papers.id})`),
+      ),
+    )
     .orderBy(desc(reminders.doneOn))
     .limit(limit);
+  return rows.map(({ round, job, billed, renewalId }) => ({
+    ...round,
+    renewalId,
+    jobId: job?.id ?? null,
+    odometer: job?.odometer ?? null,
+    amount: job ? knownCostOf(job, ({ key }) => key === round.donePiece) : billed,
+  }));
+}
 
 export type DoneReminder = Awaited<ReturnType<typeof doneReminders>>[number];

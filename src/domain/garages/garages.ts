@@ -23,6 +23,17 @@ export const MOST_COMPARED = 3;
 /** `id` is OpenStreetMap's, and `hours` is in its opening_hours notation. Text that it lacks is empty. */
 export type Garage = Position & { id: string; name: string; services: string[]; hours: string; address: string };
 
+export type OwnGarage = RecordOf<'ownGarage'>;
+export type AnyGarage = Garage | OwnGarage;
+
+export const isOwnGarage = (garage: AnyGarage): garage is OwnGarage => 'phone' in garage;
+
+export const hasPosition = <G extends AnyGarage>(garage: G): garage is G & Position =>
+  garage.lat !== null && garage.lng !== null;
+
+/** What a `tel:` link takes. The 0 in "+44 (0)1632" is dialled only without the country code. */
+export const dialledNumber = (phone: string) => phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+
 export type GarageQuery = Partial<Position> & {
   service?: GarageService;
   q?: string;
@@ -67,7 +78,8 @@ export const nameKey = (name: string) => nameWords(name).join(' ');
 /** The maintenance form tells favourites apart by name, so a chain's second branch also gets its street or a number. */
 export function distinctName(name: string, address: string, taken: string[]) {
   const keys = new Set(taken.map(nameKey));
-  const street = address.split(',')[0]?.slice(0, 60);
+  // House numbers may have commas of their own.
+  const street = /^.*?[^\d\s,]{2}(?:[^,]|,\d)*/.exec(address)?.[0].slice(0, 60);
   let candidate = name;
   for (let number = street ? 1 : 2; keys.has(nameKey(candidate)); number++) {
     const suffix = ` (${number === 1 ? street : number})`;

@@ -41,6 +41,12 @@ export function costOfPieces(job: CostedJob, isMeant: (piece: WorkPiece) => bool
   };
 }
 
+/** Null unless the invoice tells what these pieces alone came to. */
+export function knownCostOf(job: CostedJob, isMeant: (piece: WorkPiece) => boolean) {
+  const { cents, isWhole } = costOfPieces(job, isMeant);
+  return isWhole ? cents : null;
+}
+
 type NamedWork = { type: string; title: string };
 
 export const isSameWork = (a: NamedWork, b: NamedWork) =>

@@ -21,6 +21,6 @@ export function reminderOffers<R extends ReminderRecord & { outlook: Outlook }>(
   const isClear = due.length === 1 && date >= plusMonths(today, -1) && type !== 'other' && type !== 'repair';
   return offered.map((reminder) => ({
     reminder,
-    accepted: answers[reminder.id] ?? (isClear && due.includes(reminder)),
+    accepted: answers[reminder.id] ?? (isClear && due.includes(reminder) && !reminder.paperId),
   }));
 }

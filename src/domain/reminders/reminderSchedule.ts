@@ -21,18 +21,11 @@ export const countedFrom = (done: WorkDone, interval: Interval) => ({
   dueOdometer: done.odometer !== null && interval.intervalDistance ? done.odometer + interval.intervalDistance : null,
 });
 
-export const UNTOUCHED = {
-  snoozedUntil: null,
-  doneOn: null,
-  doneBy: null,
-  donePiece: 0,
-  doneAt: null,
-  startedByWork: false,
-  paperId: null,
-};
+export const NOT_DONE = { doneOn: null, doneBy: null, donePiece: 0, doneAt: null };
+export const UNTOUCHED = { ...NOT_DONE, snoozedUntil: null, startedByWork: false, paperId: null };
 
 export const newReminder = (
-  basics: Pick<ReminderRecord, 'id' | 'vehicleId' | 'type'> & Interval & Leads,
+  basics: Pick<ReminderRecord, 'id' | 'vehicleId' | 'type'> & Interval & Leads & { title?: string },
   done: WorkDone,
 ): ReminderRecord => ({ title: '', anniversary: null, ...UNTOUCHED, ...basics, ...countedFrom(done, basics) });
 
@@ -48,7 +41,7 @@ function keptAnniversary(reminder: ReminderRecord, doneOn: Day): Day | null {
 }
 
 /** Null for a one-off, which has no interval. */
-export function successorOf(reminder: ReminderRecord, done: { date: Day; odometer: number }): ReminderRecord | null {
+export function successorOf(reminder: ReminderRecord, done: WorkDone & { date: Day }): ReminderRecord | null {
   const next = { ...reminder, ...UNTOUCHED, ...countedFrom(done, reminder), id: successorId(reminder.id) };
   if (next.dueDate === null && next.dueOdometer === null) return null;
   const kept = keptAnniversary(reminder, done.date);
@@ -84,5 +77,31 @@ export function starterTypes({ fuel, secondFuel }: { fuel: Fuel; secondFuel: Fue
 export const reminderFault = ({ dueDate, dueOdometer }: DataOf<'reminder'>): RefusalReason | null =>
   dueDate === null && dueOdometer === null ? { code: 'duePointMissing' } : null;
 
-/** A reminder, and the job or expense that completed it. */
-export type Completion = { reminderId: string; workId: string };
+/** A reminder, and the job, expense or paper that completed it. */
+export type Completion = { reminderId: string; workId: string; pieceKey?: number };
+
+export const NO_INTERVAL: Interval = { intervalDays: null, intervalMonths: null, intervalDistance: null };
+
+export const intervalOf = ({ intervalDays, intervalMonths, intervalDistance }: Interval): Interval => ({
+  intervalDays,
+  intervalMonths,
+  intervalDistance,
+});
+
+export const hasInterval = (reminder: Interval) => Object.values(intervalOf(reminder)).some(Boolean);
+
+/** An interval without a due point of its own counts from now. */
+export function watchingEveryInterval(reminder: ReminderRecord, now: WorkDone): ReminderRecord {
+  const counted = countedFrom(now, reminder);
+  return {
+    ...reminder,
+    dueDate: reminder.dueDate ?? counted.dueDate,
+    dueOdometer: reminder.dueOdometer ?? counted.dueOdometer,
+  };
+}
+
+/** An older app may have saved an interval without its due point, which then counts only from the next round on. */
+export const watchedInterval = (reminder: ReminderRecord): Interval => ({
+  ...(reminder.dueDate ? intervalOf(reminder) : NO_INTERVAL),
+  intervalDistance: reminder.dueOdometer === null ? null : reminder.intervalDistance,
+});

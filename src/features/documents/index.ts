@@ -1,2 +1,3 @@
-export { facts, grid, html, inlineImage, type Markup, type Printable } from './markup';
+export { documentPdf } from './documentPdf';
+export { bars, facts, grid, html, inlineImage, type Markup, type Printable } from './markup';
 export { showDocument } from './showDocument';

@@ -27,10 +27,14 @@ export const html = (pieces: TemplateStringsArray, ...parts: Part[]): Markup => 
 export const facts = (rows: [string, Part][]) =>
   html`<table class="facts">${rows.map(([label, value]) => value && html`<tr><th>${label}</th><td>${value}</td></tr>`)}</table>`;
 
-/** The last column holds amounts, unless `figures` is off. */
-export const grid = (headings: string[], rows: Part[][], figures = true) =>
-  html`<table class="${figures && 'figures'}"><thead><tr>${headings.map((heading) => html`<th>${heading}</th>`)}</tr></thead>
+/** The last column holds amounts, unless `figures` is off. With 'all', every column but the first does. */
+export const grid = (headings: string[], rows: Part[][], figures: boolean | 'all' = true) =>
+  html`<table class="${figures === 'all' ? 'allFigures' : figures && 'figures'}"><thead><tr>${headings.map((heading) => html`<th>${heading}</th>`)}</tr></thead>
   <tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`;
+
+/** A row for each figure, with a bar from 0 to 1. It is a border, since printing leaves backgrounds out. */
+export const bars = (rows: { label: string; share: number; figure: string }[]) =>
+  html`<table class="figures bars">${rows.map(({ label, share, figure }) => html`<tr><td>${label}</td><td><div style="width: ${(100 * share).toFixed(1)}%"></div></td><td>${figure}</td></tr>`)}</table>`;
 
 /** A printed page can't load files, so images go inside it. */
 export async function inlineImage(file: NamedFile, kind: 'photo' | 'signature') {
@@ -57,7 +61,13 @@ const STYLE: Markup = {
   .facts th { width: 34%; }
   .figures td:first-child { white-space: nowrap; }
   .figures tr > :last-child { padding-right: 0; text-align: right; white-space: nowrap; }
-  .photo { max-width: 150pt; max-height: 110pt; }
+  .allFigures tr > :not(:first-child) { padding: 3.5pt 0 3.5pt 8pt; text-align: right; white-space: nowrap; }
+.bars td { padding-top: 1.5pt; padding-bottom: 1.5pt; border: 0; vertical-align: middle; }
+.bars td:nth-child(2) { width: 70%; }
+.bars div { border-bottom: 7pt solid ${accent}; }
+.whole { white-space: nowrap; }
+.roomy { min-width: 90pt; }
+.photo { max-width: 150pt; max-height: 110pt; }
   .signatures { display: flex; gap: 30pt; margin-top: 20pt; }
   .signatures > div { flex: 1; }
   .signature { display: block; max-width: 100%; height: 56pt; object-fit: contain; object-position: left; }

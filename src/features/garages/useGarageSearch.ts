@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { SERVER_URL } from '@/api/http';
-import { favouriteGarages, lastGaragePlace } from '@/db/reads/garages';
-import { garageOf, type GarageQuery } from '@/domain/garages/garages';
+import { lastGaragePlace, savedGarages } from '@/db/reads/garages';
+import { type GarageQuery, hasPosition, isOwnGarage, nameKey } from '@/domain/garages/garages';
 import { metresBetween, type Position } from '@/domain/garages/geo';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';
@@ -25,7 +25,7 @@ export function useGarageSearch() {
   const { answer, isFetching, isError, refetch } = useGarageAnswer(
     start ? { lat: start.lat, lng: start.lng, q, by, service } : null,
   );
-  const favourites = useLog(favouriteGarages, undefined) ?? [];
+  const saved = useLog(savedGarages, undefined) ?? [];
 
   const place = answer?.place;
   useEffect(() => {
@@ -50,19 +50,27 @@ export function useGarageSearch() {
 
   const trouble = troubleNow();
   const origin = place ?? start;
-  const onDevice = favourites.map(garageOf).filter(({ services }) => !service || services.includes(service));
-  const shown = trouble && trouble !== 'noneFound' ? onDevice : (answer?.garages ?? []);
-  const garages = origin
-    ? shown.map((garage) => ({ ...garage, metres: metresBetween(origin, garage) })).sort((a, b) => a.metres - b.metres)
-    : [];
+  // A server's answer holds the favourites nearby, but never the user's own garages.
+  const isOffline = !!trouble && trouble !== 'noneFound';
+  const onDevice = saved
+    .map(({ garage }) => garage)
+    .filter(
+      (garage) =>
+        (isOffline || isOwnGarage(garage)) &&
+        (!service || garage.services.includes(service)) &&
+        (!q || !!place || nameKey(garage.name).includes(nameKey(q))),
+    );
+  const garages = [...onDevice, ...((!isOffline && answer?.garages) || [])]
+    .map((garage) => ({ ...garage, metres: origin && hasPosition(garage) ? metresBetween(origin, garage) : null }))
+    .sort((a, b) => (a.metres ?? 0) - (b.metres ?? 0));
 
   return {
     ...{ criteria, garages, trouble, device, locate },
-    centre: (q && !place && answer?.garages[0]) || origin,
+    centre: (q && !place && answer && garages.find(hasPosition)) || origin,
     caption: caption(),
     isCitySearch: !!place,
     isLoading: isFetching || !start,
-    starredIds: new Set(favourites.map(({ providerId }) => providerId)),
+    starredIds: new Set(saved.flatMap(({ garage, starred }) => (starred ? garage.id : []))),
     change: (changes: Criteria) => setCriteria((current) => ({ ...current, ...changes })),
     retry: () => void refetch(),
   };

@@ -1,1 +1,3 @@
 export { JobList } from './components/JobList';
+
+export { ServiceHistoryRow } from './components/ServiceHistoryRow';

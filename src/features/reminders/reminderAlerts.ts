@@ -12,7 +12,9 @@ function bodyOf(format: Format, reminder: OpenReminder, { cause }: ReminderAlert
   const dueOn = dueDate && t('reminder.dueOn', { date: day(dueDate) });
   const dueAt = dueOdometer !== null && t('reminder.dueAt', { reading: distance(dueOdometer, vehicle.distanceUnit) });
   if (cause === 'nudge') return t('alert.nudge', { reading: distance(dueOdometer ?? 0, vehicle.distanceUnit) });
-  if (cause !== 'due' && cause !== 'overdue') return joinDetails(dueOn, dueAt);
+  const { decidedBy, distanceState } = reminder.outlook;
+  const isReached = decidedBy === 'distance' && distanceState !== 'upcoming';
+  if (cause !== 'due' && cause !== 'overdue' && !isReached) return joinDetails(dueOn, dueAt);
   return joinDetails(reminderStatus(format, { ...reminder, dueDate: null }), dueAt);
 }
 

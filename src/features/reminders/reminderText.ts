@@ -50,3 +50,6 @@ export function intervalText(
   if (time && far) return t('reminder.everyEither', { distance: far, time });
   return time || far ? t('reminder.every', { interval: time || far }) : t('reminder.once');
 }
+
+export const snoozeText = ({ t, today, nearDay }: Format, { snoozedUntil }: ReminderRecord) =>
+  snoozedUntil && snoozedUntil > today && t('reminder.snoozedUntil', { date: nearDay(snoozedUntil) });

@@ -3,11 +3,11 @@ import type { InputReader } from '@/domain/input/inputReader';
 import { fromMetres } from '@/domain/measures/units';
 import { LIMITS } from '@/domain/records/limits';
 import type { ReminderRecord } from '@/domain/records/schemas';
-import type { DistanceUnit, ReminderType } from '@/domain/records/vocabulary';
+import type { ReminderType } from '@/domain/records/vocabulary';
 import { countedFrom, type Interval, typicalInterval, UNTOUCHED } from '@/domain/reminders/reminderSchedule';
 import type { Format } from '@/i18n/format';
 
-import { type IntervalValues, intervalValues, readInterval } from './components/IntervalFields';
+import { type IntervalValues, intervalValues, readInterval } from './intervalValues';
 import { defaultLeads } from './reminderActions';
 
 export const BASES = ['lastDone', 'nextDue'] as const;
@@ -58,7 +58,7 @@ export function reminderDefaults(format: Format, vehicle: VehicleRow, saved: Rem
 function readDuePoint(
   input: InputReader<ReminderValues>,
   interval: Interval,
-  unit: DistanceUnit,
+  { distanceUnit: unit, currentOdometer }: VehicleRow,
   saved: ReminderRecord | null,
 ) {
   const byTime = !!(interval.intervalDays ?? interval.intervalMonths);
@@ -70,7 +70,8 @@ function readDuePoint(
       interval,
     );
   }
-  const dueOdometer = input.metres('dueOdometer', unit);
+  // Left empty, it counts from today's odometer, if there is one.
+  const dueOdometer = input.metres('dueOdometer', unit, { required: byDistance && !currentOdometer });
   const dueDate = input.day('dueDate', { future: true, required: dueOdometer === null });
   return {
     dueDate,
@@ -82,14 +83,15 @@ function readDuePoint(
 
 export function readReminder(
   input: InputReader<ReminderValues>,
-  unit: DistanceUnit,
+  vehicle: VehicleRow,
   id: string,
   saved: ReminderRecord | null,
 ): ReminderRecord {
   const { vehicleId, type, basis, keepsAnniversary } = input.values;
+  const unit = vehicle.distanceUnit;
   const title = input.text('title');
   const interval = readInterval(input, unit, basis === 'lastDone');
-  const due = readDuePoint(input, interval, unit, saved);
+  const due = readDuePoint(input, interval, vehicle, saved);
   const anniversary = due.dueDate === saved?.dueDate ? (saved.anniversary ?? due.dueDate) : due.dueDate;
   return {
     ...(saved ?? UNTOUCHED),

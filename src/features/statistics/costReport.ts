@@ -7,6 +7,7 @@ import { sumOfAmounts } from '@/domain/costs/amounts';
 import { compareText } from '@/domain/measures/calendar';
 import { grid, html, type Printable } from '@/features/documents';
 import { type Format, joinDetails, NO_FIGURE } from '@/i18n/format';
+import { visitTitle } from '@/i18n/workText';
 
 /** Names the period and the vehicles that a report covers. */
 export function scopeSubtitle({ t }: Format, periodName: string, scope: CostScope, vehicles: VehicleRow[]) {
@@ -25,11 +26,11 @@ export async function costReport(db: Db, format: Format, scope: CostScope, perio
   const nameOf = (id: string) => joinDetails(vehicles.get(id)?.name, vehicles.get(id)?.plate);
 
   const totalRow = [html`<b>${t('statistics.total')}</b>`, html`<b>${money(sumOfAmounts(months))}</b>`];
-  const jobRows = (await jobHistory(db, scope)).map(({ vehicleId, date, type, odometer, garage, note, cost }) => [
+  const jobRows = (await jobHistory(db, scope)).map(({ vehicleId, date, type, work, odometer, garage, note, cost }) => [
     format.day(date),
     vehicles.get(vehicleId)?.name,
     odometer !== null && format.distance(odometer, vehicles.get(vehicleId)?.distanceUnit ?? 'km'),
-    joinDetails(t(`work.${type}`), garage, note),
+    joinDetails(visitTitle(format, { type, work }), garage, note),
     cost ? money(cost) : NO_FIGURE,
   ]);
 

@@ -6,13 +6,13 @@ import { IconButton } from '@/components/controls/IconButton';
 import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppText } from '@/components/display/AppText';
 import { toggleFavourite } from '@/db/commands/garages';
-import type { Garage } from '@/domain/garages/garages';
+import type { AnyGarage } from '@/domain/garages/garages';
 import { useFormat } from '@/store/selectors';
 
 import { garageName } from '../garageText';
 import { ServiceTags } from './ServiceTags';
 
-export function StarButton({ garage, starred }: { garage: Garage; starred: boolean }) {
+export function StarButton({ garage, starred }: { garage: AnyGarage; starred: boolean }) {
   const format = useFormat();
   return (
     <IconButton
@@ -24,8 +24,8 @@ export function StarButton({ garage, starred }: { garage: Garage; starred: boole
   );
 }
 
-/** Its child is the control at its right. */
-type Props = { garage: Garage; detail: string; onPress: () => void; children: ReactNode };
+/** Its children are the controls at its right. */
+type Props = { garage: AnyGarage; detail: string; onPress: () => void; children: ReactNode };
 
 export function GarageCard({ garage, detail, onPress, children }: Props) {
   const format = useFormat();
@@ -42,7 +42,7 @@ export function GarageCard({ garage, detail, onPress, children }: Props) {
         </View>
         <ServiceTags garage={garage} />
       </TouchTarget>
-      <View className="p-1">{children}</View>
+      <View className="flex-row p-1">{children}</View>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { StateTag } from '@/components/display/StateTag';
-import type { Garage } from '@/domain/garages/garages';
+import type { AnyGarage } from '@/domain/garages/garages';
 import { useFormat } from '@/store/selectors';
 
 import { serviceNames } from '../garageText';
 
-export function ServiceTags({ garage }: { garage: Garage }) {
+export function ServiceTags({ garage }: { garage: AnyGarage }) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {serviceNames(useFormat(), garage).map((name) => (

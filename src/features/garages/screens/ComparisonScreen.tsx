@@ -6,7 +6,7 @@ import { Footnote } from '@/components/display/Footnote';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
-import { type CostedFavourite, favouritesWithCosts } from '@/db/reads/garages';
+import { type CostedGarage, garagesWithCosts } from '@/db/reads/garages';
 import { MOST_COMPARED } from '@/domain/garages/garages';
 import { type Format, NO_FIGURE } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
@@ -21,7 +21,7 @@ const NARROWEST_COLUMN = 96;
 /** A word joiner keeps 08:00–18:00 on one line. */
 const withWholeRanges = (text: string) => text.replace(/–/g, '–\u2060');
 
-type Topic = { label: string; text: (garage: CostedFavourite) => string | null; isFigure?: boolean };
+type Topic = { label: string; text: (garage: CostedGarage) => string | null; isFigure?: boolean };
 
 function topicsIn(format: Format): Topic[] {
   const { t, money } = format;
@@ -33,6 +33,7 @@ function topicsIn(format: Format): Topic[] {
     { label: t('garages.servicesTitle'), text: (garage) => serviceNames(format, garage).join('\n') },
     { label: t('garages.hours.title'), text: (garage) => hoursText(format, garage) },
     { label: t('garages.address'), text: ({ address }) => address },
+    { label: t('garages.phone'), text: ({ phone }) => phone },
   ];
 }
 
@@ -41,7 +42,7 @@ export function ComparisonScreen() {
   const { t } = format;
   const { fontScale } = useWindowDimensions();
   const ids = String(useLocalSearchParams().ids).split(',');
-  const garages = useLog(favouritesWithCosts, undefined)
+  const garages = useLog(garagesWithCosts, undefined)
     ?.filter(({ id }) => ids.includes(id))
     .slice(0, MOST_COMPARED);
   if (!garages?.length) return <MissingPage record={garages && null} />;

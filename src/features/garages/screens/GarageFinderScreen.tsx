@@ -6,6 +6,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { Page } from '@/components/layout/Page';
 import { PagedList } from '@/components/lists/PagedList';
+import { hasPosition } from '@/domain/garages/garages';
 import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
@@ -20,15 +21,22 @@ import { useGarageSearch } from '../useGarageSearch';
 export function GarageFinderScreen() {
   const { t, distance } = useFormat();
   const unit = useDistanceUnit();
-  const [asList, setAsList] = useState(false);
+  const [prefersList, setAsList] = useState<boolean>();
   const search = useGarageSearch();
   const { centre, garages, starredIds, trouble } = search;
+
+  // With nothing from a server, a map would hide the garages that have no position.
+  const asList = prefersList ?? (!!trouble && !garages.every(hasPosition));
+  const remedy =
+    trouble === 'unreachable'
+      ? { label: t('common.retry'), onPress: search.retry }
+      : { label: t('garages.add'), onPress: () => router.navigate('/garages/form') };
 
   const actions = (
     <>
       <IconButton
         icon="star-outline"
-        label={t('garages.favourites')}
+        label={t('garages.mine')}
         onPress={() => router.navigate('/garages/favourites')}
       />
       <IconButton
@@ -46,7 +54,7 @@ export function GarageFinderScreen() {
       row={(garage) => (
         <GarageCard
           garage={garage}
-          detail={joinDetails(distance(garage.metres, unit), garage.address)}
+          detail={joinDetails(garage.metres !== null && distance(garage.metres, unit), garage.address)}
           onPress={() => showGarage(garage)}
         >
           <StarButton garage={garage} starred={starredIds.has(garage.id)} />
@@ -57,7 +65,8 @@ export function GarageFinderScreen() {
 
   const map = centre && (
     <GarageMap
-      {...{ centre, garages, starredIds }}
+      {...{ centre, starredIds }}
+      garages={garages.filter(hasPosition)}
       device={search.device}
       onPick={showGarage}
       onSearchArea={(area) => search.change({ area, q: undefined, by: undefined })}
@@ -67,12 +76,7 @@ export function GarageFinderScreen() {
   return (
     <Page title={t('garages.title')} actions={actions}>
       <SearchControls search={search} />
-      {trouble && (
-        <NoticeBox
-          text={t(`garages.trouble.${trouble}`)}
-          actions={trouble === 'unreachable' ? [{ label: t('common.retry'), onPress: search.retry }] : []}
-        />
-      )}
+      {trouble && <NoticeBox text={t(`garages.trouble.${trouble}`)} actions={[remedy]} />}
       <View className="flex-1 bg-band">{asList ? list : map}</View>
       <Attribution />
     </Page>

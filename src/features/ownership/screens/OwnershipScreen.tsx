@@ -6,6 +6,7 @@ import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { EntryRow } from '@/components/lists/EntryRow';
+import { ServiceHistoryRow } from '@/features/maintenance';
 import { PremiumGate } from '@/features/premium';
 import { useLog } from '@/store/queries/useLog';
 import { useVehicles } from '@/store/queries/useVehicles';
@@ -33,6 +34,7 @@ function VehicleOwnership() {
         <OwnershipParts cost={cost} />
         {!cost.sale && <ProjectedValue vehicle={cost.vehicle} />}
         <SectionDivider />
+        <ServiceHistoryRow vehicleId={vehicleId} />
         {hasOthers && (
           <EntryRow
             icon="git-compare-outline"

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { EntryRow } from '@/components/lists/EntryRow';
 import type { DoneReminder } from '@/db/reads/reminders';
 import { editEntry, TOPIC_ICONS } from '@/features/entries';
@@ -7,11 +9,16 @@ import { useFormat } from '@/store/selectors';
 
 import { reminderTitle } from '../reminderText';
 
-/** Opens the job or expense that completed it, if that still exists. */
+function openWork({ doneBy, jobId, renewalId }: DoneReminder) {
+  if (renewalId) router.push({ pathname: '/papers/form', params: { id: renewalId } });
+  else editEntry({ kind: jobId ? 'job' : 'expense', id: doneBy ?? '' });
+}
+
+/** Opens the job, expense or paper that completed it. */
 export function DoneRow({ done }: { done: DoneReminder }) {
   const format = useFormat();
   const vehicle = useVehicle(done.vehicleId);
-  const { doneBy, jobId, amount, odometer } = done;
+  const { amount, odometer } = done;
   return (
     <EntryRow
       lined
@@ -21,11 +28,10 @@ export function DoneRow({ done }: { done: DoneReminder }) {
         done.doneOn && format.day(done.doneOn),
         vehicle && odometer !== null && format.distance(odometer, vehicle.distanceUnit),
         vehicle?.name,
+        vehicle?.plate,
       )}
       figure={amount ? format.money(amount) : undefined}
-      onPress={
-        doneBy && (jobId || amount) ? () => editEntry({ kind: jobId ? 'job' : 'expense', id: doneBy }) : undefined
-      }
+      onPress={() => openWork(done)}
     />
   );
 }

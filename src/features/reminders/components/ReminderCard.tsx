@@ -5,30 +5,33 @@ import { AppText } from '@/components/display/AppText';
 import { ProgressBar } from '@/components/display/ProgressBar';
 import { EntryRow } from '@/components/lists/EntryRow';
 import type { OpenReminder } from '@/db/reads/reminders';
+import { watchedInterval } from '@/domain/reminders/reminderSchedule';
 import { TOPIC_ICONS } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
-import { markDone, openReminder, reminderMenu } from '../reminderActions';
-import { duePoint, intervalText, reminderStatus, reminderTitle } from '../reminderText';
+import { markDone, reminderMenu } from '../reminderActions';
+import { duePoint, intervalText, reminderStatus, reminderTitle, snoozeText } from '../reminderText';
 import { MOODS, ReminderTag } from './ReminderTag';
 
-export function ReminderCard({ reminder, opens = true }: { reminder: OpenReminder; opens?: boolean }) {
+export function ReminderCard({ reminder }: { reminder: OpenReminder }) {
   const format = useFormat();
   const { t } = format;
-  const { vehicle, outlook, snoozedUntil } = reminder;
+  const { vehicle, outlook } = reminder;
   const title = reminderTitle(format, reminder);
-  const snoozed =
-    snoozedUntil && snoozedUntil > format.today && t('reminder.snoozedUntil', { date: format.nearDay(snoozedUntil) });
 
   return (
     <View role="group" aria-label={title} className="mx-4 mt-3 rounded-xl border border-line bg-surface pb-3 pt-1">
       <EntryRow
         icon={TOPIC_ICONS[reminder.type]}
         title={title}
-        detail={joinDetails(vehicle.name, intervalText(format, reminder, vehicle.distanceUnit))}
+        detail={joinDetails(
+          vehicle.name,
+          vehicle.plate,
+          intervalText(format, watchedInterval(reminder), vehicle.distanceUnit),
+        )}
         figure={<ReminderTag state={outlook.state} />}
-        onPress={opens ? () => openReminder(reminder.id) : undefined}
+
         onMenu={vehicle.archived ? undefined : () => reminderMenu(reminder)}
       />
       <View className="gap-3 px-4">
@@ -39,7 +42,7 @@ export function ReminderCard({ reminder, opens = true }: { reminder: OpenReminde
               {reminderStatus(format, reminder)}
             </AppText>
             <AppText size="caption" tone="muted">
-              {joinDetails(duePoint(format, reminder), snoozed)}
+              {joinDetails(duePoint(format, reminder), snoozeText(format, reminder))}
             </AppText>
           </View>
           {!vehicle.archived && (

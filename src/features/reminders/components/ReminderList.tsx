@@ -1,20 +1,24 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { FloatingPill } from '@/components/controls/FloatingPill';
 import { EmptyState } from '@/components/display/EmptyState';
 import { PagedList } from '@/components/lists/PagedList';
-import { openReminders } from '@/db/reads/reminders';
+import { type OpenReminder, openReminders } from '@/db/reads/reminders';
 import type { VehicleRow } from '@/db/schema';
 import { searchText } from '@/domain/input/searchText';
+import { hasInterval } from '@/domain/reminders/reminderSchedule';
 import { PermissionNotice } from '@/features/alerts';
 import { addEntry } from '@/features/entries';
 import { useLog } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { reminderTitle } from '../reminderText';
-import { ReminderCard } from './ReminderCard';
+import { ReminderRow } from './ReminderRow';
+import { ReminderTag } from './ReminderTag';
 import { openStarter } from './StarterOffer';
 
 type Props = { vehicle?: VehicleRow | null; header?: ReactElement; search?: string | null };
@@ -25,6 +29,7 @@ export function ReminderList({ vehicle, header, search }: Props) {
   const { t, today } = format;
   const vehicleId = vehicle?.id;
   const open = useLog(openReminders, { today, vehicleId });
+  const hasSeveralVehicles = (useVehicles() ?? []).filter(({ archived }) => !archived).length > 1;
   const matching = search
     ? open?.filter((reminder) => searchText(reminderTitle(format, reminder)).includes(searchText(search)))
     : open;
@@ -46,14 +51,30 @@ export function ReminderList({ vehicle, header, search }: Props) {
       {!!open?.length && <PermissionNotice />}
     </>
   );
-  const history = (
-    <ActionButton
-      look="plain"
-      className="mt-2"
-      label={t('reminder.history')}
-      onPress={() => router.navigate({ pathname: '/reminder/history', params: { vehicleId } })}
-    />
+  const footer = (
+    <View className="mt-2">
+      <ActionButton
+        look="plain"
+        label={t('reminder.history')}
+        onPress={() => router.navigate({ pathname: '/reminder/history', params: { vehicleId } })}
+      />
+      {hasSeveralVehicles && !vehicle?.archived && open?.some(hasInterval) && (
+        <ActionButton
+          look="plain"
+          label={t('reminderCopy.open')}
+          onPress={() =>
+            router.navigate({ pathname: '/reminder/copy', params: { vehicleId: open.find(hasInterval)?.vehicleId } })
+          }
+        />
+      )}
+    </View>
   );
+  const heading = ({ outlook: { state } }: OpenReminder, previous?: OpenReminder) =>
+    state !== previous?.outlook.state && (
+      <View role="heading" className="flex-row px-4 pb-0.5 pt-3">
+        <ReminderTag state={state} />
+      </View>
+    );
 
   return (
     <>
@@ -61,8 +82,9 @@ export function ReminderList({ vehicle, header, search }: Props) {
         items={matching}
         header={top}
         empty={empty}
-        footer={open && history}
-        row={(reminder) => <ReminderCard reminder={reminder} />}
+        footer={open && footer}
+        heading={heading}
+        row={(reminder) => <ReminderRow reminder={reminder} namesVehicle={!vehicle} />}
       />
       {!vehicle?.archived && (
         <FloatingPill label={t('reminder.add')} onPress={() => addEntry('reminder', { vehicleId })} />

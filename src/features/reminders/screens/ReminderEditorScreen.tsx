@@ -10,7 +10,9 @@ import { ToggleField } from '@/components/form/ToggleField';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { saveReminder } from '@/db/commands/reminders';
+import { odometerBy } from '@/db/reads/workDone';
 import type { VehicleRow } from '@/db/schema';
+import { fromMetres } from '@/domain/measures/units';
 import { REMINDER_TYPES } from '@/domain/records/vocabulary';
 import { askToNotify } from '@/features/alerts';
 import {
@@ -21,10 +23,13 @@ import {
   useChosenVehicle,
   VehicleField,
 } from '@/features/entries';
+import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
-import { IntervalFields, setTypicalInterval } from '../components/IntervalFields';
+import { IntervalFields } from '../components/IntervalFields';
+import { setTypicalInterval } from '../intervalValues';
 import { BASES, readReminder, reminderDefaults } from '../reminderValues';
+import { useSuggestedText } from '../useSuggestedText';
 
 function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder'>) {
   const format = useFormat();
@@ -34,7 +39,7 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
     kind: 'reminder',
     defaults: reminderDefaults(format, firstVehicle, saved),
     saved,
-    read: (input) => readReminder(input, vehicleOf(input.values.vehicleId).distanceUnit, id, saved),
+    read: (input) => readReminder(input, vehicleOf(input.values.vehicleId), id, saved),
     write: saveReminder,
     onSaved() {
       leaveScreen();
@@ -42,12 +47,21 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
     },
   });
   const { control } = form;
-  const [vehicleId, basis, type] = useWatch({ control, name: ['vehicleId', 'basis', 'type'] });
+  const [vehicleId, basis, type, date, everyDistance, dueOdometer] = useWatch({
+    control,
+    name: ['vehicleId', 'basis', 'type', 'lastDoneDate', 'everyDistance', 'dueOdometer'],
+  });
   const unit = vehicleOf(vehicleId).distanceUnit;
+  const reading = useLog(odometerBy, { id, vehicleId, date });
+  useSuggestedText(
+    form,
+    'lastDoneOdometer',
+    reading === undefined ? reading : format.typed(reading && fromMetres(reading, unit)),
+  );
 
   const startFrom = (vehicle: VehicleRow) => {
     const defaults = reminderDefaults(format, vehicle, null);
-    form.set('lastDoneOdometer', defaults.lastDoneOdometer);
+    form.set('lastDoneOdometer', date === format.today ? defaults.lastDoneOdometer : '');
     form.set('leadDistance', defaults.leadDistance);
     setTypicalInterval(form, type, vehicle.distanceUnit);
   };
@@ -84,7 +98,14 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
         <DateTimeField control={control} name="dueDate" label={t('reminder.dueDate')} optional future />
       )}
       {basis === 'nextDue' && (
-        <NumberField control={control} name="dueOdometer" label={t('reminder.dueOdometer')} suffix={unit} optional />
+        <NumberField
+          control={control}
+          name="dueOdometer"
+          label={t('reminder.dueOdometer')}
+          hint={everyDistance && !dueOdometer ? t('reminder.countsFromNow') : undefined}
+          suffix={unit}
+          optional
+        />
       )}
       <NumberField control={control} name="leadDays" whole label={t('reminder.leadDays')} />
       <NumberField control={control} name="leadDistance" label={t('reminder.leadDistance')} suffix={unit} />

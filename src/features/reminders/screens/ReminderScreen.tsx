@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { Footnote } from '@/components/display/Footnote';
@@ -10,8 +10,8 @@ import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { LinkRow } from '@/components/lists/LinkRow';
 import type { Db } from '@/db/connection';
+import { roundsAround } from '@/db/reads/reminderRounds';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
-import { rowById } from '@/db/rows';
 import type { Day } from '@/domain/measures/calendar';
 import { addEntry, editEntry, useFirstAnswer } from '@/features/entries';
 import { useLog } from '@/store/queries/useLog';
@@ -26,12 +26,16 @@ const HISTORY_SHOWN = 20;
 
 /** A link to a reminder that is done leads to the one that followed it. */
 async function reminderWithHistory(db: Db, { id, today }: { id: string; today: Day }) {
-  let latest = await rowById(db, 'reminder', id);
-  for (let next = latest; next; next = await rowById(db, 'reminder', next.successorId)) latest = next;
+  const rounds = await roundsAround(db, id);
+  const latest = rounds.at(-1);
   if (!latest) return null;
-  const { vehicleId, type, id: latestId } = latest;
+  const { vehicleId, id: latestId } = latest;
   const open = (await openReminders(db, { today, vehicleId })).find((reminder) => reminder.id === latestId);
-  return { latest, open, history: await doneReminders(db, { vehicleId, type, limit: HISTORY_SHOWN }) };
+  return {
+    latest,
+    open,
+    history: await doneReminders(db, { vehicleId, ids: rounds.map((round) => round.id), limit: HISTORY_SHOWN }),
+  };
 }
 
 export function ReminderScreen() {
@@ -50,7 +54,7 @@ export function ReminderScreen() {
   return (
     <Page title={reminderTitle(format, latest)}>
       <ScrollArea>
-        {open && <ReminderCard reminder={open} opens={false} />}
+        {open && <ReminderCard reminder={open} />}
         {open && !open.vehicle.archived && (
           <>
             {open.dueOdometer !== null && (
@@ -59,6 +63,13 @@ export function ReminderScreen() {
                 label={t('odometer.update')}
                 value={format.distance(open.vehicle.currentOdometer, open.vehicle.distanceUnit)}
                 onPress={() => addEntry('reading', { vehicleId: open.vehicleId })}
+              />
+            )}
+            {open.paperId && (
+              <LinkRow
+                icon="document-text-outline"
+                label={t('papers.title')}
+                onPress={() => router.navigate({ pathname: '/papers', params: { vehicleId: open.vehicleId } })}
               />
             )}
             <LinkRow icon="alarm-outline" label={t('reminder.snooze')} onPress={() => snooze(open)} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChipChoice } from '@/components/controls/ChipChoice';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { Page } from '@/components/layout/Page';
+import { joinDetails } from '@/i18n/format';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
@@ -17,7 +18,10 @@ export function RemindersScreen() {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const vehicle = inUse.find(({ id }) => id === chosenId);
   const choice = { label: t('field.vehicle'), value: vehicle?.id ?? null, onChange: setChosenId };
-  const options = inUse.map(({ id, name }) => ({ value: id, label: name }));
+  const options = inUse.map(({ id, name, plate }) => ({
+    value: id,
+    label: joinDetails(name, inUse.some((other) => other.id !== id && other.name === name) && plate),
+  }));
 
   const filter = (
     <View className="flex-row bg-surface px-4 py-1.5">
@@ -29,7 +33,7 @@ export function RemindersScreen() {
     </View>
   );
   return (
-    <Page tab banded title={t('tab.reminders')}>
+    <Page tab title={t('tab.reminders')}>
       <ReminderList vehicle={vehicle} header={inUse.length > 1 ? filter : undefined} />
     </Page>
   );

@@ -20,7 +20,7 @@ import { EntryLoader, type EntryProps } from '@/features/entries';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
-import { intervalValues } from '../components/IntervalFields';
+import { intervalValues } from '../intervalValues';
 import { defaultLeads } from '../reminderActions';
 
 type StarterValues = Record<`${WorkType}On`, boolean> &

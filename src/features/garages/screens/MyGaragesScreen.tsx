@@ -9,28 +9,35 @@ import { EmptyState } from '@/components/display/EmptyState';
 import { Page } from '@/components/layout/Page';
 import { PageFooter } from '@/components/layout/PageFooter';
 import { PagedList } from '@/components/lists/PagedList';
-import { favouriteGarages } from '@/db/reads/garages';
-import { garageOf, MOST_COMPARED } from '@/domain/garages/garages';
+import { type SavedGarage, savedGarages } from '@/db/reads/garages';
+import { isOwnGarage, MOST_COMPARED } from '@/domain/garages/garages';
+import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { Attribution } from '../components/Attribution';
-import { GarageCard } from '../components/GarageCard';
+import { GarageCard, StarButton } from '../components/GarageCard';
 import { showGarage } from '../components/GarageSheet';
+import { TypedNames } from '../components/TypedNames';
 
-export function FavouritesScreen() {
+export function MyGaragesScreen() {
   const { t } = useFormat();
-  const favourites = useLog(favouriteGarages, undefined);
+  const saved = useLog(savedGarages, undefined);
   const [ticked, setTicked] = useState<string[]>();
-  const ids = favourites?.map(({ id }) => id) ?? [];
+  const ids = saved?.map(({ id }) => id) ?? [];
   const chosen = ticked ? ids.filter((id) => ticked.includes(id)) : ids.length > MOST_COMPARED ? [] : ids;
 
-  const row = (favourite: NonNullable<typeof favourites>[number]) => {
-    const { id, name, address } = favourite;
+  const row = ({ id, garage, starred }: SavedGarage) => {
+    const { name, address } = garage;
     const checked = chosen.includes(id);
-    const garage = garageOf(favourite);
+
     return (
-      <GarageCard garage={garage} detail={address} onPress={() => showGarage(garage)}>
+      <GarageCard
+        garage={garage}
+        detail={joinDetails(address, isOwnGarage(garage) && garage.phone)}
+        onPress={() => showGarage(garage)}
+      >
+        <StarButton garage={garage} starred={starred} />
         <TouchTarget
           role="checkbox"
           aria-checked={checked}
@@ -46,14 +53,28 @@ export function FavouritesScreen() {
   };
 
   return (
-    <Page banded title={t('garages.favourites')}>
+    <Page
+      banded
+      title={t('garages.mine')}
+      actions={
+        <ActionButton
+          look="plain"
+          icon="add"
+          label={t('garages.add')}
+          onPress={() => router.navigate('/garages/form')}
+        />
+      }
+    >
       <PagedList
-        items={favourites}
+        items={saved}
         row={row}
-        footer={ids.length > 0 ? <Attribution /> : undefined}
-        empty={
-          <EmptyState icon="star-outline" title={t('garages.noFavourites')} text={t('garages.noFavouritesText')} />
+        footer={
+          <>
+            <TypedNames saved={saved ?? []} />
+            {saved?.some(({ garage }) => !isOwnGarage(garage)) && <Attribution />}
+          </>
         }
+        empty={<EmptyState icon="star-outline" title={t('garages.emptyTitle')} text={t('garages.emptyText')} />}
       />
       {ids.length > 0 && (
         <PageFooter>

@@ -1,0 +1,35 @@
+import { isSameWork, piecesOf } from '@/domain/maintenance/workPieces';
+import type { ReminderRecord } from '@/domain/records/schemas';
+import { countedFrom, hasInterval, starterTypes, UNTOUCHED } from '@/domain/reminders/reminderSchedule';
+
+import { visitsOf } from '../reads/jobs';
+import { openReminders } from '../reads/reminders';
+import { odometerOfWork } from '../reads/workDone';
+import { rowsById } from '../rows';
+import type { Transaction } from '../transaction';
+
+/**
+ * Gives each vehicle those of the reminders that it lacks and has a use for. A copy counts from the last time that
+ * this vehicle had the work done, or else from now. Answers with the copies' ids.
+ */
+export async function copyReminders(tx: Transaction, reminderIds: string[], vehicleIds: string[]) {
+  const originals = (await rowsById(tx.db, 'reminder', reminderIds)).filter(hasInterval);
+  const copies: ReminderRecord[] = [];
+  for (const vehicle of await rowsById(tx.db, 'vehicle', vehicleIds)) {
+    const vehicleId = vehicle.id;
+    const open = await openReminders(tx.db, { today: tx.today, vehicleId });
+    const visits = await visitsOf(tx.db, vehicleId);
+    for (const original of originals) {
+      const isThisWork = (work: { type: string; title: string }) => isSameWork(work, original);
+      if (open.some(isThisWork) || (original.type === 'oil' && !starterTypes(vehicle).includes('oil'))) continue;
+      const last = visits.find((visit) => piecesOf(visit).some(isThisWork));
+      const done = last
+        ? { date: last.date, odometer: await odometerOfWork(tx.db, last) }
+        : { date: tx.today, odometer: vehicle.currentOdometer };
+      const copy = { ...original, ...UNTOUCHED, ...countedFrom(done, original), id: tx.newId(), vehicleId };
+      copies.push({ ...copy, anniversary: original.anniversary && copy.dueDate });
+    }
+  }
+  await tx.put('reminder', copies);
+  return copies.map(({ id }) => id);
+}

@@ -1,0 +1,1 @@
+export { PAPER_ICONS, paperTitle } from './paperText';
