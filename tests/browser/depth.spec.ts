@@ -135,7 +135,7 @@ test("a vehicle's records are searched and filtered; archiving and deleting say 
   await expect(button(page, 'Add fuel')).toBeVisible();
   await pickFromMenu(page, 'Clio', 'Delete vehicle');
   await expect(page.getByRole('dialog')).toContainText(
-    /Fill-ups: 14\s+Maintenance jobs: 1\s+Expenses: 6\s+Reminders: 3/,
+    /Fill-ups: 14\s+Maintenance jobs: 1\s+Expenses: 7\s+Reminders: 3/,
   );
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(shown(page, 'Free plan: 1 of 2 used')).toBeVisible();

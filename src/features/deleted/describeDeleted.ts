@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/display/AppIcon';
 import type { DeletedItem } from '@/db/reads/deletedEntries';
 import type { Day } from '@/domain/measures/calendar';
-import { dayPart } from '@/domain/rentals/contracts';
+import { dayPart, isErased } from '@/domain/rentals/contracts';
 import { TOPIC_ICONS } from '@/features/entries';
 import { fuelIconOf, wordingOf } from '@/features/fuel';
 import { reminderTitle } from '@/features/reminders';
@@ -44,7 +44,32 @@ export function describeDeleted(format: Format, { entry: { kind, record }, vehic
     case 'reminder':
       return { icon: 'notifications-outline', title: reminderTitle(format, record), date: record.dueDate };
     case 'contract':
-      return { icon: 'key-outline', title: record.renterName, date: dayPart(record.start), cents: record.price };
+      return {
+        icon: 'key-outline',
+        title: isErased(record) ? t('rental.erase.renter') : record.renterName,
+        date: dayPart(record.start),
+        cents: record.price,
+      };
+    case 'payment':
+      return {
+        icon: 'cash-outline',
+        title: t(record.amount < 0 ? 'rental.receipt.refund' : 'rental.receipt.payment'),
+        date: record.date,
+        cents: record.amount,
+      };
+    case 'charge':
+      return {
+        icon: 'pricetag-outline',
+        title: record.label || t(`rental.charge.type.${record.type}`),
+        cents: record.amount,
+      };
+    case 'payout':
+      return {
+        icon: 'cash-outline',
+        title: joinDetails(t('rental.payout.name'), record.platform),
+        date: record.date,
+        cents: record.gross - record.fees,
+      };
     default:
       return { icon: 'trash-outline', title: t('common.deleted') };
   }

@@ -51,9 +51,17 @@ export function everyScreen() {
       `/series?id=${records.series[0].id}`,
     ],
     ...['form', 'starter', 'history', records.reminder[1].id].map((name) => `/reminder/${name}`),
-    ...['form', 'income', 'lessor', contract.id, `report?contractId=${contract.id}&phase=checkout`].map(
-      (name) => `/rentals/${name}`,
-    ),
+    ...[
+      'form',
+      'income',
+      'lessor',
+      'profit',
+      'rates',
+      'payout',
+      ...['settle', 'extend', 'payment', 'charge'].map((name) => `${name}?contractId=${contract.id}`),
+      contract.id,
+      `report?contractId=${contract.id}&phase=checkout`,
+    ].map((name) => `/rentals/${name}`),
   ];
   return {
     records: {

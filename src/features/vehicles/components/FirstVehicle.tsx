@@ -17,11 +17,13 @@ export function FirstVehicle() {
   const hasArchived = !!useVehicles()?.length;
   const addSample = () =>
     tryWrite((tx) =>
-      addSampleVehicle(
-        tx,
-        { name: t('vehicle.sampleName'), distanceUnit, leads: defaultLeads(distanceUnit) },
+      addSampleVehicle(tx, {
+        name: t('vehicle.sampleName'),
+        tireSetName: t('vehicle.sampleTires'),
         currency,
-      ),
+        distanceUnit,
+        leads: defaultLeads(distanceUnit),
+      }),
     );
 
   return (

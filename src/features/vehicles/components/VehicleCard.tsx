@@ -8,6 +8,7 @@ import type { OpenReminder } from '@/db/reads/reminders';
 import type { VehicleRow } from '@/db/schema';
 import { saleOf } from '@/domain/vehicles/sale';
 import { ReminderTag, reminderTitle } from '@/features/reminders';
+import { VehicleRentalTag } from '@/features/rentals';
 import { joinDetails, NO_FIGURE } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
@@ -33,6 +34,7 @@ export function VehicleCard({
       {next && !(compact && next.outlook.state === 'upcoming') && (
         <ReminderTag state={next.outlook.state} name={reminderTitle(format, next)} />
       )}
+      <VehicleRentalTag vehicleId={vehicle.id} />
     </>
   );
   if (compact)
