@@ -1,7 +1,7 @@
 import type { Db } from '@/db/connection';
 import { expensePage } from '@/db/reads/expenses';
 import { costsBy, type CostScope } from '@/db/reads/totals';
-import { distanceDriven, fuelUseByMonth } from '@/db/reads/trends';
+import { distanceDriven, fuelUseByMonth, type MonthFuelUse } from '@/db/reads/trends';
 import { sumOfAmounts } from '@/domain/costs/amounts';
 import { categoryChanges } from '@/domain/costs/categoryChanges';
 import { totalFuelUse } from '@/domain/fuel/tanks';
@@ -13,8 +13,7 @@ const ENTRIES_SHOWN = 5;
 
 type Query = { scope: CostScope; month: Month; withDriving: boolean };
 
-async function drivingIn(db: Db, scope: CostScope) {
-  const uses = await fuelUseByMonth(db, scope);
+async function drivingIn(db: Db, scope: CostScope, uses: MonthFuelUse[]) {
   return {
     distance: await distanceDriven(db, scope),
     fuels: FUELS.flatMap((fuel) => {
@@ -27,9 +26,16 @@ async function drivingIn(db: Db, scope: CostScope) {
 /** A month against the one before it and the same month a year earlier. */
 export async function monthlyReport(db: Db, { scope, month, withDriving }: Query) {
   const within = (each: Month) => ({ ...scope, from: each, to: each });
+  const uses = withDriving ? await fuelUseByMonth(db, { ...scope, from: shiftMonth(month, -12), to: month }) : [];
   async function figuresOf(each: Month) {
     const categories = await costsBy(db, 'category', within(each));
-    const driving = withDriving ? await drivingIn(db, within(each)) : null;
+    const driving = withDriving
+      ? await drivingIn(
+          db,
+          within(each),
+          uses.filter((use) => use.month === each),
+        )
+      : null;
     return { month: each, categories, total: sumOfAmounts(categories), driving };
   }
 

@@ -64,7 +64,13 @@ export function StatisticsScreen() {
           )}
         </ScopePicker>
         {points.some(({ y, expected }) => y || expected) && (
-          <Chart title={t('statistics.costChart')} unit={format.currencySymbol()} shape="bars" points={points} />
+          <Chart
+            key={`${period.kind} ${period.month}`}
+            title={t('statistics.costChart')}
+            unit={format.currencySymbol()}
+            shape="bars"
+            points={points}
+          />
         )}
         {listed && (
           <>
