@@ -1,5 +1,1 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
-
-export default lazyComponent(
-  async () => (await import('@/features/maintenance/screens/JobEditorScreen')).JobEditorScreen,
-);
+export { JobEditorScreen as default } from '@/features/maintenance/screens/JobEditorScreen';

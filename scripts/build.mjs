@@ -69,22 +69,20 @@ async function addOfflineWorker(folder) {
   });
 }
 
-/** SQLite is fetched beside the app's code, and what only later screens share waits for them (see polyfills.web.ts). */
-function orderDownloads(folder) {
+/** SQLite is fetched beside the app's code, not after it. */
+function prefetchSqlite(folder) {
   const page = join(folder, 'index.html');
   const sqlite = filesUnder(folder)
     .filter((file) => /(worker-\w+\.js|\.wasm)$/.test(file))
     .map((file) => `<link rel="prefetch" href="${file.slice(folder.length).replaceAll('\\', '/')}">`);
-  const html = readFileSync(page, 'utf8')
-    .replace(/<script src="([^"]*__common[^"]*)" defer><\/script>/, '<meta name="shared-code" content="$1">')
-    .replace('</head>', `${sqlite.join('')}</head>`);
+  const html = readFileSync(page, 'utf8').replace('</head>', `${sqlite.join('')}</head>`);
   writeFileSync(page, html);
 }
 
 async function buildWeb() {
   rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
   run('expo export --platform web --output-dir dist/web');
-  orderDownloads(join(ROOT, 'dist/web'));
+  prefetchSqlite(join(ROOT, 'dist/web'));
   await addOfflineWorker(join(ROOT, 'dist/web'));
   precompress(join(ROOT, 'dist/web'));
 }

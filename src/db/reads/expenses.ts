@@ -15,6 +15,7 @@ export const expensePage = (db: Db, { limit, largestFirst, search, labels, ...sc
       fuel: fills.fuel,
       quantity: fills.quantity,
       jobType: jobs.type,
+      work: jobs.work,
       jobId: jobs.id,
       repeat: series.repeat,
       files: fileCountOf(sql`substr(expenses.id, 1, 36)`),

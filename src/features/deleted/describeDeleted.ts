@@ -4,8 +4,10 @@ import type { Day } from '@/domain/measures/calendar';
 import { dayPart, isErased } from '@/domain/rentals/contracts';
 import { TOPIC_ICONS } from '@/features/entries';
 import { fuelIconOf, wordingOf } from '@/features/fuel';
+import { PAPER_ICONS, paperTitle } from '@/features/papers';
 import { reminderTitle } from '@/features/reminders';
 import { type Format, joinDetails } from '@/i18n/format';
+import { visitTitle } from '@/i18n/workText';
 
 type Description = { icon: IconName; title: string; date?: Day | null; cents?: number | null };
 
@@ -20,7 +22,12 @@ export function describeDeleted(format: Format, { entry: { kind, record }, vehic
         cents: record.total,
       };
     case 'job':
-      return { icon: TOPIC_ICONS[record.type], title: t(`work.${record.type}`), date: record.date, cents: record.cost };
+      return {
+        icon: TOPIC_ICONS[record.type],
+        title: visitTitle(format, record),
+        date: record.date,
+        cents: record.cost,
+      };
     case 'expense':
       return {
         icon: TOPIC_ICONS[record.category],
@@ -70,6 +77,15 @@ export function describeDeleted(format: Format, { entry: { kind, record }, vehic
         date: record.date,
         cents: record.gross - record.fees,
       };
+    case 'paper':
+      return { icon: PAPER_ICONS[record.type], title: paperTitle(format, record), date: record.expiresOn };
+    case 'tireSet':
+      return { icon: TOPIC_ICONS.tires, title: record.name };
+    case 'ownGarage':
+      return { icon: 'storefront-outline', title: record.name };
+    case 'budget':
+    case 'vehicleBudget':
+      return { icon: 'wallet-outline', title: t('budget.title'), cents: record.amount };
     default:
       return { icon: 'trash-outline', title: t('common.deleted') };
   }

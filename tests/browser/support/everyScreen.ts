@@ -1,4 +1,5 @@
 import { twoCars } from '../../support/garage';
+import { maintenanceRecords } from '../../support/maintenanceRecords';
 import { aContract, aReading, premium } from '../../support/records';
 
 /** A log with something on every screen, and the address of each screen. */
@@ -7,7 +8,18 @@ export function everyScreen() {
   const [car] = records.vehicle;
   const contract = aContract(car);
   const instalment = { ...aReading(car), contractId: contract.id, dueDate: '2025-06-01', amount: 20_000, paidAt: null };
+  const serviceBook = maintenanceRecords(records);
+  for (const [kind, list] of Object.entries(serviceBook)) records[kind] = [...(records[kind] ?? []), ...list];
   const paths = [
+    ...[
+      '/papers',
+      '/papers/form',
+      '/tires/form',
+      '/reminder/copy',
+      '/garages/form',
+      `/maintenance?id=${serviceBook.job[0].id}`,
+    ],
+    ...['tires', 'service-history'].map((name) => `/${name}?vehicleId=${car.id}`),
     ...[
       '/',
       '/vehicles',

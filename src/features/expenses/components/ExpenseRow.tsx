@@ -3,13 +3,29 @@ import { stopSeriesAt } from '@/db/commands/series';
 import { undoable } from '@/db/commands/undo';
 import type { ExpenseItem } from '@/db/reads/expenses';
 import type { Transaction } from '@/db/transaction';
+import { piecesOf } from '@/domain/maintenance/workPieces';
 import { editEntry, SavedRow, TOPIC_ICONS } from '@/features/entries';
-import { joinDetails } from '@/i18n/format';
+import { type Format, joinDetails } from '@/i18n/format';
+import { visitTitle } from '@/i18n/workText';
 import { useFormat } from '@/store/selectors';
 
 import { confirmSeriesEdit } from '../confirmSeriesEdit';
 
 type Props = { expense: ExpenseItem; date: string; vehicleName?: string; readOnly?: boolean; lined?: boolean };
+
+/** A visit with repairs and other work has an expense for each. */
+function topicOf(format: Format, { category, fuel, jobType, work: stored }: ExpenseItem) {
+  const { t } = format;
+  if (fuel === 'electricity') return { icon: TOPIC_ICONS.charge, title: t('home.quick.charge') };
+  const work =
+    jobType && stored
+      ? piecesOf({ type: jobType, work: stored }).filter(({ type }) => (type === 'repair') === (category === 'repair'))
+      : [];
+  const [first] = work;
+  return first && (first.type !== 'other' || first.title || work.length > 1)
+    ? { icon: TOPIC_ICONS[first.type], title: visitTitle(format, { type: first.type, work }) }
+    : { icon: TOPIC_ICONS[category], title: t(`category.${category}`) };
+}
 
 const stopSeries = (seriesId: string, { id, period }: ExpenseItem) =>
   tryAction(async () => {
@@ -19,9 +35,10 @@ const stopSeries = (seriesId: string, { id, period }: ExpenseItem) =>
 
 /** Edit and Delete on a linked expense act on its fill-up or job. */
 export function ExpenseRow({ expense, date, vehicleName, readOnly, lined = true }: Props) {
-  const { t, money, foreignMoney, quantity } = useFormat();
-  const { id, source, jobType, category, fuel, repeat, seriesId } = expense;
-  const isCharge = fuel === 'electricity';
+  const format = useFormat();
+  const { t, money, foreignMoney, quantity } = format;
+  const { id, source, fuel, repeat, seriesId } = expense;
+
   const seriesActions =
     seriesId && repeat
       ? ([
@@ -45,14 +62,7 @@ export function ExpenseRow({ expense, date, vehicleName, readOnly, lined = true 
       files={expense.files}
       readOnly={readOnly}
       lined={lined}
-      icon={TOPIC_ICONS[isCharge ? 'charge' : (jobType ?? category)]}
-      title={
-        isCharge
-          ? t('home.quick.charge')
-          : jobType && jobType !== 'other'
-            ? t(`work.${jobType}`)
-            : t(`category.${category}`)
-      }
+      {...topicOf(format, expense)}
       detail={joinDetails(
         date,
         vehicleName,

@@ -11,6 +11,7 @@ import { LinkRow } from '@/components/lists/LinkRow';
 import { AccountCard } from '@/features/account';
 import { usePlanText } from '@/features/premium';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useStored } from '@/store/appStore';
 import { useFormat, useSettings } from '@/store/selectors';
 
 import { pickLanguage } from '../pickLanguage';
@@ -18,6 +19,7 @@ import { pickLanguage } from '../pickLanguage';
 export function MoreMenuScreen() {
   const { t } = useFormat();
   const { language } = useSettings();
+  const hasVehicle = useStored((state) => state.runtime.vehiclesInUse > 0);
   const plan = usePlanText();
   return (
     <Page tab title={t('tab.more')}>
@@ -38,6 +40,9 @@ export function MoreMenuScreen() {
           <AppIcon name="chevron-forward" />
         </TouchTarget>
         <SectionDivider />
+        {hasVehicle && (
+          <LinkRow icon="document-text-outline" label={t('papers.title')} onPress={() => router.navigate('/papers')} />
+        )}
         <LinkRow icon="key-outline" label={t('more.rentals')} onPress={() => router.navigate('/rentals')} />
         <LinkRow icon="map-outline" label={t('more.garages')} onPress={() => router.navigate('/garages')} />
         <LinkRow icon="download-outline" label={t('more.import')} onPress={() => router.navigate('/import')} />
