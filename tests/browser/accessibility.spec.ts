@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { twoCars } from '../support/garage';
-import { button, expect, openWith, test } from './support/app';
+import { button, expect, fillIn, openWith, test } from './support/app';
 import { everyScreen, visit } from './support/everyScreen';
 
 const { records, paths } = everyScreen();
@@ -90,6 +90,34 @@ test('axe finds nothing serious on any screen in the dark theme, and nothing is 
     ...(await page.evaluate(brokenWords)),
   ];
   expect(await findings(page, { theme: 'dark', language: 'de' }, inspect)).toEqual({});
+});
+
+test('nor in sheets, questions, toasts and filled forms, at 200% text', async ({ page }) => {
+  const [car] = records.vehicle;
+  await openWith(page, records, { path: `/vehicle/${car.id}` });
+  const press = (name) => () => button(page, name).first().click();
+  const escape = () => page.keyboard.press('Escape');
+  const states = {
+    "a vehicle's menu": [press('Options for Clio')],
+    'the question before deleting it': [press('Delete vehicle')],
+    'an explanation': [escape, press(/Why is there no consumption/)],
+    "a row's menu": [escape, press(/^Options for \d/)],
+    'a toast': [press('Delete')],
+    'Recently deleted': [() => visit(page, '/deleted')],
+    'a form with errors': [() => visit(page, `/fuel?vehicleId=${car.id}`), press('Save')],
+    'a long sheet': [press(/^Currency/)],
+    'a filled form': [
+      () => page.getByRole('radio', { name: 'CHF' }).click(),
+      () => fillIn(page, { Odometer: 99_000, Volume: 4012, 'Total price': 80, Rate: 1.07 }),
+    ],
+    'a question about a typo': [press('Save'), () => page.getByRole('dialog').waitFor()],
+  };
+  for (const [state, steps] of Object.entries(states)) {
+    for (const step of steps) await step();
+    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+    expect.soft([...(await seriousFaults(page)), ...(await page.evaluate(cutOffTexts))], state).toEqual([]);
+    await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+  }
 });
 
 test('a sheet holds the focus, closes on Escape and gives the focus back', async ({ page }) => {

@@ -106,6 +106,7 @@ test('a job keeps its invoices and makes the next reminder; a bad file is refuse
   await button(page, 'Share').click();
   expect(readFileSync(await (await download).path(), 'utf8')).toBe('%PDF-1.4 invoice');
   await page.goto('/reminders');
+  await button(page, /^Service/).click();
   await expect(shown(page, /At 25,000.km/)).toBeVisible();
 });
 

@@ -83,9 +83,7 @@ export function describeDeleted(format: Format, { entry: { kind, record }, vehic
       return { icon: TOPIC_ICONS.tires, title: record.name };
     case 'ownGarage':
       return { icon: 'storefront-outline', title: record.name };
-    case 'budget':
-    case 'vehicleBudget':
-      return { icon: 'wallet-outline', title: t('budget.title'), cents: record.amount };
+
     default:
       return { icon: 'trash-outline', title: t('common.deleted') };
   }
