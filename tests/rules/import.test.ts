@@ -5,12 +5,11 @@ import { undoImport } from '@/db/commands/importLog';
 import { storedCurrency } from '@/db/reads/account';
 import { FileFault } from '@/domain/import/faults';
 import { openFile } from '@/domain/import/openFile';
-import { SINGLETON_IDS } from '@/domain/records/ids';
 import { LIMITS } from '@/domain/records/limits';
 
-import { contentOf, ignoreProgress, importFile, TODAY } from '../support/importing';
+import { contentOf, ignoreProgress, importFile, logWith, previewFile, TODAY } from '../support/importing';
 import { openTestLog } from '../support/logbook';
-import { aFill, aVehicle, km, storeRecords } from '../support/records';
+import { aFill, aVehicle, km, premium, storeRecords } from '../support/records';
 
 const TABLE = `Date,Odometer (km),Litres,Total,Full tank,Station
 2025-01-05,10000,40.5,70.25,yes,Café du Nord
@@ -59,6 +58,44 @@ const FILES = {
 "Vehicle name","Odometer (km)","Date","Value"
 "Uno","600","05/03/2025 08:00","40"
 `,
+  aCar: `Metadata
+"aCar Version","Date Format"
+"5.4.3","d/M/yyyy"
+
+Vehicles
+"Name","Year","Make","Model","License Plate","VIN","Volume Unit","Distance Unit"
+"Wagon","2015","Volvo","V70","K2 DEF","TESTVIN1","IMPERIAL_GALLON","MILE"
+
+Fill-Up Records
+"Vehicle","Date","Odometer Reading","Distance Unit","Volume","Volume Unit","Price per Unit","Total Cost","Partial Fill-Up?","Fuel Category"
+"Wagon","2/3/2025","61,300","mi","10.000","gal","$6.500","$65.00","No","Diesel"
+"Wagon","1/2/2025","61,000","mi","9.000","gal","$6.500","$58.50","No","Diesel"
+
+Event Records
+"Vehicle","Date","Odometer Reading","Type","Sub Types","Total Cost","Place Name","Place City","Place City","Tags","Notes"
+"Wagon","4/3/2025","61,400","Service","Engine Oil, Brakes, Rear","$1,210.00","Corner garage","Leeds","work","squealed"
+"Wagon","5/3/2025","0","Expense","Insurance","-$40.00","","","",""
+"Wagon","2/1/2025","60,900","Purchased","","$9,000.00","","","",""
+"Wagon","2/6/2025","62,000","Sold","","$8,000.00","","","",""
+
+Expense Records
+"Vehicle","Date","Odometer Reading","Expenses","Total Cost","Notes"
+"Wagon","6/3/2025","0","Car Wash","$8.00",""
+`,
+  simplyAuto: `Row ID,Vehicle ID,Odometer,Qty,Partial Tank,Missed Fill Up,Total Cost,Filling Station,Notes,Day,Month,Year,Record Type,Record Desc
+1,Swift,5000,30,0,0,54,Harbour,,1,2,2025,0,Fuel Record
+2,Swift,5200,10,1,0,18,,,9,2,2025,0,Fuel Record
+3,Swift,5300,0,0,0,140,Corner garage,,1,3,2025,1,"Engine Oil, Tire Rotation"
+4,Swift,5300,0,0,0,6,,,2,3,2025,2,Parking
+5,Swift,5600,0,0,0,0,,,9,3,2025,4,adhoc
+`,
+  turo: `Reservation ID,Guest,Vehicle,Vehicle name,Trip start,Trip end,Trip status,Total earnings
+101,Guest A,Blue one (NY #ABC123),Mazda 3 2021,2025-01-18 10:00 PM,2025-01-25 09:00 AM,Completed,"$1,006.20"
+102,Guest B,Blue one (NY #ABC123),Mazda 3 2021,2025-02-01 10:00 AM,2025-02-03 09:00 AM,Guest cancellation,$35.00
+103,Guest C,Blue one (NY #ABC123),Mazda 3 2021,2025-02-08 10:00 AM,2025-02-09 09:00 AM,Host cancellation,- $25.00
+104,Guest D,Blue one (NY #ABC123),Mazda 3 2021,2025-02-11 10:00 AM,2025-02-12 09:00 AM,Guest cancellation,$0.00
+105,Guest E,Blue one (NY #ABC123),Mazda 3 2021,2025-03-01 10:00 AM,2025-03-04 09:00 AM,Booked,$200.00
+`,
   roadTrip: `ROAD TRIP CSV ";,"
 Version;Language
 1500;en
@@ -102,15 +139,20 @@ Van,Ford Transit,1900,15000,2025-02-27,bought,,`;
   });
 
   test("Spritmonitor's quotes, AdBlue, empty costs and other currencies", async () => {
-    expect(await importFile(FILES.spritmonitor)).toMatchObject({
+    expect(await importFile(FILES.spritmonitor, { choices: { rates: { CHF: 1.07 } } })).toMatchObject({
       vehicles: [{ fuel: 'diesel', secondFuel: null }],
       fills: [
         { total: null },
         { total: 5000 },
-        { total: null, note: '61.00 CHF\nthe "cheap" one; 17"', tankQuantity: 33_000 },
+        {
+          total: 6527,
+          foreign: '{"currency":"CHF","amount":6100,"rate":1.07}',
+          note: 'the "cheap" one; 17"',
+          tankQuantity: 33_000,
+        },
       ],
       expenses: [{ note: 'AdBlue', amount: 990 }],
-      notices: ['2 otherCurrency'],
+      notices: [],
     });
   });
 
@@ -137,6 +179,76 @@ Van,Ford Transit,1900,15000,2025-02-27,bought,,`;
       ],
       notices: ['10 notKept'],
     });
+  });
+
+  const workOf = ({ work }) => JSON.parse(work).map(({ type, title }) => `${type}: ${title}`);
+
+  test("aCar's date format, gallon, tasks, refund, purchase and header that is one too long", async () => {
+    const result = await importFile(FILES.aCar);
+    expect(result).toMatchObject({
+      vehicles: [
+        { name: 'Wagon', plate: 'K2 DEF', vin: 'TESTVIN1', fuel: 'diesel', distanceUnit: 'mi', purchasePrice: 900_000 },
+      ],
+      fills: [{ date: '2025-02-01' }, { tankDistance: 482_803, tankQuantity: 45_461, total: 6500 }],
+      jobs: [{ cost: 121_000, garage: 'Corner garage', note: 'squealed' }],
+      expenses: [
+        { category: 'insurance', amount: -4000 },
+        { category: 'cleaning', amount: 800 },
+      ],
+      notices: ['19 notKept'],
+      questions: [],
+    });
+    expect(workOf(result.jobs[0])).toEqual(['oil: Engine Oil', 'brakes: Brakes, Rear']);
+  });
+
+  test("Simply Auto's four kinds of record", async () => {
+    const result = await importFile(FILES.simplyAuto);
+    expect(result).toMatchObject({
+      app: 'Simply Auto',
+      fills: [{ date: '2025-02-01', station: 'Harbour', note: '' }, { fullTank: 0 }],
+      expenses: [{ category: 'parking', amount: 600 }],
+      readings: [{ odometer: km(5600) }],
+      questions: ['distanceUnit', 'volumeUnit'],
+    });
+    expect(workOf(result.jobs[0])).toEqual(['oil: Engine Oil', 'tires: Tire Rotation']);
+  });
+
+  test("Turo's earnings are payouts, for premium users, and a later export updates them", async () => {
+    await expect(importFile(FILES.turo)).rejects.toThrow('premium');
+    const book = await logWith({ entitlement: [premium()], vehicle: [aVehicle({ plate: 'ABC-123' })] });
+    const payouts = () =>
+      book.database.prepare('select date, gross, tripStart from payouts order by reference').raw().all();
+    const first = await importFile(FILES.turo, { into: book });
+    const earned = [
+      ['2025-01-25', 100_620, '2025-01-18'],
+      ['2025-02-03', 3500, null],
+      ['2025-02-09', -2500, null],
+    ];
+    expect([first.vehicles.length, first.notices, payouts()]).toEqual([1, ['5 noEarnings', '6 notEarned'], earned]);
+    expect(book.database.serialize().includes('Guest A')).toBe(false);
+
+    const { receipt } = await importFile(FILES.turo.replace('Booked', 'Completed').replace('1,006', '1,056'), {
+      into: book,
+    });
+    expect(payouts().map(([, gross]) => gross)).toEqual([105_620, 3500, -2500, 20_000]);
+    await book.log.write((tx) => undoImport(tx, receipt, ignoreProgress));
+    expect(payouts()).toEqual(earned);
+  });
+
+  test("Drivvo's note survives a discount column in any language", async () => {
+    const file = `##Service
+"Óra (km)","Dátum","Összeg","Fajta","Hely","Sofőr","Fizetés","Jegyzet","Cím","Kedvezmény"
+"900","2025-01-14 09:00:00","50","Olaj","","","Kártya","my note","Spring","0"`;
+    expect((await importFile(file)).jobs).toMatchObject([{ note: 'Olaj\nmy note\nSpring' }]);
+  });
+
+  test.each(['🚗', '👍🏽', '🇨🇭', '👩‍🔧'])('a name or plate is never cut inside %s', async (emoji) => {
+    const [name, plate] = [
+      'n'.repeat(LIMITS.nameLength - emoji.length + 1),
+      'P'.repeat(LIMITS.plateLength - emoji.length + 1),
+    ];
+    const file = FILES.fuelio.replace('Rover', name + emoji).replace('K1 ABC', plate + emoji);
+    expect((await importFile(file)).vehicles).toMatchObject([{ name, plate }]);
   });
 
   test("Road Trip's currency becomes a new account's", async () => {
@@ -219,12 +331,12 @@ Total,,280,490`);
       '3 badNumber',
       '4 priceUnread',
       '6 badDate',
-      '7 noOdometer',
+
       '8 extraCells',
       '9 futureDate',
       '10 badDate',
     ]);
-    expect(fills.map(({ tankDistance }) => tankDistance)).toEqual([null, null, km(500)]);
+    expect(fills.map(({ tankDistance }) => tankDistance)).toEqual([null, null, km(500), null]);
   });
 
   test('a log kept by the trip meter gets odometers', async () => {
@@ -237,7 +349,8 @@ Total,,280,490`);
     expect(await faultOf('Dear Sam,\nhere is the recipe.')).toBe('notALog');
     expect(await faultOf('Date,Odometer,Litres\n')).toBe('noRows');
     expect(await faultOf(`${TABLE}2025-03-01,12000,40,70,yes,"Shell\n2025-04-01,12500,40,70,yes,`)).toBe('openQuote 5');
-    expect(await faultOf(zipSync({ 'xl/workbook.xml': strToU8('<x/>') }))).toBe('workbook');
+    expect(await faultOf(zipSync({ 'xl/workbook.xml': strToU8('<x/>') }))).toBe('workbookDamaged');
+    expect(await faultOf(zipSync({ 'content.xml': strToU8('<x/>') }))).toBe('workbook');
     expect(await faultOf(new Uint8Array(LIMITS.importBytes + 1))).toBe('tooLarge');
     expect(await faultOf(TABLE + '2025-03-01,1,1\n'.repeat(LIMITS.importRows))).toBe('tooManyRows');
   });
@@ -245,7 +358,7 @@ Total,,280,490`);
   test('line numbers hold across a long file with notes that span lines', async () => {
     const row = (index) => `2025-01-01,${index},40,"a ""${index}""\n${'b'.repeat(60)}"\n`;
     const text = `Date,Odometer,Litres,Note\n${Array.from({ length: 9000 }, (_, index) => row(index)).join('')}`;
-    const { tables, notices } = await openFile(text, ignoreProgress);
+    const { tables, notices } = await openFile(text, TODAY, ignoreProgress);
     expect([notices, tables[0].rows.length]).toEqual([[], 9000]);
     expect(
       tables[0].rows.filter(({ line, cells }, index) => line !== 2 + 2 * index || cells[1] !== String(index)),
@@ -271,13 +384,16 @@ Total,,280,490`);
     );
     const cuts = fc.array(fc.tuple(fc.nat(), fc.nat(12), junk), { minLength: 1, maxLength: 6 });
     const book = await openTestLog({ today: TODAY });
+    await storeRecords(book.log, { entitlement: [premium()] });
     const property = fc.asyncProperty(fc.constantFrom(...Object.values(FILES)), cuts, async (file, damage) => {
       const text = damage.reduce((rest, [place, length, added]) => {
         const at = place % rest.length;
         return rest.slice(0, at) + added + rest.slice(at + length);
       }, file);
-      const outcome = await importFile(text, { into: book }).catch((error) => error);
-      if (!outcome.receipt) return void expect(outcome).toBeInstanceOf(FileFault);
+      const draft = await previewFile(text, book.log).catch((error) => error);
+      if (!draft.plan) return void expect(draft).toBeInstanceOf(FileFault);
+      const rates = Object.fromEntries(draft.currencies.map((currency) => [currency, 0.9]));
+      const outcome = await importFile(text, { into: book, choices: { rates } });
       expect(outcome.fills.length).toBeLessThanOrEqual(outcome.receipt.added);
       await book.log.write((tx) => undoImport(tx, outcome.receipt, ignoreProgress));
     });
@@ -286,11 +402,6 @@ Total,,280,490`);
 });
 
 describe('writing', () => {
-  async function logWith(records) {
-    const book = await openTestLog({ today: TODAY });
-    await storeRecords(book.log, { currency: [{ id: SINGLETON_IDS.currency, code: 'EUR' }], ...records });
-    return book;
-  }
   const count = ({ database }, table) => database.prepare(`select count(*) from ${table}`).pluck().get();
 
   test('a second import adds nothing, whatever units are chosen', async () => {
@@ -338,9 +449,13 @@ describe('writing', () => {
   });
 
   test("a file in another currency keeps its amounts only on the user's word", async () => {
-    expect((await importFile(FILES.roadTrip, { into: await logWith({}) })).total).toBeNull();
-    expect((await importFile(FILES.roadTrip, { into: await logWith({}), choices: { keepAmounts: true } })).total).toBe(
-      6750,
-    );
+    expect(await previewFile(FILES.roadTrip, (await logWith({})).log)).toMatchObject({
+      isSettled: false,
+      currencies: ['SEK'],
+    });
+    await expect(importFile(FILES.roadTrip, { into: await logWith({}) })).rejects.toThrow('invalid');
+    expect(
+      (await importFile(FILES.roadTrip, { into: await logWith({}), choices: { rates: { SEK: 'same' } } })).total,
+    ).toBe(6750);
   });
 });

@@ -6,7 +6,7 @@ import { tankOf } from '@/domain/fuel/tanks';
 import { roundTo } from '@/domain/input/typedNumber';
 import { economyOf, fromMetres, fromThousandths } from '@/domain/measures/units';
 
-import { contentOf, importFile } from '../support/importing';
+import { contentOf, goesTo, importFile } from '../support/importing';
 
 // Real owners' exports, which are not part of the project.
 const FOLDER = join(__dirname, '../../../shared/data/exports');
@@ -100,15 +100,20 @@ async function average({ book, vehicles }, unit) {
     expect([result.fills.length, figures(result.fills, 'kmPer')]).toEqual([5, [16, 12.5, 15]]);
     expect(result.fills[0].station).toBe('Posto São João');
     expect(result.expenses).toMatchObject([{ category: 'insurance', amount: 83_050 }]);
-    expect(result.jobs).toMatchObject([{ cost: 22_000, type: 'oil', note: 'Oil Change\nOil Filter' }]);
+    expect(result.jobs).toMatchObject([{ cost: 22_000, type: 'oil' }]);
+    expect(JSON.parse(result.jobs[0].work)).toMatchObject([
+      { title: 'Oil Change', cost: 22_000 },
+      { title: 'Oil Filter', cost: null },
+    ]);
     expect([result.notices, result.questions]).toEqual([[], []]);
   });
 
-  test("LubeLogger's three files go to one vehicle, and ask only what they leave open", async () => {
+  test("LubeLogger's three files go to the chosen vehicle, and ask only what they leave open", async () => {
     const answers = { distanceUnit: 'mi', volumeUnit: 'usGal', dateOrder: 'monthFirst' };
     const fuel = await importFile(sample('lubelogger-fuel.csv'), { answers });
-    const service = await importFile(sample('lubelogger-service.csv'), { answers, into: fuel.book });
-    const tax = await importFile(sample('lubelogger-tax.csv'), { answers, into: fuel.book });
+    const choices = goesTo(fuel.vehicles[0]);
+    const service = await importFile(sample('lubelogger-service.csv'), { answers, choices, into: fuel.book });
+    const tax = await importFile(sample('lubelogger-tax.csv'), { answers, choices, into: fuel.book });
     expect([fuel.questions, service.questions, tax.questions]).toEqual([
       ['distanceUnit', 'volumeUnit'],
       ['dateOrder', 'distanceUnit'],
@@ -121,6 +126,58 @@ async function average({ book, vehicles }, unit) {
       '2020-01-01 tax',
       '2020-01-02 tax',
     ]);
+  });
+
+  const table = (name) => sample(`../tables/${name}.csv`);
+  const volumeOf = ({ fills }) => fills.reduce((sum, { quantity }) => sum + quantity, 0) / 1000;
+
+  test.each([
+    ...['fuelio-no-sections', 'fuel-amount-unit', 'price-before-litres', 'split-date', 'yymmdd'].map((name) => [
+      name,
+      3,
+      105,
+      18_900,
+      7,
+      11_000,
+    ]),
+    ['kwh-header', 2, 85, 2125, 18, 10_250],
+    ['no-odometer-partial', 3, 99, 17_820, 8, 10_800],
+    ['fixed-amount-fills', 6, 300, 54_000, 10, 12_500],
+  ])('the table %s gives its figures without a question about its columns', async (name, ...wanted) => {
+    const result = await importFile(table(name), { answers: name === 'yymmdd' ? { dateOrder: 'yearFirst' } : {} });
+    const { fills, total, vehicles, draft } = result;
+    expect([
+      fills.length,
+      volumeOf(result),
+      total,
+      await average(result, 'per100km'),
+      vehicles[0].currentOdometer / 1000,
+    ]).toEqual(wanted);
+    expect(draft.isSettled).toBe(true);
+  });
+
+  test.each([
+    ['ev-no-odometer', { total: 1288, fills: [{ fuel: 'electricity', quantity: 20_500 }, { quantity: 31_000 }] }],
+    ['own-maintenance', { total: 32_000, jobs: [{ type: 'oil' }, { type: 'brakes', garage: 'Corner garage' }] }],
+    ['odometer-only', { readings: [{}, {}, { odometer: 10_150_000 }] }],
+    ['drivvo-discount-note', { expenses: [{ note: 'Парковка\nmy note' }] }],
+    [
+      'acar-sections',
+      { questions: [], jobs: [{ cost: 6000 }], fills: [{}, { tankDistance: 482_803, tankQuantity: 37_854 }] },
+    ],
+    ['fuelio-unit-mix', { fills: [{}, { odometer: 1_126_541, tankDistance: 482_803, tankQuantity: 37_854 }] }],
+  ])('the table %s gives its entries', async (name, wanted) => {
+    expect(await importFile(table(name))).toMatchObject({ ...wanted, draft: { isSettled: true } });
+  });
+
+  test('a second sheet of trips counts on from the first', async () => {
+    const { book, vehicles } = await importFile(table('trip-sheet-1'));
+    const result = await importFile(table('trip-sheet-2'), { into: book, choices: goesTo(vehicles[0]) });
+    expect([result.fills.map(({ marked }) => marked), await average(result, 'per100km')]).toEqual([
+      Array(7).fill(0),
+      8,
+    ]);
+    expect(result.vehicles).toMatchObject([{ currentOdometer: 4_250_000 }]);
   });
 
   test.each([

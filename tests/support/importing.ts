@@ -1,39 +1,44 @@
 import { ensureString } from 'ensure-string';
 
 import { importLog } from '@/db/commands/importLog';
-import { openFile } from '@/domain/import/openFile';
-import { readEntries } from '@/domain/import/readEntries';
-import { tableBytesOf } from '@/domain/import/unpack';
+import { draftImport } from '@/db/reads/importDraft';
+import { openPickedFile } from '@/domain/import/openPickedFile';
+import { SINGLETON_IDS } from '@/domain/records/ids';
 
 import { openTestLog } from './logbook';
+import { storeRecords } from './records';
 
 export const TODAY = '2026-06-15';
 export const ignoreProgress = () => undefined;
 
-const ANSWERS = { distanceUnit: 'km', volumeUnit: 'L', gallon: 'usGal', dateOrder: 'dayFirst', decimalMark: '.' };
 const SETTINGS = {
-  ...{ today: TODAY, now: Date.now(), currency: 'EUR', distanceUnit: 'km', activeVehicleId: null },
+  ...{ today: TODAY, now: Date.now(), currency: 'EUR', distanceUnit: 'km', volumeUnit: 'L', gallon: 'usGal' },
   ...{ leadDays: 14, leadDistance: { km: 500, mi: 300 }, vehicleName: 'Imported' },
 };
 
-/** Imports a text or bytes, into a new logbook unless one is given, and returns what is stored afterwards. */
-export async function importFile(
-  content,
-  { into = undefined, answers = {}, choices = {}, reportProgress = ignoreProgress } = {},
-) {
-  const opened = await openFile(
-    typeof content === 'string' ? content : ensureString(tableBytesOf(content)),
-    ignoreProgress,
-  );
-  const read = await readEntries(opened, { ...ANSWERS, ...answers }, TODAY, ignoreProgress);
+export const goesTo = ({ id, fuel }) => ({ targets: [{ vehicleId: id, archived: false, fuel }] });
+
+/** What the preview shows for a text or bytes. */
+export async function previewFile(content, logbook, { answers = {}, choices = {}, sheet = 0 } = {}) {
+  const sheets = await openPickedFile(Buffer.from(content), ensureString, TODAY, ignoreProgress);
+  const input = {
+    opened: sheets[sheet].opened,
+    answers,
+    choices: { targets: [], rates: {}, ...choices },
+    isConfirmed: false,
+  };
+  return { sheets, ...input, ...(await logbook.read((db) => draftImport(db, input, SETTINGS, ignoreProgress))) };
+}
+
+/** Imports a text or bytes as previewed, into a new logbook unless one is given, and returns what is stored afterwards. */
+export async function importFile(content, { into = undefined, reportProgress = ignoreProgress, ...options } = {}) {
   const book = into ?? (await openTestLog({ today: TODAY }));
-  const receipt = await book.log.write((tx) =>
-    importLog(tx, read, { targets: [], keepAmounts: false, ...choices }, SETTINGS, reportProgress),
-  );
+  const draft = await previewFile(content, book.log, options);
+  const receipt = await book.log.write((tx) => importLog(tx, draft.log, draft.choices, SETTINGS, reportProgress));
   const all = (table, order = 'date, odometer') =>
     book.database.prepare(`select * from ${table} order by ${order}`).all();
   return {
-    ...{ book, receipt, app: opened.format.app, questions: Object.keys(read.questions).sort() },
+    ...{ book, receipt, draft, app: draft.opened.format.app, questions: Object.keys(draft.log.questions).sort() },
     notices: receipt.plan.notices.map(({ line, reason }) => `${line} ${reason}`),
     vehicles: all('vehicles', 'name'),
     fills: all('fills', 'date, odometer, fuel'),
@@ -53,3 +58,10 @@ export const contentOf = (result) =>
       result[table].map(({ id, vehicleId, successorId, ...fields }) => fields),
     ]),
   );
+
+/** A logbook that is kept in euros. */
+export async function logWith(records) {
+  const book = await openTestLog({ today: TODAY });
+  await storeRecords(book.log, { currency: [{ id: SINGLETON_IDS.currency, code: 'EUR' }], ...records });
+  return book;
+}

@@ -1,7 +1,11 @@
-import { forEachWithProgress, progressBetween, type ReportProgress } from '@/domain/files/progress';
+import { progressBetween, type ReportProgress } from '@/domain/files/progress';
+import { groupedBy } from '@/domain/import/mendChains';
 import type { ForeignLog } from '@/domain/import/model';
+import type { Planned } from '@/domain/import/plannedRecords';
 import { recordCount } from '@/domain/import/plannedVehicle';
-import { IMPORTED_KINDS, type ImportedKind, type Planned } from '@/domain/import/sortRecords';
+import type { RecordChange } from '@/domain/import/sortRecords';
+import { IMPORTED_KINDS, type ImportedKind } from '@/domain/import/storedRecords';
+import { Refusal } from '@/domain/records/refusal';
 import type { VehicleRecord } from '@/domain/records/schemas';
 
 import { inBatches } from '../bulk';
@@ -13,7 +17,7 @@ import {
   planImport,
   type VehiclePlan,
 } from '../reads/importPlan';
-import { rowById } from '../rows';
+import { rowById, rowsById } from '../rows';
 import type { Transaction } from '../transaction';
 import { pinCurrency, setCurrency } from './vehicles';
 
@@ -31,11 +35,35 @@ export type ImportReceipt = {
   changedVehicles: VehicleRecord[];
   /** Those added to vehicles that were there before. */
   recordIds: { kind: ImportedKind; ids: string[] }[];
+  /** The values that changed records had before. */
+  formerValues: RecordChange[];
   /** Set if the file gave the account a currency other than the region's. */
   formerCurrency: string | null;
 };
 
-export const addsAnything = ({ records, purchase }: VehiclePlan) => purchase !== null || recordCount(records) > 0;
+export const addsAnything = ({ records, purchase, changes }: VehiclePlan) =>
+  purchase !== null || changes.length > 0 || recordCount(records) > 0;
+
+/** Returns the changes that take these back. */
+async function changeRecords(tx: Transaction, changes: RecordChange[]) {
+  const reverse: RecordChange[] = [];
+  for (const [kind, ofKind] of groupedBy(changes, (change) => change.kind)) {
+    const byId = groupedBy(ofKind, ({ id }) => id);
+    for (const ids of inBatches([...byId.keys()], RECORDS_A_BATCH)) {
+      const changed = (await rowsById(tx.db, kind, ids)).map((row) => {
+        const fields = Object.fromEntries((byId.get(row.id) ?? []).flatMap((change) => Object.entries(change.fields)));
+        reverse.push({
+          kind,
+          id: row.id,
+          fields: Object.fromEntries(Object.entries(row).filter(([name]) => name in fields)),
+        });
+        return { ...row, ...fields };
+      });
+      await tx.put(kind, changed);
+    }
+  }
+  return reverse;
+}
 
 export async function importLog(
   tx: Transaction,
@@ -45,26 +73,19 @@ export async function importLog(
   reportProgress: ReportProgress,
 ) {
   const plan = await planImport(tx.db, log, choices, settings, progressBetween(reportProgress, 0, PLANNING_SHARE));
+  if (plan.missingRates.length > 0 || plan.cars.some(({ isUnplaced }) => isUnplaced))
+    throw new Refusal({ code: 'invalid' });
   const total = plan.vehicles.reduce((sum, { records }) => sum + recordCount(records), 0);
   const changesCurrency = !(await storedCurrency(tx.db)) && plan.currency !== settings.currency;
   const receipt: ImportReceipt = {
-    ...{ plan, added: 0, vehicleIds: [], newVehicleIds: [], changedVehicles: [], recordIds: [] },
+    ...{ plan, added: 0, vehicleIds: [], newVehicleIds: [], changedVehicles: [], recordIds: [], formerValues: [] },
     formerCurrency: changesCurrency ? settings.currency : null,
   };
 
-  // In order, each id lands beside the last in SQLite's indexes, and a batch touches few pages.
-  const ids: string[] = [];
-  await forEachWithProgress(
-    Array.from({ length: total }),
-    () => reportProgress(PLANNING_SHARE),
-    () => ids.push(tx.newId()),
-  );
-  ids.sort().reverse();
-
-  for (const { existing, vehicle, records, isInOrder } of plan.vehicles.filter(addsAnything)) {
-    const vehicleId = existing?.id ?? tx.newId();
+  for (const { existing, vehicle, records, markedIds } of plan.vehicles.filter(addsAnything)) {
+    const vehicleId = vehicle.id;
     const isChanged = existing && GAINED_FIELDS.some((field) => existing[field] !== vehicle[field]);
-    if (!existing || isChanged) await tx.put('vehicle', [{ ...vehicle, id: vehicleId }]);
+    if (!existing || isChanged) await tx.putImported('vehicle', [vehicle]);
     if (!existing) receipt.newVehicleIds.push(vehicleId);
     if (isChanged) receipt.changedVehicles.push(existing);
     receipt.vehicleIds.push(vehicleId);
@@ -73,15 +94,19 @@ export async function importLog(
     for (const kind of IMPORTED_KINDS) {
       for (const batch of inBatches<Planned<ImportedKind>>(records[kind], RECORDS_A_BATCH)) {
         await progressBetween(reportProgress, PLANNING_SHARE, 1)(receipt.added / total);
-        const placed = batch.map((record) => ({ ...record, id: ids.pop() ?? tx.newId(), vehicleId }));
-        await tx.put(kind, placed);
+        const placed = batch.map((record) => ({ ...record, vehicleId }));
+        await tx.putImported(kind, placed);
         // Figures are worked out in steps too, unless there are marks: those need the whole log each time.
-        if (isInOrder) await tx.settle();
+        if (markedIds.size === 0) await tx.settle();
         if (existing) receipt.recordIds.push({ kind, ids: placed.map(({ id }) => id) });
         receipt.added += batch.length;
       }
     }
   }
+  receipt.formerValues = await changeRecords(
+    tx,
+    plan.vehicles.flatMap(({ changes }) => changes),
+  );
   return receipt;
 }
 
@@ -90,6 +115,7 @@ export async function undoImport(tx: Transaction, receipt: ImportReceipt, report
     await reportProgress(index / receipt.recordIds.length);
     await tx.remove(kind, ids);
   }
+  await changeRecords(tx, receipt.formerValues);
   for (const before of receipt.changedVehicles) {
     const vehicle = await rowById(tx.db, 'vehicle', before.id);
     const gained = Object.fromEntries(GAINED_FIELDS.map((field) => [field, before[field]]));

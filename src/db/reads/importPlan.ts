@@ -3,36 +3,31 @@ import { sql } from 'drizzle-orm';
 import { isAllowed } from '@/domain/account/plan';
 import type { ReportProgress } from '@/domain/files/progress';
 import type { RowNotice } from '@/domain/import/faults';
+import { importedId } from '@/domain/import/importedIds';
+import type { Exchange } from '@/domain/import/importedPrice';
 import { groupedBy } from '@/domain/import/mendChains';
 import type { Car, Entry, ForeignLog } from '@/domain/import/model';
 import { fuelsOf, plannedVehicle, type Target } from '@/domain/import/plannedVehicle';
-import {
-  type Holdings,
-  IDENTITY,
-  identityOf,
-  IMPORTED_KINDS,
-  type SortedRecords,
-  sortRecords,
-} from '@/domain/import/sortRecords';
-import { wordsOf } from '@/domain/import/words';
+import { type SortedRecords, sortRecords } from '@/domain/import/sortRecords';
+import { COMPARED_FIELDS, type Holdings, IMPORTED_KINDS, noRecords } from '@/domain/import/storedRecords';
 import type { Day } from '@/domain/measures/calendar';
 import { toMetres } from '@/domain/measures/units';
 import { Refusal } from '@/domain/records/refusal';
-import type { DataOf, VehicleRecord } from '@/domain/records/schemas';
+import type { VehicleRecord } from '@/domain/records/schemas';
 import { READING_KINDS } from '@/domain/records/traits';
-import type { DistanceUnit, Fuel } from '@/domain/records/vocabulary';
+import type { DistanceUnit } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
-import { expenses, fills, odometerLog, recordTables, type VehicleRow } from '../schema';
+import { recordTables, type VehicleRow, versions } from '../schema';
 import { planStatusOf, storedCurrency } from './account';
+import { unusedVehicleId, vehicleOfCar } from './importTargets';
 import { pagedRows } from './pagedRows';
 import { allVehicles } from './vehicles';
 
 export type ImportChoices = {
   /** By the car's place in the file. A car without one gets the likeliest. */
   targets: (Target | undefined)[];
-  /** Takes the file's amounts as they are, though its currency is not the account's. */
-  keepAmounts: boolean;
+  rates: Exchange['rates'];
 };
 
 export type ImportSettings = {
@@ -43,84 +38,54 @@ export type ImportSettings = {
   distanceUnit: DistanceUnit;
   leadDays: number;
   leadDistance: Record<DistanceUnit, number>;
-  activeVehicleId: string | null;
+
   /** For a car that the file doesn't name. */
   vehicleName: string;
 };
 
-export type VehiclePlan = SortedRecords & { car: Car; existing: VehicleRecord | null; vehicle: DataOf<'vehicle'> };
-export type CarPlan = { car: Car; entries: Entry[]; target: Target };
-export type ImportPlan = { cars: CarPlan[]; vehicles: VehiclePlan[]; notices: RowNotice[]; currency: string };
+export type VehiclePlan = SortedRecords & { car: Car; existing: VehicleRecord | null; vehicle: VehicleRecord };
+/** While it `isUnplaced`, the user has to say where it goes, and it is shown as a new vehicle. */
+export type CarPlan = { car: Car; entries: Entry[]; target: Target; isUnplaced: boolean };
+export type ImportPlan = {
+  cars: CarPlan[];
+  vehicles: VehiclePlan[];
+  notices: RowNotice[];
+  currency: string;
+  missingRates: string[];
+};
 
-const PROBES = 12;
-
-/** The vehicle that holds most of a sample of these entries, as after an earlier import of the same file. */
-async function holderOf(db: Db, entries: Entry[]) {
-  const step = Math.ceil(entries.length / PROBES);
-  const probes = entries
-    .filter((_, index) => index % step === 0)
-    .flatMap((entry) =>
-      entry.kind === 'reminder'
-        ? []
-        : [[entry.date, 'odometer' in entry ? entry.odometer : null, 'amount' in entry ? entry.amount : null]],
-    );
-  const [best] = await db.values<
-    [string, number]
-  >(sql`select vehicles.id, count(*) from vehicles, json_each(${JSON.stringify(probes)}) as probe
-    where case when probe.value ->> 1 > 0
-      then exists (select 1 from ${odometerLog} where vehicleId = vehicles.id and date = probe.value ->> 0 and odometer = probe.value ->> 1)
-      else exists (select 1 from ${expenses} where vehicleId = vehicles.id and date = probe.value ->> 0 and amount = probe.value ->> 2) end
-    group by 1 order by 2 desc limit 1`);
-  return best?.[0];
-}
-
-async function likeliestVehicle(db: Db, car: Car, entries: Entry[], known: VehicleRow[], activeId: string | null) {
-  const plateOf = ({ plate }: { plate: string }) => wordsOf(plate).replace(/ /g, '');
-  const own = known.filter(
-    (vehicle) => !vehicle.sample && !(car.plate && vehicle.plate && plateOf(vehicle) !== plateOf(car)),
-  );
-  const samePlate = own.filter(({ plate }) => car.plate && plate);
-  const sameName = own.filter(({ name }) => car.name && wordsOf(name) === wordsOf(car.name));
-  const holderId = await holderOf(db, entries);
-  const holder = own.find(({ id }) => id === holderId);
-  const candidates = samePlate.length > 0 ? samePlate : sameName;
-  if (candidates.length > 0) return candidates.find((vehicle) => vehicle === holder) ?? candidates[0];
-  // A fleet pays the same toll on the same day, so for a named car only readings tell.
-  if (holder && (!car.name || entries.some((entry) => 'odometer' in entry && entry.odometer))) return holder;
-  if (car.name) return undefined;
-
-  const inUse = own.filter(({ archived }) => !archived);
-  const active = inUse.find(({ id }) => id === activeId) ?? inUse[0];
-  const wouldMix =
-    active &&
-    entries.some(({ kind }) => kind === 'fill') &&
-    (await db.$count(fills, sql`vehicleId = ${active.id}`)) > 0;
-  return wouldMix ? undefined : active;
-}
-
-async function holdingsOf(db: Db, vehicleId: string | undefined): Promise<Holdings> {
-  const held: Holdings = { records: new Map(), readings: [] };
-  if (!vehicleId) return held;
-  const owned = sql`vehicleId = ${vehicleId}`;
+async function holdingsOf(db: Db, vehicle: VehicleRecord | null, entries: Entry[]) {
+  const held: Holdings = {
+    ...{ records: noRecords(), movedIds: [], readings: [], hasPurchase: !!vehicle?.purchaseDate },
+    floor: vehicle && { date: vehicle.addedOn, odometer: vehicle.initialOdometer },
+  };
+  const owned = sql`vehicleId = ${vehicle?.id ?? ''}`;
   for (const kind of IMPORTED_KINDS) {
-    const fields = [...IDENTITY[kind], ...(kind === 'fill' ? ['fuel'] : [])];
-    const where = kind === 'expense' ? sql`${owned} and source = 'own'` : owned;
-    for (const row of await pagedRows<{ fuel?: Fuel }>(db, recordTables[kind], fields, where)) {
-      const identity = identityOf(kind, row);
-      held.records.set(identity, [...(held.records.get(identity) ?? []), row.fuel ?? null]);
-    }
+    if ((!vehicle && kind !== 'payout') || !entries.some((entry) => entry.kind === kind)) continue;
+    const where = kind === 'payout' ? undefined : kind === 'expense' ? sql`${owned} and source = 'own'` : owned;
+    held.records[kind] = await pagedRows<never>(db, recordTables[kind], COMPARED_FIELDS[kind], where);
   }
+  if (!vehicle) return held;
+
   for (const kind of READING_KINDS) {
     const where = sql`${owned} and odometer is not null`;
     for (const row of await pagedRows<Holdings['readings'][number]>(
       db,
       recordTables[kind],
-      ['id', 'date', 'odometer'],
+      ['id', 'date', 'odometer', 'marked'],
       where,
     ))
       held.readings.push({ ...row, kind });
   }
+  const isMoved = sql`id like ${importedId('%', vehicle.id)} and vehicleId != ${vehicle.id} and not deleted`;
+  held.movedIds = (await db.select({ id: versions.id }).from(versions).where(isMoved)).map(({ id }) => id);
   return held;
+}
+
+function unusedName(name: string, taken: { name: string }[]) {
+  let unused = name;
+  for (let number = 2; taken.some((vehicle) => vehicle.name === unused); number++) unused = `${name} ${number}`;
+  return unused;
 }
 
 async function placeCars(
@@ -133,13 +98,15 @@ async function placeCars(
   const standing = await planStatusOf(db);
   const cars: CarPlan[] = [];
   for (const [car, entries] of groupedBy(log.entries, (entry) => entry.car)) {
-    const target = choices.targets[cars.length] ?? {
-      vehicleId: (await likeliestVehicle(db, car, entries, known, settings.activeVehicleId))?.id ?? null,
+    const chosen = choices.targets[cars.length];
+    const found = chosen ? null : await vehicleOfCar(db, car, entries, known);
+    const target = chosen ?? {
+      vehicleId: found && found !== 'ask' ? found.id : null,
       archived: !isAllowed('vehicles', standing, settings.now),
       fuel: fuelsOf(car, entries)[0] ?? 'petrol',
     };
     if (!target.vehicleId && !target.archived) standing.vehiclesInUse++;
-    cars.push({ car, entries, target });
+    cars.push({ car, entries, target, isUnplaced: found === 'ask' });
   }
   return cars;
 }
@@ -155,7 +122,8 @@ export async function planImport(
   const known = await allVehicles(db);
   const cars = await placeCars(db, log, choices, settings, known);
   const currency = (await storedCurrency(db)) ?? log.currency ?? settings.currency;
-  const currencies = [null, currency, choices.keepAmounts ? log.currency : null];
+  const { rates } = choices;
+  const mayBeSwapped = 'dateOrder' in log.questions;
 
   const vehicles: VehiclePlan[] = [];
   for (const group of groupedBy(cars, ({ car, target }) => target.vehicleId ?? car).values()) {
@@ -169,17 +137,23 @@ export async function planImport(
     };
     const entries = group.flatMap((each) => each.entries);
     const fuel = existing?.fuel ?? target.fuel;
+    const planned = vehicles.map(({ vehicle }) => vehicle);
+    const id =
+      existing?.id ??
+      (await unusedVehicleId(
+        db,
+        car,
+        entries,
+        planned.map((vehicle) => vehicle.id),
+      ));
     const sorted = await sortRecords(
       entries,
-      await holdingsOf(db, existing?.id),
-      { fuel, leads, currencies },
+      await holdingsOf(db, existing, entries),
+      { vehicleId: id, fuel, leads, currency, rates, mayBeSwapped },
       reportProgress,
     );
-    if (sorted.purchase && existing?.purchaseDate) {
-      sorted.notices.push({ line: sorted.purchase.line, reason: 'alreadyStored', detail: '' });
-      sorted.purchase = null;
-    }
-    const described = { ...car, name: car.name || car.model || settings.vehicleName, distanceUnit };
+    const name = car.name || car.model || unusedName(settings.vehicleName, [...known, ...planned]);
+    const described = { ...car, id, name, distanceUnit };
     vehicles.push({
       ...sorted,
       car,
@@ -188,5 +162,11 @@ export async function planImport(
     });
   }
   const notices = log.notices.concat(vehicles.flatMap((vehicle) => vehicle.notices)).sort((a, b) => a.line - b.line);
-  return { cars, vehicles, notices, currency };
+  return {
+    cars,
+    vehicles,
+    notices,
+    currency,
+    missingRates: [...new Set(vehicles.flatMap(({ missingRates }) => [...missingRates]))],
+  };
 }

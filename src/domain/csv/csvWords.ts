@@ -34,6 +34,14 @@ export const CSV_HEADERS = {
     'Distance left out|Distance exclue|Distanza esclusa|Ausgenommene Strecke|Distancia excluida|Distância excluída|Uitgesloten afstand',
   place: 'Place|Lieu|Luogo|Ort|Lugar|Local|Plaats',
   note: 'Note|Note|Nota|Notiz|Nota|Nota|Notitie',
+  workedOut: 'Worked out|Calculé|Calcolato|Berechnet|Calculado|Calculado|Berekend',
+  paidAmount: 'Amount paid|Montant payé|Importo pagato|Gezahlter Betrag|Importe pagado|Montante pago|Betaald bedrag',
+  paidCurrency: 'Currency paid|Devise payée|Valuta pagata|Gezahlte Währung|Moneda pagada|Moeda paga|Betaalde valuta',
+  rate: 'Rate|Taux|Cambio|Kurs|Cambio|Câmbio|Koers',
+  workTitle:
+    'Title of work|Intitulé des travaux|Titolo del lavoro|Titel der Arbeit|Título del trabajo|Título do trabalho|Titel van het werk',
+  workCost:
+    'Cost of work|Coût des travaux|Costo del lavoro|Kosten der Arbeit|Coste del trabajo|Custo do trabalho|Kosten van het werk',
 };
 export type CsvColumn = keyof typeof CSV_HEADERS;
 
@@ -42,6 +50,7 @@ export const CSV_KINDS = {
   job: 'Maintenance|Entretien|Manutenzione|Wartung|Mantenimiento|Manutenção|Onderhoud',
   expense: 'Expense|Dépense|Spesa|Ausgabe|Gasto|Despesa|Uitgave',
   reading: CSV_HEADERS.odometer,
+  piece: 'Work|Travaux|Lavoro|Arbeit|Trabajo|Trabalho|Werk',
 };
 
 export const CSV_FLAGS = { yes: 'Yes|Oui|Sì|Ja|Sí|Sim|Ja', no: 'No|Non|No|Nein|No|Não|Nee' };

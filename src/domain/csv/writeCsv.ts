@@ -1,6 +1,8 @@
 import type { ReportProgress } from '../files/progress';
+import { piecesOf } from '../maintenance/workPieces';
 import { compareText } from '../measures/calendar';
 import { type QuantityUnit, quantityUnitOf, toMetres, toStoredUnitPrice, toThousandths } from '../measures/units';
+import type { ForeignAmount } from '../records/fields';
 import type { ExpenseRecord, FillRecord, JobRecord, RecordOf, VehicleRecord } from '../records/schemas';
 import type { VolumeUnit } from '../records/vocabulary';
 import { centsCell, type CsvCell, csvLines, csvTable } from './csvTable';
@@ -43,7 +45,15 @@ function cellWriter({ language, currency, volumeUnit }: CsvStyle) {
   const word = (spellings: string) => spellings.split('|')[place];
   const flag = (value: boolean) => word(words.CSV_FLAGS[value ? 'yes' : 'no']);
 
-  const money = (cents: number | null): Cells => (cents === null ? {} : { total: centsCell(cents), currency });
+  const money = (cents: number | null, foreign: ForeignAmount | null): Cells => ({
+    ...(cents !== null && { total: centsCell(cents), currency }),
+    ...(foreign && {
+      paidAmount: centsCell(Math.sign(cents ?? 1) * foreign.amount),
+      paidCurrency: foreign.currency,
+      rate: foreign.rate ? { figure: String(foreign.rate) } : null,
+    }),
+  });
+  const workedOut = (column: words.CsvColumn | null) => column && word(words.CSV_HEADERS[column]);
 
   function cellsOf(record: CsvRecord, { name, plate, distanceUnit }: VehicleRecord): Cells {
     // Three decimals on a distance would read as thousands.
@@ -56,14 +66,27 @@ function cellWriter({ language, currency, volumeUnit }: CsvStyle) {
     if (record.kind === 'reading') return common;
     const { note } = record;
     if (record.kind === 'expense')
-      return { ...common, ...money(record.amount), type: word(words.CSV_CATEGORIES[record.category]), note };
+      return {
+        ...common,
+        ...money(record.amount, record.foreign),
+        type: word(words.CSV_CATEGORIES[record.category]),
+        note,
+      };
     if (record.kind === 'job')
-      return { ...common, ...money(record.cost), type: word(words.CSV_WORK[record.type]), place: record.garage, note };
+      return {
+        ...common,
+        ...money(record.cost, record.foreign),
+        workedOut: workedOut(record.costSummed ? 'total' : null),
+        type: word(words.CSV_WORK[record.type]),
+        place: record.garage,
+        note,
+      };
 
     const unit = quantityUnitOf(record.fuel, volumeUnit);
     return {
       ...common,
-      ...money(record.total),
+      ...money(record.total, record.foreign),
+      workedOut: workedOut(record.workedOut),
       type: word(words.CSV_FUELS[record.fuel]),
       quantity: exactFigure(record.quantity, (figure) => toThousandths(figure, unit)),
       quantityUnit: UNIT_NAMES[unit],
@@ -76,12 +99,23 @@ function cellWriter({ language, currency, volumeUnit }: CsvStyle) {
       note,
     };
   }
-  return { header: COLUMNS.map((column) => word(words.CSV_HEADERS[column])), cellsOf };
+
+  /** A job's pieces of work follow it. Their costs have a column of their own, so that no amount counts twice. */
+  function rowsOf(record: CsvRecord, vehicle: VehicleRecord) {
+    const own = cellsOf(record, vehicle);
+    const pieces = (record.kind === 'job' && record.work.length > 0 ? piecesOf(record) : []).map((piece): Cells => ({
+      ...{ date: own.date, vehicle: own.vehicle, plate: own.plate, kind: word(words.CSV_KINDS.piece) },
+      ...{ type: word(words.CSV_WORK[piece.type]), note: piece.note, workTitle: piece.title },
+      workCost: piece.cost === null ? null : centsCell(piece.cost),
+    }));
+    return [own, ...pieces].map((cells) => COLUMNS.map((column) => cells[column]));
+  }
+  return { header: COLUMNS.map((column) => word(words.CSV_HEADERS[column])), rowsOf };
 }
 
 /** One table, oldest first. */
 export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyle, reportProgress: ReportProgress) {
-  const { header, cellsOf } = cellWriter(style);
+  const { header, rowsOf } = cellWriter(style);
   const owners = new Map(distinctNames(vehicles).map((vehicle) => [vehicle.id, vehicle]));
   const ordered = [...records].sort((a, b) => compareText(a.date, b.date));
 
@@ -90,8 +124,7 @@ export async function writeCsv({ vehicles, records }: CsvContent, style: CsvStyl
     await reportProgress(start / ordered.length);
     const rows = ordered.slice(start, start + ROWS_A_TURN).flatMap((record) => {
       const vehicle = owners.get(record.vehicleId);
-      const cells = vehicle && cellsOf(record, vehicle);
-      return cells ? [COLUMNS.map((column) => cells[column])] : [];
+      return vehicle ? rowsOf(record, vehicle) : [];
     });
     parts.push(csvLines(rows, style.locale));
   }

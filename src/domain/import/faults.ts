@@ -3,12 +3,13 @@ export type FileFaultCode =
   | 'tooLarge'
   | 'tooManyRows'
   | 'workbook'
+  | 'workbookDamaged'
+  | 'workbookTooLarge'
   | 'notText'
   | 'notALog'
   | 'noRows'
   | 'openQuote'
   | 'notAnArchive'
-  | 'archiveTooLarge'
   | 'archiveTooNew'
   | 'archiveDamaged';
 
@@ -34,15 +35,18 @@ export const LEFT_OUT_REASONS = [
   'noOdometer',
   'noQuantity',
   'noAmount',
-  'foreignAmount',
+  'notEarned',
+  'noEarnings',
+  'noJob',
   'income',
   'template',
   'notKept',
   'brokenQuote',
   'extraCells',
+  'aboveHeader',
 ] as const;
 export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
-export type RemarkReason = 'marked' | 'otherCurrency' | 'priceUnread' | 'fromTrip' | 'shortened';
+export type RemarkReason = 'marked' | 'updated' | 'onlyPrice' | 'refund' | 'priceUnread' | 'fromTrip' | 'shortened';
 
 /** Why a row is left out, or what to know about one that is taken. */
 export type RowNotice = { line: number; reason: LeftOutReason | RemarkReason; detail: string };

@@ -1,15 +1,16 @@
 import type { Day } from '../measures/calendar';
 import { LIMITS } from '../records/limits';
-import { type DateOrder, orderShownBy } from './cellDate';
-import { type DecimalMark, markShownBy } from './cellNumber';
+import type { DistanceUnit } from '../records/vocabulary';
+import { type DateOrder, possibleDateOrders } from './cellDate';
+import { type DecimalMark, markShownBy, plainNumber } from './cellNumber';
 import type { RowNotice } from './faults';
-import type { Answers, Car, Columns, Field, ForeignLog, Question, Row } from './model';
-import { flagIn, wordsOf } from './words';
+import type { Answers, Car, Columns, Field, ForeignLog, JobEntry, Question, Row } from './model';
+import { cutText, flagIn, wordsOf } from './words';
 
 const ENOUGH_EVIDENCE = 200;
 
 /** What most cells show, among the first that show anything. */
-function mostShown<T>(cells: Iterable<string>, shownBy: (cell: string) => T | null): T | null {
+export function mostShown<T>(cells: Iterable<string>, shownBy: (cell: string) => T | null): T | null {
   const votes = new Map<T, number>();
   let count = 0;
   for (const cell of cells) {
@@ -34,6 +35,7 @@ export class TableContext {
     readonly header: string[],
     readonly rows: Row[],
     private readonly columns: Columns,
+    readonly isOwn = false,
   ) {}
 
   readonly markOf = once((field) => mostShown(this.column(field), markShownBy));
@@ -44,17 +46,35 @@ export class TableContext {
     return flags.has(true) && !flags.has(false);
   });
 
-  has(field: Field) {
-    return this.columns[field] !== undefined;
+  /** As on a bank statement. Apps write costs as they are. */
+  readonly isMostlyNegative = once(
+    (field) => this.isOwn && mostShown(this.column(field), (cell) => Math.sign(plainNumber(cell) ?? 0) || null) === -1,
+  );
+
+  /** A spreadsheet drops the zero that `050125` starts with, which would leave a day's serial number. */
+  private readonly hasSixDigits = once((field) =>
+    this.rows.slice(0, ENOUGH_EVIDENCE).some((row) => /^\d{6}$/.test(this.written(row, field))),
+  );
+
+  has(field: Field): boolean {
+    return this.columns[field] !== undefined || (field === 'date' && this.has('day'));
   }
 
-  cellIn({ cells }: Pick<Row, 'cells'>, field: Field) {
+  cellIn(row: Row, field: Field) {
+    const cell = this.written(row, field);
+    if (field !== 'date') return cell;
+    if (this.columns.date !== undefined) return cell.length === 5 && this.hasSixDigits(field) ? `0${cell}` : cell;
+    const [day, month, year] = [this.written(row, 'day'), this.written(row, 'month'), this.written(row, 'year')];
+    return /^\d+$/.test(month) ? `${year.padStart(4, '20')}-${month}-${day}` : `${day} ${month} ${year}`.trim();
+  }
+
+  private written({ cells }: Pick<Row, 'cells'>, field: Field) {
     const index = this.columns[field];
     return index === undefined ? '' : (cells[index] ?? '');
   }
 
   headerOf(field: Field) {
-    return this.cellIn({ cells: this.header }, field);
+    return this.written({ cells: this.header }, field);
   }
 
   *column(field: Field) {
@@ -63,7 +83,7 @@ export class TableContext {
 }
 
 const blankCar = (): Car => ({
-  ...{ name: '', make: '', model: '', year: null, plate: '' },
+  ...{ name: '', make: '', model: '', year: null, plate: '', vin: '' },
   ...{ distanceUnit: null, fuels: [], volumeUnits: [] },
 });
 
@@ -71,13 +91,17 @@ const blankCar = (): Car => ({
 export class FileContext {
   readonly notices: RowNotice[] = [];
   readonly questions: ForeignLog['questions'] = {};
-  readonly dateOrder: DateOrder | null;
+  dateOrders: DateOrder[];
   readonly decimalMark: DecimalMark | null;
   /** The file's own names for its codes. */
   readonly labels = new Map<number | null, string>();
+  /** For a vehicle whose own record names its unit. */
+  readonly statedUnits = new Map<Car, DistanceUnit | null>();
   /** Takes the rows that name no vehicle. */
   car = blankCar();
   homeCurrency: string | null = null;
+  /** Takes the pieces of work in the rows below it. */
+  job: JobEntry | null = null;
   private readonly cars = new Map<string, Car>();
   private readonly carsBySpelling = new Map<string, Car>();
 
@@ -89,7 +113,7 @@ export class FileContext {
     function* cells(...fields: Field[]) {
       for (const field of fields) for (const table of tables) yield* table.column(field);
     }
-    this.dateOrder = mostShown(cells('date', 'dueDate'), orderShownBy);
+    this.dateOrders = possibleDateOrders(cells('date', 'dueDate', 'start'), today);
     this.decimalMark = mostShown(cells('total', 'quantity', 'unitPrice', 'odometer', 'trip'), markShownBy);
   }
 
@@ -100,18 +124,19 @@ export class FileContext {
 
   startCar(facts: Partial<Car>) {
     this.car = { ...blankCar(), ...facts };
+    this.statedUnits.set(this.car, this.car.distanceUnit);
   }
 
   /** Letter case and punctuation make no other car. */
-  carNamed(name: string, plate: string) {
-    const spelling = `${name}\n${plate}`;
+  carNamed(name: string, plate: string, vin = '') {
+    const spelling = `${name}\n${plate || vin}`;
     const known = this.carsBySpelling.get(spelling);
     if (known) return known;
-    const key = `${wordsOf(name)}\n${wordsOf(plate)}`;
+    const key = `${wordsOf(name)}\n${wordsOf(plate || vin)}`;
     const car = this.cars.get(key) ?? {
       ...blankCar(),
       name,
-      plate: plate.replace(/^'/, '').slice(0, LIMITS.plateLength),
+      plate: cutText(plate.replace(/^'/, ''), LIMITS.plateLength),
     };
     this.cars.set(key, car);
     this.carsBySpelling.set(spelling, car);

@@ -1,9 +1,11 @@
 import type { Day } from '../measures/calendar';
-import type { DataOf } from '../records/schemas';
+import { type VehicleRecord, withDefaults } from '../records/schemas';
 import type { DistanceUnit, Fuel } from '../records/vocabulary';
 import { groupedBy } from './mendChains';
 import type { Car, Entry } from './model';
-import { IMPORTED_KINDS, type PlannedRecords, type SortedRecords } from './sortRecords';
+import type { PlannedRecords } from './plannedRecords';
+import type { SortedRecords } from './sortRecords';
+import { IMPORTED_KINDS } from './storedRecords';
 
 /** Where a car's entries go. `archived` and `fuel` are for a new vehicle, which has no id. */
 export type Target = { vehicleId: string | null; archived: boolean; fuel: Fuel };
@@ -19,31 +21,22 @@ export function fuelsOf(car: Car, entries: Entry[]) {
 
 /** A vehicle that exists gains only what it lacks: a second fuel, or its purchase. */
 export function plannedVehicle(
-  existing: DataOf<'vehicle'> | null,
-  car: Car & { distanceUnit: DistanceUnit },
+  existing: VehicleRecord | null,
+  car: Car & { id: string; distanceUnit: DistanceUnit },
   target: Target,
   { records, purchase, firstReading }: SortedRecords,
   today: Day,
-): DataOf<'vehicle'> {
-  const { name, make, model, year, plate, distanceUnit } = car;
-  const vehicle = existing ?? {
-    ...{ name, make, model, year, plate, distanceUnit, fuel: target.fuel, archived: target.archived },
-    ...{
-      secondFuel: null,
-      specId: null,
-      city: '',
-      photoId: null,
-      sample: false,
-      vin: '',
-      notes: '',
-      borrowed: null,
-      sale: null,
-    },
-    ...{ purchaseDate: null, purchasePrice: null, purchaseOdometer: null },
-    // As if it had been added with its first entry: a floor that every later reading clears.
-    addedOn: firstReading?.date ?? today,
-    initialOdometer: firstReading?.odometer ?? 0,
-  };
+): VehicleRecord {
+  const { id, name, make, model, year, plate, vin, distanceUnit } = car;
+  const vehicle =
+    existing ??
+    withDefaults('vehicle', {
+      ...{ id, name, make, model, year, plate, vin, distanceUnit },
+      ...{ fuel: target.fuel, archived: target.archived, city: '', sample: false },
+      // As if it had been added with its first entry: a floor that every later reading clears.
+      addedOn: firstReading?.date ?? today,
+      initialOdometer: firstReading?.odometer ?? 0,
+    });
   const otherFuel = [...byUse(records.fill), existing ? null : car.fuels[1]].find(
     (fuel) => fuel && fuel !== vehicle.fuel,
   );
@@ -58,25 +51,3 @@ export function plannedVehicle(
 
 export const recordCount = (records: PlannedRecords) =>
   IMPORTED_KINDS.reduce((sum, kind) => sum + records[kind].length, 0);
-
-/** The counts, days and totals of a preview. */
-export function summaryOf({ fill, job, expense, reading, reminder }: PlannedRecords) {
-  const sum = (amounts: (number | null)[]) => amounts.reduce<number>((total, amount) => total + (amount ?? 0), 0);
-  let [from, to]: (Day | null)[] = [null, null];
-  for (const list of [fill, job, expense, reading]) {
-    for (const { date } of list) {
-      if (!from || date < from) from = date;
-      if (!to || date > to) to = date;
-    }
-  }
-  return {
-    days: from && to ? { from, to } : null,
-    kinds: [
-      { kind: 'fill', count: fill.length, amount: sum(fill.map(({ total }) => total)) },
-      { kind: 'job', count: job.length, amount: sum(job.map(({ cost }) => cost)) },
-      { kind: 'expense', count: expense.length, amount: sum(expense.map(({ amount }) => amount)) },
-      { kind: 'reading', count: reading.length, amount: null },
-      { kind: 'reminder', count: reminder.length, amount: null },
-    ] as const,
-  };
-}

@@ -1,33 +1,19 @@
 import { forEachWithProgress, type ReportProgress } from '../files/progress';
 import type { Day } from '../measures/calendar';
-import { toCents } from '../measures/units';
-import { LIMITS } from '../records/limits';
 import { looksLikeDate } from './cellDate';
 import { RowFault } from './faults';
 import { FileContext, mostVoted, TableContext } from './fileContext';
+import { joinVisits } from './joinVisits';
 import { type Gap, mendChains } from './mendChains';
-import type { Answers, Entry, ForeignLog, JobEntry } from './model';
+import type { Answers, Entry, ForeignLog } from './model';
 import type { OpenedFile } from './openFile';
-import { RowReader } from './rowReader';
+import { RowReader, SOME_DOLLAR } from './rowReader';
 
-/** Joins the items of one visit to a garage into one job. */
-function joinVisits(entries: Entry[]) {
-  let visit: JobEntry | undefined;
-  return entries.filter((item) => {
-    if (item.kind !== 'job') return true;
-    const fields = ['car', 'date', 'odometer', 'garage'] as const;
-    const note = [...new Set(`${visit?.note}\n${item.note}`.split('\n'))].join('\n');
-    const amount = (visit?.amount ?? 0) + (item.amount ?? 0);
-    const fits = note.length <= LIMITS.noteLength && amount <= toCents(LIMITS.amount);
-    if (!visit || !fits || fields.some((field) => visit?.[field] !== item[field])) return (visit = item);
-    const types = new Set([visit.type, item.type].filter((type) => type !== 'other'));
-    Object.assign(visit, {
-      note,
-      amount: amount || null,
-      type: types.size > 1 ? 'service' : ([...types][0] ?? 'other'),
-    });
-    return false;
-  });
+/** Beside a currency that isn't a dollar, a dollar sign names another one. Else it is the log's own. */
+function settleDollars(entries: Entry[]) {
+  const priced = entries.filter((entry) => 'currency' in entry);
+  const isAbroad = priced.some(({ currency }) => currency && currency !== SOME_DOLLAR && !currency.endsWith('D'));
+  for (const entry of priced) if (entry.currency === SOME_DOLLAR) entry.currency = isAbroad ? 'USD' : null;
 }
 
 function mainCurrency(entries: Entry[]) {
@@ -43,6 +29,9 @@ const mayBeFill = (row: RowReader) =>
   row.code('quantity') !== 0 &&
   !(row.table.has('kind') && !row.cell('quantity'));
 
+/** Among fill-ups, a row with only a price is one whose quantity wasn't noted. */
+const mayHideFuel = (entry: Entry) => entry.kind === 'expense' && entry.category === 'fuel' && (entry.amount ?? 0) > 0;
+
 /** Reads every row: each becomes entries or a notice. */
 export async function readEntries(
   opened: OpenedFile,
@@ -53,7 +42,10 @@ export async function readEntries(
   const { fixedWidth, itemised } = opened.format;
   const tables = [...opened.tables]
     .sort((a, b) => Number(b.layout.readFirst ?? false) - Number(a.layout.readFirst ?? false))
-    .map(({ layout, header, rows, columns }) => ({ layout, table: new TableContext(header, rows, columns) }));
+    .map(({ layout, header, rows, columns, own }) => ({
+      layout,
+      table: new TableContext(header, rows, columns, !!own),
+    }));
   const file = new FileContext(
     tables.map(({ table }) => table),
     answers,
@@ -68,7 +60,9 @@ export async function readEntries(
       const noticesBefore = file.notices.length;
       try {
         if (fixedWidth && row.cells.slice(table.header.length).some(Boolean)) throw new RowFault('extraCells');
-        read.push(...layout.read(reader));
+        const taken = layout.read(reader);
+        read.push(...taken);
+        if (layout.holdsFills && table.isOwn && taken.some(mayHideFuel)) gaps.push({ line: row.line, car: reader.car });
       } catch (fault) {
         if (!(fault instanceof RowFault)) throw fault;
         if (layout.holdsFills && mayBeFill(reader)) gaps.push({ line: row.line, car: reader.car });
@@ -77,11 +71,14 @@ export async function readEntries(
       }
     });
   }
-  const entries = mendChains(itemised ? joinVisits(read) : read, gaps, file.notices);
+  const entries = itemised ? joinVisits(read) : read;
+  mendChains(entries, gaps);
+  settleDollars(entries);
   return {
     entries,
     notices: [...opened.notices, ...file.notices],
     questions: file.questions,
+    dateOrders: file.dateOrders,
     currency: file.homeCurrency ?? mainCurrency(entries),
   };
 }

@@ -4,17 +4,17 @@ import { toCents, toMetres } from '../measures/units';
 import { LIMITS } from '../records/limits';
 import type { DistanceUnit, VolumeUnit } from '../records/vocabulary';
 import { readCellDate } from './cellDate';
-import { type DecimalMark, readCellNumber } from './cellNumber';
+import { type DecimalMark, isBlank, readCellNumber, unitBeside } from './cellNumber';
 import { type RemarkReason, RowFault } from './faults';
 import type { FileContext, TableContext } from './fileContext';
 import type { Field, Row } from './model';
-import { currencyIn, distanceUnitIn, flagIn, quantityUnitIn } from './words';
+import { currencyIn, cutText, distanceUnitIn, flagIn, quantityUnitIn } from './words';
 
-const NO_VALUE = /^[-–—]?$/;
 /** The apostrophe that keeps a spreadsheet from running a text as a formula. */
 const FORMULA_GUARD = /^'(?=['\s]*[=+\-@])/;
 
-const unitBeside = (cell: string) => cell.replace(/[\d.,]+/g, ' ').trim();
+/** Stands for the currency of a bare dollar sign until the whole file has been read. */
+export const SOME_DOLLAR = '$';
 
 /** Reads one row's cells by meaning. What can't be read throws a RowFault. */
 export class RowReader {
@@ -46,7 +46,7 @@ export class RowReader {
     const text = [...new Set(parts)].filter(Boolean).join('\n');
     if (text.length <= limit) return text;
     this.remark('shortened', String(limit));
-    return text.slice(0, limit).replace(/[\ud800-\udbff]$/, '');
+    return cutText(text, limit);
   }
 
   name(field: Field) {
@@ -56,7 +56,7 @@ export class RowReader {
   /** Null for an empty cell. */
   flag(field: Field) {
     const cell = this.cell(field);
-    if (NO_VALUE.test(cell)) return null;
+    if (isBlank(cell)) return null;
     const flag = flagIn(cell);
     if (flag === null) throw new RowFault('badWord', cell);
     return flag;
@@ -65,7 +65,12 @@ export class RowReader {
   anyDay(field: Field): Day {
     const cell = this.cell(field);
     if (!cell) throw new RowFault('noDate');
-    const day = readCellDate(cell, () => this.file.dateOrder ?? this.file.ask('dateOrder', cell));
+    const day = readCellDate(cell, (isSameEitherWay) => {
+      const [first = 'dayFirst', ...others] = this.file.dateOrders;
+      return others.some((order) => !isSameEitherWay || order === 'yearFirst')
+        ? this.file.ask('dateOrder', cell)
+        : first;
+    });
     if (!day || yearOf(day) < LIMITS.firstYear) throw new RowFault('badDate', cell);
     return day;
   }
@@ -81,12 +86,12 @@ export class RowReader {
     return readCellNumber(this.cell(field), () => 'decimal');
   }
 
-  number(field: Field, highest: number, meaningOf: (mark: DecimalMark) => LoneMark = () => 'decimal') {
+  number(field: Field, highest: number, meaningOf: (mark: DecimalMark) => LoneMark = () => 'decimal', lowest = 0) {
     const cell = this.cell(field);
-    if (NO_VALUE.test(cell)) return null;
+    if (isBlank(cell)) return null;
     const value = readCellNumber(cell, meaningOf);
     if (value === null) throw new RowFault('badNumber', cell);
-    if (value < 0 || value > highest) throw new RowFault('outOfRange', cell);
+    if (value < lowest || value > highest) throw new RowFault('outOfRange', cell);
     return value;
   }
 
@@ -97,13 +102,17 @@ export class RowReader {
     return value && toMetres(value, this.distanceUnit(field));
   }
 
-  /** In whole units of the currency. */
+  /** In whole units of the currency, and negative for a refund. */
   price(field: Field) {
-    return this.number(field, LIMITS.amount, (mark) => {
+    const meaningOf = (mark: DecimalMark) => {
       const shown = this.table.markOf(field) ?? this.file.decimalMark;
       const decimal = shown ?? (field.startsWith('unitPrice') ? mark : this.file.ask('decimalMark', this.cell(field)));
       return decimal === mark ? 'decimal' : 'thousands';
-    });
+    };
+    const price = this.number(field, LIMITS.amount, meaningOf, -LIMITS.amount);
+    const isReversed =
+      price && this.table.isMostlyNegative(field) && this.file.ask('minus', this.cell(field)) === 'cost';
+    return isReversed ? -price : price;
   }
 
   cents(field: Field) {
@@ -115,19 +124,22 @@ export class RowReader {
     const named = this.cell('currency').toUpperCase();
     if (/^[A-Z]{3}$/.test(named)) return named;
     const { table } = this;
+    const beside = unitBeside(`${named} ${this.cell('total')} ${this.cell('unitPrice')}`);
     return (
-      currencyIn(`${named} ${this.cell('total')} ${this.cell('unitPrice')}`) ??
+      currencyIn(beside) ??
+      (beside.includes('$') ? SOME_DOLLAR : null) ??
       currencyIn(`${table.headerOf('total')} ${table.headerOf('unitPrice')}`) ??
       this.file.homeCurrency
     );
   }
 
-  /** The nearest word on it wins: the cell, its row, the header, the vehicle, and last the user. */
+  /** The nearest word on it wins: the cell, its row, the vehicle, the header, and last the user. */
   private distanceUnit(field: Field): DistanceUnit {
     const { car, table } = this;
     const unit =
       distanceUnitIn(unitBeside(this.cell(field))) ??
       distanceUnitIn(this.cell('distanceUnit')) ??
+      this.file.statedUnits.get(car) ??
       distanceUnitIn(table.headerOf('odometer')) ??
       distanceUnitIn(table.headerOf('trip')) ??
       car.distanceUnit ??

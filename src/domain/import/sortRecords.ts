@@ -1,210 +1,200 @@
+import { dequal } from 'dequal';
+
 import { forEachWithProgress, type ReportProgress } from '../files/progress';
-import type { Day } from '../measures/calendar';
-import { fromCents, quantityUnitOf, toStoredUnitPrice, toThousandths } from '../measures/units';
-import { LIMITS } from '../records/limits';
-import type { DataOf, VehicleRecord } from '../records/schemas';
-import type { ReadingKind } from '../records/traits';
-import { type Fuel, VOLUME_UNITS } from '../records/vocabulary';
-import { type Leads, UNTOUCHED } from '../reminders/reminderSchedule';
+import { needsOdometer } from '../fuel/fillRules';
+import { compareText, type Day } from '../measures/calendar';
+import { derivedId } from '../records/ids';
+import type { VehicleRecord } from '../records/schemas';
 import { byReadingOrder, type Reading, readingsOutOfOrder } from '../vehicles/odometer';
+import { countTrips, type TripRow } from './countTrips';
 import type { RowNotice } from './faults';
-import type { Entry, FillEntry, PricedEntry, PurchaseEntry } from './model';
+import { importedId, rowFacts, rowNamer } from './importedIds';
+import { currencyToConvert, type Exchange, importedPrice, type Price } from './importedPrice';
+import type { Entry, PayoutEntry, PricedEntry } from './model';
+import { type Planned, plannedRecord, type PlannedRecords, type RecordSettings } from './plannedRecords';
+import {
+  type Holdings,
+  type ImportedKind,
+  type Match,
+  noRecords,
+  type Stored,
+  storedRecordFinder,
+} from './storedRecords';
 
-export const IMPORTED_KINDS = ['fill', 'job', 'expense', 'reading', 'reminder'] as const;
-export type ImportedKind = (typeof IMPORTED_KINDS)[number];
+export type PlanSettings = RecordSettings &
+  Exchange & {
+    vehicleId: string; /** The file leaves open whether its days or months come first. */
+    mayBeSwapped: boolean;
+  };
 
-/** A record that has no ids yet, with the line that it came from. */
-export type Planned<K extends ImportedKind> = { [Kind in K]: Omit<DataOf<Kind>, 'vehicleId'> & { line: number } }[K];
-export type PlannedRecords = { [K in ImportedKind]: Planned<K>[] };
+export type Purchase = Pick<VehicleRecord, 'purchaseDate' | 'purchasePrice' | 'purchaseOdometer'> & { line: number };
+/** New values for a record that is there. */
+export type RecordChange = { kind: ImportedKind; id: string; fields: Record<string, unknown> };
 
-/** The fields by which two records are the same one. A fill-up's fuel is compared apart. */
-export const IDENTITY = {
-  fill: ['date', 'odometer', 'quantity'],
-  job: ['date', 'odometer', 'type', 'cost'],
-  expense: ['date', 'category', 'amount'],
-  reading: ['date', 'odometer'],
-  reminder: ['type', 'title', 'dueDate', 'dueOdometer'],
-} as const;
-
-export const identityOf = (kind: ImportedKind, record: object) =>
-  [kind, ...IDENTITY[kind].map((field) => (record as Record<string, unknown>)[field])].join('|');
-
-/** What a vehicle holds already. */
-export type Holdings = {
-  /** For each identity, one item for each record that has it: a fill-up's fuel, else null. */
-  records: Map<string, (Fuel | null)[]>;
-  readings: (Reading & { id: string; kind: ReadingKind })[];
-};
-
-export type PlanSettings = {
-  /** For fill-ups that name none. */
-  fuel: Fuel;
-  leads: Leads;
-  /** Amounts in these count as they are. */
-  currencies: (string | null)[];
-};
-
-export type Purchase = Pick<VehicleRecord, 'purchaseDate' | 'purchasePrice' | 'purchaseOdometer'>;
-
-/** Sorts one vehicle's entries into new records and notices. */
-class RecordSorter {
-  readonly records: PlannedRecords = { fill: [], job: [], expense: [], reading: [], reminder: [] };
-  readonly notices: RowNotice[] = [];
-  purchase: (Purchase & { line: number }) | null = null;
-  private readonly fillsSeen = new Map<string, Planned<'fill'>>();
-
-  constructor(
-    private readonly held: Holdings['records'],
-    private readonly settings: PlanSettings,
-  ) {}
-
-  note(line: number, reason: RowNotice['reason'], detail = '') {
-    this.notices.push({ line, reason, detail });
-  }
-
-  take(entry: Entry) {
-    const { line } = entry;
-    if (entry.kind === 'fill') return this.takeFill(entry);
-    if (entry.kind === 'purchase') return this.takePurchase(entry);
-    if (entry.kind === 'reading') return this.add('reading', { line, date: entry.date, odometer: entry.odometer });
-    if (entry.kind === 'reminder') {
-      const { car: _car, kind, ...due } = entry;
-      const unknown = { intervalDays: null, lastDoneDate: null, lastDoneOdometer: null, anniversary: null };
-      return this.add(kind, { ...UNTOUCHED, ...unknown, ...this.settings.leads, ...due });
-    }
-    const { date } = entry;
-    const { amount, note, foreign } = this.priceOf(entry);
-    if (entry.kind === 'job') {
-      const { type, odometer, garage } = entry;
-      return this.add(
-        'job',
-        {
-          line,
-          date,
-          type,
-          odometer,
-          garage,
-          garageId: null,
-          foreign: null,
-          work: [],
-          costSummed: false,
-          cost: amount,
-          note,
-        },
-        foreign,
-      );
-    }
-    if (!amount) return this.note(line, 'foreignAmount', foreign);
-    this.add('expense', {
-      line,
-      date,
-      category: entry.category,
-      amount,
-      note,
-      seriesId: null,
-      generated: null,
-      foreign: null,
-      period: null,
-    });
-  }
-
-  /** Amounts are never converted, so one in another currency moves to the note. */
-  private priceOf({ amount, currency, note }: PricedEntry) {
-    if (!amount || this.settings.currencies.includes(currency)) return { amount, note, foreign: '' };
-    const foreign = `${fromCents(amount).toFixed(2)} ${currency}`;
-    return { amount: null, note: `${foreign}\n${note}`.trim().slice(0, LIMITS.noteLength), foreign };
-  }
-
-  /** Two equal tolls on one day are two tolls, so each stored record answers for one row only. */
-  private add<K extends ImportedKind>(kind: K, record: Planned<K>, foreign = '') {
-    if (this.held.get(identityOf(kind, record))?.pop() !== undefined) return this.note(record.line, 'alreadyStored');
-    (this.records[kind] as Planned<K>[]).push(record);
-    if (foreign) this.note(record.line, 'otherCurrency', foreign);
-  }
-
-  private takePurchase(entry: PurchaseEntry) {
-    const { amount, foreign } = this.priceOf(entry);
-    if (this.purchase) return this.note(entry.line, 'doubled', String(this.purchase.line));
-    if (foreign) return this.note(entry.line, 'foreignAmount', foreign);
-    this.purchase = {
-      line: entry.line,
-      purchaseDate: entry.date,
-      purchasePrice: amount,
-      purchaseOdometer: entry.odometer,
-    };
-  }
-
-  /** Also when the user chose another gallon or fuel last time. */
-  private isStored({ date, odometer, quantity, fuel }: FillEntry) {
-    return (
-      this.held.size > 0 &&
-      VOLUME_UNITS.some((unit) =>
-        this.held
-          .get(identityOf('fill', { date, odometer, quantity: toThousandths(quantity, unit) }))
-          ?.some((stored) => !fuel || stored === fuel),
-      )
-    );
-  }
-
-  private takeFill(entry: FillEntry) {
-    const { line, date, fullTank, missedBefore, confirmed, excludedDistance, station } = entry;
-    if (this.isStored(entry)) return this.note(line, 'alreadyStored');
-    const fuel = entry.fuel ?? this.settings.fuel;
-    const unit = quantityUnitOf(fuel, entry.volumeUnit);
-    const { amount, note, foreign } = this.priceOf(entry);
-    const fill: Planned<'fill'> = {
-      workedOut: null,
-      foreign: null,
-      ...{ line, date, fuel, fullTank, missedBefore, confirmed, excludedDistance, station, note },
-      odometer: entry.odometer ?? 0,
-      quantity: toThousandths(entry.quantity, unit),
-      total: amount,
-      unitPrice: (amount && entry.unitPrice && toStoredUnitPrice(entry.unitPrice, unit)) || null,
-    };
-    const key = `${identityOf('fill', fill)}|${fuel}`;
-    const twin = this.fillsSeen.get(key);
-    if (twin) {
-      // The copy of a doubled row has gone no distance, which would otherwise start a new chain.
-      twin.missedBefore &&= missedBefore;
-      twin.total ??= amount;
-      return this.note(line, 'doubled', String(twin.line));
-    }
-    this.fillsSeen.set(key, fill);
-    this.records.fill.push(fill);
-    if (foreign) this.note(line, 'otherCurrency', foreign);
-  }
-}
-
-export type SortedRecords = Pick<RecordSorter, 'records' | 'notices' | 'purchase'> & {
+export type SortedRecords = {
+  records: PlannedRecords;
+  changes: RecordChange[];
+  notices: RowNotice[];
+  purchase: Purchase | null;
+  /** Currencies that need a rate, and have none. */
+  missingRates: Set<string>;
+  markedIds: Set<string>;
   /** The oldest reading that is in order. */
   firstReading: Reading | null;
-  isInOrder: boolean;
 };
 
-const byDate = (a: { date: Day; odometer?: number | null }, b: typeof a) =>
-  byReadingOrder({ date: a.date, odometer: a.odometer ?? 0 }, { date: b.date, odometer: b.odometer ?? 0 });
+const NO_PRICE = { amount: null, foreign: null };
+const AMOUNT_FIELDS = { fill: 'total', job: 'cost', expense: 'amount' } as const;
 
-export async function sortRecords(
-  entries: Entry[],
-  held: Holdings,
-  settings: PlanSettings,
-  reportProgress: ReportProgress,
-): Promise<SortedRecords> {
-  const sorter = new RecordSorter(held.records, settings);
-  await forEachWithProgress(entries, reportProgress, (entry) => sorter.take(entry));
-  const { records, notices, purchase } = sorter;
-  for (const kind of ['fill', 'job', 'reading'] as const) records[kind].sort(byDate);
-  await reportProgress(1);
+function withoutDoubles(entries: Entry[], notices: RowNotice[]) {
+  const seen = new Map<string, Entry>();
+  return entries.flatMap((entry): Entry[] => {
+    if (entry.kind !== 'fill' && entry.kind !== 'payout' && entry.kind !== 'purchase') return [entry];
+    const key = entry.kind === 'purchase' ? '' : (entry.kind === 'fill' ? entry.date : '') + rowFacts(entry);
+    const twin = seen.get(key);
+    if (!twin) {
+      const copy = { ...entry };
+      seen.set(key, copy);
+      return [copy];
+    }
+    if (twin.kind === 'fill' && entry.kind === 'fill') {
+      // The copy of a doubled row has gone no distance, which would otherwise start a new chain.
+      twin.missedBefore &&= entry.missedBefore;
+      if (twin.amount === null) Object.assign(twin, { amount: entry.amount, currency: entry.currency });
+    }
+    notices.push({ line: entry.line, reason: 'doubled', detail: String(twin.line) });
+    return [];
+  });
+}
 
+/** A platform's rows change between exports. A cancellation keeps the day on which it was first seen. */
+function payoutChange({ date, tripStart, tripEnd }: PayoutEntry, gross: number | null, stored: Stored<'payout'>) {
+  const isMoved = tripStart !== stored.tripStart || tripEnd !== stored.tripEnd;
+  const isRepriced = gross !== null && gross !== stored.gross - stored.fees;
+  return isMoved || isRepriced
+    ? { ...(isMoved && { date, tripStart, tripEnd }), ...(isRepriced && { gross, fees: 0 }) }
+    : null;
+}
+
+/** Whether a stored price is still the file's amount at some rate, and not one that the user typed. */
+const followsRate = ({ amount, foreign }: Price, entry: PricedEntry) =>
+  foreign
+    ? foreign.rate !== null && foreign.currency === entry.currency && foreign.amount === Math.abs(entry.amount ?? 0)
+    : amount === entry.amount;
+
+function findMarks(sorted: SortedRecords, held: Holdings) {
   const added = (['fill', 'job', 'reading'] as const).flatMap((kind) =>
-    records[kind].flatMap(({ line, date, odometer }, index) =>
-      odometer === null ? [] : [{ id: `${kind}${index}`, kind, line, date, odometer }],
+    sorted.records[kind].flatMap(({ id, line, date, odometer }) =>
+      odometer === null ? [] : [{ id, kind, line, date, odometer }],
     ),
   );
   const all = [...held.readings, ...added].sort(byReadingOrder);
+  if (all.some(({ odometer }, index) => odometer < (all[index - 1]?.odometer ?? 0)))
+    sorted.markedIds = readingsOutOfOrder(all);
+  for (const { id, line } of added)
+    if (sorted.markedIds.has(id)) sorted.notices.push({ line, reason: 'marked', detail: '' });
+  sorted.firstReading = all.find(({ id }) => !sorted.markedIds.has(id)) ?? null;
+}
+
+const byDate = (a: { date: Day; odometer: number | null }, b: typeof a) =>
+  compareText(a.date, b.date) || (a.odometer ?? 0) - (b.odometer ?? 0);
+
+/** Sorts one vehicle's entries into new records, changes to stored ones, and notices. */
+export async function sortRecords(
+  all: Entry[],
+  held: Holdings,
+  settings: PlanSettings,
+  reportProgress: ReportProgress,
+) {
+  const sorted: SortedRecords = {
+    records: noRecords(),
+    changes: [],
+    notices: [],
+    purchase: null,
+    missingRates: new Set(),
+    markedIds: new Set(),
+    firstReading: null,
+  };
+  const { records, changes, notices } = sorted;
+  const note = (line: number, reason: RowNotice['reason']) => notices.push({ line, reason, detail: '' });
+  const nameOf = rowNamer();
+  const rows: { entry: Entry; id: string; match?: Match }[] = [];
+  await forEachWithProgress(
+    withoutDoubles(all, notices),
+    () => reportProgress(0),
+    (entry) => {
+      const id =
+        entry.kind === 'payout'
+          ? derivedId('payout', entry.platform, entry.reference)
+          : importedId(nameOf(entry), settings.vehicleId);
+      rows.push({ entry, id });
+    },
+  );
+
+  const findStored = storedRecordFinder(
+    held,
+    rows.map(({ id }) => id),
+    settings.mayBeSwapped,
+  );
+  const foreignOf = (entry: Entry) => ('amount' in entry ? currencyToConvert(entry, settings.currency) : null);
+  const newCurrencies = new Set<string | null>();
+  await forEachWithProgress(
+    rows,
+    () => reportProgress(0),
+    (row) => {
+      row.match =
+        row.entry.kind === 'purchase' ? (held.hasPurchase ? { id: row.id } : undefined) : findStored(row.id, row.entry);
+      if (!row.match) newCurrencies.add(foreignOf(row.entry));
+    },
+  );
+
+  /** A rate that is given for new rows says nothing about the older ones. */
+  function changeOf(entry: Entry, price: Price, { payout, price: stored }: Match) {
+    if (entry.kind === 'payout') return payout && payoutChange(entry, price.amount, payout);
+    if (!stored || !price.amount || dequal(price, stored) || !('amount' in entry) || entry.kind === 'purchase')
+      return null;
+    const currency = foreignOf(entry);
+    const takesPrice =
+      stored.amount === null || (currency && !newCurrencies.has(currency) && followsRate(stored, entry));
+    return takesPrice ? { [AMOUNT_FIELDS[entry.kind]]: price.amount, foreign: price.foreign } : null;
+  }
+
+  const trips: TripRow[] = [];
+  await forEachWithProgress(rows, reportProgress, ({ entry, id, match }) => {
+    const { line } = entry;
+    const price = 'amount' in entry ? importedPrice(entry, settings) : NO_PRICE;
+    const currency = price.amount === null && foreignOf(entry);
+    if (currency && (!match || match.price?.amount === null)) sorted.missingRates.add(currency);
+    if (match) {
+      const fields = changeOf(entry, price, match);
+      if (fields && entry.kind !== 'purchase') changes.push({ kind: entry.kind, id: match.id, fields });
+      note(line, fields ? 'updated' : 'alreadyStored');
+    } else if (entry.kind === 'payout' && !entry.amount) {
+      note(line, 'noEarnings');
+    } else if (entry.kind === 'purchase') {
+      sorted.purchase = {
+        line,
+        purchaseDate: entry.date,
+        purchasePrice: price.amount,
+        purchaseOdometer: entry.odometer,
+      };
+    } else {
+      const record = plannedRecord(entry, id, price, settings);
+      (records[entry.kind] as Planned<ImportedKind>[]).push(record);
+      if (entry.kind === 'fill')
+        trips.push({ date: entry.date, line, fill: record as Planned<'fill'>, trip: entry.trip });
+    }
+  });
+
+  if (trips.some(({ trip }) => trip)) {
+    const { counted, afterGap } = countTrips(trips, held);
+    for (const { line } of counted) note(line, 'fromTrip');
+    for (const id of afterGap) changes.push({ kind: 'fill', id, fields: { missedBefore: true } });
+  }
+  for (const fill of records.fill) if (fill.odometer === null && needsOdometer(fill)) fill.fullTank = false;
+  for (const kind of ['fill', 'job', 'reading'] as const) records[kind].sort(byDate);
   await reportProgress(1);
-  const isInOrder = all.every(({ odometer }, index) => odometer >= (all[index - 1]?.odometer ?? 0));
-  const marked = isInOrder ? new Set<string>() : readingsOutOfOrder(all);
-  for (const { id, line } of added) if (marked.has(id)) sorter.note(line, 'marked');
-  return { records, notices, purchase, isInOrder, firstReading: all.find(({ id }) => !marked.has(id)) ?? null };
+  findMarks(sorted, held);
+  await reportProgress(1);
+  return sorted;
 }

@@ -3,8 +3,8 @@ import Papa from 'papaparse';
 import type { ReportProgress } from '../files/progress';
 import { LIMITS } from '../records/limits';
 import { FileFault } from './faults';
-import { headerScore } from './matchColumns';
 import type { Row } from './model';
+import { headerScore } from './ownTables/headerMeanings';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEAD_CHARACTERS = 30_000;

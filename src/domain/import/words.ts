@@ -15,18 +15,24 @@ export const keyOf = (text: string) => wordsOf(withoutBrackets(text)).replace(/ 
 
 const MOST_REMEMBERED = 1000;
 
-/** The first meaning whose pattern fits. A column repeats few values, so answers are remembered. */
-function meaningAmong<T>(patterns: [T, RegExp][]) {
+/** A column repeats few values, so answers are remembered. */
+function remembered<T>(answer: (text: string) => T | null) {
   const known = new Map<string, T | null>();
   return (text: string): T | null => {
     if (!known.has(text)) {
       if (known.size > MOST_REMEMBERED) known.clear();
-      const words = wordsOf(text);
-      known.set(text, patterns.find(([, pattern]) => pattern.test(words))?.[0] ?? null);
+      known.set(text, answer(text));
     }
     return known.get(text) ?? null;
   };
 }
+
+/** The first meaning whose pattern fits. */
+const meaningAmong = <T>(patterns: [T, RegExp][]) =>
+  remembered((text) => {
+    const words = wordsOf(text);
+    return patterns.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+  });
 
 export const flagIn = meaningAmong<boolean>([
   [true, /^(1( 0+)?|x|y|j|s|✓|✔|yes|oui|si|sim|ja|tak|da|да|так|true|vrai|vero|wahr|verdadeiro|verdadero|waar)$/],
@@ -67,7 +73,37 @@ export const categoryIn = meaningAmong<CostCategory>([
   ['parking', /parking|parcheggi|\bpark(en|eren|geb|haus|platz)|stationnement|aparcam|estacionam|парков/],
   ['toll', /\btol(ls?)?\b|peage|pedag|maut|peaje|portage|vignet/],
   ['tax', /\btax(es?)?\b|registration|\bbollo|steuer|impuesto|imposto|\b(ipva|iuc)\b|licenciam|belasting|налог/],
+  ['finance', /\b(financ|finanz|loan|leas(e|ing)|credit auto|kredit\b|prestamo|emprestimo|lening)/],
+  [
+    'cleaning',
+    /\b(car ?)?wash\b|cleaning|detailing|valet|lavag|lavado|wasche\b|waschanlage|reinigung|wassen|wasstraat/,
+  ],
+  ['fines', /\bfines?\b|speeding|amende|\bmult[ae]s?\b|bussgeld|strafzettel|boete/],
+  [
+    'fuel',
+    /^(fuel|refuel\w*|fill ?up|carburante?|plein|rifornimento|kraftstoff|tank(en|ung|beurt)|combusti(ble|vel)|repostaje|abastecimento|brandstof|charg(e|ing))$/,
+  ],
 ]);
+
+const refundIn = meaningAmong([
+  [true, /\brefund(ed)?\b|rembours|rimborso|erstattung|gutschrift|reembolso|devolucion|estorno|terugbetal|teruggave/],
+]);
+
+export const saysRefund = (text: string) => refundIn(text) ?? false;
+
+type Subject = { kind: 'job'; type: WorkType } | { kind: 'expense'; category: CostCategory } | { kind: 'fill' };
+
+/** What a row is about, by the first of its texts that says. */
+export function subjectOf(texts: string[]): Subject | null {
+  for (const text of texts) {
+    const [category, type] = [categoryIn(text), workTypeIn(text)];
+    if (category === 'fuel' || (/^\D{3,12}$/.test(text) && !text.includes(' ') && fuelIn(text) && !type))
+      return { kind: 'fill' };
+    if (type) return { kind: 'job', type };
+    if (category) return { kind: 'expense', category };
+  }
+  return texts.some((text) => /maintenance/i.test(text)) ? { kind: 'job', type: 'other' } : null;
+}
 
 export const distanceUnitIn = meaningAmong<DistanceUnit>([
   ['mi', /\b(mi|miles?|milles|miglia|meilen|millas|milhas|mijl(en)?)\b/],
@@ -84,10 +120,34 @@ export const quantityUnitIn = meaningAmong<'L' | 'usGal' | 'ukGal' | 'gallons' |
   ['L', /\b(l|lt|ltrs?|lit(er|re|ro)s?|litri)\b|(^| )л$/],
 ]);
 
-/** A dollar sign names no currency, since many countries use it. */
-export const currencyIn = (text: string) =>
-  text.includes('€')
-    ? 'EUR'
-    : text.includes('£')
-      ? 'GBP'
-      : (text.match(/[A-Za-z]+/g)?.find((word) => CURRENCIES.includes(word)) ?? null);
+const CURRENCY_SIGNS = Object.entries({
+  '€': 'EUR',
+  '£': 'GBP',
+  '₹': 'INR',
+  zł: 'PLN',
+  Kč: 'CZK',
+  R$: 'BRL',
+  US$: 'USD',
+  CA$: 'CAD',
+});
+
+/** A bare dollar sign names no currency, since many countries use it. */
+export const currencyIn = remembered(
+  (text) =>
+    CURRENCY_SIGNS.find(([sign]) => text.includes(sign))?.[1] ??
+    text.match(/[A-Za-z]+/g)?.find((word) => CURRENCIES.includes(word)) ??
+    /\b(eur|usd|gbp|chf)(os?)?\b/.exec(wordsOf(text))?.[1]?.toUpperCase() ??
+    null,
+);
+
+/** What joins the character before it: half of a pair, an accent, a skin tone, or the next part of an emoji. */
+const JOINS_FORMER = /^(?:[\udc00-\udfff\u0300-\u036f\u200d\u20e3\ufe0f]|\ud83c[\udffb-\udfff]|\udb40)/;
+const HALF_A_FLAG = /(?:^|[^\udde6-\uddff])(?:(?:\ud83c[\udde6-\uddff]){2})*\ud83c[\udde6-\uddff]$/;
+
+/** Never cuts inside an emoji. */
+export function cutText(text: string, limit: number) {
+  if (text.length <= limit) return text;
+  let end = limit;
+  while (end > 0 && (JOINS_FORMER.test(text.slice(end, end + 2)) || text[end - 1] === '\u200d')) end--;
+  return text.slice(0, HALF_A_FLAG.test(text.slice(0, end)) ? end - 2 : end);
+}

@@ -1,11 +1,13 @@
 import { LIMITS } from '../../records/limits';
+import { plainNumber } from '../cellNumber';
 import { carFactsOf, expenseOf, fillOf, jobOf } from '../entries';
 import { RowFault } from '../faults';
-import { columnsNamed, matchColumns } from '../matchColumns';
-import type { Columns, Field } from '../model';
+import type { Columns, Field, Row } from '../model';
+import { textMeaning } from '../ownTables/headerMeanings';
+import { mostly } from '../ownTables/sampleColumns';
 import type { RowReader } from '../rowReader';
 import { distanceUnitIn, flagIn, keyOf } from '../words';
-import { hashedSection, type Layout, type LogFormat } from './format';
+import { columnsNamed, hashedSection, type Layout, type LogFormat } from './format';
 
 const SECTIONS = {
   fills: /^(refuell?ing|(re)?abastec|repostaje|riforniment|ravitaill|plein|betank|tank|заправк)/,
@@ -20,19 +22,25 @@ const blockOf = (block: '' | 2 | 3) =>
 /** The station's place in the layouts that are known, by their width. */
 const stationAt = (width: number) => (width > 29 ? 24 : width > 27 ? 23 : width > 21 ? 19 : 18);
 
+const NARROWEST_WITH_DISCOUNT = 9;
+
 /** Headers are translated and repeat, so columns go by position. The website's files begin with the vehicle. */
 const byPosition =
-  (fields: Field[], extras: (width: number) => Columns = () => ({})) =>
-  (header: string[]): Columns => {
+  (fields: Field[], extras: (width: number, endsInDiscount: boolean) => Columns) =>
+  (header: string[], rows: Row[]): Columns => {
     const start = /\(.+\)/.test(header[1] ?? '') && !/\(.+\)/.test(header[0] ?? '') ? 1 : 0;
     const width = header.findLastIndex((name) => keyOf(name) !== '') + 1 - start;
+    const endsInDiscount =
+      width >= NARROWEST_WITH_DISCOUNT &&
+      mostly(rows, ({ cells }) => plainNumber(cells[start + width - 1] ?? '') !== null);
     const placed = {
       note: width - 1,
-      ...extras(width),
+      ...extras(width, endsInDiscount),
       ...Object.fromEntries(fields.map((field, index) => [field, index])),
     };
     const columns: Columns = Object.fromEntries(Object.entries(placed).map(([field, index]) => [field, index + start]));
-    const named = matchColumns(header, []);
+    const named: Columns = {};
+    for (const [index, meaning] of header.map(textMeaning).entries()) if (meaning) named[meaning] ??= index;
     return {
       ...columns,
       place: fields.includes('place') ? columns.place : (named.place ?? columns.place),
@@ -51,9 +59,9 @@ function isFull(row: RowReader, field: Field) {
 const fills: Layout = {
   section: SECTIONS.fills,
   holdsFills: true,
-  columns: byPosition(['odometer', 'date', ...blockOf(''), ...blockOf(2), ...blockOf(3)], (width) => ({
+  columns: byPosition(['odometer', 'date', ...blockOf(''), ...blockOf(2), ...blockOf(3)], (width, endsInDiscount) => ({
     place: stationAt(width),
-    ...(width === 29 && { note: 27 }),
+    ...((endsInDiscount || width === 29) && { note: width - 2 }),
   })),
   read(row) {
     // The website heads litres with "gal" too, so gallons beside kilometres prove nothing.
@@ -66,7 +74,9 @@ const fills: Layout = {
   },
 };
 
-const costColumns = byPosition(['odometer', 'date', 'total', 'title', 'place']);
+const costColumns = byPosition(['odometer', 'date', 'total', 'title', 'place'], (width, endsInDiscount) =>
+  endsInDiscount ? { note: width - 3, caption: width - 2 } : {},
+);
 
 const vehicleColumns = columnsNamed({
   make: 'make|manufacturer|brand|marca|marque|marke|merk',

@@ -1,4 +1,4 @@
-import type { Columns, Entry, Row } from '../model';
+import type { Columns, Entry, Field, Row } from '../model';
 import type { RowReader } from '../rowReader';
 import { keyOf } from '../words';
 
@@ -41,4 +41,25 @@ export const hasHeaders =
 /** The text of a row that has only a first cell. */
 export const loneCell = (cells: string[]) => (cells.some((cell, index) => index > 0 && cell) ? '' : (cells[0] ?? ''));
 
+/** A column that was added in a spreadsheet may put something beside a section's name. */
+export function knownSection(cells: string[], names: RegExp) {
+  const written = cells.filter(Boolean);
+  return (written.length <= 2 && written.find((cell) => names.test(cell))) || null;
+}
+
 export const hashedSection = (cells: string[]) => /^#+ ?([^\d:#]+)$/.exec(loneCell(cells))?.[1] ?? null;
+
+/** Finds columns by an app's own names for them, written as keys with `|` between them. */
+export const columnsNamed =
+  (names: Partial<Record<Field, string>>) =>
+  (header: string[]): Columns => {
+    const keys = header.map(keyOf);
+    const found = Object.entries(names).flatMap(([field, spellings]) => {
+      const index = spellings
+        .split('|')
+        .map((name) => keys.indexOf(name))
+        .find((place) => place >= 0);
+      return index === undefined ? [] : [[field, index]];
+    });
+    return Object.fromEntries(found) as Columns;
+  };

@@ -9,11 +9,10 @@ import {
 } from '../../records/vocabulary';
 import { carFactsOf, expenseOf, fillOf, jobOf } from '../entries';
 import { RowFault } from '../faults';
-import { columnsNamed } from '../matchColumns';
 import type { Entry, ReminderEntry } from '../model';
 import type { RowReader } from '../rowReader';
 import { categoryIn, workTypeIn } from '../words';
-import { hashedSection, type LogFormat, loneCell } from './format';
+import { columnsNamed, hasHeaders, hashedSection, type Layout, type LogFormat, loneCell } from './format';
 
 const FUEL_BY_HUNDREDS: (Fuel | null)[] = [null, 'petrol', 'diesel', 'ethanol', 'lpg', 'cng', 'electricity'];
 const AD_BLUE_CODES = [216, 217];
@@ -64,6 +63,39 @@ function readCost(row: RowReader): Entry[] {
   return [work ? jobOf(row, work) : expenseOf(row, category), ...(reminder ? [reminder] : [])];
 }
 
+const fillLog: Layout = {
+  section: /^log$/,
+  holdsFills: true,
+  columns: columnsNamed({
+    date: 'data|date',
+    odometer: 'odo',
+    quantity: 'fuel',
+    full: 'full',
+    total: 'price',
+    unitPrice: 'volumeprice',
+    place: 'city',
+    note: 'notes',
+    missed: 'missed',
+    tank: 'tanknumber',
+    code: 'fueltype',
+    excluded: 'excludedistance',
+  }),
+  read(row) {
+    const [tank, code] = [row.code('tank') === 2 ? 1 : 0, row.code('code')];
+    const fuel = AD_BLUE_CODES.includes(code ?? 0) ? 'adBlue' : (fuelOfCode(code) ?? row.car.fuels[tank]);
+    // Taking a second tank for the first would mix two fuels in one chain.
+    if (tank === 1 && !fuel) throw new RowFault('badWord', `FuelType ${row.cell('code')}`);
+    return [fillOf(row, { fuel, volumeUnit: row.car.volumeUnits[tank], fullTank: row.code('full') === 1 })];
+  },
+};
+
+/** Its table of fill-ups, saved without the other sections. */
+export const fuelioLog: LogFormat = {
+  app: 'Fuelio',
+  opensWith: hasHeaders('data|date', 'odo', 'fuel', 'full', 'tanknumber'),
+  layouts: [fillLog],
+};
+
 export const fuelio: LogFormat = {
   app: 'Fuelio',
   opensWith: (cells) => /^## (vehicle|log)$/i.test(loneCell(cells)),
@@ -79,7 +111,7 @@ export const fuelio: LogFormat = {
         fuel: 'tank1type',
         fuel2: 'tank2type',
         tank: 'tankcount',
-        ...{ plate: 'plate', make: 'make', model: 'model', year: 'year' },
+        ...{ plate: 'plate', make: 'make', model: 'model', year: 'year', vin: 'vin' },
       }),
       read(row) {
         const volumeUnit = VOLUME_UNITS[row.code('quantityUnit') ?? -1] ?? null;
@@ -94,31 +126,7 @@ export const fuelio: LogFormat = {
         return [];
       },
     },
-    {
-      section: /^log$/,
-      holdsFills: true,
-      columns: columnsNamed({
-        date: 'data|date',
-        odometer: 'odo',
-        quantity: 'fuel',
-        full: 'full',
-        total: 'price',
-        unitPrice: 'volumeprice',
-        place: 'city',
-        note: 'notes',
-        missed: 'missed',
-        tank: 'tanknumber',
-        code: 'fueltype',
-        excluded: 'excludedistance',
-      }),
-      read(row) {
-        const [tank, code] = [row.code('tank') === 2 ? 1 : 0, row.code('code')];
-        const fuel = AD_BLUE_CODES.includes(code ?? 0) ? 'adBlue' : (fuelOfCode(code) ?? row.car.fuels[tank]);
-        // Taking a second tank for the first would mix two fuels in one chain.
-        if (tank === 1 && !fuel) throw new RowFault('badWord', `FuelType ${row.cell('code')}`);
-        return [fillOf(row, { fuel, volumeUnit: row.car.volumeUnits[tank], fullTank: row.code('full') === 1 })];
-      },
-    },
+    fillLog,
     {
       section: /^costcategories$/,
       readFirst: true,

@@ -1,9 +1,8 @@
-import { expenseOf, fillOf, jobOf, purchaseOf } from '../entries';
+import { expenseOf, fillOf, jobOf, purchaseOf, tasksIn } from '../entries';
 import { RowFault } from '../faults';
-import { columnsNamed } from '../matchColumns';
 import type { RowReader } from '../rowReader';
 import { keyOf } from '../words';
-import { hasHeaders, type LogFormat } from './format';
+import { columnsNamed, hasHeaders, type LogFormat } from './format';
 
 const COMMON = { vehicle: 'carname', model: 'model', odometer: 'odometer', note: 'notes' };
 
@@ -53,7 +52,7 @@ export const fuellyServices: LogFormat = {
         if (kind === 'bought') return [purchaseOf(row)];
         if (kind === 'expense') return [expenseOf(row)];
         if (kind === 'note' || kind === 'sold') throw new RowFault('notKept', row.cell('kind'));
-        return [jobOf(row)];
+        return [jobOf(row, undefined, { tasks: tasksIn(row).map((task) => task.replace(/_/g, ' ')) })];
       },
     },
   ],

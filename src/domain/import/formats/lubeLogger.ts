@@ -1,7 +1,6 @@
 import { expenseOf, fillOf, jobOf } from '../entries';
-import { columnsNamed, matchColumns } from '../matchColumns';
-import { categoryIn } from '../words';
-import { hasHeaders, type Layout, type LogFormat } from './format';
+import { categoryIn, keyOf } from '../words';
+import { columnsNamed, hasHeaders, type Layout, type LogFormat } from './format';
 
 const columns = columnsNamed({
   date: 'date',
@@ -14,8 +13,11 @@ const columns = columnsNamed({
   note: 'notes',
 });
 
+/** Only its template and its export, since many tables of people's own have these words too. */
 const isCostHeader = (cells: string[]) =>
-  hasHeaders('date', 'description', 'notes', 'cost')(cells) && matchColumns(cells, []).quantity === undefined;
+  /^date,((odometer,)?description,notes,cost(,tags)?|description,cost,notes(,odometer)?,tags)(,extrafield[^,]*)*$/.test(
+    cells.map(keyOf).filter(Boolean).join(),
+  );
 
 const fileOf = (opensWith: LogFormat['opensWith'], layout: Omit<Layout, 'columns'>): LogFormat => ({
   app: 'LubeLogger',

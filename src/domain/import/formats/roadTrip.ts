@@ -1,8 +1,7 @@
 import { expenseOf, fillOf, jobOf, purchaseOf } from '../entries';
 import { RowFault } from '../faults';
-import { columnsNamed } from '../matchColumns';
 import { categoryIn, currencyIn, distanceUnitIn, keyOf, workTypeIn } from '../words';
-import { type LogFormat, loneCell } from './format';
+import { columnsNamed, knownSection, type LogFormat, loneCell } from './format';
 
 const COMMON = { date: 'date', odometer: 'odometer', note: 'note', place: 'location', currency: 'currencycode' };
 const KNOWN_SECTION = /^(FUEL RECORDS|MAINTENANCE RECORDS|ROAD TRIPS|VEHICLE|TIRE LOG|VALUATIONS)$/;
@@ -13,9 +12,7 @@ export const roadTrip: LogFormat = {
   sectionName(cells) {
     const name = loneCell(cells);
     if (/^[A-Z][A-Z ]{3,}$/.test(name) || KNOWN_SECTION.test(name.toUpperCase())) return name;
-    // A column that was added in a spreadsheet may put something beside a section's name.
-    const written = cells.filter(Boolean);
-    return (written.length <= 2 && written.find((cell) => KNOWN_SECTION.test(cell))) || null;
+    return knownSection(cells, KNOWN_SECTION);
   },
   layouts: [
     {

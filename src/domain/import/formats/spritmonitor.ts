@@ -1,7 +1,6 @@
 import type { Fuel } from '../../records/vocabulary';
 import { fillOf } from '../entries';
-import { columnsNamed } from '../matchColumns';
-import { hasHeaders, type LogFormat } from './format';
+import { columnsNamed, hasHeaders, type LogFormat } from './format';
 
 const FUEL_CODES: [Fuel | 'adBlue', number[]][] = [
   ['diesel', [1, 2, 3, 4]],

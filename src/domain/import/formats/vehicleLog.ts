@@ -1,11 +1,12 @@
 import { CSV_CATEGORIES, CSV_FUELS, CSV_HEADERS, CSV_KINDS, CSV_WORK, type CsvWords } from '../../csv/csvWords';
-import { expenseOf, fillOf, jobOf } from '../entries';
+import { MOST_PIECES } from '../../maintenance/maintenanceSchemas';
+import type { Day } from '../../measures/calendar';
+import { expenseOf, fillOf, jobOf, readingOf, workItemOf } from '../entries';
 import { RowFault } from '../faults';
-import { columnsNamed } from '../matchColumns';
 import type { Entry } from '../model';
 import type { RowReader } from '../rowReader';
 import { keyOf } from '../words';
-import { hasHeaders, type LogFormat } from './format';
+import { columnsNamed, hasHeaders, type LogFormat } from './format';
 
 const keysOf = (spellings: string) => spellings.split('|').map(keyOf);
 
@@ -27,14 +28,31 @@ const [kindOf, fuelOf, workOf, categoryOf] = [
   readerOf(CSV_CATEGORIES),
 ] as const;
 
-function entryOf(row: RowReader): Entry {
+const workedOutOf = readerOf({ quantity: CSV_HEADERS.quantity, total: CSV_HEADERS.total });
+
+function addPiece(row: RowReader, date: Day) {
+  const { job } = row.file;
+  if (job?.car !== row.car || job.date !== date || job.items.length >= MOST_PIECES) throw new RowFault('noJob');
+  const cost = row.cents('workCost');
+  if (cost && cost < 0) throw new RowFault('outOfRange', row.cell('workCost'));
+  job.items.push(workItemOf(row.name('workTitle'), row.text(['note']), cost, workOf(row.cell('type'))));
+}
+
+function entriesOf(row: RowReader): Entry[] {
   const [date, kind, type] = [row.date(), kindOf(row.cell('kind')), row.cell('type')];
-  if (kind === 'fill') return fillOf(row, { fuel: fuelOf(type), zeroIsFree: true });
-  if (kind === 'expense') return expenseOf(row, categoryOf(type));
-  const odometer = row.metres('odometer');
-  if (kind === 'job') return { ...jobOf(row, workOf(type)), odometer };
-  if (odometer === null) throw new RowFault('noOdometer');
-  return { kind, line: row.line, car: row.car, date, odometer };
+  if (kind === 'piece') {
+    addPiece(row, date);
+    return [];
+  }
+  row.file.job = null;
+  if (kind === 'reading') return [readingOf(row)];
+  if (kind === 'expense') return [expenseOf(row, categoryOf(type))];
+  const workedOut = row.cell('workedOut') ? workedOutOf(row.cell('workedOut')) : null;
+  if (kind === 'fill') return [fillOf(row, { fuel: fuelOf(type), zeroIsFree: true, workedOut })];
+  const job = jobOf(row, workOf(type), { zeroIsFree: true });
+  if (job.kind === 'job')
+    row.file.job = Object.assign(job, { odometer: row.metres('odometer'), costSummed: workedOut === 'total' });
+  return [job];
 }
 
 const HEADER_KEYS = Object.fromEntries(
@@ -46,5 +64,5 @@ export const vehicleLog: LogFormat = {
   app: 'Vehicle Log',
   opensWith: hasHeaders(HEADER_KEYS.kind, HEADER_KEYS.type, HEADER_KEYS.distanceUnit, HEADER_KEYS.quantityUnit),
   fixedWidth: true,
-  layouts: [{ holdsFills: true, columns: columnsNamed(HEADER_KEYS), read: (row) => [entryOf(row)] }],
+  layouts: [{ holdsFills: true, columns: columnsNamed(HEADER_KEYS), read: entriesOf }],
 };

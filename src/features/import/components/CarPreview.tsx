@@ -1,73 +1,34 @@
 import { Footnote } from '@/components/display/Footnote';
+import { NoticeBox } from '@/components/display/NoticeBox';
 import { SectionHeading } from '@/components/layout/SectionHeading';
-import { EntryRow } from '@/components/lists/EntryRow';
 import { LinkRow } from '@/components/lists/LinkRow';
 import { askChoice } from '@/components/overlay/askChoice';
-import type { CarPlan, VehiclePlan } from '@/db/reads/importPlan';
-import { summaryOf, type Target } from '@/domain/import/plannedVehicle';
-import { quantityUnitOf } from '@/domain/measures/units';
+import type { Target } from '@/domain/import/plannedVehicle';
 import { FUELS } from '@/domain/records/vocabulary';
-import { createFormat, joinDetails } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import type { DraftProps } from '../importDraft';
-
-function Summary({ plan, source, currency }: { plan: VehiclePlan; source: CarPlan; currency: string }) {
-  const { t, day, number, money } = createFormat({ ...useFormat(), currency });
-  const { days, kinds } = summaryOf(plan.records);
-  const measures = new Set<ReturnType<typeof quantityUnitOf>>();
-  for (const entry of source.entries)
-    if (entry.kind === 'fill') measures.add(quantityUnitOf(entry.fuel ?? plan.vehicle.fuel, entry.volumeUnit));
-  const { distanceUnit } = source.car;
-  const { purchase } = plan;
-  return (
-    <>
-      {kinds.map(
-        ({ kind, count, amount }) =>
-          count > 0 && (
-            <EntryRow
-              key={kind}
-              title={t(`import.count.${kind}`, { count, figure: number(count) })}
-              figure={amount === null ? undefined : money(amount)}
-              lined
-            />
-          ),
-      )}
-      {purchase && (
-        <EntryRow
-          title={t('vehicle.purchasePrice')}
-          figure={purchase.purchasePrice ? money(purchase.purchasePrice) : undefined}
-          lined
-        />
-      )}
-      <Footnote>
-        {joinDetails(
-          days && `${day(days.from)} – ${day(days.to)}`,
-          distanceUnit && t(`settings.distance.${distanceUnit}`),
-          ...[...measures].map((unit) =>
-            unit === 'kWh' || unit === 'kg' ? t(`unit.${unit}`) : t(`settings.volume.${unit}`),
-          ),
-        )}
-      </Footnote>
-    </>
-  );
-}
+import { PlannedFigures } from './PlannedFigures';
 
 /** One car of the file: where it goes, and what it brings. */
 export function CarPreview({ draft, onChange, index }: DraftProps & { index: number }) {
   const { t } = useFormat();
   const vehicles = useVehicles() ?? [];
-  const { plan, choices } = draft;
+  const { plan, choices, summaries } = draft;
   const source = plan.cars[index];
   if (!source) return null;
-  const { car, entries, target } = source;
+  const { car, entries, target, isUnplaced } = source;
   // Cars that go to one vehicle share a plan, which is shown under the first of them.
-  const vehiclePlan = plan.vehicles.find((each) => each.car === car);
+  const planAt = plan.vehicles.findIndex((each) => each.car === car);
+  const [vehiclePlan, summary] = [plan.vehicles[planAt], summaries[planAt]];
 
   const retarget = (change: Partial<Target>) => {
-    const targets = plan.cars.map((each) => (each === source ? { ...target, ...change } : each.target));
-    onChange({ ...draft, choices: { ...choices, targets } });
+    const targets = plan.cars.map((each) =>
+      each === source ? { ...target, ...change } : each.isUnplaced ? undefined : each.target,
+    );
+    onChange({ choices: { ...choices, targets } });
   };
   const places = [
     { value: 'new', label: t('import.newVehicle'), vehicleId: null, archived: false },
@@ -82,7 +43,7 @@ export function CarPreview({ draft, onChange, index }: DraftProps & { index: num
       .filter(({ id, archived }) => !archived || id === target.vehicleId)
       .map(({ id, name, plate }) => ({ value: id, label: name, detail: plate, vehicleId: id, archived: false })),
   ];
-  const place = target.vehicleId ?? (target.archived ? 'archived' : 'new');
+  const place = isUnplaced ? undefined : (target.vehicleId ?? (target.archived ? 'archived' : 'new'));
 
   async function pickPlace() {
     const picked = await askChoice(t('import.goesTo'), places, { value: place });
@@ -95,19 +56,22 @@ export function CarPreview({ draft, onChange, index }: DraftProps & { index: num
     if (picked) retarget({ fuel: picked.value });
   }
   const fills = entries.filter((entry) => entry.kind === 'fill');
-  const isFuelOpen = !target.vehicleId && (fills.length === 0 || fills.some(({ fuel }) => !fuel));
+  const isFuelOpen = !isUnplaced && !target.vehicleId && (fills.length === 0 || fills.some(({ fuel }) => !fuel));
 
   return (
     <>
       <SectionHeading title={joinDetails(car.name, car.plate) || t('field.vehicle')} />
+      {isUnplaced && <NoticeBox text={t('import.question.vehicle')} />}
       <LinkRow
         label={t('import.goesTo')}
-        value={places.find(({ value }) => value === place)?.label}
+        value={places.find(({ value }) => value === place)?.label ?? t('import.choose')}
         onPress={pickPlace}
       />
       {place === 'archived' && <Footnote>{t('import.archivedHint')}</Footnote>}
       {isFuelOpen && <LinkRow label={t('vehicle.fuelType')} value={t(`fuel.${target.fuel}`)} onPress={pickFuel} />}
-      {vehiclePlan && <Summary plan={vehiclePlan} source={source} currency={plan.currency} />}
+      {vehiclePlan && summary && (
+        <PlannedFigures summary={summary} plan={vehiclePlan} source={source} currency={plan.currency} />
+      )}
     </>
   );
 }

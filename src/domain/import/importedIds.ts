@@ -1,0 +1,67 @@
+import { fromMetres } from '../measures/units';
+import { derivedId } from '../records/ids';
+import type { Car, Entry } from './model';
+import { wordsOf } from './words';
+
+// An imported record's id follows from its row and its vehicle. So it is known again after any correction, and two
+// devices that import one file make the same records.
+
+const VEHICLE_DIGITS = 12;
+
+/** A row as the file has it, whatever the user answers about units and currencies. */
+export function rowFacts(entry: Entry) {
+  const written = (metres: number | null) => metres && fromMetres(metres, entry.car.distanceUnit ?? 'km');
+  switch (entry.kind) {
+    case 'fill':
+      return `fill|${written(entry.odometer)}|${written(entry.trip)}|${entry.quantity}|${entry.fuel}`;
+    case 'job':
+      return `job|${written(entry.odometer)}|${entry.amount}|${entry.type}`;
+    case 'expense':
+      return `expense|${entry.amount}|${entry.category}`;
+    case 'reminder':
+      return `reminder|${written(entry.dueOdometer)}|${entry.type}|${entry.title}`;
+    case 'payout':
+      return `payout|${entry.reference}`;
+    default:
+      return `${entry.kind}|${written(entry.odometer)}`;
+  }
+}
+
+export const dayOfEntry = (entry: Entry) => (entry.kind === 'reminder' ? (entry.dueDate ?? '9999-99-99') : entry.date);
+
+/** FNV-1a with a last mix. SHA-1, as in `derivedId`, would take seconds for a long file on a phone. */
+function hash(text: string, seed: number) {
+  let state = seed;
+  for (let at = 0; at < text.length; at++) state = Math.imul(state ^ (state >>> 15) ^ text.charCodeAt(at), 0x01000193);
+  return (Math.imul(state ^ (state >>> 16), 0x85ebca6b) >>> 0).toString(16).padStart(8, '0');
+}
+
+/**
+ * The start of each row's id. Equal rows are numbered, since two equal tolls on one day are two tolls. With the date
+ * first, each id lands beside the last in SQLite's indexes.
+ */
+export function rowNamer() {
+  const counts = new Map<string, number>();
+  return (entry: Entry) => {
+    const [day, facts] = [dayOfEntry(entry), rowFacts(entry)];
+    const count = (counts.get(day + facts) ?? 0) + 1;
+    counts.set(day + facts, count);
+    const digits = hash(facts, 0x811c9dc5 + count).slice(0, 6) + hash(facts, 0x9e3779b9 - count);
+    return `${day.replace(/-/g, '')}-${digits.slice(0, 4)}-${digits.slice(4, 8)}-${digits.slice(8, 12)}-`;
+  };
+}
+
+export const importedId = (rowName: string, vehicleId: string) => rowName + vehicleId.slice(-VEHICLE_DIGITS);
+
+/** The id that the row got if the question about its dates was answered the other way. */
+export const withDayAndMonthSwapped = (id: string) => id.replace(/^(....)(..)(..)/, '$1$3$2');
+
+/** By its oldest row, so that a later export of the same log names the same vehicle. */
+export function importedVehicleId(car: Car, entries: Entry[]) {
+  const firstDay = entries.reduce((first, entry) => (dayOfEntry(entry) < first ? dayOfEntry(entry) : first), 'none');
+  const [firstRow = ''] = entries
+    .filter((entry) => dayOfEntry(entry) === firstDay)
+    .map(rowFacts)
+    .sort();
+  return derivedId('imported', wordsOf(car.plate || car.name), firstDay, firstRow);
+}

@@ -1,0 +1,87 @@
+import { newPiece } from '../maintenance/workPieces';
+import { quantityUnitOf, toStoredUnitPrice, toThousandths } from '../measures/units';
+import { type RecordInput, type RecordOf, withDefaults } from '../records/schemas';
+import type { Fuel } from '../records/vocabulary';
+import { type Leads, UNTOUCHED } from '../reminders/reminderSchedule';
+import type { Price } from './importedPrice';
+import type { Entry, PurchaseEntry } from './model';
+import type { ImportedKind } from './storedRecords';
+
+/** A new record, with the line that it came from. */
+export type Planned<K extends ImportedKind> = { [Kind in K]: Omit<RecordOf<Kind>, 'vehicleId'> & { line: number } }[K];
+export type PlannedRecords = { [K in ImportedKind]: Planned<K>[] };
+
+export type RecordSettings = {
+  /** For fill-ups that name none. */
+  fuel: Fuel;
+  leads: Leads;
+};
+
+const blanks = new Map<ImportedKind, object>();
+
+/** Fills in the fields that no file has. */
+function planned<K extends ImportedKind>(kind: K, fields: Omit<RecordInput<K>, 'vehicleId'> & { line: number }) {
+  if (!blanks.has(kind)) blanks.set(kind, withDefaults(kind, {} as RecordInput<K>));
+  return { ...blanks.get(kind), ...fields } as unknown as Planned<K>;
+}
+
+export function plannedRecord(
+  entry: Exclude<Entry, PurchaseEntry>,
+  id: string,
+  { amount, foreign }: Price,
+  settings: RecordSettings,
+): Planned<ImportedKind> {
+  if (entry.kind === 'reminder') {
+    const { car: _car, kind, ...due } = entry;
+    return planned(kind, { ...UNTOUCHED, ...settings.leads, ...due, id });
+  }
+  const { kind, line, date } = entry;
+  if (kind === 'reading') return planned(kind, { id, line, date, odometer: entry.odometer });
+  const { note } = entry;
+  if (kind === 'expense')
+    return planned(kind, { id, line, date, note, foreign, category: entry.category, amount: amount ?? 0 });
+  if (kind === 'payout') {
+    const { platform, reference, tripStart, tripEnd } = entry;
+    return planned(kind, { id, line, date, platform, reference, tripStart, tripEnd, gross: amount ?? 0 });
+  }
+  const { odometer } = entry;
+  if (kind === 'job') {
+    const work = entry.items.map(({ amount: cost, ...piece }, key) => newPiece({ ...piece, key, cost }));
+    const { garage, costSummed } = entry;
+    return planned(kind, {
+      id,
+      line,
+      date,
+      odometer,
+      note,
+      foreign,
+      garage,
+      work,
+      costSummed,
+      type: work[0]?.type ?? entry.type,
+      cost: amount,
+    });
+  }
+
+  const { fullTank, missedBefore, confirmed, excludedDistance, station } = entry;
+  const fuel = entry.fuel ?? settings.fuel;
+  const unit = quantityUnitOf(fuel, entry.volumeUnit);
+  return planned(kind, {
+    id,
+    line,
+    date,
+    odometer,
+    fuel,
+    fullTank,
+    missedBefore,
+    confirmed,
+    excludedDistance,
+    station,
+    note,
+    foreign,
+    quantity: toThousandths(entry.quantity, unit),
+    total: amount,
+    unitPrice: (amount && entry.unitPrice && toStoredUnitPrice(entry.unitPrice, unit)) || null,
+    workedOut: entry.workedOut,
+  });
+}
