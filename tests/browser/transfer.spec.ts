@@ -1,9 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import AxeBuilder from '@axe-core/playwright';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { SINGLETON_IDS } from '@/domain/records/ids';
+
 import { twoCars } from '../support/garage';
+import { aVehicle } from '../support/records';
+import { workbookOf } from '../support/workbook';
 import { button, choose, expect, openWith, shown, test } from './support/app';
 import { pickFile } from './support/pickFile';
 
@@ -24,12 +29,19 @@ test('a table is previewed, corrected, imported and undone', async ({ page }) =>
   await expect(page.getByRole('alert')).toContainText("This isn't a log");
 
   await pickFile(page, 'Choose a file', 'tanken.csv', Buffer.from(TABLE, 'latin1'));
-  await expect(shown(page, /No column was found for: Odometer/)).toBeVisible();
+  await expect(shown(page, /leaves these columns open: Odometer/)).toBeVisible();
+  await choose(page, 'Odometer', 'Not in the file');
+  await expect(shown(page, /^40.50.L · Müller/)).toBeVisible();
   await choose(page, 'Odometer', 'Zähler');
+  await expect(shown(page, /^10,000.km · 40.50.L · Müller/)).toBeVisible();
+  await expect(shown(page, /^7.0 L\/100/)).toBeVisible();
   await expect(shown(page, '2 fill-ups')).toBeVisible();
   await expect(shown(page, 'Line 6')).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
   await page.getByRole('radio', { name: 'The day' }).click();
+  await expect(page.getByRole('radio', { name: 'The day' })).toBeChecked();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await button(page, 'The columns are right').click();
   await button(page, 'Import').click();
   await expect(shown(page, '2 entries imported')).toBeVisible();
 
@@ -40,6 +52,39 @@ test('a table is previewed, corrected, imported and undone', async ({ page }) =>
   await expect(shown(page, /Müller/)).toBeVisible();
   await page.goto('/vehicles');
   await expect(shown(page, 'Free plan: 1 of 2 used')).toBeVisible();
+});
+
+test("a workbook's sheets go to the chosen vehicle, at the typed rate", async ({ page }) => {
+  await openWith(
+    page,
+    { currency: [{ id: SINGLETON_IDS.currency, code: 'EUR' }], vehicle: [aVehicle(), aVehicle({ name: 'Kangoo' })] },
+    { path: '/import' },
+  );
+  const workbook = workbookOf({
+    Fuel: [
+      ['Date', 'Odometer (km)', 'Litres', 'Total', 'Currency'],
+      [new Date('2025-01-02'), 1000, 40, 72, 'EUR'],
+      [new Date('2025-01-16'), 1500, 35, 80, 'CHF'],
+    ],
+    Bills: [
+      ['Date', 'Description', 'Cost'],
+      [new Date('2025-03-01'), 'Insurance', 412],
+    ],
+  });
+  await pickFile(page, 'Choose a file', 'car.xlsx', workbook);
+  await choose(page, 'Goes to', 'Kangoo');
+  await expect(button(page, /^Goes to.*Kangoo/)).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await page.getByLabel('Rate for 1 CHF').pressSequentially('1,07');
+  await expect(shown(page, '€157.60')).toBeVisible();
+  await expect(button(page, 'Import')).toBeEnabled();
+  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await button(page, 'Import').click();
+
+  await button(page, /^Next sheet/).click();
+  await expect(shown(page, '1 expense')).toBeVisible();
+  await choose(page, 'Sheet', 'Fuel');
+  await expect(shown(page, /This file adds nothing/)).toBeVisible();
 });
 
 test('an archive is restored, and downloads again with the same records and files', async ({ page }) => {
