@@ -28,12 +28,27 @@ describe('columns', () => {
     ['two columns may be the odometer', 'Date,Start km,End km\n2025-01-14,1000,1200\n2025-01-28,1500,1650', 'odometer'],
     ['no vehicle has that consumption', 'Date,Odometer,Litres\n2025-01-14,1000,40\n2025-01-28,1010,35', 'quantity'],
     ['a distance may be a trip or a reading', 'Date,Km,Litres\n2025-01-14,600,40', 'trip'],
+    ['a figure may be fuel or money', 'Date,Odometer,Fuel\n2025-01-14,1000,50\n2025-01-28,1400,50', 'quantity'],
+    [
+      'a price stays the same whatever was filled',
+      'Date,Gallons,Price\n2025-01-14,2.1,3.49\n2025-01-28,2.9,3.39',
+      'total',
+    ],
     ['there are two dates', 'Date,Cost,Date,Cost\n2025-01-14,40,2025-03-01,5', 'date'],
     ['costs are spread over columns', 'Date,Total,Parking,Tolls\n2025-01-14,40,,\n2025-01-15,,4,7', 'total'],
     ['a column of ticks has no name', 'Date,Odometer,Litres,F\n2025-01-14,1000,40,x\n2025-01-28,1500,35,', 'full'],
     ['nothing says what was paid for', 'Date,Odometer,Cost\n2025-01-14,1000,70\n2025-01-28,1500,65', 'title'],
   ])('it asks when %s', async (_, file, field) => {
     expect(await preview(file)).toMatchObject({ isSettled: false, doubts: expect.arrayContaining([field]) });
+  });
+
+  test('a header may state cents, a plate name the car, and a note say partial', async () => {
+    const { fills, vehicles } = await unasked(
+      'Date,Plate,Litres,totalCents,Note\n2025-01-14,AB1,30,5400,\n2025-01-15,CD2,10,1800,Partial fill',
+    );
+    expect([vehicles.length, fills]).toMatchObject([2, [{ total: 5400 }, { total: 1800 }]]);
+    const noted = await unasked('Date,Odometer,Litres,Note\n2025-01-14,1000,30,Party\n2025-01-25,1200,10,partial');
+    expect(noted.fills).toMatchObject([{ fullTank: 1 }, { fullTank: 0 }]);
   });
 
   test('a unit price that may be in cents is asked about when no total shows it', async () => {

@@ -7,7 +7,7 @@ import type { CostCategory, Fuel, VolumeUnit, WorkType } from '../records/vocabu
 import { RowFault } from './faults';
 import type { Car, ExpenseEntry, FillEntry, JobEntry, PurchaseEntry, ReadingEntry, WorkItem } from './model';
 import type { RowReader } from './rowReader';
-import { categoryIn, cutText, fuelIn, fullTankIn, workTypeIn } from './words';
+import { categoryIn, cutText, fuelIn, fullTankIn, saysHundredths, saysPartial, workTypeIn } from './words';
 
 const SMALLEST_QUANTITY = 0.001;
 
@@ -51,6 +51,7 @@ function isFullTank(row: RowReader) {
   const [full, partial] = [row.cell('full'), row.cell('partial')];
   if (full) return fullTankIn(full) ?? row.flag('full') ?? false;
   if (partial) return fullTankIn(partial) ?? !row.flag('partial');
+  if (row.table.isOwn && saysPartial(row.cell('note'))) return false;
   return !row.table.ticksOnly('full');
 }
 
@@ -71,7 +72,7 @@ function unitPriceOf(row: RowReader, price: number, quantity: number | null, tot
   if (!row.table.isOwn) return price;
   if (quantity && total) return quantity * price > 10 * total ? price / 100 : price;
   const isInHundredths =
-    /pence|cent|¢|\b(p|ct?) ?[/)]/i.test(row.table.headerOf('unitPrice')) ||
+    saysHundredths(row.table.headerOf('unitPrice')) ||
     (price >= LOWEST_PRICE_IN_HUNDREDTHS && row.file.ask('priceUnit', row.cell('unitPrice')) === 'hundredths');
   return isInHundredths ? price / 100 : price;
 }

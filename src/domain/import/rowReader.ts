@@ -8,7 +8,7 @@ import { type DecimalMark, isBlank, readCellNumber, unitBeside } from './cellNum
 import { type RemarkReason, RowFault } from './faults';
 import type { FileContext, TableContext } from './fileContext';
 import type { Field, Row } from './model';
-import { currencyIn, cutText, distanceUnitIn, flagIn, quantityUnitIn } from './words';
+import { currencyIn, cutText, distanceUnitIn, flagIn, quantityUnitIn, saysHundredths } from './words';
 
 /** The apostrophe that keeps a spreadsheet from running a text as a formula. */
 const FORMULA_GUARD = /^'(?=['\s]*[=+\-@])/;
@@ -109,7 +109,8 @@ export class RowReader {
       const decimal = shown ?? (field.startsWith('unitPrice') ? mark : this.file.ask('decimalMark', this.cell(field)));
       return decimal === mark ? 'decimal' : 'thousands';
     };
-    const price = this.number(field, LIMITS.amount, meaningOf, -LIMITS.amount);
+    const written = this.number(field, LIMITS.amount, meaningOf, -LIMITS.amount);
+    const price = written && field === 'total' && saysHundredths(this.table.headerOf(field)) ? written / 100 : written;
     const isReversed =
       price && this.table.isMostlyNegative(field) && this.file.ask('minus', this.cell(field)) === 'cost';
     return isReversed ? -price : price;

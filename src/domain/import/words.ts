@@ -91,6 +91,10 @@ const refundIn = meaningAmong([
 
 export const saysRefund = (text: string) => refundIn(text) ?? false;
 
+export const saysPartial = (note: string) => /\b(partial|partiel|parzial|parcial|teil(be)?tank|not full)/i.test(note);
+
+export const saysHundredths = (header: string) => /pence|cents?\b|¢|\b(p|ct?) ?[/)]/i.test(header);
+
 type Subject = { kind: 'job'; type: WorkType } | { kind: 'expense'; category: CostCategory } | { kind: 'fill' };
 
 /** What a row is about, by the first of its texts that says. */

@@ -16,6 +16,7 @@ const usesOther = (chosen: Fit['chosen']) => Object.values(chosen).some(isOther)
 
 function headerWeight(field: FigureField, column?: NumberColumn) {
   if (!column) return 0;
+  if (field !== 'total' && column.meanings.includes('share')) return -4.5;
   return column.meanings.includes(field) ? 3 : isUnnamed(column) ? -1.25 : isOther(column) ? -4.5 : -3;
 }
 
@@ -48,7 +49,11 @@ function mayBeLeftOver(field: FigureField, { chosen }: Fit, unused: NumberColumn
   const isLacking = { odometer: quantity && !trip, trip: false, quantity: true, unitPrice: false, total: !unitPrice }[
     field
   ];
-  return unused.some((column) => column.meanings.includes(field) || (isLacking && isUnnamed(column)));
+  return unused.some(
+    (column) =>
+      column.meanings.includes(field) ||
+      (isLacking && (field === 'total' ? isUnnamed(column) : column.meanings.length === 0)),
+  );
 }
 
 /** The choice that headers and values together favour, and the fields of it that the user has to confirm. */

@@ -95,6 +95,10 @@ const TEXT_HEADERS: [MatchableField, RegExp][] = [
     'vehicle',
     /^(vehicle|car|vehicule|voiture|veicolo|auto|fahrzeug|vehiculo|coche|veiculo|carro|viatura|voertuig)( name| id)?$/,
   ],
+  [
+    'vehicle',
+    /^((licen[cs]e |number )?plate|reg(istration)?|immatriculation|targa|kennzeichen|matricula|placa|kenteken)$/,
+  ],
   ['type', /^((expense|cost|entry|record) )?(type?|kind|tipo|(kosten)?art|soort|[ck]ategor\w+)$/],
   [
     'title',
@@ -117,7 +121,7 @@ const headerWords = (header: string) =>
         header
           .normalize('NFKC')
           .replace(/kwh/gi, ' kwh ')
-          .replace(/([a-z])([A-Z])/g, '$1 $2')
+          .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
           .replace(/[€£]/g, ' $& ')
           .replace(/\$/g, ' dollar ')
           .replace(/%/g, ' percent ')

@@ -17,9 +17,9 @@ export const differences = (series: Series) => series.map((value, row) => value 
 const FEWEST_TO_VARY = 5;
 
 /** By what share a figure usually differs from the one before it. */
-export function variationOf(series: Series) {
+export function variationOf(series: Series, fewest = FEWEST_TO_VARY) {
   const values = known(series);
-  return values.length < FEWEST_TO_VARY ? NaN : medianOf(differences(values.map(Math.log)).slice(1).map(Math.abs));
+  return values.length < fewest ? NaN : medianOf(differences(values.map(Math.log)).slice(1).map(Math.abs));
 }
 
 /** Whether two series are the same wherever both are known, but for rounding and the odd typo. */

@@ -82,7 +82,7 @@ const quantitiesOf = ({ quantity, total, unitPrice }: Fit['chosen']) =>
 function movesWrongly({ quantity, total, unitPrice }: Fit['chosen']) {
   const money = total ?? unitPrice;
   if (!quantity || !money) return false;
-  const [own, perUnit] = [variationOf(money.prices), variationOf(ratios(money.prices, quantity.quantities))];
+  const [own, perUnit] = [variationOf(money.prices, 2), variationOf(ratios(money.prices, quantity.quantities), 2)];
   if (!total) return perUnit < own / 2;
   // Some people always fill up for a round amount, and tariffs for charging differ widely.
   if (own < perUnit / 2 && !mostly(known(total.prices), Number.isInteger)) return true;
@@ -112,8 +112,9 @@ function pumpFit(chosen: Fit['chosen']): Fit[] {
   const price = usual(prices);
   const isUsualPrice = quantity?.quantityUnit === 'kWh' ? price < 1 : price >= LOWEST_USUAL_PRICE;
   const odd: FigureField[] = [];
+  const mayBeMoney = !total && quantity?.meanings.includes('total');
   const mayBeCharges = quantity?.meanings.length === 0 && price < LOWEST_USUAL_PRICE;
-  if (usual(quantities) > HIGHEST_QUANTITY || mayBeCharges) odd.push('quantity');
+  if (usual(quantities) > HIGHEST_QUANTITY || mayBeCharges || mayBeMoney) odd.push('quantity');
   if (price < LOWEST_PRICE || (!hasAll && movesWrongly(chosen))) odd.push(total ? 'total' : 'unitPrice');
   const isLikelyTotal = !total && price > usual(quantities);
   const weight =
