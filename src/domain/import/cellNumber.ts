@@ -22,6 +22,9 @@ const figureOf = (cell: string) =>
 
 export const isBlank = (cell: string) => /^([-–—?]*|#?n\/?a|nan|null)$/i.test(cell);
 
+/** Some programs write every whole number as `12.0`. */
+export const asWhole = (cell: string) => cell.replace(/[.,]0+$/, '');
+
 export const unitBeside = (cell: string) => cell.replace(/[\d.,]+/g, ' ').trim();
 
 /** The decimal mark that this number proves; `1,234` proves none. */

@@ -2,7 +2,7 @@ import type { Day } from '../measures/calendar';
 import { LIMITS } from '../records/limits';
 import type { DistanceUnit } from '../records/vocabulary';
 import { type DateOrder, possibleDateOrders } from './cellDate';
-import { type DecimalMark, markShownBy, plainNumber } from './cellNumber';
+import { asWhole, type DecimalMark, markShownBy, plainNumber } from './cellNumber';
 import type { RowNotice } from './faults';
 import type { Answers, Car, Columns, Field, ForeignLog, JobEntry, Question, Row } from './model';
 import { cutText, flagIn, wordsOf } from './words';
@@ -64,7 +64,9 @@ export class TableContext {
     const cell = this.written(row, field);
     if (field !== 'date') return cell;
     if (this.columns.date !== undefined) return cell.length === 5 && this.hasSixDigits(field) ? `0${cell}` : cell;
-    const [day, month, year] = [this.written(row, 'day'), this.written(row, 'month'), this.written(row, 'year')];
+    const [day, month = '', year = ''] = (['day', 'month', 'year'] as const).map((part) =>
+      asWhole(this.written(row, part)),
+    );
     return /^\d+$/.test(month) ? `${year.padStart(4, '20')}-${month}-${day}` : `${day} ${month} ${year}`.trim();
   }
 

@@ -1,3 +1,4 @@
+import { asWhole } from '../cellNumber';
 import { RowFault } from '../faults';
 import type { PayoutEntry } from '../model';
 import { RowReader } from '../rowReader';
@@ -23,7 +24,7 @@ function payoutOf(row: RowReader): PayoutEntry {
   if (!isCancelled && status !== 'completed') throw new RowFault('notEarned', row.cell('kind'));
   const [tripStart, tripEnd] = [row.anyDay('start'), row.anyDay('date')];
   if (tripEnd < tripStart) throw new RowFault('badDate', row.cell('date'));
-  const [amount, reference] = [row.cents('total'), row.name('title')];
+  const [amount, reference] = [row.cents('total'), asWhole(row.name('title'))];
   if (amount === null) throw new RowFault('noAmount');
   if (!reference) throw new RowFault('badWord', row.table.headerOf('title'));
   return {

@@ -10,13 +10,14 @@ const MARGIN = 1;
 const OVERRULING = 2;
 
 const isOther = (column?: NumberColumn) => column?.meanings.includes('other');
-const isUnnamed = ({ meanings }: NumberColumn) => meanings.length === 0 || meanings.includes('share');
+const isShare = (column?: NumberColumn) => column?.meanings.includes('share');
+const isUnnamed = (column: NumberColumn) => column.meanings.length === 0 || isShare(column);
 
 const usesOther = (chosen: Fit['chosen']) => Object.values(chosen).some(isOther);
 
 function headerWeight(field: FigureField, column?: NumberColumn) {
   if (!column) return 0;
-  if (field !== 'total' && column.meanings.includes('share')) return -4.5;
+  if (field !== 'total' && isShare(column)) return -4.5;
   return column.meanings.includes(field) ? 3 : isUnnamed(column) ? -1.25 : isOther(column) ? -4.5 : -3;
 }
 
@@ -60,7 +61,10 @@ function mayBeLeftOver(field: FigureField, { chosen }: Fit, unused: NumberColumn
 export function findNumberColumns(all: NumberColumn[], mayBeFuel: boolean) {
   const rank = (column: NumberColumn) => (isOther(column) ? 2 : Number(isUnnamed(column)));
   const weighed = [...all].sort((a, b) => rank(a) - rank(b)).slice(0, MOST_WEIGHED);
-  const pumps = pumpFits(weighed, mayBeFuel).filter(({ chosen, proven }) => proven.length > 0 || !usesOther(chosen));
+  const pumps = pumpFits(weighed, mayBeFuel).filter(
+    ({ chosen, proven }) =>
+      proven.length > 0 || !(usesOther(chosen) || isShare(chosen.quantity) || isShare(chosen.unitPrice)),
+  );
   const fits = distanceFits(weighed)
     .filter(({ chosen }) => !isOther(chosen.trip))
     .flatMap((distance) =>
