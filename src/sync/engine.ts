@@ -5,7 +5,7 @@ import { outboxCounts, requeueRefused } from '@/db/outbox';
 import { isStorageFull } from '@/i18n/failureText';
 
 import { lostEntries } from './deletedVehicles';
-import { type FileLink, filesToUpload, uploadFile } from './files';
+import { downloadFile, type FileLink, filesToDownload, filesToUpload, uploadFile } from './files';
 import { type RecordLink, syncRecords } from './records';
 import { RepeatingTask } from './RepeatingTask';
 import type { SyncStatus } from './status';
@@ -62,7 +62,7 @@ export function startSync(options: Options) {
     if (problemCodeOf(error) === 'accountDeleted') onEnded('accountDeleted');
   }
 
-  const uploads = new RepeatingTask(async () => {
+  const transfers = new RepeatingTask(async () => {
     // Those that failed go last, so that one bad file can't hold up the rest.
     const files = (await filesToUpload(options)).sort((a, b) => b.uploadState.localeCompare(a.uploadState));
     for (const file of files.filter(({ id }) => !refusedFiles.has(id))) {
@@ -77,6 +77,8 @@ export function startSync(options: Options) {
         await reportBacklog();
       }
     }
+    // One that the other device hasn't uploaded yet is tried again in the next round.
+    for (const file of await filesToDownload(options)) await downloadFile(options, file).catch(passOnEnding);
   }, EVERY_MS);
 
   const records = new RepeatingTask(async () => {
@@ -95,7 +97,7 @@ export function startSync(options: Options) {
       throw error;
     }
     await reportBacklog({ ...ended, trouble: null, syncedAt: now() });
-    uploads.unlessBackingOff();
+    transfers.unlessBackingOff();
   }, EVERY_MS);
 
   const stopListening = logbook.onChange(({ origin }) => {
@@ -107,7 +109,7 @@ export function startSync(options: Options) {
     }, AFTER_WRITE_MS);
   });
 
-  const syncNow = () => records.now().then(() => uploads.now());
+  const syncNow = () => records.now().then(() => transfers.now());
   void records.now();
 
   return {
@@ -122,7 +124,7 @@ export function startSync(options: Options) {
       stopped = true;
       stopListening();
       clearTimeout(afterWrite);
-      await Promise.all([records.stop(), uploads.stop()]);
+      await Promise.all([records.stop(), transfers.stop()]);
     },
   };
 }

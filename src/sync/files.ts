@@ -1,6 +1,7 @@
 import type { SignedInRequest } from '@/api/signedIn';
 import type { Logbook } from '@/db/logbook';
 import { setUploadState, unconfirmedFiles } from '@/db/outbox';
+import { filesOfPapers } from '@/db/reads/attachments';
 import { checkedFileType, type FileRef } from '@/domain/files/fileType';
 
 const FILE_TIMEOUT_MS = 5 * 60_000;
@@ -48,4 +49,11 @@ export async function downloadFile(link: FileLink, file: FileRef) {
   if (checkedFileType(content) !== file.fileType) throw new Error('Another file was sent');
   await link.files.write(file, content);
   await record(link, file.id, 'uploaded');
+}
+
+/** Other files are downloaded when they are first shown, but every device must open a vehicle's papers offline. */
+export async function filesToDownload({ logbook, files }: FileLink) {
+  const wanted = await logbook.read(filesOfPapers);
+  const held = new Set(await files.held(wanted));
+  return wanted.filter((file) => !held.has(file));
 }

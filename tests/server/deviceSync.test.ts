@@ -14,6 +14,7 @@ import { backUp, later, serverForTests } from '../support/accountServer';
 import { aPhoto, JPEG } from '../support/api';
 import { answerOf, noAnswer, openDevice } from '../support/device';
 import { everyRecord } from '../support/everyRecord';
+import { aPaper } from '../support/maintenanceRecords';
 import { anExpense, aVehicle, premium, storeRecords } from '../support/records';
 
 const HOUR = 3_600_000;
@@ -162,6 +163,20 @@ it('syncs after a write, retries a failed upload, and refills a restored server'
   expect(tablet.storage.get(photo.id)).toEqual(JPEG);
   expect(phone.rows('expenses')).toHaveLength(10);
   expect(tablet.rows('versions')).toEqual(phone.rows('versions'));
+});
+
+it("downloads a paper's file by itself once it has been uploaded, and no other file", async () => {
+  const paper = aPaper(vehicle);
+  const attachment = [{ ...aPhoto(vehicle), ownerId: paper.id }, aPhoto(vehicle)];
+  await storeRecords(phone.logbook, { paper: [paper], attachment });
+  for (const { id } of attachment) phone.storage.set(id, JPEG);
+  await phone.sync();
+  const status = startEngine(tablet);
+  await engine.syncNow();
+  expect(status).toMatchObject({ failed: 0, trouble: null });
+  await phone.syncWithFiles();
+  await engine.syncNow();
+  expect([...tablet.storage]).toEqual([[attachment[0].id, JPEG]]);
 });
 
 it('backs off up to five minutes while a task fails, and then returns to its timer', async () => {

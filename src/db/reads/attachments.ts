@@ -1,7 +1,7 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../connection';
-import { attachments, deletedEntries, deviceState } from '../schema';
+import { attachments, deletedEntries, deviceState, papers } from '../schema';
 
 export const attachmentsOf = (db: Db, ownerId: string) =>
   db
@@ -22,3 +22,9 @@ export async function unusedFiles(db: Db, fileIds: string[]) {
 /** For a query over the owner's table. */
 export const fileCountOf = (ownerId: SQL) =>
   sql<number>`(select count(*) from ${attachments} where ownerId = ${ownerId})`;
+
+export const filesOfPapers = (db: Db) =>
+  db
+    .select()
+    .from(attachments)
+    .where(sql`ownerId in (select id from ${papers})`);
