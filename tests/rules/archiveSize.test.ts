@@ -6,10 +6,11 @@ import { readArchive } from '@/domain/backup/readArchive';
 import { sourceOfBytes } from '@/domain/files/byteStreams';
 import { listZip, readZipEntry } from '@/domain/files/zip/zipReader';
 import { zipWriter } from '@/domain/files/zip/zipWriter';
+import { FileFault } from '@/domain/import/faults';
 
 import { aPhoto } from '../support/api';
 import { archiveOfContents, openArchive } from '../support/archives';
-import { anExpense, aVehicle } from '../support/records';
+import { anExpense, aSeries, aVehicle, premium } from '../support/records';
 
 const car = aVehicle();
 const logOf = (kind, length, make) => ({
@@ -61,4 +62,11 @@ test('a log that compresses as well as such an archive is written so that it res
   const bytes = await archiveOfContents(contents);
   expect(bytes.length * MOST_COMPRESSION).toBeGreaterThan(json.length);
   expect((await openArchive(bytes)).records.expense).toHaveLength(100);
+});
+
+test.each([
+  ['series', () => aSeries(car, { startDate: '1000-01-01' })],
+  ['entitlement', () => premium({ expiresAt: 9e15 })],
+])('an archive with an absurd %s is refused before anything is stored', async (kind, make) => {
+  await expect(openArchive(await archiveOfContents(logOf(kind, 1, make)))).rejects.toBeInstanceOf(FileFault);
 });

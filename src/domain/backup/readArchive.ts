@@ -80,12 +80,12 @@ export async function readArchive(source: ByteSource, reportProgress: ReportProg
     await reportProgress(index / paths.length);
     const content = await entry(path, checksums[path]);
     if (path.startsWith('files/')) continue;
-    // Its checksum is right, so what can't be read is no damage.
+    // Its checksum is right, so a newer app wrote what can't be read, unless the format is an older one.
     const kind = RECORD_KINDS.find((each) => path.startsWith(`records/${each}-`));
     if (!kind) throw new FileFault('archiveTooNew');
     for (const { id, updatedAt, ...written } of await unlessDamaged(path, () => partSchema.parse(jsonIn(content)))) {
       const { data, isWhole } = readRecordData(kind, withMendedText(written));
-      if (!isWhole) throw new FileFault('archiveTooNew');
+      if (!isWhole) throw new FileFault(known.version < ARCHIVE_VERSION ? 'archiveDamaged' : 'archiveTooNew', path);
       (records[kind] as unknown[]).push({ ...data, id, updatedAt });
     }
   }
