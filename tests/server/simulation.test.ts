@@ -6,6 +6,7 @@ import { catchUpSeries } from '@/db/commands/series';
 import { queuedEnvelopes } from '@/db/outbox';
 import { rowById } from '@/db/rows';
 import { recordTables } from '@/db/schema';
+import { syncPosition } from '@/db/syncState';
 import { isVehicleTombstone } from '@/domain/records/envelope';
 import { successorId } from '@/domain/reminders/reminderSchedule';
 
@@ -118,7 +119,9 @@ async function simulate(seed) {
   time += 3 * DAY;
   const newPhone = await openDevice(server, user);
   for (const device of [...devices, ...devices, ...devices, newPhone]) {
-    Object.assign(device, { skew: 0, network: (_, deliver) => deliver() });
+    // Nothing can tell that a clock was slow if it is corrected before its first sync.
+    const hasSynced = await device.logbook.read(syncPosition.read);
+    Object.assign(device, { skew: hasSynced ? 0 : device.skew, network: (_, deliver) => deliver() });
     await device.syncWithFiles();
     await device.logbook.write(catchUpSeries);
   }
