@@ -104,7 +104,7 @@ test('a plug-in hybrid shows both averages by name, and search finds its electri
   await expect(page.getByRole('switch', { name: 'Charged to my usual level' })).toBeChecked();
 
   await page.goto(`/vehicle/${car.id}`);
-  await expect(figure(page, 'Cost per 100 km')).toContainText('€14.00');
+  await expect(figure(page, 'Cost per 100 km · Petrol + Electricity')).toContainText('€14.00');
   await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('electricity');
   await expect(button(page, /^Options for \d/)).toHaveCount(2);

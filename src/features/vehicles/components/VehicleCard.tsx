@@ -34,7 +34,9 @@ export function VehicleCard({
       {next && !(compact && next.outlook.state === 'upcoming') && (
         <ReminderTag state={next.outlook.state} name={reminderTitle(format, next)} />
       )}
-      <VehicleRentalTag vehicleId={vehicle.id} />
+      <View className="max-w-full">
+        <VehicleRentalTag vehicleId={vehicle.id} />
+      </View>
     </>
   );
   if (compact)

@@ -25,11 +25,14 @@ export function valueText({ roundMoney, today }: Format, vehicle: VehicleRow) {
 export function VehicleIdentity({
   vehicle,
   detail,
+  plate,
   compact,
   children,
 }: {
   vehicle: VehicleRow;
   detail: string;
+  /** On a line of its own, so that it never breaks. */
+  plate?: string;
   compact?: boolean;
   children?: ReactNode;
 }) {
@@ -42,9 +45,9 @@ export function VehicleIdentity({
         <AppText size={compact ? 'body' : 'heading'} weight="heavy">
           {fullName(vehicle)}
         </AppText>
-        {!!detail && (
+        {!!(detail || plate) && (
           <AppText size="small" tone="muted">
-            {detail}
+            {[detail, plate].filter(Boolean).join('\n')}
           </AppText>
         )}
         <View className="flex-row flex-wrap gap-1">

@@ -18,9 +18,6 @@ import { useFormat } from '@/store/selectors';
 import { unarchive } from '../vehicleActions';
 import { fullName, makeAndModel, valueText, VehicleIdentity } from './VehicleIdentity';
 
-// With word joiners, so that a plate stays on one line.
-const unbroken = (plate: string) => plate.replace(/ /g, '\u00a0').replace(/-/g, '-\u2060');
-
 export const vehicleSummaryOf = async (db: Db, vehicleId: string) => ({
   total: (await totalCost(db, { vehicleId })).amount,
   marked: await markedReadings(db, { vehicleId }),
@@ -50,12 +47,8 @@ export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
       <View className="flex-row px-4 py-3">
         <VehicleIdentity
           vehicle={vehicle}
-          detail={joinDetails(
-            fullName(vehicle) !== makeAndModel(vehicle) && makeAndModel(vehicle),
-            year,
-            fuels,
-            unbroken(plate),
-          )}
+          detail={joinDetails(fullName(vehicle) !== makeAndModel(vehicle) && makeAndModel(vehicle), year, fuels)}
+          plate={plate}
         />
       </View>
       <TintBox className="mx-4 mb-1">
