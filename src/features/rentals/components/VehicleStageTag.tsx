@@ -17,7 +17,7 @@ export function VehicleStageTag({ vehicleId }: { vehicleId: string }) {
   const [first] = inStageOrder(own ?? [], useWallTime());
   if (!first) return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
       <StageTag stage={first.stage} />
       <AppText size="caption" tone="muted" className="shrink">
         {stageText(format, first)}

@@ -103,6 +103,7 @@ export const showProfitPdf = (chosen: ChosenScope) =>
         ...cars.map((car) => [joinDetails(car.name, car.plate), ...figures(car)]),
         [t('rental.settle.total'), ...figures(total)].map((cell) => html`<b>${cell}</b>`),
       ],
+      'all',
     );
     const received = (await readIncome(chosen)).map((entry) => [
       day(entry.date),
