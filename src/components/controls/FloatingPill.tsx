@@ -1,4 +1,5 @@
-import { useContext, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from '../display/AppIcon';
@@ -7,11 +8,12 @@ import { ScrollDirection } from '../layout/scrollDirection';
 import type { ButtonProps } from './ActionButton';
 import { TouchTarget } from './TouchTarget';
 
-/** A screen's main way to add something. It gives way while the user reads down a list, and is back at its end or on a scroll up. */
+/** A screen's main way to add something. It gives way while the user reads down a list, and is back at its end, on a scroll up or on coming back. */
 export function FloatingPill({ label, onPress }: ButtonProps) {
   const direction = useContext(ScrollDirection);
   const [givesWay, setGivesWay] = useState(false);
   useEffect(() => direction.listen(setGivesWay), [direction]);
+  useFocusEffect(useCallback(() => setGivesWay(false), []));
   return (
     <View
       pointerEvents={givesWay ? 'none' : 'box-none'}
