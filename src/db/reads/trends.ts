@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/fuel/tanks';
 import { type Day, type Month, monthOf, plusDays } from '@/domain/measures/calendar';
@@ -15,9 +15,27 @@ import { type CostScope, inMonths, isByDays, isCounted, ofVehiclesIn } from './t
 export type MonthFuelUse = FuelUse & { month: Month; fuel: Fuel };
 
 const fillMonth = sql<Month>`substr(date, 1, 7)`;
-const fillsIn = (scope: CostScope) => and(ofVehiclesIn(fills.vehicleId, scope), inMonths(fills.date, scope));
-const monthsIn = (table: typeof tankMonths | typeof fuelMonths, scope: CostScope) =>
-  and(ofVehiclesIn(table.vehicleId, scope), inMonths(table.month, scope));
+
+/** Sums by month and fuel, read from that table of sums, or for a scope by days from the fill-ups behind it. */
+function sumsByMonthAndFuel(
+  db: Db,
+  scope: CostScope,
+  summed: typeof tankMonths | typeof fuelMonths,
+  [quantity, other]: [string, string],
+) {
+  const [table, month] = isByDays(scope) ? [fills, fillMonth] : [summed, sql<Month>`month`];
+  return db
+    .select({
+      month,
+      fuel: table.fuel,
+      quantity: sql<number>`sum(${sql.raw(quantity)})`,
+      other: sql<number>`sum(${sql.raw(other)})`,
+    })
+    .from(table)
+    .where(and(ofVehiclesIn(table.vehicleId, scope), inMonths('date' in table ? table.date : table.month, scope)))
+    .groupBy(month, table.fuel)
+    .having(sql`sum(${sql.raw(quantity)}) > 0`);
+}
 
 /** As negative amounts, to be added to the months that count them. */
 async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
@@ -48,54 +66,24 @@ async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> 
 
 /** A tank counts in the month that it ended. Rows of one month and fuel add up. */
 export async function fuelUseByMonth(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
-  const all = isByDays(scope)
-    ? await db
-        .select({
-          month: fillMonth,
-          fuel: fills.fuel,
-          distance: sql<number>`sum(tankDistance)`,
-          quantity: sql<number>`sum(tankQuantity)`,
-        })
-        .from(fills)
-        .where(and(fillsIn(scope), isNotNull(fills.reach)))
-        .groupBy(fillMonth, fills.fuel)
-    : await db
-        .select({
-          month: tankMonths.month,
-          fuel: tankMonths.fuel,
-          distance: sql<number>`sum(distance)`,
-          quantity: sql<number>`sum(quantity)`,
-        })
-        .from(tankMonths)
-        .where(monthsIn(tankMonths, scope))
-        .groupBy(tankMonths.month, tankMonths.fuel);
-  return [...all, ...(await doubtfulTanks(db, scope))];
+  const all = await sumsByMonthAndFuel(
+    db,
+    scope,
+    tankMonths,
+    isByDays(scope) ? ['tankQuantity', 'tankDistance'] : ['quantity', 'distance'],
+  );
+  return [...all.map(({ other: distance, ...row }) => ({ ...row, distance })), ...(await doubtfulTanks(db, scope))];
 }
 
 /** What was paid for how much, leaving out fill-ups whose price is unknown. */
 export async function fuelBoughtByMonth(db: Db, scope: CostScope) {
-  const rows = isByDays(scope)
-    ? await db
-        .select({
-          month: fillMonth,
-          fuel: fills.fuel,
-          cost: sql<number>`sum(total)`,
-          quantity: sql<number>`sum(quantity)`,
-        })
-        .from(fills)
-        .where(and(fillsIn(scope), isNotNull(fills.total)))
-        .groupBy(fillMonth, fills.fuel)
-    : await db
-        .select({
-          month: fuelMonths.month,
-          fuel: fuelMonths.fuel,
-          cost: sql<number>`sum(cost)`,
-          quantity: sql<number>`sum(pricedQuantity)`,
-        })
-        .from(fuelMonths)
-        .where(monthsIn(fuelMonths, scope))
-        .groupBy(fuelMonths.month, fuelMonths.fuel);
-  return rows.filter(({ quantity }) => quantity > 0);
+  const rows = await sumsByMonthAndFuel(
+    db,
+    scope,
+    fuelMonths,
+    isByDays(scope) ? ['iif(total is null, 0, quantity)', 'total'] : ['pricedQuantity', 'cost'],
+  );
+  return rows.map(({ other: cost, ...row }) => ({ ...row, cost }));
 }
 
 /** Those with a fuel that has fill-ups, but no figure from full tank to full tank. */
