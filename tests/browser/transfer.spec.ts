@@ -31,7 +31,7 @@ test('a table is previewed, corrected, imported and undone', async ({ page }) =>
   await pickFile(page, 'Choose a file', 'tanken.csv', Buffer.from(TABLE, 'latin1'));
   await expect(shown(page, /leaves these columns open: Odometer/)).toBeVisible();
   await choose(page, 'Odometer', 'Not in the file');
-  await expect(shown(page, /^40.50.L · Müller/)).toBeVisible();
+  await expect(shown(page, /^40.50.L · Partial · Müller/)).toBeVisible();
   await choose(page, 'Odometer', 'Zähler');
   await expect(shown(page, /^10,000.km · 40.50.L · Müller/)).toBeVisible();
   await expect(shown(page, /^7.0 L\/100/)).toBeVisible();
