@@ -25,7 +25,7 @@ export const isBlank = (cell: string) => /^([-–—?]*|#?n\/?a|nan|null)$/i.tes
 /** Some programs write every whole number as `12.0`. */
 export const asWhole = (cell: string) => cell.replace(/[.,]0+$/, '');
 
-export const unitBeside = (cell: string) => cell.replace(/[\d.,]+/g, ' ').trim();
+export const unitBeside = (cell: string) => (!cell || BARE.test(cell) ? '' : cell.replace(/[\d.,]+/g, ' ').trim());
 
 /** The decimal mark that this number proves; `1,234` proves none. */
 export function markShownBy(cell: string): DecimalMark | null {

@@ -92,7 +92,7 @@ export function fillOf(row: RowReader, facts: FillFacts = {}): FillEntry | Expen
     total: total === 0 && !facts.zeroIsFree ? null : total,
     unitPrice: price ? unitPriceOf(row, price, filled, total) : null,
   };
-  const missing = missingPumpFigure(written);
+  const missing = filled && written.total ? null : missingPumpFigure(written);
   const quantity = missing?.name === 'quantity' ? missing.value : written.quantity;
   const paid = missing?.name === 'total' ? missing.value : written.total;
   if ((paid ?? 0) > LIMITS.amount || (quantity ?? 0) > LIMITS.quantity)

@@ -99,6 +99,8 @@ export class FileContext {
   readonly labels = new Map<number | null, string>();
   /** For a vehicle whose own record names its unit. */
   readonly statedUnits = new Map<Car, DistanceUnit | null>();
+  /** The dates that have been read, since many rows share one. */
+  readonly days = new Map<string, Day>();
   /** Takes the rows that name no vehicle. */
   car = blankCar();
   homeCurrency: string | null = null;

@@ -1,4 +1,4 @@
-import { fromMetres } from '../measures/units';
+import { toMetres } from '../measures/units';
 import { derivedId } from '../records/ids';
 import type { Car, Entry } from './model';
 import { wordsOf } from './words';
@@ -10,7 +10,9 @@ const VEHICLE_DIGITS = 12;
 
 /** A row as the file has it, whatever the user answers about units and currencies. */
 export function rowFacts(entry: Entry) {
-  const written = (metres: number | null) => metres && fromMetres(metres, entry.car.distanceUnit ?? 'km');
+  // In tenths of the file's unit.
+  const written = (metres: number | null) =>
+    metres && Math.round((10_000 * metres) / toMetres(1000, entry.car.distanceUnit ?? 'km'));
   switch (entry.kind) {
     case 'fill':
       return `fill|${written(entry.odometer)}|${written(entry.trip)}|${entry.quantity}|${entry.fuel}`;

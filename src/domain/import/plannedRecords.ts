@@ -17,12 +17,14 @@ export type RecordSettings = {
   leads: Leads;
 };
 
-const blanks = new Map<ImportedKind, object>();
+const blanks = new Map<ImportedKind, [string, unknown][]>();
 
 /** Fills in the fields that no file has. */
 function planned<K extends ImportedKind>(kind: K, fields: Omit<RecordInput<K>, 'vehicleId'> & { line: number }) {
-  if (!blanks.has(kind)) blanks.set(kind, withDefaults(kind, {} as RecordInput<K>));
-  return { ...blanks.get(kind), ...fields } as unknown as Planned<K>;
+  if (!blanks.has(kind)) blanks.set(kind, Object.entries(withDefaults(kind, {} as RecordInput<K>)));
+  const record: Record<string, unknown> = fields;
+  for (const [name, value] of blanks.get(kind) ?? []) if (value !== undefined) record[name] ??= value;
+  return record as unknown as Planned<K>;
 }
 
 export function plannedRecord(

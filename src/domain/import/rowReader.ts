@@ -42,6 +42,7 @@ export class RowReader {
 
   /** Several fields become lines of one text. */
   text(fields: Field[], limit: number = LIMITS.noteLength) {
+    if (!fields.some((field) => this.cell(field))) return '';
     const parts = fields.map((field) => this.cell(field).replace(FORMULA_GUARD, '').normalize('NFC'));
     const text = [...new Set(parts)].filter(Boolean).join('\n');
     if (text.length <= limit) return text;
@@ -65,6 +66,8 @@ export class RowReader {
   anyDay(field: Field): Day {
     const cell = this.cell(field);
     if (!cell) throw new RowFault('noDate');
+    const known = this.file.days.get(cell);
+    if (known) return known;
     const day = readCellDate(cell, (isSameEitherWay) => {
       const [first = 'dayFirst', ...others] = this.file.dateOrders;
       return others.some((order) => !isSameEitherWay || order === 'yearFirst')
@@ -72,6 +75,7 @@ export class RowReader {
         : first;
     });
     if (!day || yearOf(day) < LIMITS.firstYear) throw new RowFault('badDate', cell);
+    this.file.days.set(cell, day);
     return day;
   }
 
@@ -125,7 +129,7 @@ export class RowReader {
     const named = this.cell('currency').toUpperCase();
     if (/^[A-Z]{3}$/.test(named)) return named;
     const { table } = this;
-    const beside = unitBeside(`${named} ${this.cell('total')} ${this.cell('unitPrice')}`);
+    const beside = named || unitBeside(this.cell('total')) || unitBeside(this.cell('unitPrice'));
     return (
       currencyIn(beside) ??
       (beside.includes('$') ? SOME_DOLLAR : null) ??
