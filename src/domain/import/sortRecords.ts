@@ -46,16 +46,17 @@ export type SortedRecords = {
 const NO_PRICE = { amount: null, foreign: null };
 const AMOUNT_FIELDS = { fill: 'total', job: 'cost', expense: 'amount' } as const;
 
-function withoutDoubles(entries: Entry[], notices: RowNotice[]) {
+/** Gives an entry back, or null if an earlier one is the same. */
+function doubleFilter(notices: RowNotice[]) {
   const seen = new Map<string, Entry>();
-  return entries.flatMap((entry): Entry[] => {
-    if (entry.kind !== 'fill' && entry.kind !== 'payout' && entry.kind !== 'purchase') return [entry];
+  return (entry: Entry): Entry | null => {
+    if (entry.kind !== 'fill' && entry.kind !== 'payout' && entry.kind !== 'purchase') return entry;
     const key = entry.kind === 'purchase' ? '' : (entry.kind === 'fill' ? entry.date : '') + rowFacts(entry);
     const twin = seen.get(key);
     if (!twin) {
       const copy = { ...entry };
       seen.set(key, copy);
-      return [copy];
+      return copy;
     }
     if (twin.kind === 'fill' && entry.kind === 'fill') {
       // The copy of a doubled row has gone no distance, which would otherwise start a new chain.
@@ -63,8 +64,8 @@ function withoutDoubles(entries: Entry[], notices: RowNotice[]) {
       if (twin.amount === null) Object.assign(twin, { amount: entry.amount, currency: entry.currency });
     }
     notices.push({ line: entry.line, reason: 'doubled', detail: String(twin.line) });
-    return [];
-  });
+    return null;
+  };
 }
 
 /** A platform's rows change between exports. A cancellation keeps the day on which it was first seen. */
@@ -117,12 +118,14 @@ export async function sortRecords(
   };
   const { records, changes, notices } = sorted;
   const note = (line: number, reason: RowNotice['reason']) => notices.push({ line, reason, detail: '' });
-  const nameOf = rowNamer();
+  const [nameOf, unlessDoubled] = [rowNamer(), doubleFilter(notices)];
   const rows: { entry: Entry; id: string; match?: Match }[] = [];
   await forEachWithProgress(
-    withoutDoubles(all, notices),
+    all,
     () => reportProgress(0),
-    (entry) => {
+    (read) => {
+      const entry = unlessDoubled(read);
+      if (!entry) return;
       const id =
         entry.kind === 'payout'
           ? derivedId('payout', entry.platform, entry.reference)
