@@ -34,7 +34,7 @@ export function HomeAverages({ vehicle, summaries }: { vehicle: VehicleRow; summ
             className={clsx('max-w-full justify-end', !isWide && 'items-end')}
           >
             <AppText weight="heavy">{format.economy(average, fuel)}</AppText>
-            <AppText size="caption" tone="muted">
+            <AppText size="caption" tone="muted" numberOfLines={1} className="max-w-[13rem]">
               {label}
             </AppText>
           </Box>

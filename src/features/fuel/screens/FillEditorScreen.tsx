@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { ChipField } from '@/components/form/ChipField';
@@ -47,6 +48,9 @@ function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Paramete
   const wording = wordingOf(fuel);
   const startsAtQuantity = start.fuel === 'electricity';
 
+  // The three numbers are drawn first.
+  const showsRest = useDeferredValue(true, false);
+
   function followVehicle(picked: VehicleRow) {
     // A saved entry's litres never turn into kWh unasked.
     const keepsFuel =
@@ -81,30 +85,39 @@ function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Paramete
         optional={!needsOdometer({ fuel, fullTank })}
       />
       <PumpFields form={form} autoFocus={!saved && startsAtQuantity} />
-      <TankPreview form={form} read={read} unit={vehicle.distanceUnit} />
-      <ToggleField control={control} name="fullTank" label={t(`${wording}.fullTank`)} />
-      <PlaceField form={form} isNew={!saved} />
-      <MoreFields
-        needed={
-          missedBefore || payment !== 'paid' || !!saved?.note || !!saved?.foreign || files.length > 0 || !!errors.total
-        }
-      >
-        <ChipField
-          control={control}
-          name="payment"
-          label={t('fill.price')}
-          options={PAYMENTS.map((value) => ({ value, label: t(`fill.payment.${value}`) }))}
-        />
-        {payment === 'paid' && <CurrencyFields form={form} cents={paidCents} />}
-        <ToggleField control={control} name="missedBefore" label={t(`${wording}.missedBefore`)} />
-        <NoteField control={control} name="note" label={t('field.note')} />
-        <FileTiles
-          files={files}
-          onChange={(changed) => form.set('files', changed)}
-          addLabel={t('file.addReceipt')}
-          withPdf
-        />
-      </MoreFields>
+      {showsRest && (
+        <>
+          <TankPreview form={form} read={read} unit={vehicle.distanceUnit} />
+          <ToggleField control={control} name="fullTank" label={t(`${wording}.fullTank`)} />
+          <PlaceField form={form} isNew={!saved} />
+          <MoreFields
+            needed={
+              missedBefore ||
+              payment !== 'paid' ||
+              !!saved?.note ||
+              !!saved?.foreign ||
+              files.length > 0 ||
+              !!errors.total
+            }
+          >
+            <ChipField
+              control={control}
+              name="payment"
+              label={t('fill.price')}
+              options={PAYMENTS.map((value) => ({ value, label: t(`fill.payment.${value}`) }))}
+            />
+            {payment === 'paid' && <CurrencyFields form={form} cents={paidCents} />}
+            <ToggleField control={control} name="missedBefore" label={t(`${wording}.missedBefore`)} />
+            <NoteField control={control} name="note" label={t('field.note')} />
+            <FileTiles
+              files={files}
+              onChange={(changed) => form.set('files', changed)}
+              addLabel={t('file.addReceipt')}
+              withPdf
+            />
+          </MoreFields>
+        </>
+      )}
     </FormPage>
   );
 }
