@@ -174,14 +174,14 @@ test("copied reminders count from each vehicle's own work, and are never doubled
     job: [aJob(van, { type: 'oil', odometer: km(80_000) })],
     reading: [aReading(van, { date: today, odometer: km(85_000) })],
   });
-  for (const added of [3, 0])
+  for (const count of [3, 0])
     expect(
       await log.run(
         copyReminders,
         reminder.map(({ id }) => id),
         [van.id, electric.id],
       ),
-    ).toHaveLength(added);
+    ).toMatchObject({ count });
 
   const copies = (await log.read(openReminders, { today })).filter(({ vehicleId }) => vehicleId !== log.car.id);
   expect(copies.map(({ vehicle, type, dueOdometer }) => [vehicle.name, type, dueOdometer]).sort()).toEqual([

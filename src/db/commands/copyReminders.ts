@@ -7,10 +7,11 @@ import { openReminders } from '../reads/reminders';
 import { odometerOfWork } from '../reads/workDone';
 import { rowsById } from '../rows';
 import type { Transaction } from '../transaction';
+import type { Undo } from './undo';
 
 /**
  * Gives each vehicle those of the reminders that it lacks and has a use for. A copy counts from the last time that
- * this vehicle had the work done, or else from now. Answers with the copies' ids.
+ * this vehicle had the work done, or else from now.
  */
 export async function copyReminders(tx: Transaction, reminderIds: string[], vehicleIds: string[]) {
   const originals = (await rowsById(tx.db, 'reminder', reminderIds)).filter(hasInterval);
@@ -31,5 +32,10 @@ export async function copyReminders(tx: Transaction, reminderIds: string[], vehi
     }
   }
   await tx.put('reminder', copies);
-  return copies.map(({ id }) => id);
+  const undo: Undo = (later) =>
+    later.remove(
+      'reminder',
+      copies.map(({ id }) => id),
+    );
+  return { count: copies.length, undo };
 }

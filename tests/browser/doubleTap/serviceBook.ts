@@ -1,4 +1,4 @@
-import { aReminder, aSeries, aVehicle } from '../../support/records';
+import { aJob, aReminder, aSeries, aVehicle } from '../../support/records';
 import { button, expect, fillIn, shown } from '../support/app';
 import { daysAgo } from '../support/steps';
 
@@ -19,7 +19,12 @@ export default function serviceBook() {
   const groups = (name) => (page) => page.getByRole('group', { name });
 
   return {
-    records: { vehicle: [car], reminder: [insurance], series: [aSeries(car, { startDate: daysAgo(200) })] },
+    records: {
+      vehicle: [car],
+      reminder: [insurance],
+      job: ['Ace', 'Best', 'City'].map((garage) => aJob(car, { garage })),
+      series: [aSeries(car, { startDate: daysAgo(200) })],
+    },
     actions: [
       {
         name: 'Mark a monthly insurance done',
@@ -41,6 +46,16 @@ export default function serviceBook() {
       added('Add paper', '/papers', groups('Registration')),
       added('Add tire set', `/tires?vehicleId=${car.id}`, groups('Summer tires')),
       added('Add garage', '/garages/favourites', (page) => page.getByRole('checkbox'), { Name: 'Corner garage' }),
+      {
+        name: 'Join a typed name to a garage',
+        async ready(page) {
+          await button(page, /1 visit/)
+            .first()
+            .click();
+          return button(page, /^It is /).first();
+        },
+        once: (page, round) => expect(button(page, /1 visit/)).toHaveCount(2 - round),
+      },
       {
         name: 'Star a garage',
         ready: (page) => button(page, /^Add .* to favourites/).last(),

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
+import { FloatingPill } from '@/components/controls/FloatingPill';
 import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
@@ -53,30 +55,22 @@ export function MyGaragesScreen() {
   };
 
   return (
-    <Page
-      banded
-      title={t('garages.mine')}
-      actions={
-        <ActionButton
-          look="plain"
-          icon="add"
-          label={t('garages.add')}
-          onPress={() => router.navigate('/garages/form')}
+    <Page banded title={t('garages.mine')}>
+      <View className="flex-1">
+        <PagedList
+          items={saved}
+          row={row}
+          footer={
+            <>
+              <TypedNames saved={saved ?? []} />
+              {saved?.some(({ garage }) => !isOwnGarage(garage)) && <Attribution />}
+            </>
+          }
+          empty={<EmptyState icon="star-outline" title={t('garages.emptyTitle')} text={t('garages.emptyText')} />}
         />
-      }
-    >
-      <PagedList
-        items={saved}
-        row={row}
-        footer={
-          <>
-            <TypedNames saved={saved ?? []} />
-            {saved?.some(({ garage }) => !isOwnGarage(garage)) && <Attribution />}
-          </>
-        }
-        empty={<EmptyState icon="star-outline" title={t('garages.emptyTitle')} text={t('garages.emptyText')} />}
-      />
-      {ids.length > 0 && (
+        <FloatingPill label={t('garages.add')} onPress={() => router.navigate('/garages/form')} />
+      </View>
+      {ids.length > 1 && (
         <PageFooter>
           <AppText size="small" tone="muted" className="text-center">
             {t('garages.compareHint')}

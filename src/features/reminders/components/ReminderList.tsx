@@ -84,7 +84,7 @@ export function ReminderList({ vehicle, header, search }: Props) {
         empty={empty}
         footer={open && footer}
         heading={heading}
-        row={(reminder) => <ReminderRow reminder={reminder} namesVehicle={!vehicle} />}
+        row={(reminder) => <ReminderRow reminder={reminder} namesVehicle={!vehicle && hasSeveralVehicles} />}
       />
       {!vehicle?.archived && (
         <FloatingPill label={t('reminder.add')} onPress={() => addEntry('reminder', { vehicleId })} />

@@ -36,7 +36,7 @@ export function ReminderRow({ reminder, namesVehicle }: { reminder: OpenReminder
         onPress={() => openReminder(reminder.id)}
         {...actions}
       >
-        <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />
+        {!namesVehicle && <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />}
       </EntryRow>
     </View>
   );

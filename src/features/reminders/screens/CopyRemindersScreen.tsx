@@ -39,10 +39,8 @@ function CopyRemindersForm({ vehicle }: EntryProps<'reminder'>) {
       const chosen = (list: { id: string }[]) => list.flatMap(({ id }) => (leftOut.includes(id) ? [] : id));
       return writeLog((tx) => copyReminders(tx, chosen(originals), chosen(others)));
     },
-    onSaved: (ids) =>
-      ids.length > 0
-        ? leaveWithMessage(t('reminderCopy.added', { count: ids.length }), (tx) => tx.remove('reminder', ids))
-        : leaveWithMessage(t('reminderCopy.none')),
+    onSaved: ({ count, undo }) =>
+      count > 0 ? leaveWithMessage(t('reminderCopy.added', { count }), undo) : leaveWithMessage(t('reminderCopy.none')),
   });
   const [vehicleId, leftOut] = useWatch({ control: form.control, name: ['vehicleId', 'leftOut'] });
   const { originals, others } = offeredFrom(vehicleId);
