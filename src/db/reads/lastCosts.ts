@@ -36,13 +36,16 @@ export async function lastCostsOf(db: Db, open: ReminderRecord[]): Promise<Map<s
     .orderBy(desc(jobs.date));
   const visitsById = new Map(visits.map((visit) => [visit.id, visit]));
 
+  const visitsByVehicle = new Map([...vehicleIds].map((vehicleId) => [vehicleId, [] as typeof visits]));
+  for (const visit of visits) visitsByVehicle.get(visit.vehicleId)?.push(visit);
+
   function* costsOf(reminder: ReminderRecord) {
     for (const round of roundsOf(reminder.id).reverse()) {
       const visit = visitsById.get(round.doneBy ?? '');
       yield visit ? knownCostOf(visit, ({ key }) => key === round.donePiece) : round.billed;
     }
-    for (const visit of visits)
-      if (visit.vehicleId === reminder.vehicleId) yield knownCostOf(visit, (piece) => isSameWork(piece, reminder));
+    for (const visit of visitsByVehicle.get(reminder.vehicleId) ?? [])
+      yield knownCostOf(visit, (piece) => isSameWork(piece, reminder));
   }
 
   const costs = new Map<string, number>();
