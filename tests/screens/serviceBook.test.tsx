@@ -4,16 +4,23 @@ import { printToFileAsync } from 'expo-print';
 import { dayOf, plusDays } from '@/domain/measures/calendar';
 import { historyPdf } from '@/features/maintenance/documents/historyPdf';
 import { reminderAlerts } from '@/features/reminders';
-import { readLog } from '@/store/profile/currentProfile';
+import { currentProfile, readLog } from '@/store/profile/currentProfile';
+import { eraseProfile, startApp, startProfile } from '@/store/profile/profileLifecycle';
 import { currentFormat } from '@/store/selectors';
 
 import { aVisit } from '../support/maintenanceRecords';
-import { aContract, anExpense, aReminder, aVehicle, km, premium } from '../support/records';
-import { openWith } from './support/app';
+import { aContract, anExpense, aReminder, aVehicle, km, premium, storeRecords } from '../support/records';
 import { cachedFile } from './support/fileSystemModule';
 
 const today = dayOf(Date.now());
 const car = aVehicle({ initialOdometer: km(29_600), vin: 'VF1TEST0000000001' });
+
+async function startWith(records) {
+  await startApp();
+  await startProfile();
+  await storeRecords(await currentProfile().logbook, records);
+}
+afterEach(() => eraseProfile());
 
 test('the alert at the end of a snooze opens with the distance that is due', async () => {
   const reminder = aReminder(car, {
@@ -23,13 +30,13 @@ test('the alert at the end of a snooze opens with the distance that is due', asy
     intervalDistance: km(10_000),
     snoozedUntil: plusDays(today, 3),
   });
-  await openWith({ vehicle: [car], reminder: [reminder] }, '/more');
+  await startWith({ vehicle: [car], reminder: [reminder] });
   const alerts = await readLog((db) => reminderAlerts(db, { format: currentFormat(), hour: 9, now: Date.now() }));
   expect(alerts.find(({ cause }) => cause === 'snooze').words().body).toMatch(/^In 400.km/);
 });
 
 test('the service history needs Premium', async () => {
-  await openWith({ vehicle: [car] }, '/more');
+  await startWith({ vehicle: [car] });
   await expect(historyPdf(car.id, {})).rejects.toMatchObject({ reason: { code: 'premium' } });
 });
 
@@ -38,17 +45,13 @@ test('the service history holds the visits as text, prices by choice, and no oth
     cost: 12_345,
     note: 'Private',
   });
-  await openWith(
-    {
-      vehicle: [car],
-      job: [job],
-      expense: [anExpense(car, { amount: 77_777 })],
-      contract: [aContract(car)],
-      entitlement: [premium()],
-    },
-    '/more',
-  );
-  jest.useRealTimers();
+  await startWith({
+    vehicle: [car],
+    job: [job],
+    expense: [anExpense(car, { amount: 77_777 })],
+    contract: [aContract(car)],
+    entitlement: [premium()],
+  });
   const printed = await PDFDocument.create();
   printed.addPage();
   printToFileAsync.mockImplementation(async () => ({ uri: cachedFile('printed.pdf', await printed.save()) }));

@@ -1,4 +1,6 @@
+import { planStatusOf } from '@/db/reads/account';
 import { serviceHistoryOf } from '@/db/reads/serviceHistory';
+import { isAllowed } from '@/domain/account/plan';
 import { pageSizeOfRegion } from '@/domain/files/pageSize';
 import { Refusal } from '@/domain/records/refusal';
 import { documentPdf } from '@/features/documents';
@@ -6,14 +8,15 @@ import { joinDetails } from '@/i18n/format';
 import { deviceRegion } from '@/lib/device/deviceLocale';
 import { readLog } from '@/store/profile/currentProfile';
 import { fileContent } from '@/store/profile/storedFiles';
-import { currentFormat, isAllowedNow } from '@/store/selectors';
+import { currentFormat } from '@/store/selectors';
 
 import { type HistoryChoices, historyDocument, type NumberedInvoice } from './historyDocument';
 import { PdfBinder } from './PdfBinder';
 
 /** The history with its invoices appended. One that can't be read or joined is named in it, and the rest is still made. */
 export async function historyPdf(vehicleId: string, choices: HistoryChoices) {
-  if (!isAllowedNow('exports')) throw new Refusal({ code: 'premium', need: 'exports' });
+  if (!isAllowed('exports', await readLog(planStatusOf), Date.now()))
+    throw new Refusal({ code: 'premium', need: 'exports' });
   const format = currentFormat();
   const { t, day, today } = format;
   const history = await readLog((db) => serviceHistoryOf(db, { vehicleId, today }));
