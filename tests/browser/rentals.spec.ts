@@ -198,6 +198,48 @@ test('a rental from its rates to the settlement and the profit: 717.50 in all, 8
   expect((await printed(page, 'profit')).text).toMatch(/Total \d €942.50 €100.00 €842.50/);
 });
 
+test('two weeks paid, then changed to monthly: the other 1,500 falls due in three equal parts', async ({ page }) => {
+  await page.clock.install({ time: new Date(2027, 0, 12, 12) });
+  await openWith(page, host, { path: '/rentals/form' });
+  await fillIn(page, {
+    'Renter name': 'First renter',
+    'Start date': '2027-01-04',
+    'End date': '2027-03-01',
+    Price: 800,
+  });
+  await choose(page, 'Payment schedule', 'Weekly');
+  await save(page);
+  await button(page, 'Confirm').click();
+  for (const paid of [1, 2]) {
+    await button(page, 'Mark paid').click();
+    await expect(button(page, 'Options for Payment')).toHaveCount(paid);
+  }
+  await pickFromMenu(page, 'First renter', 'Edit');
+  await fillIn(page, { 'End date': '2027-05-04', Price: 1700 });
+  await choose(page, 'Payment schedule', 'Monthly');
+  await save(page);
+  await expect(page.locator('body')).toContainText(
+    [
+      'Payments €100.00 4 Jan 2027 Paid €100.00 11 Jan 2027 Paid',
+      '€500.00 4 Feb 2027 Due Mark paid €500.00 4 Mar 2027 Due €500.00 4 Apr 2027 Due',
+      'Received €200.00',
+    ].join(' '),
+    { useInnerText: true },
+  );
+});
+
+test('a half-filled report is there each time that it is opened again', async ({ page }) => {
+  const contract = aContract(car);
+  await openWith(page, { ...host, contract: [contract] }, { path: `/rentals/${contract.id}` });
+  await button(page, 'Checkout report').click();
+  for (const level of ['75', '50']) {
+    await fillIn(page, { 'Fuel level': level });
+    await button(page, 'Back').click();
+    await button(page, 'Checkout report').click();
+    await expect(field(page, 'Fuel level')).toHaveValue(level);
+  }
+});
+
 test('the list leads with what needs the host, who chases, extends and books a free car', async ({ page }) => {
   const [zoe, van] = [aVehicle({ name: 'Zoe', plate: 'JK-789-LM' }), aVehicle({ name: 'Van', plate: 'NP-012-QR' })];
   const overdue = aContract(car, { ...RATES, ...period(4, 2), renterName: 'Renter A', renterLicence: 'L-42' });

@@ -32,6 +32,7 @@ import { SignatureField } from '../components/SignatureField';
 import { ZoneFields } from '../components/ZoneFields';
 import { openPdf } from '../documents/openPdf';
 import { filesOf, readReport, reportDefaults, type ReportValues } from '../reportValues';
+import { useReportDraft } from '../useReportDraft';
 
 type Params = { contractId?: string; phase?: string; id?: string };
 
@@ -44,10 +45,10 @@ async function reportInProgress(db: Db, { contractId = '', phase, id }: Params) 
   if (saved ? isFinalReport(saved, rental.reports) : !BINDING_STATES.includes(rental.contract.state)) return null;
   const place = { vehicleId: rental.vehicle.id, contractId, phase };
   const photos = await rowsById(db, 'attachment', saved ? photoIdsOf(saved) : []);
-  return { place, saved, photos, rental, draft: await reportDraft<Partial<ReportValues>>(place).read(db) };
+  return { place, saved, photos, rental };
 }
 
-type Props = NonNullable<Awaited<ReturnType<typeof reportInProgress>>>;
+type Props = NonNullable<Awaited<ReturnType<typeof reportInProgress>>> & { draft: Partial<ReportValues> };
 
 function ReportForm({ place, saved, photos, rental, draft }: Props) {
   const format = useFormat();
@@ -110,11 +111,12 @@ function ReportForm({ place, saved, photos, rental, draft }: Props) {
 export function ConditionReportScreen() {
   const { contractId, phase, id } = useLocalSearchParams<Params>();
   const found = useFirstAnswer(useLog(reportInProgress, { contractId, phase, id }));
-  return found ? (
+  const draft = useReportDraft(found?.place);
+  return found && draft ? (
     <RentalGate rental={found.rental}>
-      <ReportForm {...found} />
+      <ReportForm {...found} draft={draft} />
     </RentalGate>
   ) : (
-    <MissingPage record={found} />
+    <MissingPage record={found && undefined} />
   );
 }
