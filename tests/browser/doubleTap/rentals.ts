@@ -53,6 +53,14 @@ export default function rentals() {
         once: countIs(payments, [3, 3, 3]),
       },
       { name: 'Save a payment', ready: filledIn('Add payment', { Amount: 5 }), once: countIs(payments, [4, 5, 6]) },
+      {
+        name: 'Delete a payment',
+        async ready(page) {
+          await payments(page).last().click();
+          return button(page.getByRole('dialog'), 'Delete');
+        },
+        once: countIs(payments, [5, 4, 3]),
+      },
       { name: 'Extend', ready: filledIn('Extend', {}), once: countIs((page) => page.getByText(/^Extended on/)) },
       {
         name: 'Correct a signed report',
