@@ -10,6 +10,7 @@ import { openServerDb } from '../../server/database';
 import { accountMigrations } from '../../server/tables';
 import { emptyStorage, openTestServer } from '../support/accountServer';
 import { envelope } from '../support/api';
+import { openArchive } from '../support/archives';
 import { openDevice } from '../support/device';
 import { aFill, aJob, anExpense, aReading, aVehicle, storeRecords } from '../support/records';
 import { trialBuild } from '../support/trialBuild';
@@ -143,6 +144,18 @@ it("loads the first release's server data after a field has been added", async (
   const app = await appOf(trial);
   expect(await app.run()).toMatchObject(IN_STEP);
   expect([app.rows('versions').length, app.rows('fills').map(({ pump }) => pump)]).toEqual([19, [null, null]]);
+});
+
+it("loads the first release's archive after a field has been added", async () => {
+  const { records } = await trial.openArchive(readFileSync(fixture('backup.zip')));
+  expect(records.fill.map(({ pump }) => pump)).toEqual([null, null]);
+});
+
+it.each(Object.keys(later))('refuses an archive whose %s it cannot read whole', async (kind) => {
+  await accountOn(trial);
+  const newer = await appOf(trial);
+  await storeRecords(newer.logbook, { vehicle: [car], [kind]: later[kind] });
+  await expect(openArchive(await trial.archiveOf(newer))).rejects.toThrow('archiveTooNew');
 });
 
 it("gives the first release's app, once updated, the fields that it dropped, and keeps its unsent edit", async () => {

@@ -14,10 +14,16 @@ export const INVOICE = new TextEncoder().encode('%PDF-1.4\n% An invented invoice
 /** Invented records of every kind, which refer to one another in every way. The one attachment holds INVOICE. */
 export function everyRecord() {
   const [fileId, contractId, garageId] = [randomUUID(), randomUUID(), randomUUID()];
-  const car = aVehicle();
+  const car = aVehicle({ vin: 'VF1000000', notes: '2.3 bar', borrowed: 1_000_000 });
+  const sold = aVehicle({
+    name: 'Sold',
+    archived: true,
+    sale: { date: '2025-01-01', price: 500_000, odometer: km(90_000) },
+  });
+  const foreign = { currency: 'EUR', amount: 7500, rate: null };
   const owned = () => ({ id: randomUUID(), vehicleId: car.id });
   const job = aJob(car, { date: '2025-02-01', odometer: km(1200), cost: 18_000, garageId });
-  const series = aSeries(car, { endDate: '2025-04-30' });
+  const series = aSeries(car, { endDate: '2025-04-30', interrupted: { endDate: null } });
   const done = aReminder(car, { intervalMonths: 12, date: '2024-02-01', doneOn: job.date, doneBy: job.id });
   const rental = {
     renterName: 'Renter',
@@ -29,12 +35,27 @@ export function everyRecord() {
   };
   const zones = [{ zone: 'front', condition: 'scratch', note: '', photoId: fileId }];
   const core = {
-    vehicle: [car],
-    fill: [aFill(car, { odometer: km(500) }), aFill(car, { date: '2025-01-20', odometer: km(1000), note: 'Zoë' })],
+    vehicle: [car, sold],
+    fill: [
+      aFill(car, { odometer: km(500) }),
+      aFill(car, { date: '2025-01-20', odometer: km(1000), note: 'Zoë' }),
+      aFill(car, {
+        date: '2025-01-22',
+        odometer: null,
+        fullTank: false,
+        unitPrice: 1_875_000,
+        workedOut: 'total',
+        foreign,
+      }),
+    ],
     job: [job],
     reading: [aReading(car, { date: '2025-02-10', odometer: km(1500) })],
     series: [series],
-    expense: [anExpense(car, { category: 'toll', amount: 350 }), { ...occurrenceOf(series, 1), amount: 5500 }],
+    expense: [
+      anExpense(car, { category: 'fines', amount: -7000, foreign }),
+      anExpense(car, { category: 'toll', amount: 350 }),
+      { ...occurrenceOf(series, 1), amount: 5500 },
+    ],
     reminder: [done, successorOf(done, job)],
     attachment: [
       {
