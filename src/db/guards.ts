@@ -13,6 +13,7 @@ import { outlivesPlan } from '@/domain/rentals/outlivesPlan';
 import type { Db } from './connection';
 import { planStatusOf, storedEntitlement } from './reads/account';
 import { reportsOf } from './reads/rentals';
+import { hasUnreadableVersion } from './reads/unreadRecords';
 import { rowById, rowsById, versionsById } from './rows';
 import { contracts } from './schema';
 
@@ -103,6 +104,13 @@ export async function guardWrite(tx: Writer, writes: Write[]) {
     const reason = data && fault?.(data);
     if (reason) throw new Refusal(reason);
   }
+  if (
+    await hasUnreadableVersion(
+      tx.db,
+      writes.flatMap(({ id, data }) => (data ? id : [])),
+    )
+  )
+    throw new Refusal({ code: 'needsUpdate' });
   if (kind === 'vehicle') return guardVehicles(tx, writes);
   if (gate) await guardPlan(tx, gate, writes);
   await guardVehicleRecords(tx, writes);

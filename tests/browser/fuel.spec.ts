@@ -90,6 +90,11 @@ test('a home charge is two taps and one number, and each place keeps its price',
   await fillIn(page, { Energy: 20, 'Total price': 17 });
   await save(page);
   await expect(button(page, /^Charge .*Motorway €17.00/)).toBeVisible();
+
+  await button(page, 'Charge').click();
+  await button(page, 'More details').click();
+  await choose(page, 'Currency', 'CHF');
+  await expect(field(page, 'Price per kWh')).toHaveValue('');
 });
 
 test('a plug-in hybrid shows both averages by name, and search finds its electricity', async ({ page }) => {

@@ -65,7 +65,12 @@ test('an archive restored on an empty device gives the same records and files', 
 test('a deleted vehicle comes back under new ids that still fit together, and only once', async () => {
   const { book, records, content } = await archivedLog();
   const before = await tablesOf(book);
-  await book.log.write((tx) => tx.remove('vehicle', [records.vehicle[0].id]));
+  await book.log.write((tx) =>
+    tx.remove(
+      'vehicle',
+      records.vehicle.map(({ id }) => id),
+    ),
+  );
   const { files } = await restore(book, content);
   const after = await tablesOf(book);
 
@@ -100,7 +105,7 @@ test('a restore brings back a deleted record, and keeps later edits and the curr
   });
   expect((await restore(book, content)).restored).toBe(1);
   const { fill, currency } = await tablesOf(book);
-  expect(fill.map(({ note }) => note).sort()).toEqual(['Zoë', 'later']);
+  expect(fill.map(({ note }) => note).sort()).toEqual(['', 'Zoë', 'later']);
   expect(fill.map(({ id }) => id)).toContain(deleted.id);
   expect(currency[0].code).toBe('EUR');
 });

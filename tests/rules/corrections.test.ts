@@ -94,8 +94,13 @@ test('a vehicle that was meant in miles and diesel keeps its figures, and Undo t
     fill: [aFill(log.car, { odometer: km(1000) }), aFill(log.car, { odometer: km(1500) })],
     reminder: [aReminder(log.car, { odometer: km(1000), intervalDistance: km(6000) })],
   });
+  const binned = aFill(log.car, { odometer: km(2000) });
+  await log.store({ fill: [binned] });
+  await log.run(deleteEntry, 'fill', binned.id);
   const contents = () =>
-    ['vehicles', 'fills', 'reminders'].map((table) => log.database.prepare(`select * from ${table}`).all());
+    ['vehicles', 'fills', 'reminders', 'deletedEntries'].map((table) =>
+      log.database.prepare(`select * from ${table}`).all(),
+    );
   const before = contents();
   const relabel = { distances: true, fuels: [{ from: 'petrol', to: 'diesel' }], volumeUnit: 'L' };
   const undo = await log.run((tx) =>
@@ -111,6 +116,7 @@ test('a vehicle that was meant in miles and diesel keeps its figures, and Undo t
     [{ currentOdometer: toMetres(1500, 'mi') }],
     [{}, {}],
     [{ dueOdometer: toMetres(7000, 'mi') }],
+    [{ records: expect.stringContaining(`"odometer":${toMetres(2000, 'mi')},"fuel":"diesel"`) }],
   ]);
   await log.run(undo);
   expect(contents()).toEqual(before);
@@ -144,6 +150,9 @@ describe('a missing decimal mark', () => {
     [[null, 5733, 1.429], 'total 57.33'],
     [[95, 160, null], null],
   ])('in %j gives %s', (figures, likely) => expect(typo(figures)).toBe(likely));
+
+  test('is seen in a first charge in pence', () =>
+    expect(typo([30, null, 7.5], { fuel: 'electricity', unit: 'kWh' })).toBe('unitPrice 0.075'));
 
   test('is not seen in a lorry, a dear currency or a rapid charge', () => {
     expect(typo([600, 900, null], { recent: [{ quantity: 450, total: 700 }] })).toBeNull();

@@ -68,7 +68,7 @@ test.each(RECORD_KINDS)(
 test('the odometer log has each kind that carries a reading', async () => {
   const { database } = await openTestLog();
   const view = database.prepare("select sql from sqlite_master where name = 'odometerLog'").pluck().get();
-  expect(RECORD_KINDS.filter((kind) => view.includes(`'${kind}'`))).toEqual(READING_KINDS);
+  expect(RECORD_KINDS.filter((kind) => view.includes(`'${kind}'`)).sort()).toEqual([...READING_KINDS].sort());
 });
 
 test("a newer version's database is left alone", async () => {

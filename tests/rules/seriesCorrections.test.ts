@@ -215,3 +215,34 @@ test('any run of edits, deletes and put-backs of a series ends as the final valu
   });
   await fc.assert(property, { seed: 13, numRuns: Number(process.env.RUNS ?? 40) });
 });
+
+test.each([[{ startDate: '2026-06-01' }], [{ repeat: 'yearly' }]])(
+  'correcting %o back keeps the prices and a deleted month',
+  async (slip) => {
+    const log = await insured();
+    await log.run(deleteEntry, 'expense', (await log.inMonth(7)).id);
+    await log.change(slip);
+    await log.change({ startDate: '2025-06-01', repeat: 'monthly' });
+    expect(await log.amounts()).toBe('6:50 8:50 9:50 10:60 11:60');
+  },
+);
+
+test('an amount that is typed with a new period is taken', async () => {
+  const log = await insured();
+  await log.change({ repeat: 'yearly', prices: [{ fromPeriod: 0, amount: 60_000 }] });
+  expect(await log.amounts()).toBe('6:600');
+});
+
+test('undoing an earlier start loses no month to come', async () => {
+  const log = await insured();
+  await log.run(await log.change({ startDate: '2024-06-01' }));
+  await log.launchOn('2026-07-01');
+  expect(await log.rows()).toHaveLength(14);
+});
+
+test("a month that was paid abroad keeps its amount when the series' price changes", async () => {
+  const log = await insured();
+  await log.edit(7, { foreign: { currency: 'CHF', amount: 4000, rate: 1.25 } });
+  await log.edit(6, { amount: 5200 }, { changesPrice: true });
+  expect(await log.amounts()).toBe('6:52 7:50 8:52 9:52 10:60 11:60');
+});

@@ -12,6 +12,7 @@ import { emptyStorage, openTestServer } from '../support/accountServer';
 import { envelope } from '../support/api';
 import { openArchive } from '../support/archives';
 import { openDevice } from '../support/device';
+import { refusalOf } from '../support/oneCar';
 import { aFill, aJob, anExpense, aReading, aVehicle, storeRecords } from '../support/records';
 import { trialBuild } from '../support/trialBuild';
 
@@ -82,6 +83,16 @@ it('syncs the rest past an unknown kind or value, asks for an update, and has ev
   expect(await updated.run()).toMatchObject(IN_STEP);
   for (const table of ['fills', 'washes', 'expenses', 'versions'])
     expect(updated.rows(table)).toEqual(newer.rows(table));
+});
+
+it("doesn't let an older app overwrite a version that it can't show", async () => {
+  const { newer, older } = await newerAndOlderApp();
+  const expense = anExpense(car);
+  await storeRecords(newer.logbook, { expense: [expense] });
+  for (const app of [newer, older]) await app.run();
+  await newer.edit('expense', expense.id, { category: 'ferry' });
+  for (const app of [newer, older]) await app.run();
+  expect(await refusalOf(older.edit('expense', expense.id, { note: 'Edited' }))).toEqual({ code: 'needsUpdate' });
 });
 
 it('stops asking for an update once the newer records are deleted', async () => {

@@ -23,7 +23,11 @@ export function everyRecord() {
   const foreign = { currency: 'EUR', amount: 7500, rate: null };
   const owned = () => ({ id: randomUUID(), vehicleId: car.id });
   const job = aJob(car, { date: '2025-02-01', odometer: km(1200), cost: 18_000, garageId });
-  const series = aSeries(car, { endDate: '2025-04-30', interrupted: { endDate: null } });
+  const series = aSeries(car, {
+    endDate: '2025-04-30',
+    interrupted: { endDate: null },
+    rescheduled: { prices: [{ from: null, amount: 5000 }], deletedOn: ['2024-12-01'] },
+  });
   const done = aReminder(car, { intervalMonths: 12, date: '2024-02-01', doneOn: job.date, doneBy: job.id });
   const rental = {
     renterName: 'Renter',

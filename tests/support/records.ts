@@ -91,6 +91,7 @@ export const aSeries = (vehicle, fields = {}) => ({
   endDate: null,
   prices: [{ fromPeriod: 0, amount: 5000 }],
   interrupted: null,
+  rescheduled: null,
   ...fields,
 });
 

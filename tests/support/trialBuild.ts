@@ -15,7 +15,7 @@ export function trialBuild() {
     const { fuelSchemas } = require('@/domain/fuel/fuelSchemas');
     fuelSchemas.fill = z.extend(fuelSchemas.fill, { pump: optional(name) });
     fuelSchemas.wash = z.object({ vehicleId: recordId });
-    require('@/domain/maintenance/maintenanceTraits').maintenanceTraits.wash = { renewsId: true };
+    require('@/domain/records/traits').RECORD_TRAITS.wash = {};
     require('@/db/schema').recordTables.wash = sqliteTable('washes', require('@/db/schema/columns').ofVehicle());
     require('@/db/migrations/migrationList').MIGRATIONS.push(
       'ALTER TABLE fills ADD pump TEXT; CREATE TABLE washes (id TEXT PRIMARY KEY, vehicleId TEXT NOT NULL);',
@@ -24,6 +24,7 @@ export function trialBuild() {
     build = {
       ...require('./accountServer'),
       ...require('./device'),
+      ...require('./archives'),
       ...require('@/sync/engine'),
     };
     jest.dontMock('drizzle-orm/sqlite-core');

@@ -26,7 +26,17 @@ async function startSeries(tx: Transaction, first: ExpenseRecord, recurring: Pic
   const { vehicleId, category, note, date: startDate, amount } = first;
   const id = seriesIdOf(first.id);
   const prices = [{ fromPeriod: 0, amount }];
-  const started: SeriesRecord = { id, vehicleId, category, note, startDate, prices, interrupted: null, ...recurring };
+  const started: SeriesRecord = {
+    id,
+    vehicleId,
+    category,
+    note,
+    startDate,
+    prices,
+    interrupted: null,
+    rescheduled: null,
+    ...recurring,
+  };
   await tx.put('series', [started]);
   await tx.putTombstones('expense', [occurrenceOf(started, 0)]);
   return started;

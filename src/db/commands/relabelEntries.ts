@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { isAllowed } from '@/domain/account/plan';
 import {
   fromMetres,
   fromStoredUnitPrice,
@@ -11,18 +12,46 @@ import {
   toThousandths,
 } from '@/domain/measures/units';
 import { mapDistances } from '@/domain/records/mapDistances';
-import { fieldNamesOf, type FillRecord, RECORD_KINDS, recordSchemas } from '@/domain/records/schemas';
+import {
+  fieldNamesOf,
+  type FillRecord,
+  type KindAndRecord,
+  RECORD_KINDS,
+  recordSchemas,
+} from '@/domain/records/schemas';
+import { traitsOf } from '@/domain/records/traits';
 import type { DistanceUnit, Fuel, VolumeUnit } from '@/domain/records/vocabulary';
 
+import { updateRows } from '../bulk';
+import { planStatusOf } from '../reads/account';
 import { isOfFuel } from '../reads/fuelSummaries';
 import { pagedRecords } from '../reads/pagedRows';
+import { deletedEntries } from '../schema';
 import type { Transaction } from '../transaction';
 
 // For a vehicle that was set up wrongly: its entries keep their figures, under another unit or fuel.
 
+async function relabelDeleted({ db }: Transaction, vehicleId: string, change: (each: KindAndRecord) => object) {
+  const entries = await db.select().from(deletedEntries).where(eq(deletedEntries.vehicleId, vehicleId));
+  await updateRows(
+    db,
+    deletedEntries,
+    entries.map(({ id, records }) => ({ id, records: records.map((each) => ({ ...each, record: change(each) })) })),
+  );
+}
+
+/** A contract's terms stay as they were agreed, and so does what the plan doesn't allow to be changed. */
 export async function relabelDistances(tx: Transaction, vehicleId: string, from: DistanceUnit, to: DistanceUnit) {
   const change = (stored: number) => toMetres(fromMetres(stored, from), to);
-  for (const kind of RECORD_KINDS) {
+  const plan = await planStatusOf(tx.db);
+  const kinds = RECORD_KINDS.filter((kind): boolean => {
+    const { gate } = traitsOf(kind);
+    return kind !== 'contract' && (!gate || isAllowed(gate, plan, tx.now));
+  });
+  await relabelDeleted(tx, vehicleId, ({ kind, record }) =>
+    kinds.includes(kind) ? mapDistances(recordSchemas[kind], record, change) : record,
+  );
+  for (const kind of kinds) {
     if (kind !== 'vehicle' && !fieldNamesOf(kind).includes('vehicleId')) continue;
     const records = await pagedRecords(
       tx.db,
@@ -51,8 +80,9 @@ export async function relabelFuel(
     quantity: toThousandths(fromThousandths(quantity, before), after),
     unitPrice: unitPrice && toStoredUnitPrice(fromStoredUnitPrice(unitPrice, before), after),
   });
-  await tx.put(
-    'fill',
-    records.map((fill) => ({ ...fill, fuel: to, ...(before !== after && figures(fill)) })),
+  const change = (fill: FillRecord) => ({ ...fill, fuel: to, ...(before !== after && figures(fill)) });
+  await tx.put('fill', records.map(change));
+  await relabelDeleted(tx, vehicleId, ({ kind, record }) =>
+    kind === 'fill' && record.fuel === from ? change(record) : record,
   );
 }

@@ -2,13 +2,14 @@ import { dequal } from 'dequal';
 import { lte, or, sql } from 'drizzle-orm';
 
 import {
+  datedPrices,
   isSetByHand,
   occurrenceId,
   occurrenceOf,
   occurrencesOf,
   periodDate,
   periodInMonthOf,
-  rescheduledPrices,
+  pricesOnSchedule,
 } from '@/domain/costs/recurring';
 import { type Day, type Month, monthOf, monthsFrom, plusDays } from '@/domain/measures/calendar';
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
@@ -44,9 +45,17 @@ async function exceptionsOf(tx: Transaction, owner: SeriesRecord): Promise<Excep
 }
 
 /** Edits, deletes, files and completed reminders stay with their months, whose periods and ids change. */
-async function reschedule(tx: Transaction, before: SeriesRecord, after: SeriesRecord, exceptions: Exceptions) {
-  const movedPeriod = (period: number) =>
-    [periodInMonthOf(after, periodDate(before, period))].find((moved) => Number.isInteger(moved) && moved >= 0);
+async function reschedule(tx: Transaction, before: SeriesRecord, entered: SeriesRecord, exceptions: Exceptions) {
+  const periodOn = (day: Day) => [periodInMonthOf(entered, day)].find((moved) => Number.isInteger(moved) && moved >= 0);
+  const movedPeriod = (period: number) => periodOn(periodDate(before, period));
+
+  const prices = datedPrices({ ...before, prices: entered.prices });
+  const deletedEarlier = before.rescheduled?.deletedOn ?? [];
+  const deletedOn = [
+    ...deletedEarlier,
+    ...[...exceptions].flatMap(([period, expense]) => (expense ? [] : periodDate(before, period))),
+  ].filter((day) => periodOn(day) === undefined);
+  const after = { ...entered, prices: pricesOnSchedule(prices, entered), rescheduled: { prices, deletedOn } };
 
   // Deleted months that can still be put back move too.
   const binned = await deletedOccurrences(tx.db, before.id);
@@ -56,6 +65,7 @@ async function reschedule(tx: Transaction, before: SeriesRecord, after: SeriesRe
   }
 
   const written: Exceptions = new Map([...exceptions.keys()].map((period) => [period, occurrenceOf(after, period)]));
+  for (const period of deletedEarlier.map(periodOn)) if (period !== undefined) written.set(period, null);
   const oneOffs: ExpenseRecord[] = [];
   const newIds = new Map<string, string>();
   const files = [];
@@ -120,7 +130,7 @@ export async function saveSeries(tx: Transaction, entered: SeriesRecord) {
     after.repeat !== before.repeat ||
     after.vehicleId !== before.vehicleId
   )
-    return reschedule(tx, before, { ...after, prices: rescheduledPrices(before, after) }, exceptions);
+    return reschedule(tx, before, after, exceptions);
 
   // An occurrence that doesn't say what it was given can't tell what to follow.
   const unsure = (await occurrenceRows(tx.db, before.id)).filter(({ generated }) => !generated);

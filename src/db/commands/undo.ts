@@ -1,8 +1,10 @@
-import { occurrenceOf } from '@/domain/costs/recurring';
-import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records/schemas';
+import { occurrenceId, occurrenceOf } from '@/domain/costs/recurring';
+import { yearOf } from '@/domain/measures/calendar';
+import { LIMITS } from '@/domain/records/limits';
+import { RECORD_KINDS, type RecordKind, type RecordOf, type SeriesRecord } from '@/domain/records/schemas';
 
-import { deleteRows, upsertRows } from '../bulk';
-import { rowById, rowsById, versionsById } from '../rows';
+import { deleteRows, updateRows, upsertRows } from '../bulk';
+import { rowsById, versionsById } from '../rows';
 import { deletedEntries } from '../schema';
 import type { Transaction } from '../transaction';
 
@@ -37,16 +39,22 @@ export async function undoable(tx: Transaction, edit: () => Promise<unknown>): P
         kind,
         [...before.values()].flatMap((each) => (each.kind === kind && each.record) || []),
       );
+    // A tombstone would keep a series from ever making that occurrence, so it is put back as the series gives it.
+    const owner = [...before.values()].find(({ kind }) => kind === 'series')?.record as SeriesRecord | null | undefined;
+    const periods = 12 * (yearOf(later.today) + 2 - LIMITS.firstYear);
+    const periodIds = owner ? Array.from({ length: periods }, (_, period) => occurrenceId(owner.id, period)) : [];
     for (const [id, { kind, record, wasDeleted, vehicleId }] of before) {
       if (record) continue;
-      const added = await rowById(later.db, kind, id);
-      // A tombstone would keep a series from ever making this occurrence.
-      const owner =
-        !wasDeleted && added && 'seriesId' in added && (await rowById(later.db, 'series', added.seriesId ?? ''));
-      if (owner) await later.put('expense', [occurrenceOf(owner, added.period ?? 0)]);
+      const period = !wasDeleted && owner ? periodIds.indexOf(id) : -1;
+      if (owner && period >= 0) await later.put('expense', [occurrenceOf(owner, period)]);
       else if (wasDeleted) await later.putTombstones(kind, [{ id, ...(vehicleId && { vehicleId }) }]);
       else await later.remove(kind, [id]);
     }
+    await updateRows(
+      later.db,
+      deletedEntries,
+      binned.map(({ id, records }) => ({ id, records })),
+    );
     await deleteRows(later.db, deletedEntries, [...before.keys()]);
     await upsertRows(
       later.db,

@@ -34,6 +34,7 @@ export const series = sqliteTable('series', {
   endDate: text(),
   prices: json<DataOf<'series'>['prices']>(),
   interrupted: optionalJson<DataOf<'series'>['interrupted']>(),
+  rescheduled: optionalJson<DataOf<'series'>['rescheduled']>(),
   // derived
   nextDate: text(),
 });

@@ -30,6 +30,15 @@ export const costSchemas = {
     prices: z
       .array(z.strictObject({ fromPeriod: field.whole(0, 99_999), amount: field.signedCents }))
       .check(z.minLength(1), z.maxLength(1000)),
+    /** Its prices and deleted payments by day, as of its last change of schedule, which may have no period for some. */
+    rescheduled: optional(
+      z.strictObject({
+        prices: z
+          .array(z.strictObject({ from: z.nullable(field.day), amount: field.signedCents }))
+          .check(z.maxLength(1000)),
+        deletedOn: z.array(field.day).check(z.maxLength(2000)),
+      }),
+    ),
     /** Set when archiving the vehicle ended it, with the end that it had before. */
     interrupted: optional(z.strictObject({ endDate: z.nullable(field.day) })),
   }),

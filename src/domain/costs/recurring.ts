@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { type Day, monthsFrom, plusMonths } from '../measures/calendar';
 import { derivedId } from '../records/ids';
 import type { RefusalReason } from '../records/refusal';
@@ -52,7 +54,9 @@ export function followingSeries(expense: ExpenseRecord, series: SeriesRecord): E
   if (!generated || period === null) return expense;
   const now = generatedValues(series, period);
   const following = Object.fromEntries(
-    GENERATED_FIELDS.filter((name) => expense[name] === generated[name]).map((name) => [name, now[name]]),
+    GENERATED_FIELDS.filter((name) => expense[name] === generated[name] && !(name === 'amount' && expense.foreign)).map(
+      (name) => [name, now[name]],
+    ),
   );
   return { ...expense, ...following, generated: { ...generated, ...following } };
 }
@@ -70,12 +74,24 @@ export function withPriceFrom(series: SeriesRecord, fromPeriod: number, amount: 
   };
 }
 
-/** When the start or the period is corrected, each price stays with its month. */
-export function rescheduledPrices(before: SeriesRecord, after: Schedule): SeriesRecord['prices'] {
-  const amounts = new Map<number, number>();
-  for (const { fromPeriod, amount } of before.prices)
-    amounts.set(fromPeriod && Math.max(0, Math.ceil(periodInMonthOf(after, periodDate(before, fromPeriod)))), amount);
+type DatedPrice = { from: Day | null; amount: number };
+
+/** Each price starts with the first period in or after its month. */
+export function pricesOnSchedule(dated: DatedPrice[], schedule: Schedule): SeriesRecord['prices'] {
+  const amounts = new Map(
+    dated.map(({ from, amount }) => [from ? Math.max(0, Math.ceil(periodInMonthOf(schedule, from))) : 0, amount]),
+  );
   return [...amounts].map(([fromPeriod, amount]) => ({ fromPeriod, amount }));
+}
+
+/** Includes those that the last change of schedule merged, unless a price has been typed since. */
+export function datedPrices(series: SeriesRecord): DatedPrice[] {
+  const kept = series.rescheduled?.prices;
+  if (kept && dequal(pricesOnSchedule(kept, series), series.prices)) return kept;
+  return series.prices.map(({ fromPeriod, amount }) => ({
+    from: fromPeriod ? periodDate(series, fromPeriod) : null,
+    amount,
+  }));
 }
 
 /** Archiving may end a series that had yet to start. */

@@ -10,7 +10,7 @@ const USUAL_QUANTITY = 40_000;
 
 // Where a litre costs about one or two units, so that a first fill-up can be judged too.
 const CURRENCIES_LIKE_EURO = ['EUR', 'GBP', 'USD', 'CHF', 'CAD', 'AUD', 'NZD', 'SGD'];
-const usualPriceInEuros = (fuel: Fuel) => (fuel === 'electricity' ? 0.4 : 1.6);
+const usualPriceInEuros = (fuel: Fuel) => (fuel === 'electricity' ? 0.15 : 1.6);
 
 // A charge at home may cost a tenth of one on the road.
 const timesDearest = (fuel: Fuel) => (fuel === 'electricity' ? 20 : 5);

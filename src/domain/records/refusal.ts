@@ -19,6 +19,7 @@ export type RefusalReason =
         | RentalRefusalCode
         | 'archived'
         | 'gone'
+        | 'needsUpdate'
         | 'invalid'
         | 'futureDate'
         | 'endBeforeStart'

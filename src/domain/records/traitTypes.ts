@@ -3,7 +3,7 @@ import type { LinkedExpense } from '../costs/linkedExpense';
 import type { RefusalReason } from './refusal';
 import type { DataOf, RecordKind, RecordOf } from './schemas';
 
-/** All that the write path, search, Recently deleted and the archive need to know about a kind of record. */
+/** All that the write path, search, Recently deleted  and sync need to know about a kind of record. */
 export type KindTraits<K extends RecordKind> = {
   /** The field that names the record that this one is deleted, put back and moved with. */
   parent: (keyof DataOf<K> & string) | null;
@@ -15,12 +15,11 @@ export type KindTraits<K extends RecordKind> = {
   gate: PremiumNeed | null;
   /** Whether it carries an odometer reading. Its table has a `marked` column, and is in the `odometerLog` view. */
   isReading: boolean;
-  /** Whether a deleted one comes back from an archive under a new id. One with a fixed id doesn't. */
-  renewsId: boolean;
+
   /** The expenses that stand for its cost. */
   linkedExpenses: ((record: RecordOf<K>) => LinkedExpense[]) | null;
   /** Why a user can't save it. Sync and a restore take it anyway. */
   fault: ((data: DataOf<K>) => RefusalReason | null) | null;
 };
 
-export type TraitTable<Kinds extends RecordKind> = { [K in Kinds]: KindTraits<K> };
+export type TraitTable = { [K in RecordKind]: KindTraits<K> };

@@ -65,7 +65,8 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
       if (saved) return;
       const { vehicleId, fuel } = form.getValues();
       const habits = habitValues(format, fuel, await readLog((db) => recentFills(db, vehicleId)));
-      if (!form.getValues('isUnitPriceTyped')) form.set('unitPrice', form.getValues('total') ? '' : habits.unitPrice);
+      if (!form.getValues('isUnitPriceTyped'))
+        form.set('unitPrice', form.getValues('total') || form.getValues('currency') ? '' : habits.unitPrice);
       for (const name of ['fullTank', 'station'] as const)
         if (form.getValues(name) === offered.current[name]) form.set(name, habits[name]);
       offered.current = habits;

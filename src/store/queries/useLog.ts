@@ -10,6 +10,7 @@ const { initiate, select } = queryCache.endpoints.read;
 /**
  * Reads from the logbook, again after each write to what it read. `read` must be defined outside the component, and `args` be plain data.
  * Undefined until the first answer; while a newer one loads, the last one stays. A failure goes to the screen's error page.
+ * `deviceState` has no tag, so read what changes there with `readLog`.
  */
 export function useLog<Args, Result>(read: LogRead<Args, Result>, args: Args): Result | undefined {
   const navigation = useContext(NavigationContext);

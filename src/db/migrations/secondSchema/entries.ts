@@ -12,4 +12,5 @@ ALTER TABLE expenses ADD generated TEXT;
 ALTER TABLE expenses ADD "foreign" TEXT;
 CREATE INDEX paidAbroad ON expenses (date) WHERE "foreign" IS NOT NULL;
 ALTER TABLE series ADD interrupted TEXT;
+ALTER TABLE series ADD rescheduled TEXT;
 `;

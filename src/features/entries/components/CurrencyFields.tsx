@@ -21,9 +21,11 @@ import { type CurrencyValues, readPayment } from '../currencyValues';
 export function CurrencyFields<Values extends CurrencyValues>({
   form,
   cents,
+  onPicked,
 }: {
   form: EntryForm<Values>;
   cents: (input: InputReader<Values>) => number | null;
+  onPicked?: () => void;
 }) {
   const { t, typed, today, currency: own } = useFormat();
   const { control, set } = form as unknown as EntryForm<CurrencyValues>;
@@ -44,6 +46,7 @@ export function CurrencyFields<Values extends CurrencyValues>({
       set('currency', picked.value);
       set('rate', typed(rates[picked.value] ?? null, 0, RATE_DECIMALS));
       set('converted', '');
+      onPicked?.();
     });
 
   return (

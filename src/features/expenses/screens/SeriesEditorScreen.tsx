@@ -38,11 +38,8 @@ function SeriesForm({ series }: { series: SeriesRecord }) {
       amount: format.typed(fromCents(Math.abs(series.prices[0]?.amount ?? 0)), 2),
     },
     read: (input) => ({
-      ...withPriceFrom(
-        series,
-        0,
-        Math.sign(series.prices[0]?.amount ?? 1) * (input.cents('amount', { required: true }) ?? 0),
-      ),
+      ...series,
+      firstAmount: Math.sign(series.prices[0]?.amount ?? 1) * (input.cents('amount', { required: true }) ?? 0),
       vehicleId: input.values.vehicleId,
       category: input.values.category,
       repeat: input.values.repeat,
@@ -52,7 +49,10 @@ function SeriesForm({ series }: { series: SeriesRecord }) {
     }),
     confirmWrite: (write) => confirmSeriesEdit(id, write),
     placeRefusal: placeEndRefusal,
-    write: (tx, changed) => undoable(tx, () => saveSeries(tx, changed)),
+    write: (tx, changed, { firstAmount }) =>
+      undoable(tx, () =>
+        saveSeries(tx, firstAmount === series.prices[0]?.amount ? changed : withPriceFrom(changed, 0, firstAmount)),
+      ),
     onSaved: (undo) => leaveWithMessage(t('common.saved'), undo),
   });
   const { control } = form;

@@ -106,7 +106,13 @@ function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Paramete
               label={t('fill.price')}
               options={PAYMENTS.map((value) => ({ value, label: t(`fill.payment.${value}`) }))}
             />
-            {payment === 'paid' && <CurrencyFields form={form} cents={paidCents} />}
+            {payment === 'paid' && (
+              <CurrencyFields
+                form={form}
+                cents={paidCents}
+                onPicked={() => saved || form.getValues('isUnitPriceTyped') || form.set('unitPrice', '')}
+              />
+            )}
             <ToggleField control={control} name="missedBefore" label={t(`${wording}.missedBefore`)} />
             <NoteField control={control} name="note" label={t('field.note')} />
             <FileTiles
