@@ -6,7 +6,8 @@ export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(4, availableParallelism()),
+  // One more than there are cores, since the double-tap tests mostly wait.
+  workers: Math.min(4, availableParallelism() + 1),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

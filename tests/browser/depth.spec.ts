@@ -62,6 +62,14 @@ test('a recurring expense catches up, takes a new price, and is the same after a
   await page.reload();
   await expect(button(page, /^Insurance \d.*Monthly/)).toHaveText([/€56.00/, /€56.00/, /€50.00/]);
   await expect(shown(page, '€54.00')).toBeVisible();
+
+  await button(page, /^Insurance \d.*Monthly/)
+    .nth(1)
+    .click();
+  await fillIn(page, { Amount: 58 });
+  await page.getByRole('switch', { name: 'New price from this one on' }).uncheck();
+  await save(page);
+  await expect(button(page, /^Insurance \d.*Monthly/)).toHaveText([/€56.00/, /€58.00/, /€50.00/]);
 });
 
 test('a job keeps its invoices and makes the next reminder; a bad file is refused with the form intact', async ({

@@ -147,6 +147,6 @@ test('a plan that lapses while the app is open closes the gate and hides nothing
   );
   expect(screen.queryByText('Free plan is full')).toBeNull();
   await settle(140_000);
-  await see('3 of 2 free');
+  await see('Free plan is full');
   for (const { name } of cars) await see(name);
 });

@@ -79,7 +79,7 @@ export function TextField<Values extends FieldValues>({
             onChange(text);
             onTyped?.(text);
           }}
-          placeholder={optional ? t('common.optional') : undefined}
+          placeholder={optional ? t('common.optional') : boxed ? undefined : t('common.typeHere')}
           placeholderTextColor={usePalette().muted}
           autoComplete="off"
           style={TABULAR}

@@ -17,6 +17,8 @@ import {
   type FillRecord,
   type KindAndRecord,
   RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
   recordSchemas,
 } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
@@ -40,17 +42,19 @@ async function relabelDeleted({ db }: Transaction, vehicleId: string, change: (e
   );
 }
 
-/** A contract's terms stay as they were agreed, and so does what the plan doesn't allow to be changed. */
+/** A signed contract stays as it was signed, and so does what the plan doesn't allow to be changed. */
 export async function relabelDistances(tx: Transaction, vehicleId: string, from: DistanceUnit, to: DistanceUnit) {
   const change = (stored: number) => toMetres(fromMetres(stored, from), to);
   const plan = await planStatusOf(tx.db);
   const kinds = RECORD_KINDS.filter((kind): boolean => {
     const { gate } = traitsOf(kind);
-    return kind !== 'contract' && (!gate || isAllowed(gate, plan, tx.now));
+    return !gate || isAllowed(gate, plan, tx.now);
   });
-  await relabelDeleted(tx, vehicleId, ({ kind, record }) =>
-    kinds.includes(kind) ? mapDistances(recordSchemas[kind], record, change) : record,
-  );
+  const relabelled = (kind: RecordKind, record: RecordOf<RecordKind>) =>
+    !kinds.includes(kind) || ('signature' in record && record.signature)
+      ? record
+      : mapDistances(recordSchemas[kind], record, change);
+  await relabelDeleted(tx, vehicleId, ({ kind, record }) => relabelled(kind, record));
   for (const kind of kinds) {
     if (kind !== 'vehicle' && !fieldNamesOf(kind).includes('vehicleId')) continue;
     const records = await pagedRecords(
@@ -58,7 +62,7 @@ export async function relabelDistances(tx: Transaction, vehicleId: string, from:
       kind,
       sql`${sql.raw(kind === 'vehicle' ? 'id' : 'vehicleId')} = ${vehicleId}`,
     );
-    const changed = records.map((record) => mapDistances(recordSchemas[kind], record, change));
+    const changed = records.map((record) => relabelled(kind, record));
     await tx.put(
       kind,
       changed.filter((record, index) => !dequal(record, records[index])),

@@ -1,5 +1,5 @@
 import { Redirect, router } from 'expo-router';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { leaveWithMessage } from '@/components/actions/tryAction';
 import { Footnote } from '@/components/display/Footnote';
@@ -35,6 +35,8 @@ import { categoryChoices } from '../categoryChoices';
 import { confirmSeriesEdit } from '../confirmSeriesEdit';
 import { expenseDefaults, type ExpenseValues, placeEndRefusal, readExpense } from '../expenseValues';
 import { repeatChoices } from '../repeatChoices';
+
+const AMOUNT_FIELDS = ['amount', 'isRefund', 'rate', 'converted'] as const;
 
 function ExpenseForm(entry: EntryProps<'expense'>) {
   const { id, saved, completes } = entry;
@@ -83,7 +85,10 @@ function ExpenseForm(entry: EntryProps<'expense'>) {
     name: ['vehicleId', 'category', 'date', 'offerAnswers', 'isRefund', 'repeat', 'files'],
   });
   const vehicle = useChosenVehicle(entry.vehicle)(vehicleId);
-  const { dirtyFields } = useFormState({ control, disabled: !seriesId });
+  const isAmountChanged = useWatch({
+    control,
+    compute: (values) => !!seriesId && AMOUNT_FIELDS.some((name) => values[name] !== defaults[name]),
+  });
 
   return (
     <FormPage
@@ -103,9 +108,7 @@ function ExpenseForm(entry: EntryProps<'expense'>) {
         currency={useWatch({ control, name: 'currency' })}
         autoFocus={!saved}
       />
-      {seriesId && (dirtyFields.amount || dirtyFields.isRefund || dirtyFields.rate || dirtyFields.converted) && (
-        <ToggleField control={control} name="changesLater" label={t('series.changesLater')} />
-      )}
+      {isAmountChanged && <ToggleField control={control} name="changesLater" label={t('series.changesLater')} />}
       {category === 'finance' && vehicle.borrowed === null && (
         <MoneyField
           control={control}
