@@ -53,10 +53,12 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
   });
   const unit = vehicleOf(vehicleId).distanceUnit;
   const reading = useLog(odometerBy, { id, vehicleId, date });
+  // A new reminder starts from today's odometer, even if its date is changed before the first answer.
+  const untilKnown = saved ? undefined : reminderDefaults(format, firstVehicle, null).lastDoneOdometer;
   useSuggestedText(
     form,
     'lastDoneOdometer',
-    reading === undefined ? reading : format.typed(reading && fromMetres(reading, unit)),
+    reading === undefined ? untilKnown : format.typed(reading && fromMetres(reading, unit)),
   );
 
   const startFrom = (vehicle: VehicleRow) => {
