@@ -51,6 +51,13 @@ async function sign(page, opener) {
   await button(page, 'Done').click();
 }
 
+async function declineQuestion(page, opener, question, answer = 'Cancel') {
+  await button(page, opener).click();
+  await expect(page.getByRole('dialog')).toContainText(question);
+  await button(page.getByRole('dialog'), answer).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 async function exported(page, name) {
   await button(page, 'Export').click();
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
@@ -140,6 +147,8 @@ test('a rental from its rates to the settlement and the profit: 717.50 in all, 8
     ),
   });
   await button(page, 'Add payment').click();
+  await fillIn(page, { Amount: 3000 });
+  await declineQuestion(page, 'Save', 'This payment is €3,000.00, but €400.00 is left to pay.');
   await fillIn(page, { Amount: 300 });
   await choose(page, 'Method', 'Card');
   await save(page);
@@ -169,7 +178,7 @@ test('a rental from its rates to the settlement and the profit: 717.50 in all, 8
   );
 
   await button(page, 'Settle up').click();
-  await button(page, 'Complete').waitFor();
+  await declineQuestion(page, 'Complete', /has no amount.*Rear: dent/s);
   await button(page, /^Rear: dent New since the checkout · 2 photos/).click();
   await fillIn(page, { Amount: 150 });
   await save(page);
@@ -226,6 +235,12 @@ test('two weeks paid, then changed to monthly: the other 1,500 falls due in thre
     ].join(' '),
     { useInnerText: true },
   );
+  await declineQuestion(page, 'Cancel contract', '€200.00 is already paid and stays as income', 'Keep it');
+  await button(page, 'Options for First renter').click();
+  await expect(button(page.getByRole('dialog'), 'Edit')).toBeVisible();
+  await expect(button(page.getByRole('dialog'), 'Delete')).toBeHidden();
+  await page.goto('/rentals');
+  await expect(button(page, /^First renter/)).toContainText('€1,500.00 to pay');
 });
 
 test('a half-filled report is there each time that it is opened again', async ({ page }) => {
@@ -284,6 +299,10 @@ test('the list leads with what needs the host, who chases, extends and books a f
   await page.getByRole('radio', { name: /^Van/ }).click();
   await expect(field(page, 'Price')).toHaveValue('200.00');
   await expect(field(page, 'Deposit')).toHaveValue('250');
+
+  await page.clock.install({ time: new Date(`${daysAgo(-30)}T09:00`) });
+  await page.goto('/');
+  await expect(button(page, /^Pick-up, Zoe · JK-789-LM/)).toBeVisible();
 });
 
 test('what was signed is corrected beside the original; deleting asks, and erasing keeps the amounts', async ({
@@ -317,7 +336,7 @@ test('what was signed is corrected beside the original; deleting asks, and erasi
   await button(page, 'Erase').click();
   await expect(shown(page, 'Erased renter')).toBeVisible();
   await page.goto('/rentals/income');
-  await expect(button(page, /^Kept from the deposit .*Erased renter · Clio €250.00/)).toBeVisible();
+  await expect(button(page, /^Kept from the deposit .*Erased renter · Clio · AB-123-CD €250.00/)).toBeVisible();
 });
 
 test.describe('east of Greenwich', () => {

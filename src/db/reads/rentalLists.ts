@@ -94,8 +94,16 @@ export const statesInUse = async (db: Db, vehicleId: string | null) =>
 export async function unpaidAmounts(db: Db, { today, withArchived }: { today: Day; withArchived: boolean }) {
   const rentals = (await unfinishedRentals(db, { today })).filter(({ archived }) => withArchived || !archived);
   return rentals
-    .flatMap(({ id, renterName, erasedOn, vehicleName, unpaid }) =>
-      unpaid.map((due, index) => ({ ...due, contractId: id, renterName, erasedOn, vehicleName, isNext: index === 0 })),
+    .flatMap(({ id, renterName, erasedOn, vehicleName, plate, unpaid }) =>
+      unpaid.map((due, index) => ({
+        ...due,
+        contractId: id,
+        renterName,
+        erasedOn,
+        vehicleName,
+        plate,
+        isNext: index === 0,
+      })),
     )
     .sort((a, b) => compareText(a.dueDate, b.dueDate));
 }

@@ -1,9 +1,9 @@
-import { daysFrom } from '../measures/calendar';
+import { type Day, daysFrom } from '../measures/calendar';
 import { derivedId } from '../records/ids';
 import { REPORT_PHASES } from '../records/vocabulary';
 import { dayPart, isSettled, type RentalContract } from './contracts';
 import { newDamageOf, type RentalReports } from './damage';
-import type { Ledger, RentalCharge } from './ledger';
+import { amountsDue, type Ledger, type RentalCharge, settlementOf, sumOfOpen } from './ledger';
 import { priceOfDistance } from './rates';
 import { type ConditionReport, rentalDistance, reportOfPhase } from './reports';
 
@@ -61,3 +61,15 @@ export function chargeLines(rental: Returned): ChargeLine[] {
 /** A line whose amount wasn't typed follows its proposal, and goes with it. */
 export const followingReports = (lines: ChargeLine[]) =>
   lines.flatMap((line) => (line.typed ? line : line.proposed === null ? [] : { ...line, amount: line.proposed }));
+
+/** The host has neither priced it nor waived it. */
+export const awaitsAmount = (contract: RentalContract, { amount, typed }: ChargeLine) =>
+  amount === 0 && !typed && !isSettled(contract);
+
+/** It counts the charges that wait to be settled. A cancelled contract is owed nothing. */
+export function leftToPay(rental: Returned, today: Day) {
+  if (rental.contract.state === 'cancelled') return 0;
+  if (rental.contract.state !== 'active') return sumOfOpen(amountsDue(rental, today));
+  const { total, paid } = settlementOf(rental, chargeLines(rental));
+  return Math.max(0, total - paid);
+}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { deleteWithUndo, showDone, tryAction, tryWrite } from '@/components/actions/tryAction';
+import { deleteWithUndo, showDone, tryAction } from '@/components/actions/tryAction';
 import { askChoice, showMenu } from '@/components/overlay/askChoice';
 import { askYesNo } from '@/components/overlay/askYesNo';
 import { eraseRenter } from '@/db/commands/eraseRenter';
@@ -45,18 +45,20 @@ export const tryConfirming = <T>(work: (tx: Transaction) => Promise<T>) =>
     return result;
   });
 
-export async function askToCancel(id: string) {
-  const { t } = currentFormat();
-  const question = {
-    title: t('rental.cancelTitle'),
-    text: t('rental.cancelText'),
-    yes: t('rental.cancel'),
-    no: t('rental.keep'),
-  };
-  if (await askYesNo({ ...question, destructive: true })) await tryWrite((tx) => cancelContract(tx, id));
-}
-
 const readRental = (id: string) => readLog((db) => existingRental(db, id));
+
+export const askToCancel = (id: string) =>
+  tryAction(async () => {
+    const { t, money } = currentFormat();
+    const paid = sumOfAmounts(receiptsOf(await readRental(id)));
+    const question = {
+      title: t('rental.cancelTitle'),
+      text: [t('rental.cancelText'), ...(paid > 0 ? [t('rental.cancelPaid', { amount: money(paid) })] : [])].join('\n'),
+      yes: t('rental.cancel'),
+      no: t('rental.keep'),
+    };
+    if (await askYesNo({ ...question, destructive: true })) await writeLog((tx) => cancelContract(tx, id));
+  });
 
 export const chasePayment = (contractId: string) =>
   tryAction(async () => {
@@ -68,7 +70,6 @@ export const chasePayment = (contractId: string) =>
 async function askToDelete(id: string) {
   const { t, money, day } = currentFormat();
   const rental = await readRental(id);
-  if (rental.contract.state === 'active') throw new Refusal({ code: 'activeContract' });
   const income = sumOfAmounts(receiptsOf(rental));
   const parts = [
     ...rental.reports.map(({ phase, date }) => joinDetails(t(`report.phase.${phase}`), day(date))),
@@ -121,7 +122,7 @@ export function contractMenu(
         label: t('rental.erase.action'),
         run: () => tryAction(() => askToErase(contract)),
       },
-    {
+    contract.state !== 'active' && {
       icon: 'trash-outline',
       label: t('common.delete'),
       destructive: true,

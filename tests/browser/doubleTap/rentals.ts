@@ -76,7 +76,8 @@ export default function rentals() {
         name: 'Complete, then Undo',
         async ready(page) {
           await button(page, 'Settle up').click();
-          return button(page, 'Complete');
+          await button(page, 'Complete').click();
+          return button(page.getByRole('dialog'), 'Complete');
         },
         async once(page) {
           await expect(shown(page, 'Given back to the renter')).toBeVisible();

@@ -2,8 +2,7 @@ import type { IconName } from '@/components/display/AppIcon';
 import { StateTag } from '@/components/display/StateTag';
 import { EntryRow } from '@/components/lists/EntryRow';
 import type { Rental } from '@/db/reads/rentals';
-import type { ChargeLine } from '@/domain/rentals/charges';
-import { isSettled } from '@/domain/rentals/contracts';
+import { awaitsAmount, type ChargeLine } from '@/domain/rentals/charges';
 import { useFormat } from '@/store/selectors';
 
 import { chargeText } from '../moneyText';
@@ -20,13 +19,17 @@ const ICONS: Record<ChargeLine['type'], IconName> = {
 
 export function ChargeRow({ rental, line }: { rental: Rental; line: ChargeLine }) {
   const format = useFormat();
-  const awaitsAmount = line.amount === 0 && !line.typed && !isSettled(rental.contract);
+
   return (
     <EntryRow
       icon={ICONS[line.type]}
       {...chargeText(format, rental, line)}
       figure={
-        awaitsAmount ? <StateTag mood="due" label={format.t('rental.charge.setAmount')} /> : format.money(line.amount)
+        awaitsAmount(rental.contract, line) ? (
+          <StateTag mood="due" label={format.t('rental.charge.setAmount')} />
+        ) : (
+          format.money(line.amount)
+        )
       }
       onPress={() => openContractPage('charge', line.contractId, { id: line.id })}
     />

@@ -3,7 +3,7 @@ import { StateTag } from '@/components/display/StateTag';
 import { EntryRow } from '@/components/lists/EntryRow';
 import { BINDING_STATES } from '@/domain/rentals/contracts';
 import { lateAmong, sumOfOpen } from '@/domain/rentals/ledger';
-import { joinDetails } from '@/i18n/format';
+import { type Format, joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
 import type { StagedRental } from '../contractSections';
@@ -11,11 +11,17 @@ import { contractMenu, openRental } from '../rentalActions';
 import { renterText, stageText } from '../rentalText';
 import { StageTag } from './StageTag';
 
+function balanceText({ t, money }: Format, { state, unpaid, total }: StagedRental) {
+  const [late, left] = [sumOfOpen(lateAmong(unpaid)), sumOfOpen(unpaid)];
+  if (!BINDING_STATES.includes(state)) return money(total);
+  if (late > 0) return t('rental.amountLate', { amount: money(late) });
+  return left > 0 ? t('rental.amountLeft', { amount: money(left) }) : t('rental.payment.paid');
+}
+
 export function ContractRow({ rental, inVehicleTab }: { rental: StagedRental; inVehicleTab: boolean }) {
   const format = useFormat();
-  const { t, money } = format;
-  const late = sumOfOpen(lateAmong(rental.unpaid));
-  const isPaid = BINDING_STATES.includes(rental.state) && rental.unpaid.length === 0;
+  const { t } = format;
+  const isLate = lateAmong(rental.unpaid).length > 0;
   return (
     <EntryRow
       title={renterText(format, rental)}
@@ -23,12 +29,8 @@ export function ContractRow({ rental, inVehicleTab }: { rental: StagedRental; in
       figure={
         <>
           {rental.clashes ? <StateTag mood="bad" label={t('rental.clash')} /> : <StageTag stage={rental.stage} />}
-          <AppText size="caption" tone={late ? 'bad' : 'muted'}>
-            {late
-              ? t('rental.amountLate', { amount: money(late) })
-              : isPaid
-                ? t('rental.payment.paid')
-                : money(rental.total)}
+          <AppText size="caption" tone={isLate ? 'bad' : 'muted'}>
+            {balanceText(format, rental)}
           </AppText>
         </>
       }

@@ -19,17 +19,14 @@ import { StageTag } from './StageTag';
 
 const MOST_HANDOVERS = 4;
 
-/** Home's share of what needs the host, for one vehicle or for all. */
+/** Home's share of what needs the host, across the fleet. What is overdue or on the shown vehicle comes first. */
 export function TodaySection({ vehicleId }: { vehicleId: string | null }) {
   const format = useFormat();
   const { t, money, today } = format;
   const rentals = inStageOrder(useLog(unfinishedRentals, { today }) ?? [], useWallTime());
-  // As with reminders, what is overdue on another vehicle always shows.
-  const handovers = rentals.filter(
-    (rental) =>
-      STAGES_NEEDING_HOST.includes(rental.stage) &&
-      (!vehicleId || rental.vehicleId === vehicleId || rental.stage === 'overdue'),
-  );
+  const needing = rentals.filter(({ stage }) => STAGES_NEEDING_HOST.includes(stage));
+  const leading = needing.filter((rental) => rental.stage === 'overdue' || rental.vehicleId === vehicleId);
+  const handovers = [...new Set([...leading, ...needing])];
   const late = rentals.flatMap(({ unpaid, archived }) => (archived ? [] : lateAmong(unpaid)));
   if (handovers.length + late.length === 0) return null;
   const openList = () => router.navigate(isAllowedNow('rentals') ? '/rentals' : '/rentals/existing');

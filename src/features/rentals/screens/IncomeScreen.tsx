@@ -73,8 +73,8 @@ export function IncomeScreen() {
         header={header}
         empty={<EmptyState icon="cash-outline" title={t('rental.noPaymentsTitle')} text={t('rental.noPaymentsText')} />}
         row={(item) => {
-          const { renterName, erasedOn, vehicleName } = item;
-          const detail = joinDetails(renterName && renterText(format, { renterName, erasedOn }), vehicleName);
+          const { renterName, erasedOn, vehicleName, plate } = item;
+          const detail = joinDetails(renterName && renterText(format, { renterName, erasedOn }), vehicleName, plate);
           return 'source' in item ? (
             <ReceiptRow entry={item} detail={joinDetails(item.platform, detail)} />
           ) : (

@@ -6,8 +6,10 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { SheetField } from '@/components/form/SheetField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { useRecordForm } from '@/components/form/useRecordForm';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { deleteLedgerLine, savePayment } from '@/db/commands/rentalPayments';
-import { amountsDue, sumOfOpen } from '@/domain/rentals/ledger';
+import { leftToPay } from '@/domain/rentals/charges';
+import { amountsDue } from '@/domain/rentals/ledger';
 import { PAYMENT_METHODS } from '@/domain/rentals/rentalSchemas';
 import { DeleteButton } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
@@ -19,11 +21,12 @@ import { typedCents } from '../rateValues';
 
 function PaymentForm({ rental, id: savedId }: RentalFormProps) {
   const format = useFormat();
-  const { t, today } = format;
+  const { t, money, today } = format;
   const { contract, payments } = rental;
   const saved = payments.find((payment) => payment.id === savedId) ?? null;
   const [id] = useState(() => saved?.id ?? newId());
   const dues = amountsDue(rental, today);
+  const left = leftToPay({ ...rental, payments: payments.filter((payment) => payment.id !== id) }, today);
   const form = useRecordForm({
     kind: 'payment',
     saved,
@@ -38,6 +41,14 @@ function PaymentForm({ rental, id: savedId }: RentalFormProps) {
       date: input.day('date', { required: true }) ?? '',
       amount: (input.values.isRefund ? -1 : 1) * (input.cents('amount', { required: true }) ?? 0),
     }),
+    confirm: async (entered) => {
+      const question = {
+        title: t('rental.receipt.tooMuchTitle'),
+        text: t('rental.receipt.tooMuchText', { amount: money(entered.amount), left: money(left) }),
+        yes: t('common.save'),
+      };
+      return entered.amount <= left || entered.amount === saved?.amount || (await askYesNo(question)) ? entered : null;
+    },
     write: savePayment,
   });
   const { control } = form;
@@ -55,7 +66,7 @@ function PaymentForm({ rental, id: savedId }: RentalFormProps) {
         control={control}
         name="amount"
         label={t('field.amount')}
-        hint={saved ? undefined : joinDetails(t('rental.settle.owed'), format.money(sumOfOpen(dues)))}
+        hint={saved ? undefined : joinDetails(t('rental.settle.owed'), money(left))}
       />
       <DateTimeField control={control} name="date" label={t('field.date')} />
       <SheetField control={control} name="method" label={t('rental.method.label')} options={methods} />

@@ -13,9 +13,10 @@ import { PageFooter } from '@/components/layout/PageFooter';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { ToggleRow } from '@/components/lists/ToggleRow';
+import { askYesNo } from '@/components/overlay/askYesNo';
 import { setKeepsDeposit, settleContract } from '@/db/commands/rentalSettlement';
 import { type Rental, rentalById } from '@/db/reads/rentals';
-import { chargeLines } from '@/domain/rentals/charges';
+import { awaitsAmount, chargeLines } from '@/domain/rentals/charges';
 import { isSettled } from '@/domain/rentals/contracts';
 import { settlementOf } from '@/domain/rentals/ledger';
 import { joinDetails } from '@/i18n/format';
@@ -25,7 +26,7 @@ import { useFormat } from '@/store/selectors';
 import { AmountRow } from '../components/AmountRow';
 import { ChargeRow } from '../components/ChargeRow';
 import { openClosingPdf } from '../documents/openPdf';
-import { settlementFacts } from '../moneyText';
+import { chargeText, settlementFacts } from '../moneyText';
 import { openContractPage } from '../rentalActions';
 import { renterText } from '../rentalText';
 
@@ -38,6 +39,15 @@ function Settlement({ rental }: { rental: Rental }) {
   const { total, paid } = settlementOf(rental, lines);
   const { sums, outcome } = settlementFacts(format, rental);
   const complete = async () => {
+    const unpriced = lines.filter((line) => line.type === 'damage' && awaitsAmount(contract, line));
+    const question = {
+      title: t('rental.settle.unpricedTitle'),
+      text: [t('rental.settle.unpricedText'), ...unpriced.map((line) => chargeText(format, rental, line).title)].join(
+        '\n',
+      ),
+      yes: t('rental.complete'),
+    };
+    if (unpriced.length > 0 && !(await askYesNo(question))) return;
     if (await writeWithUndo(t('rental.state.completed'), (tx) => settleContract(tx, id))) leaveScreen();
   };
 
