@@ -8,15 +8,16 @@ import { lastCostsOf } from '@/db/reads/lastCosts';
 import { billsFor } from '@/db/reads/reminderBills';
 import { roundsAround, roundsOfJob } from '@/db/reads/reminderRounds';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
+import { totalCost } from '@/db/reads/totals';
 import { newPiece, sumOfPieces } from '@/domain/maintenance/workPieces';
 import { plusDays } from '@/domain/measures/calendar';
 import { derivedId } from '@/domain/records/ids';
 import { NO_INTERVAL } from '@/domain/reminders/reminderSchedule';
 import { workOffers } from '@/domain/reminders/workOffers';
 
-import { aVisit } from '../support/maintenanceRecords';
-import { withOneCar } from '../support/oneCar';
-import { aJob, anExpense, aReading, aReminder, aSeries, km } from '../support/records';
+import { aTireSet, aVisit } from '../support/maintenanceRecords';
+import { refusalOf, withOneCar } from '../support/oneCar';
+import { aJob, anExpense, aReading, aReminder, aSeries, aVehicle, km } from '../support/records';
 
 const today = '2025-11-28';
 const YEARLY = {
@@ -210,6 +211,22 @@ test("changing the job's type opens the reminder again", async () => {
   await log.run(saveJob, { ...job, type: 'tires' });
   await log.run(saveJob, { ...job, type: 'tires' }, completing(...(await log.open())));
   expect([await log.open(), await log.history()]).toMatchObject([[FIRST_DUE], []]);
+});
+
+test('a job moves to another vehicle with its cost, unless it is tied to a reminder or a tire set', async () => {
+  const log = await withReminders({});
+  const [other, tires] = [aVehicle(), aTireSet(log.car)];
+  await log.store({ vehicle: [other], tireSet: [tires] });
+  const moved = async (job, options = {}) => {
+    await log.run(saveJob, job, options);
+    return refusalOf(log.run(saveJob, { ...job, vehicleId: other.id }));
+  };
+  const refused = { code: 'invalid' };
+  expect(await moved(oilJob(log), completing(log.reminders[0]))).toEqual(refused);
+  expect(await moved(oilJob(log, { type: 'brakes' }), STARTING)).toEqual(refused);
+  expect(await moved(aVisit(log.car, [{ type: 'tires', tireSetId: tires.id }], { odometer: null }))).toEqual(refused);
+  expect(await moved(oilJob(log, { cost: 4200 }))).toBe('saved');
+  expect((await log.read(totalCost, { vehicleId: other.id })).amount).toBe(4200);
 });
 
 describe('any run of edits, deletes and put-backs', () => {

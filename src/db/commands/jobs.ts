@@ -1,7 +1,9 @@
 import { dequal } from 'dequal';
 
+import { isTiedToVehicle } from '@/domain/maintenance/isTiedToVehicle';
 import type { WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
 import { isSameWork, piecesOf } from '@/domain/maintenance/workPieces';
+import { Refusal } from '@/domain/records/refusal';
 import type { JobRecord, ReminderRecord } from '@/domain/records/schemas';
 import {
   countedFrom,
@@ -70,9 +72,12 @@ function staysDone(round: ReminderRecord, job: JobRecord, before: JobRecord | nu
 }
 
 export async function saveJob(tx: Transaction, job: JobRecord, { files, plans = {}, ...options }: JobOptions = {}) {
-  await checkReading(tx, 'job', job, options);
   const before = await rowById(tx.db, 'job', job.id);
-  for (const round of await roundsDoneBy(tx.db, [job.id]))
+  const roundsDone = await roundsDoneBy(tx.db, [job.id]);
+  if (before && before.vehicleId !== job.vehicleId && isTiedToVehicle(before, roundsDone))
+    throw new Refusal({ code: 'invalid' });
+  await checkReading(tx, 'job', job, options);
+  for (const round of roundsDone)
     if (!staysDone(round, job, before, plans[round.donePiece])) await reopenRound(tx, round.id);
   await followCorrectedWork(tx, 'job', job);
   await putEntry(tx, 'job', job, files);

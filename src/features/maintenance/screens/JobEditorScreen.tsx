@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { leaveWithMessage } from '@/components/actions/tryAction';
+import { Footnote } from '@/components/display/Footnote';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
 import { MoreFields } from '@/components/form/MoreFields';
@@ -14,6 +15,7 @@ import { saveJob } from '@/db/commands/jobs';
 import { roundsOfJob } from '@/db/reads/reminderRounds';
 import { openReminders } from '@/db/reads/reminders';
 import { odometerBy } from '@/db/reads/workDone';
+import { isTiedToVehicle } from '@/domain/maintenance/isTiedToVehicle';
 import { changedPlans } from '@/domain/reminders/workOffers';
 import { askToNotify } from '@/features/alerts';
 import {
@@ -30,6 +32,7 @@ import {
 import { FileTiles } from '@/features/files';
 import { useSuggestedText } from '@/features/reminders';
 import { useLog } from '@/store/queries/useLog';
+import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { GarageField } from '../components/GarageField';
@@ -45,6 +48,8 @@ function JobForm(start: JobStart) {
   const vehicleOf = useChosenVehicle(start.vehicle);
   const known = { open: useLog(openReminders, { today }) ?? [], completed };
   const hasReading = useRef(true);
+  const isTied = !!saved && isTiedToVehicle(saved, completed);
+  const hasOtherVehicle = useVehicles()?.some((other) => !other.archived && other.id !== saved?.vehicleId);
 
   const form = useRecordForm({
     kind: 'job',
@@ -88,9 +93,10 @@ function JobForm(start: JobStart) {
     >
       <VehicleField
         control={control}
-        fixed={!!(saved || completes || start.tireSetId)}
+        fixed={isTied || !!(completes || start.tireSetId)}
         onPicked={(picked) => movePiecesTo(form, picked)}
       />
+      {isTied && hasOtherVehicle && <Footnote className="pb-2">{t('job.tiedToVehicle')}</Footnote>}
       <DateTimeField control={control} name="date" label={t('field.date')} />
       <OdometerField form={form} entryId={id} unit={unit} optional />
       <WorkSection form={form} unit={unit} known={known} offersDue={!!completes} />
