@@ -2,7 +2,7 @@ import { atHour } from '@/domain/measures/calendar';
 
 import { openTestLog } from '../support/logbook';
 import { budgetedYear, FINANCED_PURCHASE, threeYearsOfCosts } from '../support/planningRecords';
-import { anExpense, aReminder, aSeries, aVehicle, premium, storeRecords } from '../support/records';
+import { aJob, anExpense, aReminder, aSeries, aVehicle, premium, storeRecords } from '../support/records';
 import { button, choose, expect, fillIn, installDatabase, shown, test } from './support/app';
 import { pickFromMenu, save, saveAndAnswer } from './support/steps';
 
@@ -84,14 +84,16 @@ test('the monthly report is free on screen, and Premium adds the distance and th
 
 test('a vehicle is sold, shows what it cost to own, and is taken back', async ({ page }) => {
   const car = aVehicle(FINANCED_PURCHASE);
-  const records = { vehicle: [car, aVehicle({ name: 'Van' })], ...threeYearsOfCosts(car), entitlement: [premium()] };
+  const van = aVehicle({ name: 'Van', addedOn: '2027-06-01' });
+  const records = { vehicle: [car, van], ...threeYearsOfCosts(car), entitlement: [premium()] };
+  records.job.push(aJob(car, { date: '2027-04-02', odometer: null, cost: 0 }));
   await openOnFixedDay(page, records, `/vehicle/${car.id}`);
   await pickFromMenu(page, 'Clio', 'Sell');
   await fillIn(page, { Date: '2027-03-01', 'Sale price': '1,100', Odometer: 1000 });
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Odometer lower than last reading');
   await fillIn(page, { Odometer: 100_000 });
-  await saveAndAnswer(page, 'Removed (8)', 'Continue');
+  await saveAndAnswer(page, /Maintenance after the sale \(1\).*Removed \(8\)/s, 'Continue');
   await button(page, 'Correct the sale').click();
   await fillIn(page, { 'Sale price': '11,000' });
   await save(page);
@@ -105,11 +107,22 @@ test('a vehicle is sold, shows what it cost to own, and is taken back', async ({
   await button(page.getByRole('group', { name: 'Van' }), 'Loss in value —').click();
   await expect(page.getByRole('dialog')).toContainText('needs a purchase date and price');
 
+  await page.goto('/statistics');
+  const withArchived = page.getByRole('switch', { name: /^Include archived vehicles/ });
+  await expect(withArchived).not.toBeChecked();
+  await page.goto('/statistics?kind=year');
+  await expect(shown(page, '€900.00')).toBeVisible();
+  await withArchived.click();
+  await expect(shown(page, '€0.00')).toBeVisible();
+
   await page.goto(`/vehicle/${car.id}`);
   await button(page, 'Take back the sale').click();
   await expect(page.getByRole('dialog')).toContainText('Added (8)');
   await button(page.getByRole('dialog'), 'Take back the sale').click();
   await expect(button(page, 'Add fuel')).toBeVisible();
+  // The two logs differ in length, so their joint rate names no days.
+  await page.goto('/statistics?kind=year');
+  await expect(button(page, /^Running costs €[\d.]+ a day €/)).toBeVisible();
 });
 
 test('Home shows what is overdue on any vehicle, a large payment, and all vehicles on request', async ({ page }) => {

@@ -15,7 +15,7 @@ import { projectedValues } from '@/domain/vehicles/residualValue';
 
 import { refusalOf, withOneCar } from '../support/oneCar';
 import { FINANCED_PURCHASE, threeYearsOfCosts } from '../support/planningRecords';
-import { aContract, anExpense, aReminder, aSeries, aVehicle, km } from '../support/records';
+import { aContract, aFill, aJob, anExpense, aReminder, aSeries, aVehicle, km } from '../support/records';
 
 const today = '2027-05-20';
 const SALE = { date: '2027-03-01', price: 1_100_000, odometer: km(100_000) };
@@ -93,10 +93,17 @@ describe('a sale', () => {
     expect(await refusalOf(log.sell({ date: '2027-04-10' }))).toBe('saved');
   });
 
-  test('says which recurring expenses it removes', async () => {
+  test('says which recurring expenses it removes, and which entries come after it', async () => {
     const log = await financedCar();
-    const { removed } = await log.run((tx) => saleEffects(tx, log.car.id, () => sellVehicle(tx, log.car.id, SALE)));
+    await log.store({
+      fill: [SALE.date, '2027-03-09'].map((date) => aFill(log.car, { date, odometer: km(100_000) })),
+      job: [aJob(log.car, { date: '2027-04-02', odometer: null })],
+    });
+    const effectsOf = (sale) => log.run((tx) => saleEffects(tx, log.car.id, () => sellVehicle(tx, log.car.id, sale)));
+    const { removed, later } = await effectsOf(SALE);
     expect(removed.map(({ date }) => date)).toEqual(['2027-03-02', '2027-04-01', '2027-05-01']);
+    expect(later).toEqual({ fills: ['2027-03-09'], jobs: ['2027-04-02'] });
+    expect((await effectsOf({ ...SALE, price: 1 })).later).toEqual({ fills: [], jobs: [] });
   });
 
   test.each([

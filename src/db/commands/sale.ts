@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
-import { and, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull } from 'drizzle-orm';
 
+import type { Day } from '@/domain/measures/calendar';
 import { changedFields } from '@/domain/records/changedFields';
 import { Refusal } from '@/domain/records/refusal';
 import type { VehicleRecord } from '@/domain/records/schemas';
@@ -11,7 +12,7 @@ import { readingsAround } from '../reads/readings';
 import { seriesOf } from '../reads/series';
 import { inScope } from '../reads/totals';
 import { existingRow } from '../rows';
-import { expenses } from '../schema';
+import { expenses, fills, jobs } from '../schema';
 import type { Transaction } from '../transaction';
 import { checkNotFuture } from './checkReading';
 import { interruptSeries, resumeSeries } from './series';
@@ -75,7 +76,22 @@ export async function takeBackSale(tx: Transaction, id: string): Promise<Undo> {
   return (later) => sellVehicle(later, id, sale);
 }
 
-/** The recurring expenses that a change of the vehicle's sale removes and adds. */
+async function entriesAfter(tx: Transaction, vehicleId: string, day: Day) {
+  const datesIn = async (table: typeof fills | typeof jobs) =>
+    (
+      await tx.db
+        .select({ date: table.date })
+        .from(table)
+        .where(and(eq(table.vehicleId, vehicleId), gt(table.date, day)))
+        .orderBy(table.date)
+    ).map(({ date }) => date);
+  return { fills: await datesIn(fills), jobs: await datesIn(jobs) };
+}
+
+/**
+ * The recurring expenses that a change of the vehicle's sale removes and adds. If it gives the sale a new date, `later`
+ * has the days of the fill-ups and jobs after that.
+ */
 export async function saleEffects(tx: Transaction, vehicleId: string, change: () => Promise<unknown>) {
   const occurrences = () =>
     tx.db
@@ -83,13 +99,17 @@ export async function saleEffects(tx: Transaction, vehicleId: string, change: ()
       .from(expenses)
       .where(and(inScope(expenses, { vehicleId }), isNotNull(expenses.seriesId)))
       .orderBy(expenses.date);
+  const saleDay = async () => saleOf(await existingRow(tx.db, 'vehicle', vehicleId))?.date;
   const before = await occurrences();
+  const dayBefore = await saleDay();
   await change();
   await tx.settle();
   const after = await occurrences();
+  const day = await saleDay();
+  const later = day && day !== dayBefore ? await entriesAfter(tx, vehicleId, day) : { fills: [], jobs: [] };
   const without = (rows: typeof before, others: typeof before) => {
     const ids = new Set(others.map(({ id }) => id));
     return rows.filter(({ id }) => !ids.has(id));
   };
-  return { removed: without(before, after), added: without(after, before) };
+  return { removed: without(before, after), added: without(after, before), later };
 }

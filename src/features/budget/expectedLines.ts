@@ -52,13 +52,15 @@ function runningLine(format: Format, { running, daysLeft }: CostForecast, nameOf
   const rated = running.filter(({ dailyRate }) => dailyRate !== null);
   const rate = money(rated.reduce((sum, { dailyRate }) => sum + (dailyRate ?? 0), 0));
   const days = Math.max(...rated.map((each) => each.days));
+  const span = days === RATE_DAYS.most ? 'overYear' : 'overDays';
+  // A sum of rates over different spans is no rate over any one of them.
+  const rateText = rated.every((each) => each.days === days)
+    ? t(`forecast.running.${span}`, { rate, days })
+    : t('forecast.running.aDay', { rate });
   return {
     icon: 'navigate-outline',
     title: t('forecast.running.title'),
-    detail:
-      rated.length === 0
-        ? t('forecast.running.tooLittle')
-        : t(days === RATE_DAYS.most ? 'forecast.running.overYear' : 'forecast.running.overDays', { rate, days }),
+    detail: rated.length === 0 ? t('forecast.running.tooLittle') : rateText,
     figure: rated.length > 0 ? format.roundMoney(sumOfAmounts(rated)) : NO_FIGURE,
     method: t('forecast.running.method', RATE_DAYS),
     steps: running.map((each) => ({

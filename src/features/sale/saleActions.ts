@@ -13,7 +13,15 @@ import { currentFormat } from '@/store/selectors';
 
 const MOST_NAMED = 4;
 
-/** Says which recurring expenses a change of the sale removes or adds. With none, it asks only if `question` is given. */
+const listed = (names: string[]) => ({
+  number: names.length,
+  dates: names.length > MOST_NAMED ? `${names[0]} – ${names.at(-1)}` : names.join('; '),
+});
+
+/**
+ * Says which fill-ups and jobs come after a changed sale, and which recurring expenses it removes or adds. With none, it
+ * asks only if `question` is given.
+ */
 export async function confirmSaleChange(
   vehicleId: string,
   change: (tx: Transaction) => Promise<unknown>,
@@ -23,18 +31,23 @@ export async function confirmSaleChange(
   const effects = await previewWrite(await currentProfile().logbook, (tx) =>
     saleEffects(tx, vehicleId, () => change(tx)),
   );
-  const lines = (['removed', 'added'] as const).flatMap((effect) => {
+  const later = (['fills', 'jobs'] as const).flatMap((kind) => {
+    const days = effects.later[kind].map((date) => nearDay(date));
+    return days.length > 0 ? t(`sale.later.${kind}`, listed(days)) : [];
+  });
+  const recurring = (['removed', 'added'] as const).flatMap((effect) => {
     const names = effects[effect].map(
       ({ category, amount, date }) => `${t(`category.${category}`)} ${money(amount)}, ${nearDay(date)}`,
     );
-    const dates = names.length > MOST_NAMED ? `${names[0]} – ${names.at(-1)}` : names.join('; ');
-    return names.length > 0 ? t(`series.effect.${effect}`, { number: names.length, dates }) : [];
+    return names.length > 0 ? t(`series.effect.${effect}`, listed(names)) : [];
   });
-  if (question) return askYesNo({ ...question, text: [question.text, ...lines].join('\n') });
-  return (
-    lines.length === 0 ||
-    askYesNo({ title: t('series.effect.title'), text: lines.join('\n'), yes: t('series.effect.apply') })
-  );
+  if (question) return askYesNo({ ...question, text: [question.text, ...later, ...recurring].join('\n') });
+  // Each list has its heading, so that "Removed" isn't read as being about the fill-ups. The first is the title.
+  const [title, ...lines] = [
+    ...(later.length > 0 ? [t('sale.later.title'), ...later] : []),
+    ...(recurring.length > 0 ? [t('series.effect.title'), ...recurring] : []),
+  ];
+  return !title || askYesNo({ title, text: lines.join('\n'), yes: t('series.effect.apply') });
 }
 
 const askToTakeBack = ({ id, name }: VehicleRow) =>

@@ -5,13 +5,14 @@ import type { CostScope } from '@/db/reads/totals';
 import { dayRangeFault, type Period, PERIOD_KINDS, periodRange } from '@/domain/costs/period';
 import { type Day, firstDayOf, isRealDay, monthOf, yearOf } from '@/domain/measures/calendar';
 import { isOneOf } from '@/domain/records/vocabulary';
+import { saleOf } from '@/domain/vehicles/sale';
 import type { Format } from '@/i18n/format';
 import { useStored } from '@/store/appStore';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
-/** An empty month is the current one, also after midnight. */
-type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean };
+/** An empty month is the current one, also after midnight. `withArchived` is null until the user sets it. */
+type ScopeChoice = { period: Period; vehicleId: string | null; withArchived: boolean | null };
 
 export function periodText({ t, month, day }: Format, period: Period) {
   if (period.kind === 'custom') return `${day(period.from)} – ${day(period.to)}`;
@@ -36,13 +37,17 @@ export function useScopeChoice(fixedKind?: Period['kind']) {
   const [choice, setChoice] = useState<ScopeChoice>({
     period: periodFromParams({ ...address, kind: fixedKind ?? address.kind }, today),
     vehicleId: address.vehicleId ?? null,
-    withArchived: !!address.archived,
+    withArchived: address.archived ? address.archived !== '0' : null,
   });
   const vehicle = vehicles.find(({ id }) => id === choice.vehicleId);
-  const { withArchived } = choice;
   const period = { ...choice.period, month: choice.period.month || monthOf(today) };
-  const scope: CostScope = { ...periodRange(period), vehicleId: vehicle?.id ?? null, withArchived };
-  const params = { ...period, vehicleId: vehicle?.id, archived: withArchived ? '1' : undefined };
+  const range = periodRange(period);
+  // What was spent on a vehicle before its sale still counts against the budget.
+  const withArchived =
+    choice.withArchived ?? vehicles.map(saleOf).some((sale) => sale && sale.date >= (range.from ?? ''));
+  const scope: CostScope = { ...range, vehicleId: vehicle?.id ?? null, withArchived };
+  const archived = choice.withArchived === null ? undefined : String(Number(withArchived));
+  const params = { ...period, vehicleId: vehicle?.id, archived };
   return {
     period,
     scope,
