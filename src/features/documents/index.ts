@@ -1,3 +1,2 @@
-export { documentPdf } from './documentPdf';
-export { bars, facts, grid, html, inlineImage, type Markup, type Printable } from './markup';
+export { bars, facts, grid, html, inlineImage, type Markup, pageOf, type Printable } from './markup';
 export { showDocument } from './showDocument';

@@ -3,13 +3,13 @@ import { serviceHistoryOf } from '@/db/reads/serviceHistory';
 import { isAllowed } from '@/domain/account/plan';
 import { pageSizeOfRegion } from '@/domain/files/pageSize';
 import { Refusal } from '@/domain/records/refusal';
-import { documentPdf } from '@/features/documents';
 import { joinDetails } from '@/i18n/format';
 import { deviceRegion } from '@/lib/device/deviceLocale';
 import { readLog } from '@/store/profile/currentProfile';
 import { fileContent } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
+import { documentPdf } from './documentPdf';
 import { type HistoryChoices, historyDocument, type NumberedInvoice } from './historyDocument';
 import { PdfBinder } from './PdfBinder';
 

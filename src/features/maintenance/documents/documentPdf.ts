@@ -1,6 +1,5 @@
+import { pageOf, type Printable } from '@/features/documents';
 import { printPdf } from '@/lib/files/printPdf';
-
-import { pageOf, type Printable } from './markup';
 
 export function documentPdf(printable: Printable): Promise<Uint8Array> {
   const { html, paper } = pageOf(printable);

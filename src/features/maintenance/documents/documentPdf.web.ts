@@ -1,14 +1,14 @@
 import { PAGE_MARGIN } from '@/domain/files/pageSize';
+import { pageOf } from '@/features/documents';
 
+import { copyLayoutToPdf } from './copyLayoutToPdf';
 import type * as Phone from './documentPdf';
-import { pageOf } from './markup';
 
 /**
  * A browser's print dialog doesn't hand its PDF back. So the same page is laid out in a hidden frame, in columns the
  * size of the paper, and copied from there.
  */
 export const documentPdf: typeof Phone.documentPdf = async (printable) => {
-  const { copyLayoutToPdf } = await import('./copyLayoutToPdf');
   const { html, paper } = pageOf(printable);
   const [width, height] = [paper.width - 2 * PAGE_MARGIN, paper.height - 2 * PAGE_MARGIN];
   const columns = `body { margin: 0; width: ${width}pt; height: ${height}pt; columns: ${width}pt; column-fill: auto; column-gap: ${2 * PAGE_MARGIN}pt; }
