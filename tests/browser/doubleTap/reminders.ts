@@ -1,0 +1,62 @@
+import { aReminder, aVehicle } from '../../support/records';
+import { button, choose, expect, fillIn } from '../support/app';
+import { save, today } from '../support/steps';
+
+export default function reminders() {
+  const cars = ['Clio', 'Polo', 'Yaris'].map((name) => aVehicle({ name }));
+  const copied = [
+    ['oil', 'Oil change'],
+    ['inspection', 'Inspection'],
+    ['service', 'Service'],
+  ];
+  async function expectListed(page, name, count) {
+    await page.goto('/reminders');
+    await expect(page.getByRole('group', { name, exact: true })).toHaveCount(count);
+  }
+
+  return {
+    records: {
+      vehicle: cars,
+      reminder: copied.map(([type], index) => aReminder(cars[index], { type, date: today, intervalMonths: 12 })),
+    },
+    actions: [
+      {
+        name: 'Copy reminders',
+        async ready(page, round) {
+          await page.goto('/reminders');
+          await button(page, 'Copy to other vehicles').click();
+          await choose(page, 'Vehicle', cars[round].name);
+          return button(page, 'Copy reminders');
+        },
+        async once(page, round) {
+          await expect(button(page, 'Copy reminders')).toBeHidden();
+          await expectListed(page, copied[round][1], cars.length);
+        },
+      },
+      {
+        name: 'Accept the seasonal reminder',
+        async ready(page, round) {
+          await page.goto(`/tires?vehicleId=${cars[round].id}`);
+          await button(page, 'Add tire set').click();
+          await choose(page, 'Season', 'Winter tires');
+          await save(page);
+          return button(page, 'Remind me');
+        },
+        async once(page, round) {
+          await expect(button(page, /^Seasonal tire swap/)).toBeVisible();
+          await expectListed(page, 'Seasonal tire swap', round + 1);
+        },
+      },
+      {
+        name: 'Save a visit',
+        path: `/vehicle/${cars[0].id}?tab=maintenance`,
+        async ready(page, round) {
+          await button(page, 'Add maintenance').click();
+          await fillIn(page, { Cost: 101 + round });
+          return button(page, 'Save');
+        },
+        once: (page, round) => expect(button(page, /^Service.*€10\d\.00/)).toHaveCount(round + 1),
+      },
+    ],
+  };
+}
