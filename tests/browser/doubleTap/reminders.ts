@@ -1,6 +1,6 @@
 import { aReminder, aVehicle } from '../../support/records';
 import { button, choose, expect, fillIn } from '../support/app';
-import { save, today } from '../support/steps';
+import { pickFromMenu, save, today } from '../support/steps';
 
 export default function reminders() {
   const cars = ['Clio', 'Polo', 'Yaris'].map((name) => aVehicle({ name }));
@@ -56,6 +56,27 @@ export default function reminders() {
           return button(page, 'Save');
         },
         once: (page, round) => expect(button(page, /^Service.*€10\d\.00/)).toHaveCount(round + 1),
+      },
+      {
+        name: 'Save a reminder',
+        path: '/reminders',
+        async ready(page, round) {
+          await button(page, 'Add reminder').click();
+          await fillIn(page, { Title: `Wipers ${round}`, Every: 1, 'Or every': '' });
+          return button(page, 'Save');
+        },
+        once: (page, round) => expect(page.getByRole('group', { name: /^Wipers/ })).toHaveCount(round + 1),
+      },
+      {
+        name: 'Snooze',
+        async ready(page, round) {
+          await pickFromMenu(page, `Wipers ${round}`, 'Snooze');
+          return button(page, /^7 days/);
+        },
+        async once(page, round) {
+          await expect(page.getByText(/snoozed until/).filter({ visible: true })).toHaveCount(round + 1);
+          await expect(page.getByRole('dialog')).toBeHidden();
+        },
       },
     ],
   };
