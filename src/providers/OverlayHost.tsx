@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/controls/IconButton';
+import { takeTap } from '@/components/controls/tapGuard';
 import { AppText } from '@/components/display/AppText';
 import { OverlayLayer } from '@/components/overlay/OverlayLayer';
 import { type Overlay, useTopOverlay } from '@/components/overlay/overlayStack';
@@ -64,7 +65,12 @@ export function OverlayHost({ children }: { children: ReactNode }) {
             style={{ paddingTop: top + 40 }}
           >
             {overlay.kind === 'sheet' ? <SheetFrame {...overlay} /> : <DialogFrame {...overlay} />}
-            <Pressable accessible={false} tabIndex={-1} onPress={overlay.dismiss} className="absolute inset-0 -z-10" />
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={(event) => takeTap(event) && overlay.dismiss()}
+              className="absolute inset-0 -z-10"
+            />
           </View>
         </OverlayLayer>
       )}

@@ -14,6 +14,7 @@ export function TapShield() {
       shield.style.cssText = ['position:fixed', 'z-index:10000', 'touch-action:manipulation', ...box].join(';');
       document.body.append(shield);
     });
+    return () => shield.remove();
   }, []);
   return null;
 }

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { takeTap } from './tapGuard';
 import type { SwitchProps } from './Toggle';
 
 /** The web's Switch is too small for a thumb. */
@@ -12,7 +13,9 @@ export function Toggle({ label, value, onChange }: SwitchProps) {
         role="switch"
         aria-label={label}
         checked={value}
-        onChange={(event) => onChange(event.target.checked)}
+        onChange={({ nativeEvent, target }) =>
+          takeTap({ nativeEvent: nativeEvent as MouseEvent }) && onChange(target.checked)
+        }
         className="absolute inset-0 z-10 h-full w-full cursor-pointer appearance-none rounded-full"
       />
       <View className={clsx('w-[50px] rounded-full p-[3px]', value ? 'items-end bg-accent' : 'bg-muted')}>

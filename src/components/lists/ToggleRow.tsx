@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { takeTap } from '../controls/tapGuard';
 import { Toggle } from '../controls/Toggle';
 import { AppText } from '../display/AppText';
 
@@ -17,7 +18,7 @@ export function ToggleRow({ label, hint, heading, value, onChange }: ToggleProps
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => onChange(!value)}
+        onPress={(event) => takeTap(event) && onChange(!value)}
         className="flex-1 justify-center self-stretch py-2"
       >
         {heading ? (
