@@ -1,20 +1,19 @@
 import { aVehicle, premium } from '../../support/records';
 import { button, expect, field, fillIn, shown } from '../support/app';
-import { pickFromMenu } from '../support/steps';
+import { inSheet, press, pressAll, pressInMenu } from '../support/pressing';
 
 /** Three contracts, one for each round, from their forms to Recently deleted. */
 export default function contracts() {
   const rows = (page, name = 'Renter') => button(page, new RegExp(`^${name}`));
-  const inDialog = (page, name) => button(page.getByRole('dialog'), name);
   const onContract = (name, ready, check) => ({
     name,
     async ready(page, round) {
-      await rows(page, `Renter ${round}`).click();
+      await press(rows(page, `Renter ${round}`));
       return ready(page, round);
     },
     async once(page) {
       await check(page);
-      await button(page, 'Back').click();
+      await pressAll(page, 'Back');
       await expect(button(page, 'Add contract')).toBeVisible();
     },
   });
@@ -26,7 +25,7 @@ export default function contracts() {
         name: 'Save rates',
         path: '/rentals',
         async ready(page, round) {
-          await button(page, 'Rental rates').click();
+          await pressAll(page, 'Rental rates');
           await expect(field(page, 'Daily rate')).toHaveValue(['', '50.00', '51.00'][round]);
           await fillIn(page, { 'Daily rate': 50 + round });
           return button(page, 'Save');
@@ -36,7 +35,7 @@ export default function contracts() {
       {
         name: 'Save a contract',
         async ready(page, round) {
-          await button(page, 'Add contract').click();
+          await pressAll(page, 'Add contract');
           await fillIn(page, {
             'Renter name': `Renter ${round}`,
             'Start date': `2025-0${round + 1}-01`,
@@ -46,7 +45,7 @@ export default function contracts() {
         },
         async once(page, round) {
           await expect(button(page, 'Confirm')).toBeVisible();
-          await button(page, 'Back').click();
+          await pressAll(page, 'Back');
           await expect(rows(page)).toHaveCount(round + 1);
         },
       },
@@ -58,53 +57,53 @@ export default function contracts() {
       onContract(
         'Sign, then Undo',
         async (page) => {
-          await button(page, 'Sign contract').click();
+          await pressAll(page, 'Sign contract');
           const pad = page.getByRole('dialog').getByRole('img');
           await pad.dragTo(pad, { sourcePosition: { x: 30, y: 120 }, targetPosition: { x: 250, y: 40 } });
           return button(page, 'Done');
         },
         async (page) => {
           await expect(button(page, 'Sign contract')).toBeHidden();
-          await button(page, 'Undo').click();
+          await pressAll(page, 'Undo');
           await expect(button(page, 'Sign contract')).toBeVisible();
         },
       ),
       onContract(
         'Save a report',
         async (page, round) => {
-          await button(page, 'Checkout report').click();
+          await pressAll(page, 'Checkout report');
           await fillIn(page, { Odometer: 1000 + round, 'Fuel level': 100 });
           return button(page, 'Save and create PDF');
         },
         async (page) => {
-          await button(page, 'Close').click();
+          await pressAll(page, 'Close');
           await expect(button(page, 'Options for Checkout report')).toHaveCount(1);
         },
       ),
       onContract(
         'Cancel',
         async (page) => {
-          await button(page, 'Cancel contract').click();
-          return inDialog(page, 'Cancel contract');
+          await pressAll(page, 'Cancel contract');
+          return inSheet(page, 'Cancel contract');
         },
         (page) => expect(shown(page, 'Cancelled')).toBeVisible(),
       ),
       onContract(
         'Erase',
         async (page, round) => {
-          await pickFromMenu(page, `Renter ${round}`, "Erase the renter's details");
-          return inDialog(page, 'Erase');
+          await pressInMenu(page, `Renter ${round}`, "Erase the renter's details");
+          return inSheet(page, 'Erase');
         },
         (page) => expect(button(page, 'Options for Erased renter')).toBeVisible(),
       ),
       {
         name: 'Delete a contract',
         async ready(page) {
-          await rows(page, 'Erased renter').first().click();
+          await press(rows(page, 'Erased renter').first());
           await button(page, 'Generate PDF').waitFor();
-          await pickFromMenu(page, 'Erased renter', 'Delete');
+          await pressInMenu(page, 'Erased renter', 'Delete');
           await shown(page, 'Delete this contract?').waitFor();
-          return inDialog(page, 'Delete');
+          return inSheet(page, 'Delete');
         },
         async once(page, round) {
           await expect(button(page, 'Add contract')).toBeVisible();

@@ -1,23 +1,23 @@
 import { aVehicle } from '../../support/records';
 import { button, expect, fillIn, shown } from '../support/app';
-import { pickFromMenu, save } from '../support/steps';
+import { inSheet, pressAll, pressInMenu } from '../support/pressing';
+import { save } from '../support/steps';
 
 export default function costs() {
   const car = aVehicle();
-  const inDialog = (page, name) => button(page.getByRole('dialog'), name);
   async function typeBudget(page, amount) {
-    await button(page, /^(Set a|Change the) budget/).click();
+    await pressAll(page, /^(Set a|Change the) budget/);
     await fillIn(page, { 'Yearly budget': amount });
     return button(page, 'Save');
   }
   async function typeSale(page) {
-    await pickFromMenu(page, 'Clio', 'Sell');
+    await pressInMenu(page, 'Clio', 'Sell');
     await fillIn(page, { 'Sale price': 900 });
     return button(page, 'Save');
   }
   async function askToTakeBack(page) {
-    await button(page, 'Take back the sale').click();
-    return inDialog(page, 'Take back the sale');
+    await pressAll(page, 'Take back the sale');
+    return inSheet(page, 'Take back the sale');
   }
   const isInUse = (page) => expect(button(page, 'Add fuel')).toBeVisible();
 
@@ -33,12 +33,12 @@ export default function costs() {
       {
         name: 'Delete a budget',
         async ready(page) {
-          await button(page, /^Change the budget/).click();
+          await pressAll(page, /^Change the budget/);
           return button(page, 'Delete');
         },
         async once(page) {
           await expect(button(page, 'Set a budget')).toBeVisible();
-          await button(page, 'Undo').click();
+          await pressAll(page, 'Undo');
         },
       },
       {
@@ -46,7 +46,7 @@ export default function costs() {
         path: `/vehicle/${car.id}`,
         ready: typeSale,
         async once(page) {
-          await button(page, 'Undo').click();
+          await pressAll(page, 'Undo');
           await isInUse(page);
         },
       },

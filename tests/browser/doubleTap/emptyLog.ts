@@ -3,11 +3,20 @@ import { join } from 'node:path';
 
 import { button, expect, shown } from '../support/app';
 import { pickFile } from '../support/pickFile';
-import { pickFromMenu } from '../support/steps';
+import { inSheet, press, pressAll, pressInMenu, visit } from '../support/pressing';
 
 const ARCHIVE = readFileSync(join(__dirname, '../../fixtures/release-1/backup.zip'));
 
 export default function emptyLog() {
+  const deviceOnly = (page) => button(page, 'Use on this device only');
+  const isEmpty = (page) => expect(button(page, 'Try a sample vehicle')).toBeVisible();
+  async function askToErase(page) {
+    await visit(page, '/settings');
+    await pressAll(page, "Erase this device's data");
+    return inSheet(page, 'Delete');
+  }
+  const startAfresh = (page) => press(deviceOnly(page)).then(() => isEmpty(page));
+
   return {
     records: {},
     actions: [
@@ -18,21 +27,35 @@ export default function emptyLog() {
         async once(page) {
           const samples = button(page, /^Sample car/);
           await expect(samples).toHaveCount(1);
-          await samples.click();
-          await pickFromMenu(page, 'Sample car', 'Delete vehicle');
-          await button(page.getByRole('dialog'), 'Delete').click();
-          await expect(button(page, 'Try a sample vehicle')).toBeVisible();
+          await press(samples);
+          await pressInMenu(page, 'Sample car', 'Delete vehicle');
+          await press(inSheet(page, 'Delete'));
+          await isEmpty(page);
         },
       },
       {
-        name: 'Restore an archive',
+        name: 'Use on this device only',
+        writes: 0,
         async ready(page) {
-          await page.goto('/import');
+          await press(await askToErase(page));
+          return deviceOnly(page);
+        },
+        once: isEmpty,
+      },
+      { name: "Erase this device's data", writes: 0, ready: askToErase, once: startAfresh },
+      {
+        name: 'Restore an archive',
+
+        async ready(page) {
+          await visit(page, '/import');
           await pickFile(page, 'Choose a file', 'backup.zip', ARCHIVE);
           return button(page, 'Restore');
         },
-        once: (page, round) =>
-          expect(shown(page, round === 0 ? /records restored/ : /already has every record/)).toBeVisible(),
+        async once(page) {
+          await expect(shown(page, /records restored/)).toBeVisible();
+          await press(await askToErase(page));
+          await startAfresh(page);
+        },
       },
     ],
   };

@@ -1,5 +1,6 @@
 import { button, expect, shown } from '../support/app';
 import { pickFile } from '../support/pickFile';
+import { pressAll } from '../support/pressing';
 
 export default function imports() {
   const isImported = (page) => expect(shown(page, '1 entry imported')).toBeVisible();
@@ -17,14 +18,14 @@ export default function imports() {
         },
         async once(page) {
           await isImported(page);
-          await button(page, 'Undo the import').click();
+          await pressAll(page, 'Undo the import');
           await isUndone(page);
         },
       },
       {
         name: 'Undo an import',
         async ready(page) {
-          await button(page, 'Import').click();
+          await pressAll(page, 'Import');
           await isImported(page);
           return button(page, 'Undo the import');
         },

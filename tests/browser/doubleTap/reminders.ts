@@ -1,6 +1,7 @@
 import { aReminder, aVehicle } from '../../support/records';
 import { button, choose, expect, fillIn } from '../support/app';
-import { pickFromMenu, save, today } from '../support/steps';
+import { press, pressAll, pressInMenu, visit } from '../support/pressing';
+import { save, today } from '../support/steps';
 
 export default function reminders() {
   const cars = ['Clio', 'Polo', 'Yaris'].map((name) => aVehicle({ name }));
@@ -10,7 +11,7 @@ export default function reminders() {
     ['service', 'Service'],
   ];
   async function expectListed(page, name, count) {
-    await page.goto('/reminders');
+    await visit(page, '/reminders');
     await expect(page.getByRole('group', { name, exact: true })).toHaveCount(count);
   }
 
@@ -23,8 +24,8 @@ export default function reminders() {
       {
         name: 'Copy reminders',
         async ready(page, round) {
-          await page.goto('/reminders');
-          await button(page, 'Copy to other vehicles').click();
+          await visit(page, '/reminders');
+          await pressAll(page, 'Copy to other vehicles');
           await choose(page, 'Vehicle', cars[round].name);
           return button(page, 'Copy reminders');
         },
@@ -36,8 +37,8 @@ export default function reminders() {
       {
         name: 'Accept the seasonal reminder',
         async ready(page, round) {
-          await page.goto(`/tires?vehicleId=${cars[round].id}`);
-          await button(page, 'Add tire set').click();
+          await visit(page, `/tires?vehicleId=${cars[round].id}`);
+          await pressAll(page, 'Add tire set');
           await choose(page, 'Season', 'Winter tires');
           await save(page);
           return button(page, 'Remind me');
@@ -51,7 +52,7 @@ export default function reminders() {
         name: 'Save a visit',
         path: `/vehicle/${cars[0].id}?tab=maintenance`,
         async ready(page, round) {
-          await button(page, 'Add maintenance').click();
+          await pressAll(page, 'Add maintenance');
           await fillIn(page, { Cost: 101 + round });
           return button(page, 'Save');
         },
@@ -61,7 +62,7 @@ export default function reminders() {
         name: 'Save a reminder',
         path: '/reminders',
         async ready(page, round) {
-          await button(page, 'Add reminder').click();
+          await pressAll(page, 'Add reminder');
           await fillIn(page, { Title: `Wipers ${round}`, Every: 1, 'Or every': '' });
           return button(page, 'Save');
         },
@@ -70,13 +71,21 @@ export default function reminders() {
       {
         name: 'Snooze',
         async ready(page, round) {
-          await pickFromMenu(page, `Wipers ${round}`, 'Snooze');
+          await pressInMenu(page, `Wipers ${round}`, 'Snooze');
           return button(page, /^7 days/);
         },
         async once(page, round) {
           await expect(page.getByText(/snoozed until/).filter({ visible: true })).toHaveCount(round + 1);
           await expect(page.getByRole('dialog')).toBeHidden();
         },
+      },
+      {
+        name: 'Save the work that marks a reminder done',
+        async ready(page) {
+          await press(button(page.getByRole('group', { name: 'Oil change', exact: true }), 'Mark done').first());
+          return button(page, 'Save');
+        },
+        once: (page) => expect(page.getByRole('group', { name: 'Oil change', exact: true })).toHaveCount(cars.length),
       },
     ],
   };

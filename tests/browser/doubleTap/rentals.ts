@@ -4,21 +4,26 @@ import { aContract, aReport, aVehicle, km, premium } from '../../support/records
 import { anInstalment, RATES } from '../../support/rentalRecords';
 import { aDent } from '../../support/rentedOut';
 import { button, expect, fillIn, shown } from '../support/app';
-import { pickFromMenu } from '../support/steps';
+import {
+  binInForm,
+  countIs,
+  filledForm,
+  goesAndReturns,
+  inSheet,
+  menuAction,
+  press,
+  pressAll,
+  pressInMenu,
+} from '../support/pressing';
 
 export default function rentals() {
   const [car, van] = [aVehicle(), aVehicle({ name: 'Van' })];
   const out = aContract(car, { ...RATES, schedule: 'weekly', end: '2025-07-27T10:00', price: 80_000 });
   const back = aContract(van);
-  const countIs =
-    (rows, counts = [1, 2, 3]) =>
-    (page, round) =>
-      expect(rows(page)).toHaveCount(counts[round]);
-  const filledIn = (opener, values) => async (page) => {
-    await button(page, opener).click();
-    await fillIn(page, values);
-    return button(page, 'Save');
-  };
+  const filledIn = (opener, values) => (page) => filledForm(page, opener, values);
+  const charges = (page) => button(page, /^Cleaning/);
+  const payouts = (page) => button(page, 'Options for Payout');
+  const usesDeposit = (page) => page.getByRole('switch', { name: 'Take what is owed from the deposit' });
   const payments = (page) => button(page, 'Options for Payment');
 
   return {
@@ -46,7 +51,7 @@ export default function rentals() {
       {
         name: 'Mark paid, then Undo',
         async ready(page) {
-          await button(page, 'Mark paid').click();
+          await pressAll(page, 'Mark paid');
           await expect(payments(page)).toHaveCount(4);
           return button(page, 'Undo');
         },
@@ -54,10 +59,18 @@ export default function rentals() {
       },
       { name: 'Save a payment', ready: filledIn('Add payment', { Amount: 5 }), once: countIs(payments, [4, 5, 6]) },
       {
+        name: "The bin in a payment's form",
+        async ready(page) {
+          await pressInMenu(page, 'Payment', 'Edit');
+          return binInForm(page);
+        },
+        once: goesAndReturns(payments, 6),
+      },
+      {
         name: 'Delete a payment',
         async ready(page) {
-          await payments(page).last().click();
-          return button(page.getByRole('dialog'), 'Delete');
+          await press(payments(page).last());
+          return inSheet(page, 'Delete');
         },
         once: countIs(payments, [5, 4, 3]),
       },
@@ -66,7 +79,7 @@ export default function rentals() {
         name: 'Correct a signed report',
         path: `/rentals/${back.id}`,
         async ready(page) {
-          await pickFromMenu(page, 'Return report', 'Add a correction');
+          await pressInMenu(page, 'Return report', 'Add a correction');
           await fillIn(page, { Note: 'Checked again' });
           return button(page, 'Save');
         },
@@ -75,26 +88,52 @@ export default function rentals() {
       {
         name: 'Complete, then Undo',
         async ready(page) {
-          await button(page, 'Settle up').click();
-          await button(page, 'Complete').click();
-          return button(page.getByRole('dialog'), 'Complete');
+          await pressAll(page, 'Settle up');
+          await pressAll(page, 'Complete');
+          return inSheet(page, 'Complete');
         },
         async once(page) {
           await expect(shown(page, 'Given back to the renter')).toBeVisible();
-          await button(page, 'Undo').click();
+          await pressAll(page, 'Undo');
         },
       },
       {
         name: 'Save a charge',
         path: `/rentals/settle?contractId=${back.id}`,
         ready: filledIn('Add a charge', { Description: 'Cleaning', Amount: 20 }),
-        once: countIs((page) => button(page, /^Cleaning/)),
+        once: countIs(charges),
+      },
+      {
+        name: "The bin in a charge's form",
+        async ready(page) {
+          await press(charges(page).first());
+          return binInForm(page);
+        },
+        once: goesAndReturns(charges, 3),
+      },
+      {
+        name: 'The deposit switch',
+        ready: usesDeposit,
+        once: (page, round) => expect(usesDeposit(page)).toBeChecked({ checked: round === 1 }),
       },
       {
         name: 'Save a payout',
         path: '/rentals/income',
         ready: filledIn('Add payout', { 'Gross amount': 90 }),
-        once: countIs((page) => button(page, 'Options for Payout')),
+        once: countIs(payouts),
+      },
+      {
+        name: "The bin in a payout's form",
+        async ready(page) {
+          await pressInMenu(page, 'Payout', 'Edit');
+          return binInForm(page);
+        },
+        once: goesAndReturns(payouts, 3),
+      },
+      {
+        name: 'Delete a payout',
+        ready: (page) => menuAction(page, 'Payout', 'Delete'),
+        once: countIs(payouts, [2, 1, 0]),
       },
       {
         name: 'Mark repaired',

@@ -1,21 +1,37 @@
 import { aJob, aReminder, aSeries, aVehicle } from '../../support/records';
-import { button, expect, fillIn, shown } from '../support/app';
+import { button, expect, shown } from '../support/app';
+import {
+  binInForm,
+  countIs,
+  filledForm,
+  goesAndReturns,
+  inSheet,
+  menuAction,
+  press,
+  pressAll,
+  pressInMenu,
+} from '../support/pressing';
 import { daysAgo } from '../support/steps';
 
 export default function serviceBook() {
   const car = aVehicle();
   const insurance = aReminder(car, { type: 'insurance', date: daysAgo(200), intervalMonths: 1 });
-  const grows = (rows) => (page, round) => expect(rows(page)).toHaveCount(round + 1);
   const added = (name, path, rows, values = {}) => ({
     name,
     path,
-    async ready(page) {
-      await button(page, name).click();
-      await fillIn(page, values);
-      return button(page, 'Save');
-    },
-    once: grows(rows),
+    ready: (page) => filledForm(page, name, values),
+    once: countIs(rows),
   });
+  const binned = (name, opener, rows) => ({
+    name: `The bin in the form of ${name}`,
+    async ready(page) {
+      await opener(page);
+      return binInForm(page);
+    },
+    once: goesAndReturns(rows, 3),
+  });
+  const garages = (page) => page.getByRole('checkbox');
+  const openGarage = (page) => press(button(page, /^Corner garage/).first());
   const groups = (name) => (page) => page.getByRole('group', { name });
 
   return {
@@ -29,29 +45,44 @@ export default function serviceBook() {
       {
         name: 'Mark a monthly insurance done',
         path: `/reminder/${insurance.id}`,
+        writes: 0,
         ready: (page) => button(page, 'Mark done'),
         async once(page) {
-          await button(page, 'Close').click();
+          await pressAll(page, 'Close');
           await expect(shown(page, 'Reminders that you mark done are listed here.')).toBeVisible();
         },
       },
       {
         name: 'Confirm its payment',
         async ready(page) {
-          await button(page, 'Mark done').click();
+          await pressAll(page, 'Mark done');
           return button(page, /logged on/).first();
         },
-        once: grows((page) => button(page, /^Insurance.*€50\.00/)),
+        once: countIs((page) => button(page, /^Insurance.*€50\.00/)),
       },
       added('Add paper', '/papers', groups('Registration')),
+      binned('a paper', (page) => pressInMenu(page, 'Registration', 'Edit'), groups('Registration')),
+      {
+        name: 'Renew a paper',
+        async ready(page) {
+          await pressInMenu(page, 'Registration', 'Renew');
+          return button(page, 'Save');
+        },
+        once: countIs(groups('Registration'), [4, 5, 6]),
+      },
+      {
+        name: 'Delete a paper',
+        ready: (page) => menuAction(page, 'Registration', 'Delete'),
+        once: countIs(groups('Registration'), [5, 4, 3]),
+      },
       added('Add tire set', `/tires?vehicleId=${car.id}`, groups('Summer tires')),
-      added('Add garage', '/garages/favourites', (page) => page.getByRole('checkbox'), { Name: 'Corner garage' }),
+      binned('a tire set', (page) => press(button(page, /^Summer tires/).first()), groups('Summer tires')),
+      added('Add garage', '/garages/favourites', garages, { Name: 'Corner garage' }),
+      binned('a garage', (page) => openGarage(page).then(() => pressAll(page, 'Edit')), garages),
       {
         name: 'Join a typed name to a garage',
         async ready(page) {
-          await button(page, /1 visit/)
-            .first()
-            .click();
+          await press(button(page, /1 visit/).first());
           return button(page, /^It is /).first();
         },
         once: (page, round) => expect(button(page, /1 visit/)).toHaveCount(2 - round),
@@ -59,7 +90,16 @@ export default function serviceBook() {
       {
         name: 'Star a garage',
         ready: (page) => button(page, /^Add .* to favourites/).last(),
-        once: grows((page) => button(page, /^Remove .* from favourites/)),
+        once: countIs((page) => button(page, /^Remove .* from favourites/)),
+      },
+      {
+        name: "The star in a garage's sheet",
+        async ready(page, round) {
+          if (round === 0) await openGarage(page);
+          return inSheet(page, /favourites$/);
+        },
+        once: (page, round) =>
+          expect(inSheet(page, round === 1 ? 'Remove from favourites' : 'Add to favourites')).toBeVisible(),
       },
     ],
   };

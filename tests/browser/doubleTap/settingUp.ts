@@ -1,5 +1,6 @@
 import { aVehicle, premium } from '../../support/records';
 import { button, choose, expect, fillIn } from '../support/app';
+import { pressAll, visit } from '../support/pressing';
 
 export default function settingUp() {
   const cars = ['Clio', 'Polo', 'Yaris'].map((name) => aVehicle({ name }));
@@ -11,8 +12,8 @@ export default function settingUp() {
       {
         name: 'Add the starter reminders',
         async ready(page, round) {
-          await page.goto(`/vehicle/${cars[round].id}?tab=reminders`);
-          await button(page, 'Set up reminders').click();
+          await visit(page, `/vehicle/${cars[round].id}?tab=reminders`);
+          await pressAll(page, 'Set up reminders');
           await fillIn(page, { Odometer: 85_000 });
           return button(page, 'Add reminders');
         },

@@ -1,18 +1,20 @@
 import { aFill, aSeries, aVehicle, km } from '../../support/records';
-import { button, expect, fillIn, shown } from '../support/app';
-import { daysAgo, pickFromMenu, today } from '../support/steps';
+import { button, choose, expect, fillIn, shown } from '../support/app';
+import { goesAndReturns, inSheet, menuAction, press, pressAll, pressInMenu } from '../support/pressing';
+import { daysAgo, today } from '../support/steps';
 
 // The last three tanks go twice as far as the others.
 const ODOMETERS = [500, 1000, 1500, 2000, 2500, 3000, 4000, 5000, 6000];
 
 export default function vehicles() {
   const car = aVehicle();
-  const inDialog = (page, name) => button(page.getByRole('dialog'), name);
   async function archiveButton(page) {
-    await pickFromMenu(page, 'Clio', 'Archive');
-    await inDialog(page, 'Cancel').waitFor();
-    return inDialog(page, 'Archive');
+    await running(page).waitFor();
+    await pressInMenu(page, 'Clio', 'Archive');
+    await inSheet(page, 'Cancel').waitFor();
+    return inSheet(page, 'Archive');
   }
+  const running = (page) => button(page, /^Insurance Monthly · next/);
   const fiatsAre = async (page, count) => {
     await expect(button(page, 'Add vehicle')).toBeVisible();
     await expect(button(page, /^Fiat/)).toHaveCount(count);
@@ -29,32 +31,41 @@ export default function vehicles() {
         name: 'Buy Premium',
         path: '/settings',
         async ready(page) {
-          await button(page, /^Plan/).click();
+          await pressAll(page, /^Plan/);
           return button(page, /^(Get|Extend) Premium$/);
         },
         once: (page, round) =>
           expect(button(page, /^Plan Yearly/)).toContainText(String(Number(today.slice(0, 4)) + round + 1)),
       },
       {
+        name: 'Restore Premium',
+        writes: 0,
+        async ready(page) {
+          await pressAll(page, /^Plan/);
+          return button(page, 'Restore');
+        },
+        once: (page) => expect(button(page, /^Plan Yearly/)).toContainText(String(Number(today.slice(0, 4)) + 3)),
+      },
+      {
         name: 'Save a vehicle',
         path: '/vehicles',
         async ready(page) {
-          await button(page, 'Add vehicle').click();
+          await pressAll(page, 'Add vehicle');
           await fillIn(page, { Make: 'Fiat' });
           return button(page, 'Save');
         },
         async once(page, round) {
           await expect(button(page, 'Options for Fiat')).toBeVisible();
-          await button(page, 'Back').click();
+          await pressAll(page, 'Back');
           await fiatsAre(page, round + 1);
         },
       },
       {
         name: 'Delete a vehicle',
         async ready(page) {
-          await button(page, /^Fiat/).first().click();
-          await pickFromMenu(page, 'Fiat', 'Delete vehicle');
-          return inDialog(page, 'Delete');
+          await press(button(page, /^Fiat/).first());
+          await pressInMenu(page, 'Fiat', 'Delete vehicle');
+          return inSheet(page, 'Delete');
         },
         once: (page, round) => fiatsAre(page, 2 - round),
       },
@@ -71,35 +82,63 @@ export default function vehicles() {
         name: "Save a recurring expense's edit, then Undo",
         path: `/vehicle/${car.id}?tab=expenses`,
         async ready(page) {
-          await button(page, /^Insurance Monthly · next/).click();
+          await press(running(page));
           await fillIn(page, { Amount: 60 });
-          await button(page, 'Save').click();
-          return inDialog(page, 'Continue');
+          await pressAll(page, 'Save');
+          return inSheet(page, 'Continue');
         },
         async once(page) {
           await expect(shown(page, '€60.00')).toBeVisible();
-          await button(page, 'Undo').click();
-          await expect(button(page, /^Insurance Monthly · next/)).toContainText('€50.00');
+          await pressAll(page, 'Undo');
+          await expect(running(page)).toContainText('€50.00');
         },
       },
       {
         name: 'Archive',
         ready: archiveButton,
         async once(page) {
-          await button(page, 'Un-archive').click();
-          await inDialog(page, 'Resume').click();
+          await pressAll(page, 'Un-archive');
+          await press(inSheet(page, 'Resume'));
         },
       },
       {
         name: 'Un-archive',
         async ready(page) {
-          await (await archiveButton(page)).click();
+          await press(await archiveButton(page));
           return button(page, 'Un-archive');
         },
         async once(page) {
-          await inDialog(page, 'Resume').click();
+          await press(inSheet(page, 'Resume'));
           await expect(page.getByRole('dialog')).toBeHidden();
-          await expect(button(page, /^Insurance Monthly · next/)).toHaveCount(1);
+          await expect(running(page)).toHaveCount(1);
+        },
+      },
+      {
+        name: 'Resume the recurring expenses',
+        async ready(page) {
+          await press(await archiveButton(page));
+          await pressAll(page, 'Un-archive');
+          return inSheet(page, 'Resume');
+        },
+        once: (page) => expect(running(page)).toHaveCount(1),
+      },
+      {
+        name: 'Delete this and all later ones',
+        ready: (page) => menuAction(page, 'Insurance', 'Delete this and all later ones'),
+        once: goesAndReturns(running),
+      },
+      {
+        name: "Change the earlier entries' fuel, then Undo",
+        async ready(page) {
+          await pressAll(page, 'Edit vehicle');
+          await choose(page, 'Fuel type', 'Diesel');
+          await pressAll(page, 'Save');
+          return button(page, 'Yes, change them');
+        },
+        async once(page) {
+          await expect(shown(page, /Diesel/)).toBeVisible();
+          await pressAll(page, 'Undo');
+          await expect(shown(page, /Diesel/)).toBeHidden();
         },
       },
     ],

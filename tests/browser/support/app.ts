@@ -49,30 +49,44 @@ export async function choose(page, label, option) {
 
 // The browser's SQLite keeps each database in a pooled file, behind a header that holds its name.
 const POOL_HEADER_BYTES = 4096;
+const POOL_FILES = 6;
+
+let poolHeader;
+
+/** Lets the app make an empty log, and answers with the header of its file. */
+async function readPoolHeader(page) {
+  await page.goto('/vehicles');
+  await page.getByRole('heading').nth(1).waitFor();
+  await page.goto('/health');
+  const base64 = await page.evaluate(async (size) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of pool.values()) {
+      const header = (await handle.getFile()).slice(0, size);
+      if ((await header.text()).includes('log-test.db\0')) return new Uint8Array(await header.arrayBuffer()).toBase64();
+    }
+  }, POOL_HEADER_BYTES);
+  return Buffer.from(base64, 'base64');
+}
 
 /** Gives the browser this database file, as if the app had written it. */
 export async function installDatabase(page, bytes, settings = {}) {
   await page.goto('/health');
   await page.evaluate(() => localStorage.setItem('account', '{"profileKey":"test"}'));
-  await page.goto('/vehicles');
-  await page.getByRole('heading').nth(1).waitFor();
-  await page.goto('/health');
-  await page.evaluate((chosen) => localStorage.setItem('settings', JSON.stringify(chosen)), settings);
-  const replace = async ([base64, position]) => {
-    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for await (const handle of pool.values()) {
-      if (!(await (await handle.getFile()).slice(0, 512).text()).includes('log-test.db\0')) continue;
-      const file = await handle.createWritable({ keepExistingData: true });
-      await file.truncate(position);
-      await file.write({ type: 'write', position, data: Uint8Array.fromBase64(base64) });
-      await file.close();
-      return true;
-    }
+  poolHeader ??= await readPoolHeader(page);
+  const install = async ([base64, chosen, files]) => {
+    localStorage.setItem('settings', JSON.stringify(chosen));
+    const root = await navigator.storage.getDirectory();
+    await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await root.removeEntry('expo-sqlite', { recursive: true });
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    for (let index = 1; index < files; index++) await pool.getFileHandle(`spare${index}`, { create: true });
+    const file = await (await pool.getFileHandle('log', { create: true })).createWritable();
+    await file.write(Uint8Array.fromBase64(base64));
+    await file.close();
   };
-  // The app's worker takes a moment to let go of the file.
-  await expect(async () =>
-    expect(await page.evaluate(replace, [bytes.toString('base64'), POOL_HEADER_BYTES])).toBe(true),
-  ).toPass();
+  const content = Buffer.concat([poolHeader, bytes]).toString('base64');
+  // The app's worker takes a moment to let go of the files.
+  await expect(() => page.evaluate(install, [content, settings, POOL_FILES])).toPass();
 }
 
 /** Opens the app with these records, by kind, already stored. */
