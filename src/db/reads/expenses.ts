@@ -6,7 +6,14 @@ import { fileCountOf } from './attachments';
 import { matchesWords, type WordQuery } from './search';
 import { type CostScope, inScope } from './totals';
 
+/** Lets SQLite take the index that leaves the fill-ups out. */
+export const isBesideFills = sql`${expenses.source} <> 'fill'`;
+
 export type ExpenseQuery = CostScope & WordQuery & { limit: number; largestFirst?: boolean };
+
+/** Picked first, so that only these few are joined with their sources. */
+const isAmongLargest = (scope: CostScope, limit: number) =>
+  sql`expenses.rowid in (select rowid from ${expenses} where ${inScope(expenses, scope)} order by amount desc, rowid desc limit ${limit})`;
 
 export const expensePage = (db: Db, { limit, largestFirst, search, labels, ...scope }: ExpenseQuery) =>
   db
@@ -26,7 +33,7 @@ export const expensePage = (db: Db, { limit, largestFirst, search, labels, ...sc
     .leftJoin(series, eq(series.id, expenses.seriesId))
     .where(
       and(
-        inScope(expenses, scope),
+        largestFirst && !search ? isAmongLargest(scope, limit) : inScope(expenses, scope),
         matchesWords(
           expenses.search,
           { search, labels },

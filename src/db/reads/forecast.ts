@@ -1,12 +1,13 @@
-import { and, gt, inArray, isNull, max, not, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, max, not, type SQL, sql } from 'drizzle-orm';
 
 import { forecastOf, RATE_DAYS, RUNNING_CATEGORIES, type RunningHistory } from '@/domain/costs/forecast';
-import { type Day, plusDays } from '@/domain/measures/calendar';
+import { type Day, lastDayOf, monthOf, plusDays } from '@/domain/measures/calendar';
 import { BILL_TYPES, isOneOf } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
-import { expenses, vehicles } from '../schema';
+import { expenses, monthTotals, vehicles } from '../schema';
 import { scheduledSeries } from './comingPayments';
+import { isBesideFills } from './expenses';
 import { lastCostsOf } from './lastCosts';
 import { openReminders } from './reminders';
 import { type CostScope, inScope, isCounted, ofVehiclesIn } from './totals';
@@ -14,17 +15,24 @@ import { type CostScope, inScope, isCounted, ofVehiclesIn } from './totals';
 /** A log begins when its vehicle was added, or with an earlier running cost, as after an import. */
 function runningHistories(db: Db, scope: CostScope, today: Day): Promise<RunningHistory[]> {
   const isRunningCost = and(
-    sql`vehicleId = vehicles.id`,
     inArray(expenses.category, RUNNING_CATEGORIES),
     isNull(expenses.seriesId),
     isCounted(expenses),
   );
-  const isRecent = gt(expenses.date, plusDays(today, -RATE_DAYS.most));
+  const eve = plusDays(today, -RATE_DAYS.most);
+  const sumOf = (table: typeof expenses | typeof monthTotals, ...conditions: (SQL | undefined)[]) =>
+    sql`(select coalesce(sum(amount), 0) from ${table} where vehicleId = vehicles.id and ${and(...conditions)})`;
+  const parts = [
+    sumOf(expenses, isBesideFills, isRunningCost, gt(expenses.date, eve)),
+    sumOf(expenses, eq(expenses.source, 'fill'), gt(expenses.date, eve), lte(expenses.date, lastDayOf(monthOf(eve)))),
+    sumOf(monthTotals, eq(monthTotals.source, 'fill'), gt(monthTotals.month, monthOf(eve))),
+  ];
+  const firstCostOn = sql`(select date from ${expenses} where vehicleId = vehicles.id and ${isRunningCost} order by date limit 1)`;
   return db
     .select({
       vehicleId: vehicles.id,
-      spent: sql<number>`(select coalesce(sum(amount), 0) from ${expenses} where ${and(isRunningCost, isRecent)})`,
-      since: sql<Day>`min(addedOn, coalesce((select date from ${expenses} where ${isRunningCost} order by date limit 1), addedOn))`,
+      spent: sql<number>`${sql.join(parts, sql` + `)}`,
+      since: sql<Day>`iif(addedOn <= ${eve}, addedOn, min(addedOn, coalesce(${firstCostOn}, addedOn)))`,
     })
     .from(vehicles)
     .where(and(ofVehiclesIn(vehicles.id, scope), not(vehicles.archived)))
@@ -45,6 +53,7 @@ async function lastBills(db: Db, scope: CostScope) {
     .where(
       and(
         inScope(expenses, scope),
+        isBesideFills,
         inArray(expenses.category, BILL_TYPES),
         isNull(expenses.seriesId),
         gt(expenses.amount, 0),

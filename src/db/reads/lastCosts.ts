@@ -1,4 +1,4 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, max } from 'drizzle-orm';
 
 import { isSameWork, knownCostOf } from '@/domain/maintenance/workPieces';
 import type { ReminderRecord } from '@/domain/records/schemas';
@@ -15,35 +15,29 @@ import { expenses, jobs, reminders } from '../schema';
 export async function lastCostsOf(db: Db, open: ReminderRecord[]): Promise<Map<string, number>> {
   const vehicleIds = new Set(open.map(({ vehicleId }) => vehicleId));
   const { id, successorId, doneBy, donePiece } = reminders;
+  const costed = { type: jobs.type, work: jobs.work, cost: jobs.cost, foreign: jobs.foreign };
   const roundsOf = roundFinder(
     await db
-      .select({ id, successorId, doneBy, donePiece, billed: expenses.amount })
+      .select({ id, successorId, donePiece, billed: expenses.amount, visit: costed })
       .from(reminders)
       .leftJoin(expenses, and(eq(expenses.id, doneBy), eq(expenses.source, 'own')))
+      .leftJoin(jobs, eq(jobs.id, doneBy))
       .where(isAmong(reminders.vehicleId, vehicleIds)),
   );
+  // Of visits with the same work only the latest matters. Beside max(), SQLite takes the other columns from its row.
   const visits = await db
-    .select({
-      id: jobs.id,
-      vehicleId: jobs.vehicleId,
-      type: jobs.type,
-      work: jobs.work,
-      cost: jobs.cost,
-      foreign: jobs.foreign,
-    })
+    .select({ vehicleId: jobs.vehicleId, ...costed, date: max(jobs.date) })
     .from(jobs)
     .where(and(isAmong(jobs.vehicleId, vehicleIds), gt(jobs.cost, 0)))
-    .orderBy(desc(jobs.date));
-  const visitsById = new Map(visits.map((visit) => [visit.id, visit]));
+    .groupBy(jobs.vehicleId, jobs.type, jobs.work)
+    .orderBy(desc(max(jobs.date)));
 
   const visitsByVehicle = new Map([...vehicleIds].map((vehicleId) => [vehicleId, [] as typeof visits]));
   for (const visit of visits) visitsByVehicle.get(visit.vehicleId)?.push(visit);
 
   function* costsOf(reminder: ReminderRecord) {
-    for (const round of roundsOf(reminder.id).reverse()) {
-      const visit = visitsById.get(round.doneBy ?? '');
-      yield visit ? knownCostOf(visit, ({ key }) => key === round.donePiece) : round.billed;
-    }
+    for (const { visit, donePiece: doneKey, billed } of roundsOf(reminder.id).reverse())
+      yield visit ? knownCostOf(visit, ({ key }) => key === doneKey) : billed;
     for (const visit of visitsByVehicle.get(reminder.vehicleId) ?? [])
       yield knownCostOf(visit, (piece) => isSameWork(piece, reminder));
   }

@@ -6,6 +6,7 @@ import type { CostCategory } from '@/domain/records/vocabulary';
 
 import type { Db } from '../connection';
 import { expenses, monthTotals, vehicles } from '../schema';
+import { isBesideFills } from './expenses';
 import { type CostScope, inScope, isCounted, ofVehiclesIn } from './totals';
 import { firstReadingDay } from './trends';
 
@@ -65,5 +66,7 @@ export const paymentCounts = (db: Db, vehicleId: string, from: Day) =>
   db
     .select({ category: expenses.category, payments: count(), visits: sql<number>`sum(source = 'job')` })
     .from(expenses)
-    .where(and(inScope(expenses, { vehicleId, from }), ne(expenses.category, 'fuel'), gt(expenses.amount, 0)))
+    .where(
+      and(inScope(expenses, { vehicleId, from }), isBesideFills, ne(expenses.category, 'fuel'), gt(expenses.amount, 0)),
+    )
     .groupBy(expenses.category);

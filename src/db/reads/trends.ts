@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/fuel/tanks';
 import { type Day, type Month, monthOf, plusDays } from '@/domain/measures/calendar';
@@ -39,12 +39,18 @@ function sumsByMonthAndFuel(
 
 /** As negative amounts, to be added to the months that count them. */
 async function doubtfulTanks(db: Db, scope: CostScope): Promise<MonthFuelUse[]> {
+  // Only a vehicle with one fuel has any, and its groups lie in the order of their reach.
+  const edgeReach = (order: SQL) =>
+    sql`(select reach from ${tankGroups} where vehicleId = vehicles.id order by ${tankGroups}.fuel ${order}, reach ${order} limit 1)`;
   const mayHaveSome = await db
-    .select({ vehicleId: tankGroups.vehicleId })
-    .from(tankGroups)
-    .where(ofVehiclesIn(tankGroups.vehicleId, scope))
-    .groupBy(tankGroups.vehicleId)
-    .having(sql`max(reach) > ${DOUBTFUL_TIMES_MEDIAN} * min(reach)`);
+    .select({ vehicleId: vehicles.id })
+    .from(vehicles)
+    .where(
+      and(
+        ofVehiclesIn(vehicles.id, scope),
+        sql`${edgeReach(sql`desc`)} > ${DOUBTFUL_TIMES_MEDIAN} * ${edgeReach(sql`asc`)}`,
+      ),
+    );
 
   const tanks: MonthFuelUse[] = [];
   for (const { vehicleId } of mayHaveSome) {

@@ -1,15 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
+import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
-import { lightFormat } from 'date-fns/lightFormat';
 
 /** `YYYY-MM-DD`: the same day in every time zone, and ordered as text. */
 export type Day = string;
 /** `YYYY-MM` */
 export type Month = string;
 
-export const dayOf = (instant: Date | number): Day => lightFormat(instant, 'yyyy-MM-dd');
+export const dayOf = (instant: Date | number): Day => formatISO(instant, { representation: 'date' });
 
 /** That day on the device's clock. Noon is the default because no daylight-saving change skips it. */
 export const atHour = (day: Day, hour = 12) =>
@@ -23,7 +23,9 @@ export const plusDays = (day: Day, days: number): Day => dayOf(addDays(atHour(da
 /** Clamps to the end of a shorter month. */
 export const plusMonths = (day: Day, months: number): Day => dayOf(addMonths(atHour(day), months));
 
-export const daysFrom = (from: Day, to: Day) => differenceInCalendarDays(atHour(to), atHour(from));
+/** The rounding takes out a change to or from daylight saving. */
+export const daysFrom = (from: Day, to: Day) =>
+  Math.round((atHour(to).getTime() - atHour(from).getTime()) / millisecondsInDay);
 
 export const yearOf = (day: Day | Month) => Number(day.slice(0, 4));
 

@@ -7,16 +7,18 @@ import { type Format, joinDetails, NO_FIGURE } from '@/i18n/format';
 
 export type WorkingStep = { title: string; detail: string; figure?: string };
 
-/** One part of the forecast, with the method and the steps that give its figure. */
-export type ExpectedLine = WorkingStep & { icon: IconName; method: string; steps: WorkingStep[] };
+/** One part of the forecast, with its method. A fleet has hundreds of steps, so they are worded only when opened. */
+export type ExpectedLine = WorkingStep & { icon: IconName; method: string; steps: () => WorkingStep[] };
 
 /** Gives nothing where there is only one vehicle to speak of. */
 type VehicleNamer = (vehicleId: string) => string | undefined;
 
 /** "Insurance, 3 × €50.00 · 2 more" */
-const summaryOf = ({ t }: Format, [first, ...others]: WorkingStep[]) =>
-  first &&
-  joinDetails(`${first.title}, ${first.detail}`, others.length > 0 && t('forecast.more', { number: others.length }));
+function summaryOf<Group>({ t }: Format, [first, ...others]: Group[], stepOf: (group: Group) => WorkingStep) {
+  if (!first) return undefined;
+  const { title, detail } = stepOf(first);
+  return joinDetails(`${title}, ${detail}`, others.length > 0 && t('forecast.more', { number: others.length }));
+}
 
 /** Items with one key become one step, the dearest first. */
 function groupedBy<Item extends { amount: number | null }>(items: Item[], keyOf: (item: Item) => string) {
@@ -31,19 +33,20 @@ function groupedBy<Item extends { amount: number | null }>(items: Item[], keyOf:
 
 function recurringLine(format: Format, { recurring }: CostForecast, nameOf: VehicleNamer): ExpectedLine {
   const { t, money, dayInYear } = format;
-  const groups = groupedBy(recurring, ({ seriesId, amount }) => `${seriesId} ${amount}`).map(({ first, all }) => ({
+  const groups = groupedBy(recurring, ({ seriesId, amount }) => `${seriesId} ${amount}`);
+  const stepOf = ({ first, all }: (typeof groups)[number]) => ({
     title: first.note || t(`category.${first.category}`),
     detail: `${all.length} × ${money(first.amount)}`,
     figure: money(sumOfAmounts(all)),
     when: joinDetails(t('forecast.next', { date: dayInYear(first.date) }), nameOf(first.vehicleId)),
-  }));
+  });
   return {
     icon: 'repeat-outline',
     title: t('forecast.recurring.title'),
-    detail: summaryOf(format, groups) ?? t('forecast.nothingDue'),
+    detail: summaryOf(format, groups, stepOf) ?? t('forecast.nothingDue'),
     figure: format.roundMoney(sumOfAmounts(recurring)),
     method: t('forecast.recurring.method'),
-    steps: groups.map(({ when, ...step }) => ({ ...step, detail: joinDetails(step.detail, when) })),
+    steps: () => groups.map(stepOf).map(({ when, ...step }) => ({ ...step, detail: joinDetails(step.detail, when) })),
   };
 }
 
@@ -63,25 +66,27 @@ function runningLine(format: Format, { running, daysLeft }: CostForecast, nameOf
     detail: rated.length === 0 ? t('forecast.running.tooLittle') : rateText,
     figure: rated.length > 0 ? format.roundMoney(sumOfAmounts(rated)) : NO_FIGURE,
     method: t('forecast.running.method', RATE_DAYS),
-    steps: running.map((each) => ({
-      title: nameOf(each.vehicleId) ?? t('forecast.running.title'),
-      figure: each.amount === null ? undefined : money(each.amount),
-      detail:
-        each.dailyRate === null
-          ? t('forecast.running.daysSoFar', { days: Math.max(0, each.days), least: RATE_DAYS.least })
-          : t('forecast.running.working', {
-              spent: money(each.spent),
-              days: each.days,
-              rate: money(each.dailyRate),
-              count: daysLeft,
-            }),
-    })),
+    steps: () =>
+      running.map((each) => ({
+        title: nameOf(each.vehicleId) ?? t('forecast.running.title'),
+        figure: each.amount === null ? undefined : money(each.amount),
+        detail:
+          each.dailyRate === null
+            ? t('forecast.running.daysSoFar', { days: Math.max(0, each.days), least: RATE_DAYS.least })
+            : t('forecast.running.working', {
+                spent: money(each.spent),
+                days: each.days,
+                rate: money(each.dailyRate),
+                count: daysLeft,
+              }),
+      })),
   };
 }
 
 function plannedLine(format: Format, { planned, undatedReminders }: CostForecast, nameOf: VehicleNamer): ExpectedLine {
   const { t, money } = format;
-  const steps = groupedBy(planned, ({ reminderId }) => reminderId).map(({ first, all }) => ({
+  const groups = groupedBy(planned, ({ reminderId }) => reminderId);
+  const stepOf = ({ first, all }: (typeof groups)[number]) => ({
     title: reminderTitle(format, first),
     detail: joinDetails(
       first.date === format.today ? t('forecast.planned.now') : format.dayInYear(first.date),
@@ -90,16 +95,17 @@ function plannedLine(format: Format, { planned, undatedReminders }: CostForecast
       nameOf(first.vehicleId),
     ),
     figure: first.amount === null ? undefined : money(sumOfAmounts(all)),
-  }));
+  });
   const isUnknown = planned.length > 0 && planned.every(({ amount }) => amount === null);
   const undated = undatedReminders > 0 ? [t('forecast.planned.undated', { count: undatedReminders })] : [];
   return {
     icon: 'construct-outline',
     title: t('forecast.planned.title'),
-    detail: summaryOf(format, steps) ?? t(undated.length > 0 ? 'forecast.running.tooLittle' : 'forecast.nothingDue'),
+    detail:
+      summaryOf(format, groups, stepOf) ?? t(undated.length > 0 ? 'forecast.running.tooLittle' : 'forecast.nothingDue'),
     figure: isUnknown ? NO_FIGURE : format.roundMoney(sumOfAmounts(planned)),
     method: [t('forecast.planned.method'), ...undated].join(' '),
-    steps,
+    steps: () => groups.map(stepOf),
   };
 }
 

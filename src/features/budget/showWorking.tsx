@@ -10,7 +10,7 @@ export const showWorking = ({ title, method, steps }: ExpectedLine) =>
   showOverlay('sheet', title, () => (
     <FlatList
       tabIndex={0}
-      data={steps}
+      data={steps()}
       ListHeaderComponent={<Footnote>{method}</Footnote>}
       renderItem={({ item }) => <EntryRow {...item} lined />}
     />
