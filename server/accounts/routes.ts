@@ -43,7 +43,7 @@ export const authRoutes: FastifyPluginAsync<Services> = async (app, { db, settin
 
   async function startSession(userId: string, email: string | null, ip: string): Promise<SignInAnswer> {
     await rememberAddress(db, { userId, ip });
-    return { ...(await sessions.begin(userId)), user: { id: userId, email } };
+    return { ...(await sessions.begin(userId)), user: { id: userId, email }, serverTime: Date.now() };
   }
 
   route('register', async (body, { ip }) => startSession(await createPasswordUser(db, body), body.email, ip));

@@ -92,7 +92,7 @@ export async function restampQueued({ db }: Transaction, last: ClockReading, now
     );
 }
 
-/** Call with each pull. No later reset of the clock changes these stamps. */
+/** No later reset of the clock changes these stamps. */
 export async function settleQueuedStamps({ db }: Transaction, serverNow: number) {
   await db
     .update(versions)

@@ -5,9 +5,6 @@ export type SyncPosition = {
   cursor: number;
   checkpoint?: string | null;
   recordFormat?: string | null;
-
-  /** On the server's clock. */
-  pulledAt?: number;
 };
 
 /** Null until this log has had an answer from its account. */

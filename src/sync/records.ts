@@ -4,17 +4,7 @@ import { isRejectedRequest, problemCodeOf, RequestFailure } from '@/api/client';
 import { adoptVersions } from '@/db/adoptVersions';
 import { deleteRestoredCopies } from '@/db/commands/restoredCopies';
 import { completeReturnedEntries } from '@/db/commands/returnedEntries';
-import { serverClockOffset } from '@/db/deviceState';
-import {
-  type ClockReading,
-  markRefused,
-  outboxCounts,
-  queuedEnvelopes,
-  requeueEverything,
-  requeueRefused,
-  restampQueued,
-  settleQueuedStamps,
-} from '@/db/outbox';
+import { markRefused, outboxCounts, queuedEnvelopes, requeueEverything, requeueRefused } from '@/db/outbox';
 import { vehicles } from '@/db/schema';
 import { arrivingVehicles, mustPullFromStart, type SyncPosition, syncPosition } from '@/db/syncState';
 import type { Transaction } from '@/db/transaction';
@@ -25,13 +15,12 @@ import { syncAnswerSchema } from '@/domain/sync/syncProtocol';
 
 import { setAsideUnsent, settleStranded } from './deletedVehicles';
 import type { FileLink } from './files';
+import { clockReadingOf, followServerClock, settleOnServerClock } from './serverClock';
+import { endStrayedSeries } from './strayedSeries';
 
 export const PAGE_TIMEOUT_MS = 90_000;
 // A character takes up to three bytes, and the request has a little around its records.
 const PUSH_CHARACTERS = LIMITS.pushBytes / 3 - 1024;
-
-// Clocks drift by less between two syncs.
-const CLOCK_DRIFT_MS = 2000;
 
 export type RecordLink = FileLink & {
   now: () => number;
@@ -43,14 +32,6 @@ export type RecordLink = FileLink & {
 
 const positionOf = async ({ logbook }: RecordLink): Promise<SyncPosition> =>
   (await logbook.read(syncPosition.read)) ?? { cursor: 0 };
-
-/** `doubt` is how far off the new offset may be, as the answer took that long. */
-async function followServerClock(tx: Transaction, { pulledAt }: SyncPosition, now: ClockReading, doubt: number) {
-  const offset = (await serverClockOffset.read(tx.db)) ?? 0;
-  if (pulledAt !== undefined && Math.abs(now.offset - offset) > doubt + CLOCK_DRIFT_MS)
-    await restampQueued(tx, { serverTime: pulledAt, offset }, now);
-  await serverClockOffset.write(tx.db, now.offset);
-}
 
 /** The answer and the position that it leads to are stored together, so a crash repeats a request and skips nothing. */
 async function sendAndAdopt(
@@ -66,22 +47,19 @@ async function sendAndAdopt(
   const isPull = judged.length === 0;
   const { checkpoint, recordFormat, serverTime } = answer;
   const deletedVehicles = await link.logbook.write(async (tx) => {
-    await followServerClock(tx, from, { serverTime, offset: serverTime - arrivedAt }, arrivedAt - sentAt);
-    if (isPull) await settleQueuedStamps(tx, serverTime);
+    await (isPull ? settleOnServerClock : followServerClock)(tx, clockReadingOf(serverTime, sentAt, arrivedAt));
     const names = await setAsideUnsent(tx, answer.records);
     await adoptVersions(tx, answer.records, judged);
     if (isPull) await deleteRestoredCopies(tx, answer.records);
-    if (answer.cursor >= answer.latest) await completeReturnedEntries(tx);
+    if (answer.cursor >= answer.latest) {
+      await completeReturnedEntries(tx);
+      await endStrayedSeries(tx);
+    }
     if (recordFormat !== from.recordFormat) await requeueRefused(tx);
 
     // A push that followed straight on from the cursor need not be pulled back.
     const cursor = answer.since === from.cursor ? answer.cursor : from.cursor;
-    await syncPosition.write(tx.db, {
-      cursor,
-      checkpoint,
-      recordFormat,
-      pulledAt: isPull ? serverTime : from.pulledAt,
-    });
+    await syncPosition.write(tx.db, { cursor, checkpoint, recordFormat });
     return names;
   }, 'sync');
   if (deletedVehicles.length > 0) link.onVehiclesDeleted?.(deletedVehicles);
@@ -97,7 +75,7 @@ async function beginPull({ db }: Transaction): Promise<SyncPosition> {
       db,
       (await db.select({ id: vehicles.id }).from(vehicles)).map(({ id }) => id),
     );
-  const start = { ...(stored ?? { pulledAt: 0 }), cursor: 0 };
+  const start = { ...stored, cursor: 0 };
   if (stored) await syncPosition.write(db, start);
   await mustPullFromStart.write(db, null);
   return start;

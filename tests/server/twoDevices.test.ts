@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import { setYearlyBudget } from '@/db/commands/budgets';
 import { saveExpense } from '@/db/commands/expenses';
 import { putEntry } from '@/db/commands/putEntry';
 import { deleteEntry, putBackEntry } from '@/db/commands/recentlyDeleted';
-import { deleteVehicle, saveVehicle } from '@/db/commands/vehicles';
+import { sellVehicle, takeBackSale } from '@/db/commands/sale';
+import { catchUpSeries, saveSeries } from '@/db/commands/series';
+import { deleteVehicle, saveVehicle, setArchived } from '@/db/commands/vehicles';
+import { yearlyBudget } from '@/db/reads/budgets';
 import { totalCost } from '@/db/reads/totals';
+import { rowById } from '@/db/rows';
+import { withPriceFrom } from '@/domain/costs/recurring';
 import { backlogOf } from '@/sync/engine';
 
 import { purgeDiscarded } from '../../server/sync/discarded';
@@ -12,7 +18,7 @@ import { serverForTests } from '../support/accountServer';
 import { aPhoto, envelope, JPEG, rewritten } from '../support/api';
 import { archiveOf, restoreOn } from '../support/archives';
 import { openDevice } from '../support/device';
-import { aFill, aJob, anExpense, aVehicle, storeRecords } from '../support/records';
+import { aFill, aJob, anExpense, aSeries, aVehicle, storeRecords } from '../support/records';
 
 const [MINUTE, DAY] = [60_000, 24 * 3_600_000];
 const server = serverForTests();
@@ -56,6 +62,9 @@ async function expectFiles(owner, files, vehicle = car) {
     expect(idsOf(held)).toEqual(idsOf(files));
   }
   for (const { id } of files) expect((await server.as(a.tokens).download(id)).body).toEqual(JPEG);
+}
+async function expectOnBoth(read, expected) {
+  for (const device of [a, b]) expect(await device.logbook.read(read)).toEqual(expected);
 }
 async function expectTotal(amount) {
   expect([await totalOn(a), await totalOn(b)]).toEqual([amount, amount]);
@@ -167,6 +176,98 @@ describe.each(['A', 'B'])('when %s syncs first', (first) => {
     await sync();
     await expectTotal(TOTAL);
     await expectFiles(job, invoices, van);
+  });
+
+  describe.each([-DAY, DAY])(
+    'with a clock that is %i ms off until after the sign-in, and right at the first sync',
+    (skew) => {
+      it.each([
+        [['A', 'B', 'sign in'], 12_000],
+        [['B', 'A', 'sign in'], 11_000],
+        [['sign in', 'A', 'B'], 12_000],
+        [['sign in', 'B', 'A'], 11_000],
+      ])('the later edit wins: %j', async (steps, cost) => {
+        b = await openDevice(server, user, { skew });
+        await restoreOn(b, await archiveOf(a));
+        const take = {
+          A: () => on(a, putEntry, 'job', { ...job, cost: 11_000 }),
+          B: () => on(b, putEntry, 'job', { ...job, cost: 12_000 }),
+          'sign in': b.signIn,
+        };
+        for (const step of steps) await take[step]();
+        b.skew = 0;
+        time += 3 * DAY;
+        await sync();
+        await expectTotal(TOTAL - job.cost + cost);
+      });
+    },
+  );
+
+  async function insureVan() {
+    const insurance = aSeries(van, { startDate: '2025-04-01' });
+    await storeRecords(a.logbook, { series: [insurance] });
+    await sync();
+    return insurance;
+  }
+
+  it.each([
+    ['sells', (tx) => sellVehicle(tx, van.id, { date: '2025-05-20', price: 900_000, odometer: null }), 16_000],
+    ['archives', (tx) => setArchived(tx, van.id, true), 27_000],
+  ])('the series that B edits and adds while A %s their vehicle end with it', async (_, retire, amount) => {
+    const insurance = await insureVan();
+    await on(a, retire);
+    await on(b, saveSeries, withPriceFrom(insurance, 1, 6000));
+    await on(b, putEntry, 'series', aSeries(van, { category: 'parking', startDate: '2025-05-01' }));
+    await sync();
+    time += 90 * DAY;
+    for (const device of [a, b]) await on(device, catchUpSeries);
+    await expectOnBoth((db) => totalCost(db, { vehicleId: van.id }), expect.objectContaining({ amount }));
+  });
+
+  it("a sale ends the vehicle's series on both, keeps what B logged before it, and B can take it back", async () => {
+    await insureVan();
+    const sale = { date: '2025-05-20', price: 900_000, odometer: null };
+    await on(a, sellVehicle, van.id, sale);
+    await on(b, putEntry, 'expense', anExpense(van, { date: '2025-05-15', amount: 700 }));
+    await sync();
+    await expectOnBoth((db) => rowById(db, 'vehicle', van.id), expect.objectContaining({ archived: true, sale }));
+    await expectOnBoth((db) => totalCost(db, { vehicleId: van.id }), expect.objectContaining({ amount: 10_700 }));
+
+    await on(a, sellVehicle, van.id, { ...sale, price: 950_000 }, sale);
+    await on(b, takeBackSale, van.id);
+    await sync();
+    await expectOnBoth(
+      (db) => rowById(db, 'vehicle', van.id),
+      expect.objectContaining({ archived: false, sale: null }),
+    );
+    await expectTotal(TOTAL + 15_700);
+  });
+
+  it('a sale that both record ends the series on the day of the later one', async () => {
+    await insureVan();
+    const sale = { date: '2025-04-20', price: 900_000, odometer: null };
+    await on(a, sellVehicle, van.id, { ...sale, date: '2025-05-20' });
+    await on(b, sellVehicle, van.id, sale);
+    await sync();
+    await expectOnBoth((db) => rowById(db, 'vehicle', van.id), expect.objectContaining({ sale }));
+    await expectOnBoth((db) => totalCost(db, { vehicleId: van.id }), expect.objectContaining({ amount: 5000 }));
+  });
+
+  it.each([
+    ['all vehicles', null],
+    ['one vehicle', van.id],
+  ])('a budget for %s that both set is one budget, and the later change stands', async (_, vehicleId) => {
+    for (const [onA, onB] of [
+      [300_000, 400_000],
+      [null, 450_000],
+      [500_000, null],
+    ]) {
+      await on(a, setYearlyBudget, vehicleId, onA);
+      await on(b, setYearlyBudget, vehicleId, onB);
+      await sync();
+      await expectOnBoth((db) => yearlyBudget(db, vehicleId), onB);
+      expect([...a.rows('budget'), ...a.rows('vehicleBudgets')]).toHaveLength(onB ? 1 : 0);
+    }
   });
 
   it.each([DAY, 5 * MINUTE])(

@@ -5,9 +5,11 @@ import Sqlite from 'better-sqlite3';
 
 import { createHttpClient } from '@/api/client';
 import { signedInRequests } from '@/api/signedIn';
+import { joinAccount } from '@/db/commands/joinAccount';
 import { Logbook } from '@/db/logbook';
 import { filesToUpload, uploadFile } from '@/sync/files';
 import { syncRecords } from '@/sync/records';
+import { clockReadingOf, settleOnServerClock } from '@/sync/serverClock';
 
 import { PASSWORD } from './api';
 import { sqliteConnection } from './logbook';
@@ -32,6 +34,15 @@ export async function openDevice(server, { email }, { skew = 0, newId = randomUU
       formPart: async ({ id }) => new Blob([storage.get(id)]),
       read: async ({ id }) => storage.get(id) ?? null,
       write: async ({ id }, content) => void storage.set(id, Buffer.from(content)),
+    },
+    /** Takes a log that was kept on this device only into the account. */
+    async signIn() {
+      const sentAt = device.now();
+      const { serverTime } = (await server.auth('login', { email, password: PASSWORD })).body;
+      await device.logbook.write(async (tx) => {
+        await joinAccount(tx, { sampleIds: [], replacesCurrency: null, startsOver: false });
+        await settleOnServerClock(tx, clockReadingOf(serverTime, sentAt, device.now()));
+      }, 'sync');
     },
     sync: () => syncRecords(device),
     async syncWithFiles() {

@@ -14,6 +14,7 @@ import {
 import { type Day, type Month, monthOf, monthsFrom, plusDays } from '@/domain/measures/calendar';
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
 
+import type { Db } from '../connection';
 import { attachmentsOf } from '../reads/attachments';
 import { deletedOccurrences } from '../reads/deletedEntries';
 import { occurrenceRows, seriesOf } from '../reads/series';
@@ -148,13 +149,15 @@ export async function stopSeriesAt(tx: Transaction, seriesId: string, period: nu
   else await saveSeries(tx, { ...current, endDate: plusDays(periodDate(current, period), -1) });
 }
 
+/** Those of the vehicle's series that run past that day, as they are when it ends them. */
+export const seriesEndedOn = async (db: Db, vehicleId: string, lastDay: Day) =>
+  (await seriesOf(db, vehicleId))
+    .filter(({ endDate }) => !endDate || endDate > lastDay)
+    .map((each) => ({ ...each, endDate: lastDay, interrupted: each.interrupted ?? { endDate: each.endDate } }));
+
 /** For a vehicle that is about to be archived. */
 export async function interruptSeries(tx: Transaction, vehicleId: string, lastDay: Day) {
-  const running = (await seriesOf(tx.db, vehicleId)).filter(({ endDate }) => !endDate || endDate > lastDay);
-  await tx.put(
-    'series',
-    running.map((each) => ({ ...each, endDate: lastDay, interrupted: each.interrupted ?? { endDate: each.endDate } })),
-  );
+  await tx.put('series', await seriesEndedOn(tx.db, vehicleId, lastDay));
 }
 
 /** The periods in between are left out, unless the archiving itself was the mistake. */

@@ -55,6 +55,8 @@ export const awaitsConfirmation = ({ email, confirmed, sendsMail }: LoginDetails
 export const tokenPairSchema = z.object({ accessToken: token, refreshToken: token });
 export const signInAnswerSchema = z.extend(tokenPairSchema, {
   user: z.object({ id: z.string(), email: z.nullable(z.string()) }),
+  /** An older server leaves it out. */
+  serverTime: z.optional(z.int()),
 });
 export const forgotAnswerSchema = z.object({ mailed: z.boolean() });
 

@@ -26,6 +26,7 @@ import {
 import { loadAccount } from '@/store/account/savedAccount';
 import { appStore } from '@/store/appStore';
 import { currentFormat } from '@/store/selectors';
+import { clockReadingOf } from '@/sync/serverClock';
 
 import { askToJoin } from './askToJoin';
 
@@ -82,9 +83,11 @@ export async function signInBy<Action extends 'login' | 'register' | 'reset' | '
   request: AuthRequest<Action>,
 ) {
   const { t } = currentFormat();
+  const sentAt = Date.now();
   const answer = signInAnswerSchema.parse(await sendAuthRequest(action, request).catch(explain));
+  const clock = answer.serverTime ? clockReadingOf(answer.serverTime, sentAt, Date.now()) : undefined;
   const agreed = await askAboutRecords(answer);
-  if (agreed) return enterAccount(answer, agreed.joining);
+  if (agreed) return enterAccount(answer, agreed.joining, clock);
   dropSession(answer.refreshToken);
   throw new ExplainedError(t('account.switch.kept'));
 }

@@ -15,6 +15,7 @@ import {
 } from '@/domain/account/credentials';
 import { lostEntries } from '@/sync/deletedVehicles';
 import { backlogOf, type SyncEndReason } from '@/sync/engine';
+import { settleOnServerClock, type TimedReading } from '@/sync/serverClock';
 import { NOT_SYNCED } from '@/sync/status';
 
 import { appStore } from '../appStore';
@@ -128,12 +129,18 @@ export const signOut = () =>
   });
 
 /** With `joining`, the log on this device becomes the account's. Without it another user's is erased: ask first. */
-export async function enterAccount({ user, ...tokens }: SignInAnswer, joining?: Joining) {
+export async function enterAccount(
+  { user, accessToken, refreshToken }: SignInAnswer,
+  joining?: Joining,
+  clock?: TimedReading,
+) {
   const { holder } = account();
   if (joining) await withSyncStopped(() => writeLog((tx) => joinAccount(tx, joining), 'sync'));
   else if (holder && holder.id !== user.id) await signOut();
   if (!account().profileKey) await startProfile();
-  await currentProfile().tokens.write(tokens);
+  // The first sync may fail, and the device's clock be corrected before the next.
+  if (clock) await writeLog((tx) => settleOnServerClock(tx, clock), 'sync');
+  await currentProfile().tokens.write({ accessToken, refreshToken });
   await changeAccount({ holder: user, signedIn: true });
   await noteHolder(await currentProfile().logbook);
 }
