@@ -1,5 +1,5 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { type InferColumnsDataTypes, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable, SQLiteView } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './connection';
 
@@ -16,35 +16,73 @@ export const isAmong = (column: SQLWrapper, values: Iterable<string>) =>
 
 type Row = Record<string, unknown>;
 
-const listOf = (names: string[], spell: (quoted: string, index: number) => string) =>
-  sql.raw(names.map((name, index) => spell(`"${name}"`, index)).join(', '));
+const listOf = (names: string[], spell: (quoted: string) => string) =>
+  sql.raw(names.map((name) => spell(`"${name}"`)).join(', '));
 
-async function runOverRows(db: Db, rows: Row[], statement: (names: string[], source: SQL) => SQL) {
-  const names = Object.keys(rows[0] ?? {});
-  for (const batch of inBatches(rows)) {
-    const tuples = JSON.stringify(batch.map((row) => names.map((name) => row[name])));
-    await db.run(statement(names, sql`json_each(${tuples})`));
-  }
+/** A query that gives these rows. A value that they all share is sent and unpacked only once. */
+function selectionOf(rows: Row[], names: string[]) {
+  const [first = {}] = rows;
+  const varying = names.filter((name) => rows.some((row) => row[name] !== first[name]));
+  const columns = names.map((name) => {
+    const place = varying.indexOf(name);
+    const [shared, path] = place < 0 ? [JSON.stringify(first[name] ?? null), null] : [null, `$[${place}]`];
+    return sql`coalesce(${shared} ->> '$', tuple ->> ${path}) as ${sql.identifier(name)}`;
+  });
+  const tuples = JSON.stringify(rows.map((row) => varying.map((name) => row[name])));
+  // Without the offset, SQLite would merge the two queries and parse a tuple again for each column.
+  return sql`select ${sql.join(columns, sql`, `)}
+    from (select jsonb(value) as tuple from json_each(${tuples}) limit -1 offset 0)`;
+}
+
+async function runOverRows(db: Db, rows: Row[], statement: (fields: string[], selection: SQL) => SQL) {
+  const fields = Object.keys(rows[0] ?? {}).filter((name) => name !== 'id');
+  for (const batch of inBatches(rows)) await db.run(statement(fields, selectionOf(batch, ['id', ...fields])));
 }
 
 /** Every row has the same keys; other columns keep their values. */
 export const upsertRows = (db: Db, table: SQLiteTable, rows: Row[]) =>
-  runOverRows(db, rows, (names, source) => {
-    const updates = listOf(
-      names.filter((name) => name !== 'id'),
-      (name) => `${name} = excluded.${name}`,
-    );
-    return sql`insert into ${table} (${listOf(names, (name) => name)})
-      select ${listOf(names, (_, index) => `value ->> ${index}`)} from ${source} where true
-      on conflict (id) do update set ${updates}`;
-  });
+  runOverRows(
+    db,
+    rows,
+    (fields, selection) => sql`insert into ${table} (id, ${listOf(fields, (name) => name)}) ${selection} where true
+      on conflict (id) do update set ${listOf(fields, (name) => `${name} = excluded.${name}`)}`,
+  );
 
-/** Every row has the same keys, `id` first. */
+/** Every row has the same keys. */
 export const updateRows = (db: Db, table: SQLiteTable, rows: Row[]) =>
-  runOverRows(db, rows, (names, source) => {
-    const updates = listOf(names.slice(1), (name, index) => `${name} = patch.value ->> ${index + 1}`);
-    return sql`update ${table} set ${updates} from ${source} as patch where ${table}.id = patch.value ->> 0`;
+  runOverRows(
+    db,
+    rows,
+    (fields, selection) => sql`update ${table} set ${listOf(fields, (name) => `${name} = patch.${name}`)}
+      from (${selection}) as patch where ${table}.id = patch.id`,
+  );
+
+/**
+ * For reads of thousands of rows, which come back as one JSON text, not value by value. JSON would round a `real`
+ * column.
+ */
+export async function selectRows<Columns extends Record<string, SQLiteColumn>>(
+  db: Db,
+  source: SQLiteTable | SQLiteView,
+  columns: Columns,
+  where: SQL = sql`true`,
+) {
+  const named = Object.entries(columns);
+  const tuple = listOf(
+    named.map(([, column]) => column.name),
+    (name) => name,
+  );
+  const [found] = await db.values<[string]>(
+    sql`select json_group_array(json_array(${tuple})) from ${source} where ${where}`,
+  );
+  return (JSON.parse(found?.[0] ?? '[]') as unknown[][]).map((values) => {
+    const row: Row = {};
+    named.forEach(([name, column], place) => {
+      row[name] = values[place] === null ? null : column.mapFromDriverValue(values[place]);
+    });
+    return row as InferColumnsDataTypes<Columns>;
   });
+}
 
 export async function deleteRows(db: Db, table: SQLiteTable, ids: string[]) {
   for (const batch of inBatches(ids)) await db.delete(table).where(isAmong(sql`id`, batch));

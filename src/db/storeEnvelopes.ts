@@ -12,33 +12,49 @@ import type { Db } from './connection';
 import type { Touched } from './derive';
 import { storeLinkedExpenses } from './derive/linkedExpenses';
 import { versionsById } from './rows';
-import { deletedEntries, deviceState, type OutboxState, recordTables, series, unreadRecords, versions } from './schema';
+import {
+  deletedEntries,
+  deviceState,
+  type ExpenseSource,
+  type OutboxState,
+  recordTables,
+  series,
+  unreadRecords,
+  versions,
+} from './schema';
 import { mustPullFromStart, syncPosition } from './syncState';
 
-export type LocalEnvelope = SyncedEnvelope & { writtenAt?: number };
+/** `isNew` says that the record has no version yet, which spares looking for what it replaces. */
+export type LocalEnvelope = SyncedEnvelope & { writtenAt?: number; isNew?: boolean };
 
-/** Derived columns that follow from the record alone. Marks are cleared, and set again when the write settles. */
-function ownDerived<K extends RecordKind>(kind: K, id: string, data: DataOf<K>) {
+/** With the derived columns that follow from the record alone. Marks are cleared, and set again when the write settles. */
+function rowOf<K extends RecordKind>(kind: K, id: string, data: DataOf<K>) {
   const traits = traitsOf(kind);
-  return {
-    ...(traits.searchText && { search: searchText(...traits.searchText(data)) }),
-    ...(traits.isReading && { marked: false }),
-    ...(kind === 'expense' && { source: 'own' }),
-    ...(kind === 'reminder' && { successorId: successorId(id) }),
-  };
+  const derived: { search?: string; marked?: boolean; source?: ExpenseSource; successorId?: string } = {};
+  if (traits.searchText) derived.search = searchText(...traits.searchText(data));
+  if (traits.isReading) derived.marked = false;
+  if (kind === 'expense') derived.source = 'own';
+  if (kind === 'reminder') derived.successorId = successorId(id);
+  return { id, ...data, ...derived };
 }
 
-async function storeKind<K extends RecordKind>(db: Db, kind: K, envelopes: Envelope<K>[], touched: Touched) {
+async function storeKind<K extends RecordKind>(
+  db: Db,
+  kind: K,
+  envelopes: (Envelope<K> & LocalEnvelope)[],
+  touched: Touched,
+) {
   const table = recordTables[kind];
-  const live = envelopes.flatMap(({ id, data }) => (data ? [{ id, ...data, ...ownDerived(kind, id, data) }] : []));
-  await touched.note(db, kind, envelopes);
+  const live = envelopes.flatMap(({ id, data }) => (data ? [rowOf<K>(kind, id, data)] : []));
+  const formerIds = envelopes.filter(({ isNew }) => !isNew).map(({ id }) => id);
+  await touched.note(db, kind, envelopes, formerIds);
   await upsertRows(db, table, live);
   await deleteRows(
     db,
     table,
     envelopes.filter(({ data }) => !data).map(({ id }) => id),
   );
-  await storeLinkedExpenses(db, kind, envelopes);
+  await storeLinkedExpenses(db, kind, live, formerIds);
 }
 
 const isRecordOf = (vehicleIds: string[]) => and(isAmong(versions.vehicleId, vehicleIds), ne(versions.kind, 'vehicle'));

@@ -130,14 +130,11 @@ export class Transaction {
       drafts.map((draft) => draft.id),
     );
     const writeId = this.newId();
-    const stamped = drafts.map((draft) => ({
-      ...draft,
-      writeId,
-      writtenAt: this.now,
-      updatedAt:
-        (before.has(draft.id) ? null : firstStamp) ??
-        Math.max(serverNow, (before.get(draft.id)?.updatedAt ?? LOWEST_STAMP) + 1),
-    }));
+    const stamped = drafts.map((draft) => {
+      const former = before.get(draft.id);
+      const updatedAt = (former ? null : firstStamp) ?? Math.max(serverNow, (former?.updatedAt ?? LOWEST_STAMP) + 1);
+      return Object.assign(draft, { writeId, writtenAt: this.now, updatedAt, isNew: !former });
+    });
     await this.store(stamped, 'queued');
   }
 }

@@ -34,7 +34,7 @@ export async function previewFile(content, logbook, { answers = {}, choices = {}
 export async function importFile(content, { into = undefined, reportProgress = ignoreProgress, ...options } = {}) {
   const book = into ?? (await openTestLog({ today: TODAY }));
   const draft = await previewFile(content, book.log, options);
-  const receipt = await book.log.write((tx) => importLog(tx, draft.log, draft.choices, SETTINGS, reportProgress));
+  const receipt = await book.log.write((tx) => importLog(tx, draft, SETTINGS, reportProgress));
   const all = (table, order = 'date, odometer') =>
     book.database.prepare(`select * from ${table} order by ${order}`).all();
   return {

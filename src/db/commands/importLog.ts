@@ -1,6 +1,5 @@
 import { progressBetween, type ReportProgress } from '@/domain/files/progress';
 import { groupedBy } from '@/domain/import/mendChains';
-import type { ForeignLog } from '@/domain/import/model';
 import type { Planned } from '@/domain/import/plannedRecords';
 import { recordCount } from '@/domain/import/plannedVehicle';
 import type { RecordChange } from '@/domain/import/sortRecords';
@@ -11,17 +10,17 @@ import type { VehicleRecord } from '@/domain/records/schemas';
 import { inBatches } from '../bulk';
 import { storedCurrency } from '../reads/account';
 import {
-  type ImportChoices,
+  currentPlan,
   type ImportPlan,
   type ImportSettings,
-  planImport,
+  type PreviewedImport,
   type VehiclePlan,
 } from '../reads/importPlan';
 import { rowById, rowsById } from '../rows';
 import type { Transaction } from '../transaction';
 import { pinCurrency, setCurrency } from './vehicles';
 
-const RECORDS_A_BATCH = 1000;
+const RECORDS_A_BATCH = 2000;
 const PLANNING_SHARE = 0.1;
 const GAINED_FIELDS = ['secondFuel', 'purchaseDate', 'purchasePrice', 'purchaseOdometer'] as const;
 
@@ -67,13 +66,12 @@ async function changeRecords(tx: Transaction, changes: RecordChange[]) {
 
 export async function importLog(
   tx: Transaction,
-  log: ForeignLog,
-  choices: ImportChoices,
+  previewed: PreviewedImport,
   settings: ImportSettings,
   reportProgress: ReportProgress,
 ) {
-  const plan = await planImport(tx.db, log, choices, settings, progressBetween(reportProgress, 0, PLANNING_SHARE));
-  if (plan.missingRates.length > 0 || plan.cars.some(({ isUnplaced }) => isUnplaced))
+  const plan = await currentPlan(tx.db, previewed, settings, progressBetween(reportProgress, 0, PLANNING_SHARE));
+  if (plan.missingRates.length > 0 || previewed.plan.cars.some(({ isUnplaced }) => isUnplaced))
     throw new Refusal({ code: 'invalid' });
   const total = plan.vehicles.reduce((sum, { records }) => sum + recordCount(records), 0);
   const changesCurrency = !(await storedCurrency(tx.db)) && plan.currency !== settings.currency;
@@ -94,11 +92,10 @@ export async function importLog(
     for (const kind of IMPORTED_KINDS) {
       for (const batch of inBatches<Planned<ImportedKind>>(records[kind], RECORDS_A_BATCH)) {
         await progressBetween(reportProgress, PLANNING_SHARE, 1)(receipt.added / total);
-        const placed = batch.map((record) => ({ ...record, vehicleId }));
-        await tx.putImported(kind, placed);
+        await tx.putImported(kind, batch);
         // Figures are worked out in steps too, unless there are marks: those need the whole log each time.
         if (markedIds.size === 0) await tx.settle();
-        if (existing) receipt.recordIds.push({ kind, ids: placed.map(({ id }) => id) });
+        if (existing) receipt.recordIds.push({ kind, ids: batch.map(({ id }) => id) });
         receipt.added += batch.length;
       }
     }

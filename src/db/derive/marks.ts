@@ -1,4 +1,4 @@
-import { and, between, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, between, not, sql } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
 import { READING_KINDS } from '@/domain/records/traits';
@@ -7,22 +7,15 @@ import { byReadingOrder, readingsOutOfOrder } from '@/domain/vehicles/odometer';
 import { updateRows } from '../bulk';
 import type { Db } from '../connection';
 import { markedReadings, readingsAround } from '../reads/readings';
+import { type StoredReading, storedReadings } from '../reads/storedReadings';
 import { rowsById } from '../rows';
 import { odometerLog, recordTables } from '../schema';
 import { type Span, widen } from './touched';
 
-type LogRow = typeof odometerLog.$inferSelect;
-
 // Beyond this many, their neighbours are about as many as a long log.
 const MOST_SUSPECTS = 60;
 
-const readingsOf = (db: Db, vehicleId: string, where?: SQL) =>
-  db
-    .select()
-    .from(odometerLog)
-    .where(and(eq(odometerLog.vehicleId, vehicleId), where));
-
-async function isInOrderWithNeighbours(db: Db, vehicleId: string, { from, to }: Span, within: LogRow[]) {
+async function isInOrderWithNeighbours(db: Db, vehicleId: string, { from, to }: Span, within: StoredReading[]) {
   const around = await readingsAround(db, { vehicleId, from, to });
   const readings = [around?.earlier, ...within.sort(byReadingOrder), around?.later].flatMap(
     (reading) => reading?.odometer ?? [],
@@ -34,7 +27,7 @@ async function isInOrderWithNeighbours(db: Db, vehicleId: string, { from, to }: 
  * The rest of the log is in order. A suspect is never kept at the cost of more readings than there are suspects, so
  * one more than that on either side of each gives the same answer as the whole log.
  */
-async function withNeighbours(db: Db, vehicleId: string, suspects: LogRow[]) {
+async function withNeighbours(db: Db, vehicleId: string, suspects: StoredReading[]) {
   const days = JSON.stringify([...new Set(suspects.map(({ date }) => date))]);
   // Twice as many, since other suspects may be among them.
   const reach = (
@@ -44,12 +37,12 @@ async function withNeighbours(db: Db, vehicleId: string, suspects: LogRow[]) {
   const spans = await db.values<[Day, Day]>(
     sql`select coalesce(${reach('<')}, ''), coalesce(${reach('>')}, '9999') from json_each(${days}) as day order by day.value`,
   );
-  const readings: LogRow[] = [];
+  const readings: StoredReading[] = [];
   let readUpTo = '';
   for (const [from, to] of spans) {
     if (to <= readUpTo) continue;
     readings.push(
-      ...(await readingsOf(db, vehicleId, between(odometerLog.date, from > readUpTo ? from : `${readUpTo}+`, to))),
+      ...(await storedReadings(db, vehicleId, between(odometerLog.date, from > readUpTo ? from : `${readUpTo}+`, to))),
     );
     readUpTo = to;
   }
@@ -59,7 +52,7 @@ async function withNeighbours(db: Db, vehicleId: string, suspects: LogRow[]) {
 /** Widens the span to take in the fill-ups whose mark changed. */
 export async function settleMarks(db: Db, vehicleId: string, span: Span) {
   const marked = await markedReadings(db, { vehicleId });
-  const within = await readingsOf(
+  const within = await storedReadings(
     db,
     vehicleId,
     and(between(odometerLog.date, span.from, span.to), not(odometerLog.marked)),
@@ -68,7 +61,7 @@ export async function settleMarks(db: Db, vehicleId: string, span: Span) {
 
   const suspects = [...marked, ...within];
   const log = await (suspects.length > MOST_SUSPECTS
-    ? readingsOf(db, vehicleId)
+    ? storedReadings(db, vehicleId)
     : withNeighbours(db, vehicleId, suspects));
   const outOfOrder = readingsOutOfOrder(log);
   const changed = log.filter((reading) => reading.marked !== outOfOrder.has(reading.id));

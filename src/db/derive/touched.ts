@@ -28,20 +28,21 @@ export class Touched {
   readonly series = new Set<string>();
 
   /** Call before the rows change: where a record was matters as much as where it goes. */
-  async note(db: Db, kind: RecordKind, envelopes: Envelope[]) {
+  async note(db: Db, kind: RecordKind, envelopes: Envelope[], formerIds: string[]) {
     const ids = envelopes.map(({ id }) => id);
     if (kind === 'vehicle') ids.forEach((id) => this.vehicles.add(id));
     if (kind === 'series') ids.forEach((id) => this.series.add(id));
     for (const { data } of envelopes) if (data && 'seriesId' in data && data.seriesId) this.series.add(data.seriesId);
     if (!isOneOf(READING_KINDS, kind)) return;
 
+    for (const { data } of envelopes) if (data) this.reach(data as Place);
+    if (formerIds.length === 0) return;
     const table = recordTables[kind];
     const before = await db
       .select({ vehicleId: table.vehicleId, date: table.date, fuel: kind === 'fill' ? fills.fuel : sql<null>`null` })
       .from(table)
-      .where(isAmong(table.id, ids));
+      .where(isAmong(table.id, formerIds));
     for (const place of before) this.reach(place);
-    for (const { data } of envelopes) if (data) this.reach(data as Place);
   }
 
   clear() {

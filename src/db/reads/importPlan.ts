@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { isAllowed } from '@/domain/account/plan';
 import type { ReportProgress } from '@/domain/files/progress';
@@ -14,14 +15,14 @@ import type { Day } from '@/domain/measures/calendar';
 import { toMetres } from '@/domain/measures/units';
 import { Refusal } from '@/domain/records/refusal';
 import type { VehicleRecord } from '@/domain/records/schemas';
-import { READING_KINDS } from '@/domain/records/traits';
-import type { DistanceUnit } from '@/domain/records/vocabulary';
+import { type DistanceUnit, isOneOf } from '@/domain/records/vocabulary';
 
+import { selectRows } from '../bulk';
 import type { Db } from '../connection';
 import { recordTables, type VehicleRow, versions } from '../schema';
 import { planStatusOf, storedCurrency } from './account';
 import { unusedVehicleId, vehicleOfCar } from './importTargets';
-import { pagedRows } from './pagedRows';
+import { storedReadings } from './storedReadings';
 import { allVehicles } from './vehicles';
 
 export type ImportChoices = {
@@ -52,7 +53,11 @@ export type ImportPlan = {
   notices: RowNotice[];
   currency: string;
   missingRates: string[];
+  /** Tells whether the log was written to since. */
+  logChanges: number;
 };
+
+const logChangesOf = async (db: Db) => (await db.values<[number]>(sql`select total_changes()`))[0]?.[0] ?? 0;
 
 async function holdingsOf(db: Db, vehicle: VehicleRecord | null, entries: Entry[]) {
   const held: Holdings = {
@@ -63,20 +68,13 @@ async function holdingsOf(db: Db, vehicle: VehicleRecord | null, entries: Entry[
   for (const kind of IMPORTED_KINDS) {
     if ((!vehicle && kind !== 'payout') || !entries.some((entry) => entry.kind === kind)) continue;
     const where = kind === 'payout' ? undefined : kind === 'expense' ? sql`${owned} and source = 'own'` : owned;
-    held.records[kind] = await pagedRows<never>(db, recordTables[kind], COMPARED_FIELDS[kind], where);
+    const table: SQLiteTable = recordTables[kind];
+    const compared = Object.entries(getTableColumns(table)).filter(([name]) => isOneOf(COMPARED_FIELDS[kind], name));
+    held.records[kind] = (await selectRows(db, table, Object.fromEntries(compared), where)) as never;
   }
   if (!vehicle) return held;
 
-  for (const kind of READING_KINDS) {
-    const where = sql`${owned} and odometer is not null`;
-    for (const row of await pagedRows<Holdings['readings'][number]>(
-      db,
-      recordTables[kind],
-      ['id', 'date', 'odometer', 'marked'],
-      where,
-    ))
-      held.readings.push({ ...row, kind });
-  }
+  held.readings = await storedReadings(db, vehicle.id);
   const isMoved = sql`id like ${importedId('%', vehicle.id)} and vehicleId != ${vehicle.id} and not deleted`;
   held.movedIds = (await db.select({ id: versions.id }).from(versions).where(isMoved)).map(({ id }) => id);
   return held;
@@ -111,7 +109,7 @@ async function placeCars(
   return cars;
 }
 
-/** What importing would do. The preview shows it, and the import works it out afresh and writes it. */
+/** What importing would do. The preview shows it, and the import writes it. */
 export async function planImport(
   db: Db,
   log: ForeignLog,
@@ -168,5 +166,20 @@ export async function planImport(
     notices,
     currency,
     missingRates: [...new Set(vehicles.flatMap(({ missingRates }) => [...missingRates]))],
+    logChanges: await logChangesOf(db),
   };
+}
+
+/** What a preview showed, and what it was made from. */
+export type PreviewedImport = { log: ForeignLog; choices: ImportChoices; plan: ImportPlan };
+
+/** The plan that was shown. If the log has changed since, as by sync, it is made again for the same vehicles. */
+export async function currentPlan(
+  db: Db,
+  { log, choices, plan }: PreviewedImport,
+  settings: ImportSettings,
+  reportProgress: ReportProgress,
+) {
+  if (plan.logChanges === (await logChangesOf(db))) return plan;
+  return planImport(db, log, { ...choices, targets: plan.cars.map(({ target }) => target) }, settings, reportProgress);
 }

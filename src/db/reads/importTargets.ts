@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { dayOfEntry, importedVehicleId, rowNamer } from '@/domain/import/importedIds';
+import { dayOfEntry, importedVehicleId, rowFacts, rowName } from '@/domain/import/importedIds';
 import type { Car, Entry } from '@/domain/import/model';
 import { wordsOf } from '@/domain/import/words';
 import { derivedId } from '@/domain/records/ids';
@@ -20,7 +20,7 @@ async function holderOf(db: Db, entries: Entry[]) {
       dayOfEntry(entry),
       'odometer' in entry ? entry.odometer : null,
       'amount' in entry ? entry.amount : null,
-      rowNamer()(entry),
+      rowName(dayOfEntry(entry), rowFacts(entry)),
     ]);
   const [best] = await db.values<
     [string, number]

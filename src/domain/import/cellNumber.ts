@@ -10,7 +10,7 @@ const WITH_UNIT = new RegExp(
 /** As banks and spreadsheets write it: `-$5`, `$-5`, `(5.00)` or `5.00-`. But `5,-` is a round amount. */
 const NEGATIVE = /^\((.+)\)$|^(\D{0,4})[-−–] ?(.+)$|^(.*\d)-$/;
 const BARE = /^[\d.,]+$/;
-const PLAINEST = /^\d+(\.\d\d?)?$/;
+const PLAINEST = /^\d+([.,]\d\d?)?$/;
 const EXPONENT = /^\d+([.,]\d+)?e[-+]?\d+$/i;
 const TWO_READINGS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -20,7 +20,7 @@ const withoutSign = (cell: string) => cell.replace(NEGATIVE, '$1$2$3$4');
 const figureOf = (cell: string) =>
   BARE.test(cell) ? cell : WITH_UNIT.exec(withoutSign(cell.normalize('NFKC')))?.[1]?.trim();
 
-export const isBlank = (cell: string) => /^([-–—?]*|#?n\/?a|nan|null)$/i.test(cell);
+export const isBlank = (cell: string) => !cell || /^([-–—?]+|#?n\/?a|nan|null)$/i.test(cell);
 
 /** Some programs write every whole number as `12.0`. */
 export const asWhole = (cell: string) => cell.replace(/[.,]0+$/, '');
@@ -37,7 +37,8 @@ export function markShownBy(cell: string): DecimalMark | null {
 
 /** `meaningOf` is called only for a number such as `1,234`, with its mark. Null if it can't be read. */
 export function readCellNumber(cell: string, meaningOf: (mark: DecimalMark) => LoneMark): number | null {
-  if (PLAINEST.test(cell)) return Number(cell);
+  if (!cell) return null;
+  if (PLAINEST.test(cell)) return Number(cell.replace(',', '.'));
   const figure = figureOf(cell);
   if (!figure) return null;
   const mark = TWO_READINGS.exec(figure)?.[1] as DecimalMark | undefined;

@@ -108,9 +108,16 @@ export function fillOf(row: RowReader, facts: FillFacts = {}): FillEntry | Expen
   const { unitPrice } = written;
   const atPump = basics.paid ? fromCents(basics.paid.amount) : paid;
   const isLiquid = !fuel || quantityUnitOf(fuel, 'L') === 'L';
+  // Spreading into an object of this size would take longer than reading the row.
+  const { line, car, date, note, currency } = basics;
   return {
     kind: 'fill',
-    ...basics,
+    line,
+    car,
+    date,
+    note,
+    currency,
+    paid: basics.paid,
     fuel,
     quantity,
     amount,

@@ -1,3 +1,4 @@
+import type { Day } from '../measures/calendar';
 import { toMetres } from '../measures/units';
 import { derivedId } from '../records/ids';
 import type { Car, Entry } from './model';
@@ -35,22 +36,23 @@ export const dayOfEntry = (entry: Entry) => (entry.kind === 'reminder' ? (entry.
 function hash(text: string, seed: number) {
   let state = seed;
   for (let at = 0; at < text.length; at++) state = Math.imul(state ^ (state >>> 15) ^ text.charCodeAt(at), 0x01000193);
-  return (Math.imul(state ^ (state >>> 16), 0x85ebca6b) >>> 0).toString(16).padStart(8, '0');
+  return Math.imul(state ^ (state >>> 16), 0x85ebca6b);
 }
 
+const HEX_BYTES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
+/** The first byte is the highest. */
+const byteOf = (word: number, place: number) => HEX_BYTES[(word >>> (24 - 8 * place)) & 0xff] ?? '';
+
 /**
- * The start of each row's id. Equal rows are numbered, since two equal tolls on one day are two tolls. With the date
+ * The start of a row's id. Equal rows are numbered, since two equal tolls on one day are two tolls. With the date
  * first, each id lands beside the last in SQLite's indexes.
  */
-export function rowNamer() {
-  const counts = new Map<string, number>();
-  return (entry: Entry) => {
-    const [day, facts] = [dayOfEntry(entry), rowFacts(entry)];
-    const count = (counts.get(day + facts) ?? 0) + 1;
-    counts.set(day + facts, count);
-    const digits = hash(facts, 0x811c9dc5 + count).slice(0, 6) + hash(facts, 0x9e3779b9 - count);
-    return `${day.replace(/-/g, '')}-${digits.slice(0, 4)}-${digits.slice(4, 8)}-${digits.slice(8, 12)}-`;
-  };
+export function rowName(day: Day, facts: string, count = 1) {
+  const a = hash(facts, 0x811c9dc5 + count);
+  const b = hash(facts, 0x9e3779b9 - count);
+  const date = day.slice(0, 4) + day.slice(5, 7) + day.slice(8);
+  return [date, byteOf(a, 0) + byteOf(a, 1), byteOf(a, 2) + byteOf(b, 0), byteOf(b, 1) + byteOf(b, 2), ''].join('-');
 }
 
 export const importedId = (rowName: string, vehicleId: string) => rowName + vehicleId.slice(-VEHICLE_DIGITS);

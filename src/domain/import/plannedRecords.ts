@@ -8,10 +8,11 @@ import type { Entry, PurchaseEntry } from './model';
 import type { ImportedKind } from './storedRecords';
 
 /** A new record, with the line that it came from. */
-export type Planned<K extends ImportedKind> = { [Kind in K]: Omit<RecordOf<Kind>, 'vehicleId'> & { line: number } }[K];
+export type Planned<K extends ImportedKind> = { [Kind in K]: RecordOf<Kind> & { line: number } }[K];
 export type PlannedRecords = { [K in ImportedKind]: Planned<K>[] };
 
 export type RecordSettings = {
+  vehicleId: string;
   /** For fill-ups that name none. */
   fuel: Fuel;
   leads: Leads;
@@ -20,10 +21,14 @@ export type RecordSettings = {
 const blanks = new Map<ImportedKind, [string, unknown][]>();
 
 /** Fills in the fields that no file has. */
-function planned<K extends ImportedKind>(kind: K, fields: Omit<RecordInput<K>, 'vehicleId'> & { line: number }) {
-  if (!blanks.has(kind)) blanks.set(kind, Object.entries(withDefaults(kind, {} as RecordInput<K>)));
+function planned<K extends ImportedKind>(kind: K, fields: RecordInput<K> & { line: number }) {
+  if (!blanks.has(kind))
+    blanks.set(
+      kind,
+      Object.entries(withDefaults(kind, {} as RecordInput<K>)).filter(([, value]) => value !== undefined),
+    );
   const record: Record<string, unknown> = fields;
-  for (const [name, value] of blanks.get(kind) ?? []) if (value !== undefined) record[name] ??= value;
+  for (const [name, value] of blanks.get(kind) ?? []) if (record[name] === undefined) record[name] = value;
   return record as unknown as Planned<K>;
 }
 
@@ -33,18 +38,19 @@ export function plannedRecord(
   { amount, foreign }: Price,
   settings: RecordSettings,
 ): Planned<ImportedKind> {
+  const { vehicleId } = settings;
   if (entry.kind === 'reminder') {
     const { car: _car, kind, ...due } = entry;
-    return planned(kind, { ...UNTOUCHED, ...settings.leads, ...due, id });
+    return planned(kind, { ...UNTOUCHED, ...settings.leads, ...due, id, vehicleId });
   }
   const { kind, line, date } = entry;
-  if (kind === 'reading') return planned(kind, { id, line, date, odometer: entry.odometer });
+  if (kind === 'reading') return planned(kind, { id, vehicleId, line, date, odometer: entry.odometer });
   const { note } = entry;
   if (kind === 'expense')
-    return planned(kind, { id, line, date, note, foreign, category: entry.category, amount: amount ?? 0 });
+    return planned(kind, { id, vehicleId, line, date, note, foreign, category: entry.category, amount: amount ?? 0 });
   if (kind === 'payout') {
     const { platform, reference, tripStart, tripEnd } = entry;
-    return planned(kind, { id, line, date, platform, reference, tripStart, tripEnd, gross: amount ?? 0 });
+    return planned(kind, { id, vehicleId, line, date, platform, reference, tripStart, tripEnd, gross: amount ?? 0 });
   }
   const { odometer } = entry;
   if (kind === 'job') {
@@ -52,6 +58,7 @@ export function plannedRecord(
     const { garage, costSummed } = entry;
     return planned(kind, {
       id,
+      vehicleId,
       line,
       date,
       odometer,
@@ -70,6 +77,7 @@ export function plannedRecord(
   const unit = quantityUnitOf(fuel, entry.volumeUnit);
   return planned(kind, {
     id,
+    vehicleId,
     line,
     date,
     odometer,

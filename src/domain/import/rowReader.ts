@@ -42,9 +42,13 @@ export class RowReader {
 
   /** Several fields become lines of one text. */
   text(fields: Field[], limit: number = LIMITS.noteLength) {
-    if (!fields.some((field) => this.cell(field))) return '';
-    const parts = fields.map((field) => this.cell(field).replace(FORMULA_GUARD, '').normalize('NFC'));
-    const text = [...new Set(parts)].filter(Boolean).join('\n');
+    const parts: string[] = [];
+    for (const field of fields) {
+      const cell = this.cell(field);
+      const part = cell && cell.replace(FORMULA_GUARD, '').normalize('NFC');
+      if (part && !parts.includes(part)) parts.push(part);
+    }
+    const text = parts.join('\n');
     if (text.length <= limit) return text;
     this.remark('shortened', String(limit));
     return cutText(text, limit);
@@ -133,7 +137,8 @@ export class RowReader {
     return (
       currencyIn(beside) ??
       (beside.includes('$') ? SOME_DOLLAR : null) ??
-      currencyIn(`${table.headerOf('total')} ${table.headerOf('unitPrice')}`) ??
+      currencyIn(table.headerOf('total')) ??
+      currencyIn(table.headerOf('unitPrice')) ??
       this.file.homeCurrency
     );
   }

@@ -3,12 +3,11 @@ import { dequal } from 'dequal';
 import { forEachWithProgress, type ReportProgress } from '../files/progress';
 import { needsOdometer } from '../fuel/fillRules';
 import { compareText, type Day } from '../measures/calendar';
-import { derivedId } from '../records/ids';
 import type { VehicleRecord } from '../records/schemas';
-import { byReadingOrder, type Reading, readingsOutOfOrder } from '../vehicles/odometer';
+import { byReadingOrder, type LoggedReading, type Reading, readingsOutOfOrder } from '../vehicles/odometer';
 import { countTrips, type TripRow } from './countTrips';
 import type { RowNotice } from './faults';
-import { importedId, rowFacts, rowNamer } from './importedIds';
+import { type IdentifiedRow, identifyRows } from './identifyRows';
 import { currencyToConvert, type Exchange, importedPrice, type Price } from './importedPrice';
 import type { Entry, PayoutEntry, PricedEntry } from './model';
 import { type Planned, plannedRecord, type PlannedRecords, type RecordSettings } from './plannedRecords';
@@ -46,28 +45,6 @@ export type SortedRecords = {
 const NO_PRICE = { amount: null, foreign: null };
 const AMOUNT_FIELDS = { fill: 'total', job: 'cost', expense: 'amount' } as const;
 
-/** Gives an entry back, or null if an earlier one is the same. */
-function doubleFilter(notices: RowNotice[]) {
-  const seen = new Map<string, Entry>();
-  return (entry: Entry): Entry | null => {
-    if (entry.kind !== 'fill' && entry.kind !== 'payout' && entry.kind !== 'purchase') return entry;
-    const key = entry.kind === 'purchase' ? '' : (entry.kind === 'fill' ? entry.date : '') + rowFacts(entry);
-    const twin = seen.get(key);
-    if (!twin) {
-      const copy = { ...entry };
-      seen.set(key, copy);
-      return copy;
-    }
-    if (twin.kind === 'fill' && entry.kind === 'fill') {
-      // The copy of a doubled row has gone no distance, which would otherwise start a new chain.
-      twin.missedBefore &&= entry.missedBefore;
-      if (twin.amount === null) Object.assign(twin, { amount: entry.amount, currency: entry.currency });
-    }
-    notices.push({ line: entry.line, reason: 'doubled', detail: String(twin.line) });
-    return null;
-  };
-}
-
 /** A platform's rows change between exports. A cancellation keeps the day on which it was first seen. */
 function payoutChange({ date, tripStart, tripEnd }: PayoutEntry, gross: number | null, stored: Stored<'payout'>) {
   const isMoved = tripStart !== stored.tripStart || tripEnd !== stored.tripEnd;
@@ -84,11 +61,10 @@ const followsRate = ({ amount, foreign }: Price, entry: PricedEntry) =>
     : amount === entry.amount;
 
 function findMarks(sorted: SortedRecords, held: Holdings) {
-  const added = (['fill', 'job', 'reading'] as const).flatMap((kind) =>
-    sorted.records[kind].flatMap(({ id, line, date, odometer }) =>
-      odometer === null ? [] : [{ id, kind, line, date, odometer }],
-    ),
-  );
+  const added: (LoggedReading & { line: number })[] = [];
+  for (const kind of ['fill', 'job', 'reading'] as const)
+    for (const { id, line, date, odometer } of sorted.records[kind])
+      if (odometer !== null) added.push({ id, kind, line, date, odometer });
   const all = [...held.readings, ...added].sort(byReadingOrder);
   if (all.some(({ odometer }, index) => odometer < (all[index - 1]?.odometer ?? 0)))
     sorted.markedIds = readingsOutOfOrder(all);
@@ -118,52 +94,35 @@ export async function sortRecords(
   };
   const { records, changes, notices } = sorted;
   const note = (line: number, reason: RowNotice['reason']) => notices.push({ line, reason, detail: '' });
-  const [nameOf, unlessDoubled] = [rowNamer(), doubleFilter(notices)];
-  const rows: { entry: Entry; id: string; match?: Match }[] = [];
-  await forEachWithProgress(
-    all,
-    () => reportProgress(0),
-    (read) => {
-      const entry = unlessDoubled(read);
-      if (!entry) return;
-      const id =
-        entry.kind === 'payout'
-          ? derivedId('payout', entry.platform, entry.reference)
-          : importedId(nameOf(entry), settings.vehicleId);
-      rows.push({ entry, id });
-    },
-  );
-
-  const findStored = storedRecordFinder(
-    held,
-    rows.map(({ id }) => id),
-    settings.mayBeSwapped,
-  );
+  const rows = await identifyRows(all, settings.vehicleId, notices, () => reportProgress(0));
+  const findStored = storedRecordFinder(held, rows, settings.mayBeSwapped);
   const foreignOf = (entry: Entry) => ('amount' in entry ? currencyToConvert(entry, settings.currency) : null);
   const newCurrencies = new Set<string | null>();
+  const matched: (IdentifiedRow & { match?: Match })[] = [];
   await forEachWithProgress(
-    rows,
+    [...rows.values()],
     () => reportProgress(0),
-    (row) => {
-      row.match =
-        row.entry.kind === 'purchase' ? (held.hasPurchase ? { id: row.id } : undefined) : findStored(row.id, row.entry);
-      if (!row.match) newCurrencies.add(foreignOf(row.entry));
+    ({ entry, id }) => {
+      const match = entry.kind === 'purchase' ? (held.hasPurchase ? { id } : undefined) : findStored(id, entry);
+      if (!match) newCurrencies.add(foreignOf(entry));
+      matched.push({ entry, id, match });
     },
   );
 
   /** A rate that is given for new rows says nothing about the older ones. */
   function changeOf(entry: Entry, price: Price, { payout, price: stored }: Match) {
     if (entry.kind === 'payout') return payout && payoutChange(entry, price.amount, payout);
-    if (!stored || !price.amount || dequal(price, stored) || !('amount' in entry) || entry.kind === 'purchase')
-      return null;
+    if (!stored || !price.amount || !('amount' in entry) || entry.kind === 'purchase') return null;
     const currency = foreignOf(entry);
     const takesPrice =
       stored.amount === null || (currency && !newCurrencies.has(currency) && followsRate(stored, entry));
-    return takesPrice ? { [AMOUNT_FIELDS[entry.kind]]: price.amount, foreign: price.foreign } : null;
+    return takesPrice && !dequal(price, stored)
+      ? { [AMOUNT_FIELDS[entry.kind]]: price.amount, foreign: price.foreign }
+      : null;
   }
 
   const trips: TripRow[] = [];
-  await forEachWithProgress(rows, reportProgress, ({ entry, id, match }) => {
+  await forEachWithProgress(matched, reportProgress, ({ entry, id, match }) => {
     const { line } = entry;
     const price = 'amount' in entry ? importedPrice(entry, settings) : NO_PRICE;
     const currency = price.amount === null && foreignOf(entry);

@@ -54,14 +54,17 @@ function isSameJob(entry: JobEntry, job: Stored<'job'>) {
 
 /**
  * Finds the record that a row has become, by its id. A record that was typed, restored or imported by release 1 has
- * another id, and is found by its values. Each answers for one row only.
+ * another id, and is found by its values. Each answers for one row only. `taken` has the ids of the file's rows.
  */
-export function storedRecordFinder({ records, movedIds }: Holdings, rowIds: string[], mayBeSwapped: boolean) {
-  const byId = new Map(
-    Object.values(records).flatMap((list) => list.map((record) => [record.id, record as unknown] as const)),
-  );
+export function storedRecordFinder(
+  { records, movedIds }: Holdings,
+  taken: ReadonlyMap<string, unknown>,
+  mayBeSwapped: boolean,
+) {
+  const byId = new Map<string, unknown>();
+  for (const list of Object.values(records)) for (const record of list) byId.set(record.id, record);
   const moved = new Set(movedIds);
-  const taken = new Set(byId.size > 0 ? rowIds : []);
+  if (byId.size + moved.size === 0) return () => undefined;
 
   function finder<K extends ImportedKind>(kind: K, keyOf: (record: Stored<K>) => unknown[]) {
     let index: Map<string, Stored<K>[]> | undefined;

@@ -19,11 +19,12 @@ const MOST_REMEMBERED = 1000;
 function remembered<T>(answer: (text: string) => T | null) {
   const known = new Map<string, T | null>();
   return (text: string): T | null => {
-    if (!known.has(text)) {
-      if (known.size > MOST_REMEMBERED) known.clear();
-      known.set(text, answer(text));
-    }
-    return known.get(text) ?? null;
+    const found = known.get(text);
+    if (found !== undefined) return found;
+    if (known.size > MOST_REMEMBERED) known.clear();
+    const fresh = answer(text);
+    known.set(text, fresh);
+    return fresh;
   };
 }
 

@@ -1,12 +1,15 @@
+const ASCII = /^[\n -~]*$/;
+
 /** Lower case and without accents, so that "citroen" finds "Citroën". */
-export const searchText = (...parts: string[]) =>
-  parts
-    .join(' ')
-    .trim()
+export function searchText(...parts: string[]) {
+  const text = parts.join(' ').trim();
+  if (ASCII.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/ß/g, 'ss');
+}
 
 const unspaced = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
 

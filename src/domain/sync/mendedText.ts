@@ -7,11 +7,13 @@ const SURROGATES_OR_THEIR_REMAINS = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udf
  */
 export function withMendedText<Fields extends object>(record: Fields): Fields {
   let mended = record;
-  for (const [name, value] of Object.entries(record))
+  for (const name in record) {
+    const value = record[name];
     if (typeof value === 'string' && /[\ud800-\udfff\ufffd]/.test(value))
       mended = {
         ...mended,
         [name]: value.replace(SURROGATES_OR_THEIR_REMAINS, (found) => (found.length === 2 ? found : REPLACEMENT)),
       };
+  }
   return mended;
 }

@@ -67,10 +67,9 @@ export function ImportLogScreen() {
     setReceipt(null);
   }
 
-  const start = ({ log, plan, choices }: ImportDraft) =>
+  const start = (shown: ImportDraft) =>
     job.run(async (reportProgress) => {
-      const shown = { ...choices, targets: plan.cars.map(({ target }) => target) };
-      setReceipt(await writeLog((tx) => importLog(tx, log, shown, importSettings(), reportProgress)));
+      setReceipt(await writeLog((tx) => importLog(tx, shown, importSettings(), reportProgress)));
     });
 
   const undo = (done: ImportReceipt) =>
