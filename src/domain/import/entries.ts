@@ -84,7 +84,7 @@ export function fillOf(row: RowReader, facts: FillFacts = {}): FillEntry | Expen
   const named = facts.fuel ?? fuelIn(row.cell(`fuel${block}`));
   const fuel = named ?? (stated === 'kWh' ? 'electricity' : stated === 'kg' ? 'cng' : null);
   const total = priceOrUnknown(row, `total${block}`);
-  if (total && toCents(total) < 0) return refundOf(row, 'fuel', toCents(total));
+  if (total && total < 0 && toCents(total)) return refundOf(row, 'fuel', toCents(total));
   const filled = row.number(`quantity${block}`, LIMITS.quantity);
   const price = Math.abs(priceOrUnknown(row, `unitPrice${block}`) ?? 0);
   const written = {
@@ -160,8 +160,9 @@ export function jobOf(
 ): JobEntry | ExpenseEntry {
   const { tasks = [], zeroIsFree } = facts;
   const basics = basicsOf(row);
-  const amount = row.cents('total');
-  if (amount && amount < 0) return refundOf(row, type === 'repair' ? 'repair' : 'maintenance', amount);
+  const price = priceOrUnknown(row, 'total');
+ const amount = price && toCents(price);
+ if (amount && amount < 0) return refundOf(row, type === 'repair' ? 'repair' : 'maintenance', amount);
   return {
     ...basics,
     kind: 'job',

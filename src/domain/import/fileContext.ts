@@ -31,12 +31,16 @@ function once<T>(compute: (field: Field) => T) {
 
 /** What a whole column tells about each of its cells. */
 export class TableContext {
-  constructor(
+ private readonly columns: Map<string, number | undefined>;
+
+ constructor(
     readonly header: string[],
     readonly rows: Row[],
-    private readonly columns: Columns,
-    readonly isOwn = false,
-  ) {}
+    columns: Columns,
+ readonly isOwn = false,
+) {
+ this.columns = new Map(Object.entries(columns));
+}
 
   readonly markOf = once((field) => mostShown(this.column(field), markShownBy));
 
@@ -57,13 +61,13 @@ export class TableContext {
   );
 
   has(field: Field): boolean {
-    return this.columns[field] !== undefined || (field === 'date' && this.has('day'));
+    return this.columns.get(field) !== undefined || (field === 'date' && this.has('day'));
   }
 
   cellIn(row: Row, field: Field) {
     const cell = this.written(row, field);
     if (field !== 'date') return cell;
-    if (this.columns.date !== undefined) return cell.length === 5 && this.hasSixDigits(field) ? `0${cell}` : cell;
+    if (this.columns.get('date') !== undefined) return cell.length === 5 && this.hasSixDigits(field) ? `0${cell}` : cell;
     const [day, month = '', year = ''] = (['day', 'month', 'year'] as const).map((part) =>
       asWhole(this.written(row, part)),
     );
@@ -71,7 +75,7 @@ export class TableContext {
   }
 
   private written({ cells }: Pick<Row, 'cells'>, field: Field) {
-    const index = this.columns[field];
+    const index = this.columns.get(field);
     return index === undefined ? '' : (cells[index] ?? '');
   }
 
