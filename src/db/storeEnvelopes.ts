@@ -11,7 +11,6 @@ import { deleteRows, isAmong, upsertRows } from './bulk';
 import type { Db } from './connection';
 import type { Touched } from './derive';
 import { storeLinkedExpenses } from './derive/linkedExpenses';
-import { versionsById } from './rows';
 import {
   deletedEntries,
   deviceState,
@@ -76,12 +75,7 @@ async function eraseRecordsOf(db: Db, vehicleIds: string[]) {
   await db.delete(versions).where(isRecordOf(vehicleIds));
 }
 
-export async function storeEnvelopes(db: Db, incoming: LocalEnvelope[], outbox: OutboxState | null, touched: Touched) {
-  const owners = await versionsById(db, new Set(incoming.flatMap(({ vehicleId }) => vehicleId ?? [])));
-  const envelopes = incoming.filter(
-    (envelope) => isVehicleTombstone(envelope) || !owners.get(envelope.vehicleId ?? '')?.deleted,
-  );
-
+export async function storeEnvelopes(db: Db, envelopes: LocalEnvelope[], outbox: OutboxState | null, touched: Touched) {
   for (const kind of new Set(envelopes.map((envelope) => envelope.kind))) {
     await storeKind(
       db,

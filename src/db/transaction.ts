@@ -10,7 +10,7 @@ import type { Db } from './connection';
 import { settleDerived, Touched } from './derive';
 import { serverClockOffset } from './deviceState';
 import { guardWrite } from './guards';
-import { rowsById, versionsById } from './rows';
+import { rowsById, type VersionRow, versionsById } from './rows';
 import type { OutboxState } from './schema';
 import { type LocalEnvelope, storeEnvelopes } from './storeEnvelopes';
 import { noteArriving } from './syncState';
@@ -38,6 +38,9 @@ const draftOf = <K extends RecordKind>(kind: K, record: { id: string }, data: Da
 const validDrafts = <K extends RecordKind>(kind: K, records: RecordInput<K>[]) =>
   records.map((record) => draftOf(kind, record, validData(kind, record)));
 
+const ownerIds = (drafts: Draft[]) =>
+  [...new Set(drafts.map(({ vehicleId }) => vehicleId))].filter((id) => id !== null);
+
 export class Transaction {
   readonly now: number;
   readonly today: Day;
@@ -63,8 +66,13 @@ export class Transaction {
   }
 
   /** Adds or replaces records. Derived columns on them are ignored. */
-  put<K extends RecordKind>(kind: K, records: RecordInput<K>[]) {
-    return this.stamp(validDrafts(kind, records));
+  async put<K extends RecordKind>(kind: K, records: RecordInput<K>[]) {
+    await this.stamp(validDrafts(kind, records));
+  }
+
+  /** As `put` for one record. Returns the version that it had, if any. */
+  async replace<K extends RecordKind>(kind: K, record: RecordInput<K>) {
+    return (await this.stamp(validDrafts(kind, [record])))?.get(record.id);
   }
 
   /** As `put`, for records that another device may import too: a new one yields to whatever the account has. */
@@ -95,12 +103,12 @@ export class Transaction {
   }
 
   /** Also keeps a record that doesn't exist yet from being generated. */
-  putTombstones(kind: RecordKind, records: { id: string; vehicleId?: string }[]) {
-    return this.stamp(records.map((record) => draftOf(kind, record, null)));
+  async putTombstones(kind: RecordKind, records: { id: string; vehicleId?: string }[]) {
+    await this.stamp(records.map((record) => draftOf(kind, record, null)));
   }
 
-  /** Stores versions as they are stamped; the caller has decided that they win. */
-  async store(envelopes: LocalEnvelope[], outbox: OutboxState | null) {
+  /** Stores versions as they are stamped; the caller has decided that they win. `known` may bring their vehicles' versions. */
+  async store(envelopes: LocalEnvelope[], outbox: OutboxState | null, known?: Map<string, VersionRow>) {
     if (envelopes[0])
       await this.beforeWrite?.(
         envelopes[0].kind,
@@ -113,7 +121,11 @@ export class Transaction {
       .map(({ id }) => id);
     if (erasedRenters.length > 0)
       this.hasErased ||= (await rowsById(this.db, 'contract', erasedRenters)).some(({ erasedOn }) => !erasedOn);
-    await storeEnvelopes(this.db, envelopes, outbox, this.touched);
+    const owners = known ?? (await versionsById(this.db, ownerIds(envelopes)));
+    const kept = envelopes.filter(
+      (envelope) => isVehicleTombstone(envelope) || !owners.get(envelope.vehicleId ?? '')?.deleted,
+    );
+    await storeEnvelopes(this.db, kept, outbox, this.touched);
   }
 
   /** Brings everything derived up to date. Runs before the commit; call it sooner to read the results. */
@@ -122,19 +134,17 @@ export class Transaction {
   }
 
   private async stamp(drafts: Draft[], firstStamp?: number) {
-    if (drafts.length === 0) return;
+    if (drafts.length === 0) return null;
     if (this.origin === 'user') await guardWrite(this, drafts);
     const serverNow = this.now + ((await serverClockOffset.read(this.db)) ?? 0);
-    const before = await versionsById(
-      this.db,
-      drafts.map((draft) => draft.id),
-    );
+    const before = await versionsById(this.db, [...ownerIds(drafts), ...drafts.map(({ id }) => id)]);
     const writeId = this.newId();
     const stamped = drafts.map((draft) => {
       const former = before.get(draft.id);
       const updatedAt = (former ? null : firstStamp) ?? Math.max(serverNow, (former?.updatedAt ?? LOWEST_STAMP) + 1);
       return Object.assign(draft, { writeId, writtenAt: this.now, updatedAt, isNew: !former });
     });
-    await this.store(stamped, 'queued');
+    await this.store(stamped, 'queued', before);
+    return before;
   }
 }

@@ -1,7 +1,6 @@
 import type { RecordInput, RecordKind } from '@/domain/records/schemas';
 
 import { dependentsOf } from '../reads/dependents';
-import { versionsById } from '../rows';
 import type { Transaction } from '../transaction';
 import { changeAttachments, type FileChanges } from './attachments';
 
@@ -13,8 +12,7 @@ export async function putEntry<K extends RecordKind>(
   files?: FileChanges,
 ) {
   const { id, vehicleId } = entry;
-  const before = (await versionsById(tx.db, [id])).get(id);
-  await tx.put(kind, [entry]);
+  const before = await tx.replace(kind, entry);
   if (before && before.vehicleId !== vehicleId)
     for (const dependent of await dependentsOf(tx.db, id))
       await tx.put(dependent.kind, [{ ...dependent.record, vehicleId }]);

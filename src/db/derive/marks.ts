@@ -2,11 +2,11 @@ import { and, between, not, sql } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
 import { READING_KINDS } from '@/domain/records/traits';
-import { byReadingOrder, readingsOutOfOrder } from '@/domain/vehicles/odometer';
+import { readingsOutOfOrder } from '@/domain/vehicles/odometer';
 
 import { updateRows } from '../bulk';
 import type { Db } from '../connection';
-import { markedReadings, readingsAround } from '../reads/readings';
+import { edgeReading, markedReadings } from '../reads/readings';
 import { type StoredReading, storedReadings } from '../reads/storedReadings';
 import { rowsById } from '../rows';
 import { odometerLog, recordTables } from '../schema';
@@ -15,11 +15,24 @@ import { type Span, widen } from './touched';
 // Beyond this many, their neighbours are about as many as a long log.
 const MOST_SUSPECTS = 60;
 
-async function isInOrderWithNeighbours(db: Db, vehicleId: string, { from, to }: Span, within: StoredReading[]) {
-  const around = await readingsAround(db, { vehicleId, from, to });
-  const readings = [around?.earlier, ...within.sort(byReadingOrder), around?.later].flatMap(
-    (reading) => reading?.odometer ?? [],
-  );
+/** Whether the vehicle has no marks, and the span's readings rise from the one before it to the one after it. */
+async function needsNoMarks(db: Db, vehicleId: string, { from, to }: Span) {
+  const logged = sql`${odometerLog} where vehicleId = ${vehicleId}`;
+  const [log] = await db
+    .select({
+      hasMarks: sql<number>`exists (select 1 from ${logged} and marked)`,
+      earlier: edgeReading('last', sql`date < ${from}`),
+      within: sql<string>`(select json_group_array(odometer order by date, odometer) from ${logged} and date between ${from} and ${to})`,
+      later: edgeReading('first', sql`date > ${to}`),
+    })
+    // Its records may arrive before the vehicle does.
+    .from(sql`(select ${vehicleId} as id) as vehicles`);
+  if (!log || log.hasMarks) return false;
+  const readings = [
+    log.earlier?.odometer ?? 0,
+    ...(JSON.parse(log.within) as number[]),
+    log.later?.odometer ?? Infinity,
+  ];
   return readings.every((odometer, index) => odometer >= (readings[index - 1] ?? 0));
 }
 
@@ -51,13 +64,13 @@ async function withNeighbours(db: Db, vehicleId: string, suspects: StoredReading
 
 /** Widens the span to take in the fill-ups whose mark changed. */
 export async function settleMarks(db: Db, vehicleId: string, span: Span) {
+  if (await needsNoMarks(db, vehicleId, span)) return;
   const marked = await markedReadings(db, { vehicleId });
   const within = await storedReadings(
     db,
     vehicleId,
     and(between(odometerLog.date, span.from, span.to), not(odometerLog.marked)),
   );
-  if (marked.length === 0 && (await isInOrderWithNeighbours(db, vehicleId, span, within))) return;
 
   const suspects = [...marked, ...within];
   const log = await (suspects.length > MOST_SUSPECTS

@@ -1,13 +1,17 @@
-import { and, asc, between, desc, eq, gt, gte, isNotNull, lt, lte, ne, not, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gt, isNotNull, lt, ne, not, type SQL, sql } from 'drizzle-orm';
 
-import { inChainOrder } from '@/domain/fuel/tanks';
+import { type ChainLink, inChainOrder } from '@/domain/fuel/tanks';
 import type { Day } from '@/domain/measures/calendar';
 import type { Fuel } from '@/domain/records/vocabulary';
 
+import { selectRows } from '../bulk';
 import type { Db } from '../connection';
 import { fills } from '../schema';
 
 export type ChainSpan = { vehicleId: string; fuel: Fuel; from: Day; to: Day; without?: string };
+
+/** `opening` and `beyond` are the odometers of the second full tank before and after a span. */
+type Bounds = [firstDay: Day, lastDay: Day, opening: number | null, beyond: number | null];
 
 /**
  * The part of a fuel's chain whose figures can depend on the days of the span: one whole tank either side,
@@ -17,39 +21,31 @@ export async function chainAround(db: Db, { vehicleId, fuel, from, to, without =
   const { id, date, odometer, quantity, fullTank, missedBefore, excludedDistance, marked, tankDistance, tankQuantity } =
     fills;
   const inChain = and(eq(fills.vehicleId, vehicleId), eq(fills.fuel, fuel), ne(id, without));
-  const nearestFullTank = async (order: typeof asc, ...where: SQL[]) => {
-    const query = db
-      .select({ date, odometer: sql<number>`${odometer}` })
-      .from(fills)
-      .where(and(inChain, fullTank, isNotNull(odometer), not(marked), ...where));
-    return (await query.orderBy(order(date), order(odometer)).limit(1))[0];
-  };
+  const isFullTank = and(inChain, fullTank, isNotNull(odometer), not(marked));
+  const nearest = (order: typeof asc, where: SQL) =>
+    sql`select date, odometer from ${fills} where ${isFullTank} and ${where} order by ${order(date)}, ${order(odometer)} limit 1`;
 
-  const before = await nearestFullTank(desc, lt(date, from));
-  const opening = before && (await nearestFullTank(desc, lte(date, before.date), lt(odometer, before.odometer)));
-  const after = await nearestFullTank(asc, gt(date, to));
-  const beyond = after && (await nearestFullTank(asc, gte(date, after.date), gt(odometer, after.odometer)));
+  const [bounds] = await db.values<Bounds>(sql`with
+    earlier as (${nearest(desc, lt(date, from))}),
+    opening as (${nearest(desc, sql`date <= (select date from earlier) and odometer < (select odometer from earlier)`)}),
+    later as (${nearest(asc, gt(date, to))}),
+    beyond as (${nearest(asc, sql`date >= (select date from later) and odometer > (select odometer from later)`)})
+    select coalesce(opening.date, earlier.date, ${from}), coalesce(beyond.date, iif(later.date is null, ${to}, '9999')),
+      opening.odometer, beyond.odometer
+    from (select 1) left join earlier left join opening left join later left join beyond`);
+  const [firstDay, lastDay, opening, beyond] = bounds as Bounds;
 
-  const found = await db
-    .select({
-      id,
-      date,
-      odometer,
-      quantity,
-      fullTank,
-      missedBefore,
-      excludedDistance,
-      marked,
-      tankDistance,
-      tankQuantity,
-    })
-    .from(fills)
-    .where(and(inChain, between(date, (opening ?? before)?.date ?? from, beyond?.date ?? (after ? '9999' : to))));
-  const rows = inChainOrder(found);
-
-  const fullAt = (place: { odometer: number }) => (fill: (typeof rows)[number]) =>
-    fill.fullTank && !fill.marked && fill.odometer === place.odometer;
-  const start = opening ? rows.findLastIndex(fullAt(opening)) : 0;
-  const chain = rows.slice(start, beyond ? rows.findIndex(fullAt(beyond)) : undefined);
-  return { chain, openingId: opening ? chain[0]?.id : undefined };
+  const link = { id, date, odometer, quantity, fullTank, missedBefore, excludedDistance, marked };
+  const rows = inChainOrder(
+    await selectRows(
+      db,
+      fills,
+      { ...link, tankDistance, tankQuantity },
+      and(inChain, between(date, firstDay, lastDay)),
+    ),
+  );
+  const fullAt = (reading: number) => (fill: ChainLink) => fill.fullTank && !fill.marked && fill.odometer === reading;
+  const start = opening === null ? 0 : rows.findLastIndex(fullAt(opening));
+  const chain = rows.slice(start, beyond === null ? undefined : rows.findIndex(fullAt(beyond)));
+  return { chain, openingId: opening === null ? undefined : chain[0]?.id };
 }

@@ -10,7 +10,7 @@ const WITH_UNIT = new RegExp(
 /** As banks and spreadsheets write it: `-$5`, `$-5`, `(5.00)` or `5.00-`. But `5,-` is a round amount. */
 const NEGATIVE = /^\((.+)\)$|^(\D{0,4})[-−–] ?(.+)$|^(.*\d)-$/;
 const BARE = /^[\d.,]+$/;
-const PLAINEST = /^\d+([.,]\d\d?)?$/;
+const PLAINEST = /^\d+(?:[.,]\d+)?$/;
 const EXPONENT = /^\d+([.,]\d+)?e[-+]?\d+$/i;
 const TWO_READINGS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -38,7 +38,11 @@ export function markShownBy(cell: string): DecimalMark | null {
 /** `meaningOf` is called only for a number such as `1,234`, with its mark. Null if it can't be read. */
 export function readCellNumber(cell: string, meaningOf: (mark: DecimalMark) => LoneMark): number | null {
   if (!cell) return null;
-  if (PLAINEST.test(cell)) return Number(cell.replace(',', '.'));
+  if (PLAINEST.test(cell)) {
+    const mark = cell.includes(',') ? ',' : '.';
+    if (TWO_READINGS.test(cell) && meaningOf(mark) === 'thousands') return Number(cell.replace(mark, ''));
+    return Number(mark === ',' ? cell.replace(',', '.') : cell);
+  }
   const figure = figureOf(cell);
   if (!figure) return null;
   const mark = TWO_READINGS.exec(figure)?.[1] as DecimalMark | undefined;

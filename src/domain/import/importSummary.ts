@@ -14,15 +14,15 @@ const sum = (amounts: (number | null)[]) => amounts.reduce<number>((total, amoun
 export type PlannedRow = { [K in ImportedKind]: { kind: K; record: Planned<K> } }[ImportedKind];
 
 function firstRowsOf(records: PlannedRecords) {
-  const first: PlannedRow[] = [];
-  for (const kind of IMPORTED_KINDS) {
-    for (const record of records[kind]) {
-      const place = first.findLastIndex((row) => row.record.line <= record.line) + 1;
-      if (place < FIRST_ROWS) first.splice(place, 0, { kind, record } as PlannedRow);
-      first.length = Math.min(first.length, FIRST_ROWS);
-    }
-  }
-  return first;
+  const byLine = (a: { line: number }, b: { line: number }) => a.line - b.line;
+  return IMPORTED_KINDS.flatMap((kind) =>
+    [...records[kind]]
+      .sort(byLine)
+      .slice(0, FIRST_ROWS)
+      .map((record) => ({ kind, record }) as PlannedRow),
+  )
+    .sort((a, b) => byLine(a.record, b.record))
+    .slice(0, FIRST_ROWS);
 }
 
 /** As the vehicle's screen would show them, if these were all its fill-ups. */
@@ -41,12 +41,12 @@ function fuelFiguresOf(fills: Planned<'fill'>[], markedIds: Set<string>) {
         marked: markedIds.has(id),
       })),
     );
-    const tanks = Array.from(tanksOf(chain).values(), (tank) => ({
-      distance: tank.distance,
-      quantity: tank.quantity,
-      reach: reachOf(tank),
+    const tanks = Array.from(groupedBy([...tanksOf(chain).values()], reachOf), ([reach, group]) => ({
+      distance: sum(group.map(({ distance }) => distance)),
+      quantity: sum(group.map(({ quantity }) => quantity)),
+      reach,
       confirmed: false,
-      tanks: 1,
+      tanks: group.length,
     }));
     const average = summariseTanks(tanks, byFuel.size === 1).average ?? estimatedFuelUse(chain);
     const isImpossible = !!average && judgeConsumption(average, fuel === 'electricity') === 'impossible';

@@ -13,6 +13,12 @@ import { currencyIn, cutText, distanceUnitIn, flagIn, quantityUnitIn, saysHundre
 /** The apostrophe that keeps a spreadsheet from running a text as a formula. */
 const FORMULA_GUARD = /^'(?=['\s]*[=+\-@])/;
 
+/** Up to the first combining accent, every text is in normal form. */
+const NEEDS_TIDYING = /^'|[\u0300-\uffff]/;
+
+const plainText = (cell: string) =>
+  cell && NEEDS_TIDYING.test(cell) ? cell.replace(FORMULA_GUARD, '').normalize('NFC') : cell;
+
 /** Stands for the currency of a bare dollar sign until the whole file has been read. */
 export const SOME_DOLLAR = '$';
 
@@ -42,13 +48,12 @@ export class RowReader {
 
   /** Several fields become lines of one text. */
   text(fields: Field[], limit: number = LIMITS.noteLength) {
-    const parts: string[] = [];
+    let parts: string[] | undefined;
     for (const field of fields) {
-      const cell = this.cell(field);
-      const part = cell && cell.replace(FORMULA_GUARD, '').normalize('NFC');
-      if (part && !parts.includes(part)) parts.push(part);
+      const part = plainText(this.cell(field));
+      if (part && !parts?.includes(part)) parts = parts ? [...parts, part] : [part];
     }
-    const text = parts.join('\n');
+    const text = parts?.join('\n') ?? '';
     if (text.length <= limit) return text;
     this.remark('shortened', String(limit));
     return cutText(text, limit);

@@ -20,7 +20,7 @@ export const withPlainLines = (text: string) => text.replace(/\r\n?/g, '\n').rep
 
 /** A quote opens a cell only straight after the separator. */
 const withoutSpacesBeforeQuotes = (text: string, separator: string) =>
-  text.includes(`${separator} `)
+  new RegExp(`[${separator}] +"`).test(text)
     ? text.replace(new RegExp(`"[^"]*"|([${separator}]) +(?=")`, 'g'), (match, kept?: string) => kept ?? match)
     : text;
 

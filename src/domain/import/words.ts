@@ -15,11 +15,11 @@ export const keyOf = (text: string) => wordsOf(withoutBrackets(text)).replace(/ 
 
 const MOST_REMEMBERED = 1000;
 
-/** A column repeats few values, so answers are remembered. */
+/** A column repeats few values, so answers are remembered. An empty cell says nothing. */
 function remembered<T>(answer: (text: string) => T | null) {
   const known = new Map<string, T | null>();
   return (text: string): T | null => {
-    const found = known.get(text);
+    const found = text ? known.get(text) : null;
     if (found !== undefined) return found;
     if (known.size > MOST_REMEMBERED) known.clear();
     const fresh = answer(text);

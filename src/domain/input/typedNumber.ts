@@ -21,5 +21,7 @@ export function readTypedNumber(text: string, loneMark: LoneMark): number | null
 /** Rounds halves up, also where binary fractions fall just short of one (1.005 → 1.01). */
 export function roundTo(value: number, decimals = 0) {
   const scale = 10 ** decimals;
-  return Math.round(Number((value * scale).toPrecision(15))) / scale;
+  const scaled = value * scale;
+  const isNearHalf = Math.abs(scaled - Math.round(scaled)) > 0.49;
+  return Math.round(isNearHalf ? Number(scaled.toPrecision(15)) : scaled) / scale;
 }
