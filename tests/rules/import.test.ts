@@ -235,6 +235,22 @@ Van,Ford Transit,1900,15000,2025-02-27,bought,,`;
     expect(payouts()).toEqual(earned);
   });
 
+  test.each([
+    [
+      'its total and volume have changed places',
+      'Odometer (km),Date,Fuel,Price / L,Volume,Total cost,Full\n900,2025-01-14,Diesel,2,30,60,Yes',
+      'Volume',
+    ],
+    [
+      'a column was removed',
+      'Odometer (km),Date,Fuel,Total cost,Volume,Full\n900,2025-01-14,Diesel,60,30,Yes',
+      'Total cost',
+    ],
+    ['its date has moved, in any language', 'Dátum,Óra,Üzemanyag\n2025-01-14,900,Diesel', 'Óra'],
+  ])('a Drivvo file is refused, by the column, if %s', (_, table, column) =>
+    expect(importFile(`##Refuelling\n${table}`)).rejects.toThrow(`columnsMoved ${column}`),
+  );
+
   test("Drivvo's note survives a discount column in any language", async () => {
     const file = `##Service
 "Óra (km)","Dátum","Összeg","Fajta","Hely","Sofőr","Fizetés","Jegyzet","Cím","Kedvezmény"

@@ -92,3 +92,11 @@ test('a file that names no car asks where it goes, if there is a choice', async 
   expect(vehicles.map(({ name }) => name)).toEqual(['Imported', 'Imported 2']);
   expect((await importFile(bills, { into: await logWith({ vehicle: [aVehicle()] }) })).vehicles).toHaveLength(1);
 });
+
+test('what arrives between the preview and the import is not added again', async () => {
+  const car = aVehicle();
+  const book = await logWith({ vehicle: [car] });
+  const previewed = await previewFile(FILE, book.log, atRate(book, 1.1));
+  await storeRecords(book.log, { fill: [aFill(car, { date: '2025-01-02', odometer: km(1000), quantity: 40_000 })] });
+  expect(counts(await importFile(FILE, { into: book, previewed }))).toEqual([1, 2, 1, 2]);
+});

@@ -31,9 +31,12 @@ export async function previewFile(content, logbook, { answers = {}, choices = {}
 }
 
 /** Imports a text or bytes as previewed, into a new logbook unless one is given, and returns what is stored afterwards. */
-export async function importFile(content, { into = undefined, reportProgress = ignoreProgress, ...options } = {}) {
+export async function importFile(
+  content,
+  { into = undefined, previewed = undefined, reportProgress = ignoreProgress, ...options } = {},
+) {
   const book = into ?? (await openTestLog({ today: TODAY }));
-  const draft = await previewFile(content, book.log, options);
+  const draft = previewed ?? (await previewFile(content, book.log, options));
   const receipt = await book.log.write((tx) => importLog(tx, draft, SETTINGS, reportProgress));
   const all = (table, order = 'date, odometer') =>
     book.database.prepare(`select * from ${table} order by ${order}`).all();

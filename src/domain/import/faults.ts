@@ -9,6 +9,7 @@ export type FileFaultCode =
   | 'notALog'
   | 'noRows'
   | 'openQuote'
+  | 'columnsMoved'
   | 'notAnArchive'
   | 'archiveTooNew'
   | 'archiveDamaged';

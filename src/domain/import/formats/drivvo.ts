@@ -1,9 +1,11 @@
 import { LIMITS } from '../../records/limits';
+import { isOneOf } from '../../records/vocabulary';
+import { looksLikeDate } from '../cellDate';
 import { plainNumber } from '../cellNumber';
 import { carFactsOf, expenseOf, fillOf, jobOf } from '../entries';
-import { RowFault } from '../faults';
+import { FileFault, RowFault } from '../faults';
 import type { Columns, Field, Row } from '../model';
-import { textMeaning } from '../ownTables/headerMeanings';
+import { FIGURE_FIELDS, numberMeanings, textMeaning } from '../ownTables/headerMeanings';
 import { mostly } from '../ownTables/sampleColumns';
 import type { RowReader } from '../rowReader';
 import { distanceUnitIn, flagIn, keyOf } from '../words';
@@ -23,6 +25,22 @@ const blockOf = (block: '' | 2 | 3) =>
 const stationAt = (width: number) => (width > 29 ? 24 : width > 27 ? 23 : width > 21 ? 19 : 18);
 
 const NARROWEST_WITH_DISCOUNT = 9;
+const CHECKED_ROWS = 20;
+
+/** A spreadsheet may have moved or removed columns, and a total would then pass for the volume. */
+function checkPositions(header: string[], rows: Row[], columns: Columns) {
+  const headerOf = (field: Field) => header[columns[field] ?? -1] ?? '';
+  const dated = rows.slice(0, CHECKED_ROWS).filter(({ cells }) => cells.some(looksLikeDate));
+  const isMisplaced = (field: Field) => {
+    if (field === 'date')
+      return dated.length > 0 && !dated.some(({ cells }) => looksLikeDate(cells[columns.date ?? -1] ?? ''));
+    if (field === 'title') return textMeaning(headerOf(field)) === 'place';
+    const meanings = numberMeanings(headerOf(field)).filter((meaning) => isOneOf(FIGURE_FIELDS, meaning));
+    return meanings.length > 0 && !isOneOf(meanings, field);
+  };
+  const misplaced = (['date', 'title', ...FIGURE_FIELDS] as const).find(isMisplaced);
+  if (misplaced) throw new FileFault('columnsMoved', headerOf(misplaced));
+}
 
 /** Headers are translated and repeat, so columns go by position. The website's files begin with the vehicle. */
 const byPosition =
@@ -39,6 +57,7 @@ const byPosition =
       ...Object.fromEntries(fields.map((field, index) => [field, index])),
     };
     const columns: Columns = Object.fromEntries(Object.entries(placed).map(([field, index]) => [field, index + start]));
+    if (rows.length > 0) checkPositions(header, rows, columns);
     const named: Columns = {};
     for (const [index, meaning] of header.map(textMeaning).entries()) if (meaning) named[meaning] ??= index;
     return {
