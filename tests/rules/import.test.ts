@@ -239,7 +239,7 @@ Van,Ford Transit,1900,15000,2025-02-27,bought,,`;
     [
       'its total and volume have changed places',
       'Odometer (km),Date,Fuel,Price / L,Volume,Total cost,Full\n900,2025-01-14,Diesel,2,30,60,Yes',
-      'Volume',
+      'Total cost',
     ],
     [
       'a column was removed',
