@@ -2,7 +2,7 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. The logbook never sends it two statements at once. */
+/** One SQLite connection. Only reads may overlap. */
 export interface SqlConnection {
   exec(script: string): Promise<void>;
   /** Rows come back as arrays of values. */

@@ -8,25 +8,32 @@ import { type ClockAndIds, type Origin, Transaction } from './transaction';
 /** `stored` leaves out the kinds of which only derived figures changed. */
 export type LogChange = { origin: Origin; tags: LogTag[]; stored: LogTag[] };
 
+/** Knows which kinds of record the statements that it has run name. */
+function watchedDb(connection: SqlConnection) {
+  const statements = new Set<string>();
+  return {
+    db: drizzle(async (statement, params: SqlValue[], method) => {
+      statements.add(statement);
+      const rows = await connection.query(statement, params);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    }),
+    tagsOf: (use: 'read' | 'written' | 'stored') => [
+      ...new Set([...statements].flatMap((statement) => tagsOfStatement(statement)[use])),
+    ],
+  };
+}
+
 /** One user's records on this device. Everything waits in one queue, so no read sees half a write. */
 export class Logbook {
   private queue: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<(change: LogChange) => void>();
-  private readonly db: Db;
-  /** Those run since the current read or write began. */
-  private readonly statements = new Set<string>();
-  private batch: { reads: (() => Promise<unknown>)[]; done: Promise<void> } | null = null;
+  /** The reads that share the queue's last turn. */
+  private batch: { started: Promise<unknown>; reads: Promise<unknown>[]; done: Promise<void> } | null = null;
 
   private constructor(
     private readonly connection: SqlConnection,
     private readonly clockAndIds: ClockAndIds,
-  ) {
-    this.db = drizzle(async (statement, params: SqlValue[], method) => {
-      this.statements.add(statement);
-      const rows = await connection.query(statement, params);
-      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
-    });
-  }
+  ) {}
 
   static async open(connection: SqlConnection, clockAndIds: ClockAndIds) {
     await migrate(connection);
@@ -34,34 +41,36 @@ export class Logbook {
   }
 
   read<T>(query: (db: Db) => PromiseLike<T>): Promise<T> {
-    return this.inTurn(() => query(this.db));
+    return this.inTurn(() => query(watchedDb(this.connection).db));
   }
 
   /**
-   * Also says what the answer depends on. Reads that are asked for together share a turn and answer together, so a
+   * Also says what the answer depends on. Reads that are asked for together run side by side and answer together, so a
    * screen is drawn once, with figures that agree.
    */
-  readWithTags<T>(query: (db: Db) => PromiseLike<T>) {
-    const { reads, done } = (this.batch ??= this.newBatch());
-    const run = async () => ({ data: await query(this.db), tags: this.tags('read') });
-    return new Promise<{ data: T; tags: LogTag[] }>((resolve, reject) =>
-      reads.push(() => run().then((answer) => void done.then(() => resolve(answer)), reject)),
-    );
+  async readWithTags<T>(query: (db: Db) => PromiseLike<T>) {
+    const { started, reads, done } = (this.batch ??= this.newBatch());
+    const { db, tagsOf } = watchedDb(this.connection);
+    const answer = started.then(() => query(db));
+    reads.push(answer.catch(() => undefined));
+    await done;
+    return { data: await answer, tags: tagsOf('read') };
   }
 
   /** The one write path: records, what derives from them and the outbox change together, or not at all. */
   write<T>(work: (tx: Transaction) => PromiseLike<T>, origin: Origin = 'user'): Promise<T> {
     return this.inTurn(async () => {
-      const tx = new Transaction(this.db, origin, this.clockAndIds);
+      const { db, tagsOf } = watchedDb(this.connection);
+      const tx = new Transaction(db, origin, this.clockAndIds);
       const result = await inTransaction(this.connection, async () => {
         const answer = await work(tx);
         await tx.settle();
         return answer;
       });
-      const tags = this.tags('written');
+      const tags = tagsOf('written');
       if (tx.hasErased) await this.overwriteDeleted();
       if (tags.length > 0 || tx.hasStored)
-        for (const listener of this.listeners) listener({ origin, tags, stored: this.tags('stored') });
+        for (const listener of this.listeners) listener({ origin, tags, stored: tagsOf('stored') });
       return result;
     });
   }
@@ -81,26 +90,18 @@ export class Logbook {
   }
 
   private newBatch() {
-    const reads: (() => Promise<unknown>)[] = [];
+    const reads: Promise<unknown>[] = [];
+    const started = this.queue;
     const done = this.inTurn(async () => {
-      for (const read of reads) {
-        this.statements.clear();
-        await read();
-      }
-      this.batch = null;
+      for (const read of reads) await read;
+      if (this.batch?.reads === reads) this.batch = null;
     });
-    return { reads, done };
-  }
-
-  private tags(use: 'read' | 'written' | 'stored') {
-    return [...new Set([...this.statements].flatMap((statement) => tagsOfStatement(statement)[use]))];
+    return { started, reads, done };
   }
 
   private inTurn<T>(task: () => PromiseLike<T>): Promise<T> {
-    const turn = this.queue.then(() => {
-      this.statements.clear();
-      return task();
-    });
+    this.batch = null;
+    const turn = this.queue.then(task);
     this.queue = turn.catch(() => undefined);
     return turn;
   }

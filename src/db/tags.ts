@@ -1,6 +1,6 @@
 import { getTableName, getViewName } from 'drizzle-orm';
 
-import { RECORD_KINDS, type RecordKind } from '@/domain/records/schemas';
+import type { RecordKind } from '@/domain/records/schemas';
 import { READING_KINDS } from '@/domain/records/traits';
 
 import { deletedEntries, fuelMonths, monthTotals, odometerLog, recordTables, tankGroups, tankMonths } from './schema';
@@ -8,7 +8,10 @@ import { deletedEntries, fuelMonths, monthTotals, odometerLog, recordTables, tan
 /** What a read depends on and a write changes: a kind of record, or Recently deleted. */
 export type LogTag = RecordKind | 'deleted';
 
-export const LOG_TAGS: LogTag[] = [...RECORD_KINDS, 'deleted'];
+// Not from the record schemas, which then need not run at start-up.
+const STORED_KINDS = Object.keys(recordTables) as RecordKind[];
+
+export const LOG_TAGS: LogTag[] = [...STORED_KINDS, 'deleted'];
 
 const DERIVED_TABLES: [string, LogTag[]][] = [
   [getTableName(monthTotals), ['expense']],
@@ -18,7 +21,7 @@ const DERIVED_TABLES: [string, LogTag[]][] = [
 ];
 
 const TAGS_OF_TABLE = new Map(DERIVED_TABLES);
-for (const kind of RECORD_KINDS) TAGS_OF_TABLE.set(getTableName(recordTables[kind]), [kind]);
+for (const kind of STORED_KINDS) TAGS_OF_TABLE.set(getTableName(recordTables[kind]), [kind]);
 
 const tagsIn = (text = '') => [...new Set(text.split(/\W+/).flatMap((word) => TAGS_OF_TABLE.get(word) ?? []))];
 

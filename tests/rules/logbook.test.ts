@@ -16,6 +16,7 @@ import { NewerDatabaseError } from '@/db/migrations';
 import { firstSchema } from '@/db/migrations/firstSchema';
 import { unusedFiles } from '@/db/reads/attachments';
 import { totalCost } from '@/db/reads/totals';
+import { allVehicles } from '@/db/reads/vehicles';
 import { versionsById } from '@/db/rows';
 import * as schema from '@/db/schema';
 import { recordTables } from '@/db/schema';
@@ -151,4 +152,18 @@ test('a read depends on the kinds that it names, and a write reports the kinds t
   await log.run(catchUpSeries);
   expect(changes).toEqual([['expense'], ['expense', 'fill', 'vehicle']]);
   expect((await log.log.readWithTags((db) => totalCost(db, { vehicleId: log.car.id }))).tags).toEqual(['expense']);
+});
+
+test('reads that run side by side keep their own tags and failures, and none passes a write', async () => {
+  const { log, car } = await withOneCar();
+  const total = () => log.readWithTags((db) => totalCost(db, { vehicleId: car.id }));
+  const [before, cars, failed, , after] = await Promise.allSettled([
+    total(),
+    log.readWithTags(allVehicles),
+    log.readWithTags(() => Promise.reject(new Error('unreadable'))),
+    log.write((tx) => saveExpense(tx, anExpense(car, { amount: 500 }))),
+    total(),
+  ]);
+  expect([before.value.tags, cars.value.tags, failed.reason.message]).toEqual([['expense'], ['vehicle'], 'unreadable']);
+  expect([before.value.data.amount, after.value.data.amount]).toEqual([0, 500]);
 });

@@ -11,7 +11,10 @@ export const storedEntitlement = (db: Db) => rowById(db, 'entitlement', SINGLETO
 
 export const storedCurrency = async (db: Db) => (await rowById(db, 'currency', SINGLETON_IDS.currency))?.code ?? null;
 
-export const planStatusOf = async (db: Db): Promise<PlanStatus> => ({
-  entitlement: await storedEntitlement(db),
-  vehiclesInUse: await db.$count(vehicles, not(vehicles.archived)),
-});
+export async function planStatusOf(db: Db): Promise<PlanStatus> {
+  const [entitlement, vehiclesInUse] = await Promise.all([
+    storedEntitlement(db),
+    db.$count(vehicles, not(vehicles.archived)),
+  ]);
+  return { entitlement, vehiclesInUse };
+}

@@ -56,11 +56,11 @@ async function estimateOf(db: Db, ofFuel: OfFuel, boughtQuantity: number) {
 /** One for each fuel that has a fill-up, the vehicle's main fuel first. */
 export async function fuelSummaries(db: Db, vehicleId: string): Promise<FuelSummary[]> {
   const { fuel, reach, confirmed, tanks, distance, quantity } = tankGroups;
-  const groups = await db
+  const groupRows = db
     .select({ fuel, reach, confirmed, tanks, distance, quantity })
     .from(tankGroups)
     .where(eq(tankGroups.vehicleId, vehicleId));
-  const fuels = await db
+  const fuelRows = db
     .select({
       fuel: fuelMonths.fuel,
       secondFuel: vehicles.secondFuel,
@@ -76,6 +76,7 @@ export async function fuelSummaries(db: Db, vehicleId: string): Promise<FuelSumm
     .groupBy(fuelMonths.fuel)
     .orderBy(ne(fuelMonths.fuel, vehicles.fuel), fuelMonths.fuel);
 
+  const [groups, fuels] = await Promise.all([groupRows, fuelRows]);
   const summaries: FuelSummary[] = [];
   for (const { fuel: each, secondFuel, bought } of fuels) {
     const summary = summariseTanks(

@@ -10,15 +10,14 @@ export type PeriodQuery = { scope: CostScope; period: Period; today: Day };
 
 /** All that Statistics shows. Only the running year has a forecast, which never enters `total`. */
 export async function periodFigures(db: Db, { scope, period, today }: PeriodQuery) {
-  const categories = await categoryCosts(db, scope);
   const isRunningYear = period.kind === 'year' && yearOf(period.month) === yearOf(today);
-  return {
-    period,
-    categories,
-    total: sumOfAmounts(categories),
-    bars: barsOf(period, await costsByMonth(db, { ...scope, ...chartRange(period) }), monthOf(today)),
-    byVehicle: scope.vehicleId ? [] : await costsBy(db, 'vehicleId', scope),
-    budget: await yearlyBudget(db, scope.vehicleId ?? null),
-    forecast: isRunningYear ? await costForecast(db, { vehicleId: scope.vehicleId, today }) : null,
-  };
+  const [categories, byMonth, byVehicle, budget, forecast] = await Promise.all([
+    categoryCosts(db, scope),
+    costsByMonth(db, { ...scope, ...chartRange(period) }),
+    scope.vehicleId ? [] : costsBy(db, 'vehicleId', scope),
+    yearlyBudget(db, scope.vehicleId ?? null),
+    isRunningYear ? costForecast(db, { vehicleId: scope.vehicleId, today }) : null,
+  ]);
+  const bars = barsOf(period, byMonth, monthOf(today));
+  return { period, categories, total: sumOfAmounts(categories), bars, byVehicle, budget, forecast };
 }

@@ -84,23 +84,30 @@ async function valueTrend(db: Db, { scope, period, today }: PeriodQuery) {
 export async function trendFigures(db: Db, query: PeriodQuery) {
   const { scope, period } = query;
   const charted = { ...scope, ...chartRange(period) };
-  const total = (await totalCost(db, scope)).amount;
-  const leftOut = await costsBeforeReadings(db, scope);
+  const [{ amount: total }, leftOut, distance, used, estimates, bought, value] = await Promise.all([
+    totalCost(db, scope),
+    costsBeforeReadings(db, scope),
+    distanceDriven(db, scope),
+    fuelUseByMonth(db, charted),
+    fuelEstimates(db, scope),
+    fuelBoughtByMonth(db, charted),
+    valueTrend(db, query),
+  ]);
   return {
     total,
     leftOut,
     cost: total - leftOut,
-    distance: await distanceDriven(db, scope),
-    consumption: byFuelAndMonth(await fuelUseByMonth(db, charted), query).map(({ fuel, months }) => ({
+    distance,
+    consumption: byFuelAndMonth(used, query).map(({ fuel, months }) => ({
       fuel,
       points: months.map(({ key, rows }) => ({ key, fuelUse: totalFuelUse(rows) })),
     })),
-    estimates: await fuelEstimates(db, scope),
-    prices: byFuelAndMonth(await fuelBoughtByMonth(db, charted), query).map(({ fuel, months }) => ({
+    estimates,
+    prices: byFuelAndMonth(bought, query).map(({ fuel, months }) => ({
       fuel,
-      points: months.map(({ key, rows: [bought] }) => ({ key, bought })),
+      points: months.map(({ key, rows }) => ({ key, bought: rows[0] })),
     })),
-    value: await valueTrend(db, query),
+    value,
   };
 }
 

@@ -20,12 +20,11 @@ import { eraseStoredProfile, markForErasure, noteHolder, settleStoredProfiles } 
 const KINDS_IN_STORE: RecordKind[] = ['vehicle', 'entitlement', 'currency'];
 
 /** The gates and the currency are needed at once, on every screen. */
-export async function refreshPlanStatus(logbook: Logbook) {
-  const standing = await logbook.read(async (db) => ({
-    ...(await planStatusOf(db)),
-    currency: await storedCurrency(db),
-  }));
-  appStore.dispatch(runtimeChanged({ ...standing, now: Date.now() }));
+async function refreshPlanStatus(logbook: Logbook) {
+  const {
+    data: [plan, currency],
+  } = await logbook.readWithTags((db) => Promise.all([planStatusOf(db), storedCurrency(db)]));
+  appStore.dispatch(runtimeChanged({ ...plan, currency, now: Date.now() }));
 }
 
 async function showInStore(logbook: Logbook) {
@@ -38,8 +37,11 @@ async function showInStore(logbook: Logbook) {
 }
 
 export async function openProfile(profileKey: string) {
+  const wasTried = appStore.getState().runtime.logStatus === 'failed';
   appStore.dispatch(runtimeChanged({ logStatus: 'opening' }));
   onStorageBusy(() => appStore.dispatch(runtimeChanged({ logStatus: 'otherTab' })));
+  // What failed with the last attempt is read again.
+  if (wasTried) appStore.dispatch(queryCache.util.resetApiState());
   const profile = new Profile(profileKey);
   setCurrentProfile(profile);
   const logStatus = await profile.logbook.then(showInStore).then(

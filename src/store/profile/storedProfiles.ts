@@ -40,7 +40,7 @@ const storedHolder = deviceValue<AccountHolder>('holder');
 
 /** The log says whose it is, so that one that is found again isn't handed to another account. */
 export async function noteHolder(logbook: Logbook) {
-  const stored = await logbook.read(storedHolder.read);
+  const { data: stored } = await logbook.readWithTags(storedHolder.read);
   const { holder } = appStore.getState().account;
   if (stored && !holder) await changeAccount({ holder: stored });
   // On a full device the log must still open.
