@@ -1,4 +1,4 @@
 import './global.css';
 import './src/lib/runtime/polyfills';
-import './src/store/startEarly';
+import './src/features/home/startEarly';
 import 'expo-router/entry';

@@ -1,3 +1,4 @@
+import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { colorScheme } from 'nativewind';
@@ -7,11 +8,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useStored } from '@/store/appStore';
 
+import { APP_FONTS } from './appFonts';
+
 void preventAutoHideAsync();
 
-export type PlatformRootProps = { fontsLoaded: boolean; children: ReactNode };
+export type PlatformRootProps = { children: ReactNode };
 
-export function PlatformRoot({ fontsLoaded, children }: PlatformRootProps) {
+export function PlatformRoot({ children }: PlatformRootProps) {
+  const [haveArrived, fontError] = useFonts(APP_FONTS);
+  const fontsLoaded = haveArrived || !!fontError;
   const theme = useStored((state) => state.settings.theme);
   useLayoutEffect(() => colorScheme.set(theme), [theme]);
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { colorScheme } from 'nativewind';
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,15 @@ import { View } from 'react-native';
 import { useScheme } from '@/components/theme/useScheme';
 import { useStored } from '@/store/appStore';
 
+import { APP_FONTS } from './appFonts';
 import type { PlatformRootProps } from './PlatformRoot';
+
+// Not through expo-font, which polls for them and restyles the page for each.
+for (const [family, file] of Object.entries(APP_FONTS)) {
+  const font = new FontFace(family, `url("${Asset.fromModule(file).uri}")`);
+  document.fonts.add(font);
+  font.load().catch(() => undefined);
+}
 
 // After the start, so that filling the offline cache doesn't slow it.
 const OFFLINE_WORKER_DELAY_MS = 2000;

@@ -145,3 +145,21 @@ test('a fill-up abroad keeps both amounts and its receipt, and its rate is offer
   await expect(button(page, /Refund -€43.06 CHF.40.00/)).toBeVisible();
   await expect(shown(page, '€43.06')).toBeVisible();
 });
+
+test('the form that is drawn ahead opens with the focus on the odometer, and keeps nothing that was discarded', async ({
+  page,
+}) => {
+  await openWith(page, { vehicle: [aVehicle()] });
+  const odometer = page.getByLabel('Odometer', { exact: true });
+  for (const leave of [() => button(page, 'Back').click(), () => page.evaluate(() => history.back()), null]) {
+    await expect(odometer).toBeAttached();
+    await expect(odometer).toBeHidden();
+    await button(page, 'Fuel').click();
+    await expect(odometer).toBeFocused();
+    await expect(odometer).toHaveValue('');
+    if (!leave) break;
+    await page.keyboard.type('123');
+    await leave();
+    await button(page.getByRole('dialog'), 'Discard').click();
+  }
+});

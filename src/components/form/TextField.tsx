@@ -7,6 +7,7 @@ import { useFormat } from '@/store/selectors';
 
 import { endTapGuard } from '../controls/tapGuard';
 import { AppText, TABULAR } from '../display/AppText';
+import { IsPreloaded } from '../layout/PreloadBoundary';
 import { usePalette } from '../theme/useScheme';
 import { type FieldFrame, FieldRow } from './FieldRow';
 import { focusInputBelow, FormInputs } from './inputOrder';
@@ -38,6 +39,7 @@ export function TextField<Values extends FieldValues>({
   suffix,
   onDone,
   onTyped,
+  autoFocus,
   ...input
 }: TextFieldProps<Values>) {
   const { t } = useFormat();
@@ -48,13 +50,15 @@ export function TextField<Values extends FieldValues>({
   const inputs = useContext(FormInputs);
   const ref = useRef<TextInput>(null);
   const errorId = useId();
+  // The input is made anew when its screen opens, since it takes the focus only then.
+  const awaitsOpening = useContext(IsPreloaded) && !!autoFocus;
 
   useImperativeHandle(focusHandle, () => ({ focus: () => ref.current?.focus() }), []);
   useEffect(() => {
     const mounted = ref.current;
     if (mounted) inputs.add(mounted);
     return () => void (mounted && inputs.delete(mounted));
-  }, [inputs]);
+  }, [inputs, awaitsOpening]);
 
   // With a return key set, iOS puts it on a bar above the number pads, which have none.
   const returnKey: TextInputProps = {
@@ -69,7 +73,9 @@ export function TextField<Values extends FieldValues>({
     <FieldRow label={label} hint={hint} below={below} error={error?.message} errorId={errorId}>
       <View className="flex-row items-center gap-2">
         <TextInput
+          key={String(awaitsOpening)}
           ref={ref}
+          autoFocus={autoFocus && !awaitsOpening}
           aria-label={label}
           {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
           accessibilityHint={error?.message ?? hint}

@@ -17,6 +17,7 @@ import { Refusal, type RefusalReason } from '@/domain/records/refusal';
 import { inputFaultText } from '@/i18n/failureText';
 import { hapticFeedback } from '@/lib/device/haptics';
 import { isSaving, setSaving } from '@/store/queries/screenPresence';
+import { readsRefreshed } from '@/store/queries/useLog';
 import { currentFormat } from '@/store/selectors';
 
 import { withPremiumOffer } from '../actions/tryAction';
@@ -76,6 +77,8 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(
     });
     hapticFeedback('Success');
     release();
+    // The screen underneath is then drawn once, with the entry in it.
+    await readsRefreshed();
     onSaved(saved);
   }
 

@@ -7,7 +7,7 @@ import { hapticFeedback } from '@/lib/device/haptics';
 import { currentFormat } from '@/store/selectors';
 
 // Most saves are over before a spinner could be seen.
-const SPINNER_DELAY_MS = 200;
+const SPINNER_DELAY_MS = 500;
 
 export type FieldMessage<Values> = { name: Path<Values>; message: string; type?: string };
 

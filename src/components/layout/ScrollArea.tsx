@@ -1,12 +1,13 @@
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ScrollDirection } from './scrollDirection';
 
 /** Leaves room at its end for a floating pill. */
-export function ScrollArea({ children }: { children: ReactNode }) {
+export function ScrollArea({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       onScroll={useContext(ScrollDirection).onScroll}
       scrollEventThrottle={100}

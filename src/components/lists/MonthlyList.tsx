@@ -14,7 +14,10 @@ export function MonthlyList<T extends { id: string; date: Day }>({
     const month = monthOf(date);
     return (
       !previous?.date.startsWith(month) && (
-        <GroupHeading title={format.month(month)} total={totals && format.money(totals[month] ?? 0)} />
+        <GroupHeading
+          title={format.month(month)}
+          total={totals?.[month] === undefined ? undefined : format.money(totals[month])}
+        />
       )
     );
   };

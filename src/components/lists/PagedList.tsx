@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import { ScrollDirection } from '../layout/scrollDirection';
 
-export const FIRST_PAGE = 24;
+const FIRST_PAGE = 24;
 const FIRST_SCREEN = 8;
 
 export type Paging = { limit: number; showMore: (loaded: number) => void };
@@ -64,7 +64,7 @@ export function PagedList<T extends { id: string }>({
       ListEmptyComponent={items ? empty : null}
       initialNumToRender={hasTallHeader ? FIRST_SCREEN - 3 : FIRST_SCREEN}
       maxToRenderPerBatch={5}
-      windowSize={5}
+      windowSize={3}
       onEndReached={() => paging?.showMore(items?.length ?? 0)}
       onEndReachedThreshold={1}
       onScroll={useContext(ScrollDirection).onScroll}

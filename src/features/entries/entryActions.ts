@@ -21,11 +21,13 @@ const FORMS = {
 
 export type EntryRef = { kind: keyof typeof FORMS; id: string };
 
-// `navigate`, so that a double tap opens one form.
-export const addEntry = (
+export const newEntryHref = (
   kind: EntryRef['kind'],
   params: { vehicleId?: string; completes?: string; fuel?: Fuel } = {},
-) => router.navigate({ pathname: FORMS[kind], params });
+) => ({ pathname: FORMS[kind], params });
+
+// `navigate`, so that a double tap opens one form.
+export const addEntry = (...form: Parameters<typeof newEntryHref>) => router.navigate(newEntryHref(...form));
 
 export const editEntry = ({ kind, id }: EntryRef) => router.push({ pathname: FORMS[kind], params: { id } });
 

@@ -7,10 +7,10 @@ export {
   type ReadingValues,
 } from './components/OdometerField';
 export { useChosenVehicle, VehicleField } from './components/VehicleField';
-export { addEntry, editEntry, editReading, entryMenu } from './entryActions';
+export { addEntry, editEntry, editReading, entryMenu, newEntryHref } from './entryActions';
 export { TOPIC_ICONS } from './icons';
 export type { RecordListProps } from './recordList';
-export { firstPageQuery, RecordList, withSubtotals } from './components/RecordList';
+export { RecordList, withSubtotals } from './components/RecordList';
 export { SavedRow } from './components/SavedRow';
 
 export { CurrencyFields } from './components/CurrencyFields';

@@ -6,7 +6,7 @@ import type { PumpFigures } from '@/domain/fuel/pumpFigures';
 import { InputReader } from '@/domain/input/inputReader';
 import { quantityUnitOf } from '@/domain/measures/units';
 import type { FillRecord } from '@/domain/records/schemas';
-import { readLog } from '@/store/profile/currentProfile';
+import { readCached } from '@/store/queries/useLog';
 import { currentFormat } from '@/store/selectors';
 
 import { type FillValues, typedFigures } from './fillValues';
@@ -50,7 +50,12 @@ export async function askAboutTypo(
 /** Answers whether to save it. */
 export async function askAboutDouble(fill: FillRecord) {
   const { t, quantity, nearDay } = currentFormat();
-  if (!(await readLog((db) => fillsOn(db, fill))).some((other) => isSameFill(other, fill))) return true;
+  if (
+    !(await readCached(fillsOn, { vehicleId: fill.vehicleId, date: fill.date })).some((other) =>
+      isSameFill(other, fill),
+    )
+  )
+    return true;
   return askYesNo({
     title: t('fill.double.title'),
     text: t('fill.double.text', { quantity: quantity(fill.quantity, fill.fuel), date: nearDay(fill.date) }),

@@ -1,4 +1,3 @@
-export { FillList, usePreparedFillList } from './components/FillList';
-
+export { FillList } from './components/FillList';
 export { HomeAverages } from './components/HomeAverages';
 export { averageExplanation, fuelIconOf, wordingOf } from './fuelText';

@@ -5,14 +5,14 @@ import type { EntryForm } from '@/components/form/useEntryForm';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { fileChanges } from '@/db/commands/attachments';
 import { saveFill } from '@/db/commands/fills';
-import { recentFills } from '@/db/reads/fills';
+import { fillsOn, recentFills } from '@/db/reads/fills';
 import { tankOf } from '@/domain/fuel/tanks';
 import { InputReader } from '@/domain/input/inputReader';
 import type { FillRecord } from '@/domain/records/schemas';
 import type { Fuel } from '@/domain/records/vocabulary';
 import { type EntryProps, placeOdometerRefusal, useChosenVehicle } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
-import { readLog } from '@/store/profile/currentProfile';
+import { readCached, useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { askAboutDouble, askAboutTypo } from './fillQuestions';
@@ -34,10 +34,7 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
     defaults,
     read,
     async confirm(_, values) {
-      const recent =
-        values.vehicleId === defaults.vehicleId
-          ? start.recent
-          : await readLog((db) => recentFills(db, values.vehicleId));
+      const recent = await readCached(recentFills, values.vehicleId);
       const others = recent.filter((fill) => fill.id !== id);
       const changes = (...names: (keyof FillValues)[]) => names.some((name) => values[name] !== defaults[name]);
       const corrected = changes('quantity', 'total', 'unitPrice') ? await askAboutTypo(values, others) : {};
@@ -56,6 +53,8 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
     },
   });
 
+  // Read while the user types, for the question about a double.
+  useLog(fillsOn, { vehicleId: defaults.vehicleId, date: defaults.date });
   useRehearsedSave(start.recent[0]);
 
   const offered = useRef(habitValues(format, start.fuel, start.recent));
@@ -64,7 +63,7 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
     tryAction(async () => {
       if (saved) return;
       const { vehicleId, fuel } = form.getValues();
-      const habits = habitValues(format, fuel, await readLog((db) => recentFills(db, vehicleId)));
+      const habits = habitValues(format, fuel, await readCached(recentFills, vehicleId));
       if (!form.getValues('isUnitPriceTyped'))
         form.set('unitPrice', form.getValues('total') || form.getValues('currency') ? '' : habits.unitPrice);
       for (const name of ['fullTank', 'station'] as const)

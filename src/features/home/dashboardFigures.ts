@@ -9,6 +9,8 @@ import { totalCost } from '@/db/reads/totals';
 import { allVehicles } from '@/db/reads/vehicles';
 import { reminders, vehicles } from '@/db/schema';
 import { type Day, monthOf } from '@/domain/measures/calendar';
+import { joinDetails } from '@/i18n/format';
+import type { StoreState } from '@/store/appStore';
 import { activeAmong } from '@/store/queries/useVehicles';
 
 const REMINDERS_SHOWN = 3;
@@ -48,7 +50,13 @@ function remindersToShow(open: OpenReminder[], vehicleId?: string) {
   };
 }
 
-type Query = { activeId: string | null; wantsAll: boolean; today: Day };
+export const selectDashboardQuery = ({ settings, runtime }: StoreState) => ({
+  activeId: settings.activeVehicleId,
+  wantsAll: settings.homeShowsAll,
+  today: runtime.today,
+});
+
+type Query = ReturnType<typeof selectDashboardQuery>;
 
 /** All that Home shows. Null without a vehicle in use. */
 export async function dashboardFigures(db: Db, { activeId, wantsAll, today }: Query) {
@@ -58,16 +66,23 @@ export async function dashboardFigures(db: Db, { activeId, wantsAll, today }: Qu
   const hasSeveral = inUse.length > 1;
   const vehicleId = wantsAll && hasSeveral ? undefined : vehicle.id;
   const looksAtAll = hasSeveral && (!vehicleId || (await mayBeOverdueElsewhere(db, vehicleId, today)));
+  const [total, fuels, open, payments, expenses] = await Promise.all([
+    totalCost(db, { from: monthOf(today), to: monthOf(today) }),
+    vehicleId ? fuelSummaries(db, vehicleId) : [],
+    openReminders(db, { today, vehicleId: looksAtAll ? null : vehicleId }),
+    largePaymentsAhead(db, today),
+    expensePage(db, { vehicleId, limit: EXPENSES_SHOWN }),
+  ]);
   return {
     vehicle,
     showsAll: !vehicleId,
     /** Empty while there is only one vehicle, which needs no naming. */
-    names: Object.fromEntries(hasSeveral ? inUse.map(({ id, name, plate }) => [id, { name, plate }]) : []),
-    total: (await totalCost(db, { from: monthOf(today), to: monthOf(today) })).amount,
-    fuels: vehicleId ? await fuelSummaries(db, vehicleId) : [],
-    reminders: remindersToShow(await openReminders(db, { today, vehicleId: looksAtAll ? null : vehicleId }), vehicleId),
-    payments: (await largePaymentsAhead(db, today)).slice(0, PAYMENTS_SHOWN),
-    expenses: await expensePage(db, { vehicleId, limit: EXPENSES_SHOWN }),
+    names: Object.fromEntries(hasSeveral ? inUse.map(({ id, name, plate }) => [id, joinDetails(name, plate)]) : []),
+    total: total.amount,
+    fuels,
+    reminders: remindersToShow(open, vehicleId),
+    payments: payments.slice(0, PAYMENTS_SHOWN),
+    expenses,
   };
 }
 

@@ -8,16 +8,16 @@ import { currentProfile } from '../profile/currentProfile';
 export type LogRead<Args, Result> = (db: Db, args: Args) => PromiseLike<Result>;
 
 /** `argsText` is `{ args }` as JSON. */
-type Request = { read: LogRead<never, unknown>; argsText: string };
+export type ReadRequest = { read: LogRead<never, unknown>; argsText: string };
 
-const readNumbers = new Map<Request['read'], number>();
+const readNumbers = new Map<ReadRequest['read'], number>();
 
-function cacheKey({ read, argsText }: Request) {
+function cacheKey({ read, argsText }: ReadRequest) {
   if (!readNumbers.has(read)) readNumbers.set(read, readNumbers.size);
   return `${readNumbers.get(read)} ${argsText}`;
 }
 
-async function answer({ read, argsText }: Request) {
+async function answer({ read, argsText }: ReadRequest) {
   const { args } = JSON.parse(argsText) as { args: never };
   return (await currentProfile().logbook).readWithTags((db) => read(db, args));
 }
@@ -31,7 +31,7 @@ export const queryCache = createApi({
   // A read that is under way when a write commits is behind it in the logbook's queue.
   invalidationBehavior: 'immediately',
   endpoints: (build) => ({
-    read: build.query<{ data: unknown; tags: LogTag[] }, Request>({
+    read: build.query<{ data: unknown; tags: LogTag[] }, ReadRequest>({
       serializeQueryArgs: ({ queryArgs }) => cacheKey(queryArgs),
       queryFn: (request) =>
         answer(request).then(

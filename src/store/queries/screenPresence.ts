@@ -11,10 +11,10 @@ export function setSaving(routeKey: string, saving: boolean) {
   listeners.forEach((listener) => listener());
 }
 
-type Navigation = NavigationProp<ParamListBase> | undefined;
+export type ScreenNavigation = NavigationProp<ParamListBase> | undefined;
 
 /** The screen under a form that is saving counts as shown, so it is up to date by the time the form has gone. */
-function isShown(navigation: Navigation, routeKey: string) {
+function isShown(navigation: ScreenNavigation, routeKey: string) {
   if (!navigation) return true;
   if (navigation.isFocused()) return !isSaving(routeKey);
   const { type, routes, index } = navigation.getState();
@@ -26,21 +26,17 @@ function isShown(navigation: Navigation, routeKey: string) {
 }
 
 /** Keeps a subscription for as long as a screen is in sight. Returns the function that ends this. */
-export function subscribeWhileShown(
-  navigation: Navigation,
-  routeKey: string,
-  subscribe: () => { unsubscribe: () => void },
-) {
-  let subscription: ReturnType<typeof subscribe> | undefined = subscribe();
+export function subscribeWhileShown(navigation: ScreenNavigation, routeKey: string, subscribe: () => () => void) {
+  let unsubscribe: (() => void) | undefined = subscribe();
   function update() {
-    if (isShown(navigation, routeKey)) subscription ??= subscribe();
-    else subscription = void subscription?.unsubscribe();
+    if (isShown(navigation, routeKey)) unsubscribe ??= subscribe();
+    else unsubscribe = void unsubscribe?.();
   }
   listeners.add(update);
   const stops = (['focus', 'blur'] as const).map((event) => navigation?.addListener(event, update));
   return () => {
     listeners.delete(update);
     stops.forEach((stop) => stop?.());
-    subscription?.unsubscribe();
+    unsubscribe?.();
   };
 }

@@ -16,6 +16,8 @@ type Runtime = PlanStatus & {
   now: number;
   today: Day;
   notifications: NotifierPermission | null;
+  /** The route that is drawn ahead, out of sight. */
+  preloadedPath: string | null;
 };
 
 const initialState = (): Runtime => ({
@@ -28,6 +30,7 @@ const initialState = (): Runtime => ({
   now: Date.now(),
   today: dayOf(Date.now()),
   notifications: null,
+  preloadedPath: null,
 });
 
 export const runtimeSlice = createSlice({

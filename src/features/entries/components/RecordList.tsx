@@ -6,8 +6,9 @@ import { FilterChip } from '@/components/controls/FilterChip';
 import { FloatingPill } from '@/components/controls/FloatingPill';
 import type { IconName } from '@/components/display/AppIcon';
 import { EmptyState } from '@/components/display/EmptyState';
+import { ScreenPreloader } from '@/components/layout/ScreenPreloader';
 import { MonthlyList } from '@/components/lists/MonthlyList';
-import { FIRST_PAGE, usePaging } from '@/components/lists/PagedList';
+import { usePaging } from '@/components/lists/PagedList';
 import type { Db } from '@/db/connection';
 import type { WordQuery } from '@/db/reads/search';
 import { costsByMonth } from '@/db/reads/totals';
@@ -16,19 +17,11 @@ import { type Day, monthOf } from '@/domain/measures/calendar';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
-import { addEntry } from '../entryActions';
+import { addEntry, newEntryHref } from '../entryActions';
 import type { RecordListProps } from '../recordList';
 
 type Dated = { id: string; date: Day };
 type PageQuery<Filter> = WordQuery & { vehicleId: string; limit: number; filter: Filter | null };
-
-export const firstPageQuery = <Filter,>(vehicleId: string): PageQuery<Filter> => ({
-  vehicleId,
-  limit: FIRST_PAGE,
-  search: '',
-  labels: {},
-  filter: null,
-});
 
 /** Adds the subtotals of the months on the page. A narrowed list has none, since they would count hidden rows. */
 export const withSubtotals =
@@ -80,7 +73,7 @@ export function RecordList<T extends Dated, Filter>({
     ? { ...moreLabels, ...Object.fromEntries(filters.map(({ value, label }) => [String(value), label])) }
     : {};
   const page = useLog(read, {
-    ...firstPageQuery(vehicle.id),
+    vehicleId: vehicle.id,
     labels,
     limit: paging.limit,
     search: search ?? '',
@@ -124,7 +117,10 @@ export function RecordList<T extends Dated, Filter>({
         row={row}
       />
       {!vehicle.archived && (
-        <FloatingPill label={t(`${wording ?? kind}.add`)} onPress={() => addEntry(kind, { vehicleId: vehicle.id })} />
+        <>
+          <FloatingPill label={t(`${wording ?? kind}.add`)} onPress={() => addEntry(kind, { vehicleId: vehicle.id })} />
+          {search === null && <ScreenPreloader href={newEntryHref(kind, { vehicleId: vehicle.id })} />}
+        </>
       )}
     </>
   );

@@ -3,12 +3,11 @@ import { fuelOverview } from '@/db/reads/fuelOverview';
 import { fuelsOfVehicle } from '@/domain/fuel/fillRules';
 import { isDoubtful } from '@/domain/fuel/tanks';
 import { FUELS } from '@/domain/records/vocabulary';
-import { firstPageQuery, RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
+import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { fuelIconOf, wordingOf } from '../fuelText';
-import { usePreparedFillForm } from '../usePreparedFillForm';
 import { FillRow } from './FillRow';
 import { FuelFigures } from './FuelFigures';
 
@@ -18,7 +17,7 @@ export function FillList(props: RecordListProps) {
   const { t } = useFormat();
   const { vehicle } = props;
   const overview = useLog(fuelOverview, vehicle.id);
-  usePreparedFillForm(vehicle.id);
+
   const [main] = overview?.fuels ?? [];
   // Null while nothing is in doubt, so that a shift of the median draws no row again.
   const doubtAbove = main?.doubtful.length ? main.doubtAbove : null;
@@ -50,10 +49,4 @@ export function FillList(props: RecordListProps) {
       )}
     />
   );
-}
-
-/** Keeps what the list opens with cached. */
-export function usePreparedFillList(vehicleId: string) {
-  useLog(fuelOverview, vehicleId);
-  useLog(readFills, firstPageQuery<FillFilter>(vehicleId));
 }

@@ -9,13 +9,12 @@ import type { VehicleRow } from '@/db/schema';
 import { useFormat } from '@/store/selectors';
 
 import { averageExplanation } from '../fuelText';
-import { usePreparedFillForm } from '../usePreparedFillForm';
 
 /** Beside the month's total: the vehicle's average, by name if it has two fuels. */
 export function HomeAverages({ vehicle, summaries }: { vehicle: VehicleRow; summaries: FuelSummary[] }) {
   const format = useFormat();
   const { t } = format;
-  usePreparedFillForm(vehicle.id);
+
   const isWide = summaries.length > 1;
   return (
     <View className={clsx('max-w-full flex-row flex-wrap gap-x-6 pb-0.5', isWide && 'basis-full')}>

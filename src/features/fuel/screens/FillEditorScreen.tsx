@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ChipField } from '@/components/form/ChipField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormPage } from '@/components/form/FormPage';
-import { MoreFields } from '@/components/form/MoreFields';
-import { NoteField } from '@/components/form/NoteField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { recentFills } from '@/db/reads/fills';
@@ -14,7 +12,6 @@ import type { VehicleRow } from '@/db/schema';
 import { fuelsOfVehicle, needsOdometer } from '@/domain/fuel/fillRules';
 import { quantityUnitOf } from '@/domain/measures/units';
 import {
-  CurrencyFields,
   DeleteEntryButton,
   EntryLoader,
   type EntryProps,
@@ -22,14 +19,13 @@ import {
   useFirstAnswer,
   VehicleField,
 } from '@/features/entries';
-import { FileTiles } from '@/features/files';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
+import { FillDetails } from '../components/FillDetails';
 import { PlaceField } from '../components/PlaceField';
 import { PumpFields } from '../components/PumpFields';
 import { TankPreview } from '../components/TankPreview';
-import { paidCents, PAYMENTS } from '../fillValues';
 import { wordingOf } from '../fuelText';
 import { useFillForm } from '../useFillForm';
 
@@ -38,11 +34,10 @@ function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Paramete
   const { id, saved } = entry;
   const { form, read, vehicleOf, followHabits } = useFillForm(entry, start);
   const { control } = form;
-  const [vehicleId, fuel, fullTank, missedBefore, payment, files] = useWatch({
+  const [vehicleId, fuel, fullTank] = useWatch({
     control,
-    name: ['vehicleId', 'fuel', 'fullTank', 'missedBefore', 'payment', 'files'],
+    name: ['vehicleId', 'fuel', 'fullTank'],
   });
-  const { errors } = useFormState({ control, name: 'total' });
   const vehicle = vehicleOf(vehicleId);
   const fuels = [...new Set([...fuelsOfVehicle(vehicle), saved?.fuel ?? vehicle.fuel])];
   const wording = wordingOf(fuel);
@@ -90,38 +85,7 @@ function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Paramete
           <TankPreview form={form} read={read} unit={vehicle.distanceUnit} />
           <ToggleField control={control} name="fullTank" label={t(`${wording}.fullTank`)} />
           <PlaceField form={form} isNew={!saved} />
-          <MoreFields
-            needed={
-              missedBefore ||
-              payment !== 'paid' ||
-              !!saved?.note ||
-              !!saved?.foreign ||
-              files.length > 0 ||
-              !!errors.total
-            }
-          >
-            <ChipField
-              control={control}
-              name="payment"
-              label={t('fill.price')}
-              options={PAYMENTS.map((value) => ({ value, label: t(`fill.payment.${value}`) }))}
-            />
-            {payment === 'paid' && (
-              <CurrencyFields
-                form={form}
-                cents={paidCents}
-                onPicked={() => saved || form.getValues('isUnitPriceTyped') || form.set('unitPrice', '')}
-              />
-            )}
-            <ToggleField control={control} name="missedBefore" label={t(`${wording}.missedBefore`)} />
-            <NoteField control={control} name="note" label={t('field.note')} />
-            <FileTiles
-              files={files}
-              onChange={(changed) => form.set('files', changed)}
-              addLabel={t('file.addReceipt')}
-              withPdf
-            />
-          </MoreFields>
+          <FillDetails form={form} saved={saved} />
         </>
       )}
     </FormPage>

@@ -19,7 +19,7 @@ export function ComingUp({
   const format = useFormat();
   const { t } = format;
   const openAll = () => router.navigate('/reminders');
-  const nameOf = (id: string) => (showsAll || id !== vehicle.id) && joinDetails(names[id]?.name, names[id]?.plate);
+  const nameOf = (id: string) => (showsAll || id !== vehicle.id) && names[id];
   return (
     <>
       <SectionHeading title={t('home.comingUp')} onPress={openAll} />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { shallowEqual } from 'react-redux';
 
 import { FloatingPill } from '@/components/controls/FloatingPill';
 import { TouchTarget } from '@/components/controls/TouchTarget';
@@ -7,12 +8,13 @@ import { AppText } from '@/components/display/AppText';
 import { Footnote } from '@/components/display/Footnote';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { Page } from '@/components/layout/Page';
+import { ScreenPreloader } from '@/components/layout/ScreenPreloader';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { showMenu } from '@/components/overlay/askChoice';
 import { SyncNotice } from '@/features/account';
-import { addEntry } from '@/features/entries';
+import { addEntry, newEntryHref } from '@/features/entries';
 import { ExpenseRow } from '@/features/expenses';
 import { RentalsToday } from '@/features/rentals';
 import { FirstVehicle } from '@/features/vehicles';
@@ -23,15 +25,13 @@ import { useFormat } from '@/store/selectors';
 import { ComingUp } from '../components/ComingUp';
 import { MonthSummary } from '../components/MonthSummary';
 import { VehicleSwitch } from '../components/VehicleSwitch';
-import { dashboardFigures } from '../dashboardFigures';
+import { dashboardFigures, selectDashboardQuery } from '../dashboardFigures';
 import { quickEntries } from '../quickEntries';
 
 export function DashboardScreen() {
   const format = useFormat();
-  const { t, today } = format;
-  const activeId = useStored((state) => state.settings.activeVehicleId);
-  const wantsAll = useStored((state) => state.settings.homeShowsAll);
-  const dashboard = useLog(dashboardFigures, { activeId, wantsAll, today });
+  const { t } = format;
+  const dashboard = useLog(dashboardFigures, useStored(selectDashboardQuery, shallowEqual));
   if (!dashboard) {
     return (
       <Page tab title={dashboard === null && t('app.name')}>
@@ -96,12 +96,13 @@ export function DashboardScreen() {
             key={expense.id}
             expense={expense}
             date={format.compactDay(expense.date)}
-            vehicleName={showsAll ? names[expense.vehicleId]?.name : undefined}
+            vehicleName={showsAll ? names[expense.vehicleId] : undefined}
             lined={false}
           />
         ))}
       </ScrollArea>
       <FloatingPill label={t('common.add')} onPress={add} />
+      <ScreenPreloader href={newEntryHref('fill', { vehicleId, fuel: vehicle.fuel })} />
     </Page>
   );
 }

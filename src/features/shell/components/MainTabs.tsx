@@ -10,7 +10,7 @@ import { AppText } from '@/components/display/AppText';
 import { BrandGradientIcon } from '@/components/display/BrandGradientIcon';
 import { useFormat } from '@/store/selectors';
 
-import { FailureBoundary } from './ScreenGuard';
+import { ScreenGuard } from './ScreenGuard';
 
 const TABS = [
   { name: 'index', icon: 'home-outline' },
@@ -20,47 +20,56 @@ const TABS = [
   { name: 'more', icon: 'ellipsis-horizontal-circle-outline' },
 ] as const;
 
-function TabRow({ state, navigation, insets }: BottomTabBarProps) {
+type TabButtonProps = { tab: (typeof TABS)[number]; selected: boolean; navigation: BottomTabBarProps['navigation'] };
+
+function TabButton({ tab: { name, icon }, selected, navigation }: TabButtonProps) {
   const { t } = useFormat();
+  return (
+    <TouchTarget
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      className="min-h-14 min-w-11 grow items-center justify-center py-1.5"
+    >
+      {selected ? <BrandGradientIcon name={icon} size={24} /> : <AppIcon name={icon} size={24} />}
+      <AppText
+        size="tiny"
+        weight="strong"
+        tone={selected ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+        className="min-w-14 text-center tracking-tight"
+      >
+        {t(`tab.${name}`)}
+      </AppText>
+    </TouchTarget>
+  );
+}
+
+function TabRow({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
       className="flex-row flex-wrap border-t border-line bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ name, icon }) => {
-        const selected = state.routes[state.index]?.name === name;
-        return (
-          <TouchTarget
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
-            className="min-h-14 min-w-11 grow items-center justify-center py-1.5"
-          >
-            {selected ? <BrandGradientIcon name={icon} size={24} /> : <AppIcon name={icon} size={24} />}
-            <AppText
-              size="tiny"
-              weight="strong"
-              tone={selected ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={1.2}
-              className="min-w-14 text-center tracking-tight"
-            >
-              {t(`tab.${name}`)}
-            </AppText>
-          </TouchTarget>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          selected={state.routes[state.index]?.name === tab.name}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
 
 /** On the web a tab that is out of sight would still take the keyboard's focus. */
-function TabScene({ children }: { children: ReactNode }) {
+function TabScene({ name, children }: { name: string; children: ReactNode }) {
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View className={isHidden ? 'hidden' : 'flex-1'}>
-      <FailureBoundary>{children}</FailureBoundary>
+      <ScreenGuard routeName={name}>{children}</ScreenGuard>
     </View>
   );
 }
@@ -70,7 +79,7 @@ export function MainTabs() {
     <Tabs
       tabBar={(props) => <TabRow {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

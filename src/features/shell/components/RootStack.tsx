@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { PreloadBoundary } from '@/components/layout/PreloadBoundary';
 import { SyncStarter } from '@/features/account';
 import { AlertScheduler } from '@/features/alerts';
 import { reminderAlerts } from '@/features/reminders';
@@ -30,7 +31,11 @@ export function RootStack() {
     <AppFrame>
       <Stack
         screenOptions={{ headerShown: false, animation: reducesMotion ? 'none' : 'default' }}
-        screenLayout={({ route, children }) => <ScreenGuard routeName={route.name}>{children}</ScreenGuard>}
+        screenLayout={({ route, children }) => (
+          <PreloadBoundary route={route}>
+            <ScreenGuard routeName={route.name}>{children}</ScreenGuard>
+          </PreloadBoundary>
+        )}
       />
       <BackgroundTasks />
     </AppFrame>

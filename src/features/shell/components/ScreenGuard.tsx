@@ -30,7 +30,7 @@ function TroublePage({ trouble, onRetry }: { trouble: Trouble; onRetry?: () => v
   );
 }
 
-export class FailureBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+class FailureBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
@@ -51,7 +51,8 @@ export function ScreenGuard({ routeName, children }: { routeName: string; childr
   const profileKey = useStored((state) => state.account.profileKey);
   const status = useStored((state) => state.runtime.logStatus);
   if (needsLog && !profileKey) return <Redirect href="/welcome" />;
-  if (needsLog && status === 'opening') return null;
+  // The tab bar is drawn while the log opens; each tab has its own guard.
+  if (needsLog && status === 'opening' && routeName !== '(tabs)') return null;
   if (profileKey && status !== 'open' && status !== 'opening') {
     return (
       <TroublePage trouble={status} onRetry={status === 'failed' ? () => void openProfile(profileKey) : undefined} />

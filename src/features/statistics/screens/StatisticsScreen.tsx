@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/display/EmptyState';
@@ -30,6 +31,10 @@ export function StatisticsScreen() {
   // The total and the chart are drawn first, and the lists under them a frame later.
   const listed = useDeferredValue(figures, null);
 
+  // A row far down can change the period or the vehicle, whose figures are at the top.
+  const area = useRef<ScrollView>(null);
+  useEffect(() => area.current?.scrollTo({ y: 0, animated: false }), [period.kind, vehicle?.id]);
+
   const points = (figures?.bars ?? []).map(({ key, amount }) => {
     const expected = figures?.forecast?.byMonth[key] ?? 0;
     return {
@@ -57,7 +62,7 @@ export function StatisticsScreen() {
         />
       }
     >
-      <ScrollArea>
+      <ScrollArea ref={area}>
         <ScopePicker chosen={chosen} total={figures?.total}>
           {figures?.period.kind === 'year' && (
             <BudgetMeter spent={figures.total} forecast={figures.forecast} budget={figures.budget} vehicle={vehicle} />

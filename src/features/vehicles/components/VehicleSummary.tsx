@@ -18,10 +18,10 @@ import { useFormat } from '@/store/selectors';
 import { unarchive } from '../vehicleActions';
 import { fullName, makeAndModel, valueText, VehicleIdentity } from './VehicleIdentity';
 
-export const vehicleSummaryOf = async (db: Db, vehicleId: string) => ({
-  total: (await totalCost(db, { vehicleId })).amount,
-  marked: await markedReadings(db, { vehicleId }),
-});
+async function vehicleSummaryOf(db: Db, vehicleId: string) {
+  const [{ amount }, marked] = await Promise.all([totalCost(db, { vehicleId }), markedReadings(db, { vehicleId })]);
+  return { total: amount, marked };
+}
 
 export function VehicleSummary({ vehicle }: { vehicle: VehicleRow }) {
   const format = useFormat();

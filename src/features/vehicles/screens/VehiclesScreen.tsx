@@ -6,6 +6,7 @@ import { SearchBox } from '@/components/controls/SearchBox';
 import { AppText } from '@/components/display/AppText';
 import { EmptyState } from '@/components/display/EmptyState';
 import { Page } from '@/components/layout/Page';
+import { ScreenPreloader } from '@/components/layout/ScreenPreloader';
 import { PagedList } from '@/components/lists/PagedList';
 import { openReminders } from '@/db/reads/reminders';
 import { isPremium } from '@/domain/account/plan';
@@ -17,7 +18,6 @@ import { useActiveVehicle, useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { FirstVehicle } from '../components/FirstVehicle';
-import { PreparedVehicle } from '../components/PreparedVehicle';
 import { VehicleCard } from '../components/VehicleCard';
 import { addVehicle } from '../vehicleActions';
 
@@ -75,7 +75,7 @@ export function VehiclesScreen() {
         )}
       />
       {!!vehicles?.length && <FloatingPill label={t('vehicle.add')} onPress={addVehicle} />}
-      {active && <PreparedVehicle id={active.id} />}
+      {active && <ScreenPreloader href={{ pathname: '/vehicle/[id]', params: { id: active.id } }} />}
     </Page>
   );
 }
