@@ -5,7 +5,6 @@ import { FloatingPill } from '@/components/controls/FloatingPill';
 import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
-import { Footnote } from '@/components/display/Footnote';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { Page } from '@/components/layout/Page';
 import { ScreenPreloader } from '@/components/layout/ScreenPreloader';
@@ -15,7 +14,6 @@ import { SectionHeading } from '@/components/layout/SectionHeading';
 import { showMenu } from '@/components/overlay/askChoice';
 import { SyncNotice } from '@/features/account';
 import { addEntry, newEntryHref } from '@/features/entries';
-import { ExpenseRow } from '@/features/expenses';
 import { RentalsToday } from '@/features/rentals';
 import { FirstVehicle } from '@/features/vehicles';
 import { useStored } from '@/store/appStore';
@@ -23,6 +21,7 @@ import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { ComingUp } from '../components/ComingUp';
+import { LatestExpenses } from '../components/LatestExpenses';
 import { MonthSummary } from '../components/MonthSummary';
 import { VehicleSwitch } from '../components/VehicleSwitch';
 import { dashboardFigures, selectDashboardQuery } from '../dashboardFigures';
@@ -43,7 +42,7 @@ export function DashboardScreen() {
     );
   }
 
-  const { vehicle, showsAll, names, total, fuels, expenses } = dashboard;
+  const { vehicle, showsAll, total, fuels } = dashboard;
   const vehicleId = vehicle.id;
   const reading = format.distance(vehicle.currentOdometer, vehicle.distanceUnit);
   const openVehicle = (tab: string) => router.navigate({ pathname: '/vehicle/[id]', params: { id: vehicleId, tab } });
@@ -86,20 +85,7 @@ export function DashboardScreen() {
           title={t('home.latestExpenses')}
           onPress={() => (showsAll ? router.navigate('/costs') : openVehicle('expenses'))}
         />
-        {expenses.length === 0 && (
-          <Footnote>
-            {t(!showsAll && names[vehicleId] ? 'home.noExpensesFor' : 'home.noExpenses', { name: vehicle.name })}
-          </Footnote>
-        )}
-        {expenses.map((expense) => (
-          <ExpenseRow
-            key={expense.id}
-            expense={expense}
-            date={format.compactDay(expense.date)}
-            vehicleName={showsAll ? names[expense.vehicleId] : undefined}
-            lined={false}
-          />
-        ))}
+        <LatestExpenses figures={dashboard} />
       </ScrollArea>
       <FloatingPill label={t('common.add')} onPress={add} />
       <ScreenPreloader href={newEntryHref('fill', { vehicleId, fuel: vehicle.fuel })} />

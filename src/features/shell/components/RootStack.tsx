@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { PreloadBoundary } from '@/components/layout/PreloadBoundary';
 import { SyncStarter } from '@/features/account';
@@ -14,7 +15,9 @@ import { ClockWatcher } from './ClockWatcher';
 import { ScreenGuard } from './ScreenGuard';
 
 function BackgroundTasks() {
-  const isOpen = useStored(({ runtime, account }) => runtime.logStatus === 'open' && account.profileKey !== null);
+  const hasLog = useStored(({ runtime, account }) => runtime.logStatus === 'open' && account.profileKey !== null);
+  // They start after the first screen has been drawn.
+  const isOpen = useDeferredValue(hasLog) && hasLog;
   return (
     <>
       {isOpen && <ClockWatcher />}
