@@ -8,6 +8,9 @@ import { type ClockAndIds, type Origin, Transaction } from './transaction';
 /** `stored` leaves out the kinds of which only derived figures changed. */
 export type LogChange = { origin: Origin; tags: LogTag[]; stored: LogTag[] };
 
+// A write is stamped when it begins, so it must not wait long for its commit.
+const PREPARED_WRITE_MS = 10_000;
+
 /** Knows which kinds of record the statements that it has run name. */
 function watchedDb(connection: SqlConnection) {
   const statements = new Set<string>();
@@ -29,6 +32,8 @@ export class Logbook {
   private readonly listeners = new Set<(change: LogChange) => void>();
   /** The reads that share the queue's last turn. */
   private batch: { started: Promise<unknown>; reads: Promise<unknown>[]; done: Promise<void> } | null = null;
+
+  private dropPreparedWrite?: () => void;
 
   private constructor(
     private readonly connection: SqlConnection,
@@ -75,6 +80,32 @@ export class Logbook {
     });
   }
 
+  /**
+   * Does a write up to its commit and waits there. Any other use of the log rolls it back first, so nothing can see it
+   * or change under it. The function that this returns commits it, or writes afresh if it is gone or has failed.
+   */
+  prepareWrite<T>(work: (tx: Transaction) => PromiseLike<T>) {
+    let decide: (commits: boolean) => void;
+    const commits = new Promise<boolean>((resolve) => (decide = resolve));
+    const expiry = setTimeout(() => decide(false), PREPARED_WRITE_MS);
+    const deadline = this.clockAndIds.now() + PREPARED_WRITE_MS;
+    const outcome = this.write(async (tx) => {
+      const answer = await work(tx);
+      await tx.settle();
+      if (!(await commits)) throw new Error('The prepared write was dropped');
+      return { answer };
+    })
+      .catch(() => null)
+      .finally(() => clearTimeout(expiry));
+    this.dropPreparedWrite = () => decide(false);
+    return async () => {
+      // Timers stand still while a phone sleeps.
+      decide(this.clockAndIds.now() <= deadline);
+      const committed = await outcome;
+      return committed ? committed.answer : this.write(work);
+    };
+  }
+
   onChange(listener: (change: LogChange) => void) {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
@@ -100,6 +131,7 @@ export class Logbook {
   }
 
   private inTurn<T>(task: () => PromiseLike<T>): Promise<T> {
+    this.dropPreparedWrite?.();
     this.batch = null;
     const turn = this.queue.then(task);
     this.queue = turn.catch(() => undefined);

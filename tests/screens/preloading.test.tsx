@@ -58,3 +58,22 @@ test('a screen that is drawn ahead never stands in for another entry or vehicle'
   await see('Edit fuel');
   expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('777');
 });
+
+test('a save that was prepared in a pause stores what was typed last, once, and a discarded one nothing', async () => {
+  await openWith({ vehicle: [aVehicle()] });
+  const typeAndPause = async (values) => {
+    await press(/^Fuel$/);
+    await fillIn(values);
+    await settle(500);
+  };
+  await typeAndPause({ Odometer: 100, Volume: 40, 'Total price': 70 });
+  await press('Save');
+  await typeAndPause({ Odometer: 600, Volume: 40, 'Total price': 7 });
+  await fillIn({ 'Total price': 71 });
+  await press('Save');
+  await typeAndPause({ Odometer: 1100, Volume: 40, 'Total price': 72 });
+  await press('Back');
+  await press('Discard');
+  const stored = await readLog((db) => db.select().from(fills).orderBy(fills.odometer));
+  expect(stored.map(({ total }) => total)).toEqual([7000, 7100]);
+});

@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { editedRecord } from '@/db/commands/editedRecord';
 import type { Transaction } from '@/db/transaction';
 import { InputReader } from '@/domain/input/inputReader';
+import { dayOf } from '@/domain/measures/calendar';
 import { changedFields } from '@/domain/records/changedFields';
 import { type RecordInput, type RecordKind, type RecordOf, withDefaults } from '@/domain/records/schemas';
-import { writeLog } from '@/store/profile/currentProfile';
 
 import { type EntryFormOptions, useEntryForm } from './useEntryForm';
+import { usePreparedWrite } from './usePreparedWrite';
 
 type Options<K extends RecordKind, Values extends FieldValues, Entry, Saved> = Omit<
   EntryFormOptions<Values, Entry, Saved>,
@@ -21,6 +22,8 @@ type Options<K extends RecordKind, Values extends FieldValues, Entry, Saved> = O
   write: (tx: Transaction, record: RecordOf<K>, entered: Entry, values: Values) => Promise<Saved>;
   /** For an edit that may change other entries: it can try the write out, and answers whether to go on. */
   confirmWrite?: (write: (tx: Transaction) => Promise<unknown>) => Promise<boolean>;
+  /** Starts the write before Save is pressed. It must be small, and change nothing but the log. */
+  preparesWrite?: boolean;
 };
 
 /** A form for one record. An edit writes only the fields that the user changed, on top of the record as it stands then. */
@@ -29,6 +32,7 @@ export function useRecordForm<K extends RecordKind, Values extends FieldValues, 
   saved,
   write,
   confirmWrite,
+  preparesWrite,
   ...options
 }: Options<K, Values, Entry, Saved>) {
   const [shownValues] = useState(options.defaults);
@@ -37,10 +41,27 @@ export function useRecordForm<K extends RecordKind, Values extends FieldValues, 
     const record = saved ? await editedRecord(tx.db, kind, saved, changes()) : withDefaults(kind, entered);
     return write(tx, record, entered, values);
   };
-  return useEntryForm<Values, Entry, Saved>({
+  const { prepareAfterPause, finish } = usePreparedWrite<Saved>();
+  const form = useEntryForm<Values, Entry, Saved>({
     confirm:
       confirmWrite && (async (entered, values) => ((await confirmWrite(writeOf(entered, values))) ? entered : null)),
     ...options,
-    save: (entered, values) => writeLog(writeOf(entered, values)),
+    save: (entered, values) => finish([entered, values], writeOf(entered, values)),
   });
+
+  const { subscribe, getValues, isSaving } = form;
+  const prepare = useEffectEvent(() =>
+    prepareAfterPause(() => {
+      const input = new InputReader(getValues(), dayOf(Date.now()));
+      const entered = options.read(input);
+      return input.faults.size > 0 || isSaving()
+        ? null
+        : { input: [entered, input.values], write: writeOf(entered, input.values) };
+    }),
+  );
+  useEffect(
+    () => (preparesWrite ? subscribe({ formState: { values: true }, callback: () => prepare() }) : undefined),
+    [preparesWrite, subscribe],
+  );
+  return form;
 }

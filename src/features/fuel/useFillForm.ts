@@ -17,7 +17,6 @@ import { useFormat } from '@/store/selectors';
 
 import { askAboutDouble, askAboutTypo } from './fillQuestions';
 import { fillDefaults, type FillValues, habitValues, readFill } from './fillValues';
-import { useRehearsedSave } from './useRehearsedSave';
 
 type Start = { fuel: Fuel; recent: FillRecord[] };
 
@@ -33,6 +32,7 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
     saved,
     defaults,
     read,
+    preparesWrite: true,
     async confirm(_, values) {
       const recent = await readCached(recentFills, values.vehicleId);
       const others = recent.filter((fill) => fill.id !== id);
@@ -55,7 +55,6 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
 
   // Read while the user types, for the question about a double.
   useLog(fillsOn, { vehicleId: defaults.vehicleId, date: defaults.date });
-  useRehearsedSave(start.recent[0]);
 
   const offered = useRef(habitValues(format, start.fuel, start.recent));
   /** A new fill-up takes on the habits of the vehicle and fuel that were picked, where the user has changed nothing. */

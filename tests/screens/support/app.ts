@@ -1,7 +1,9 @@
 import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { appStore } from '@/store/appStore';
 import { currentProfile } from '@/store/profile/currentProfile';
 import { eraseProfile, startApp, startProfile } from '@/store/profile/profileLifecycle';
+import { clockTicked } from '@/store/runtime/runtimeSlice';
 import { changeSettings } from '@/store/settings/savedSettings';
 
 import { storeRecords } from '../../support/records';
@@ -16,6 +18,8 @@ export async function openWith(records, initialUrl = '/') {
   await startProfile();
   await storeRecords(await currentProfile().logbook, records);
   renderRouter('./app', { initialUrl });
+  // An earlier test may have moved the clock.
+  act(() => void appStore.dispatch(clockTicked(Date.now())));
   await settle();
 }
 
