@@ -58,6 +58,51 @@ describe('columns', () => {
   });
 });
 
+describe('layouts', () => {
+  test('a column for each kind of cost gives an entry for each amount, once the user confirms', async () => {
+    const result = await importFile(`Date,Fuel (€),Insurance (€),Repairs (€),Parking (€),Total,Note
+2025-01-03,60.00,,,0,60.00,
+2025-01-08,,420.00,,,420.00,Yearly
+2025-01-12,55.20,,,4.50,59.70,
+2025-01-19,,,310.00,,310.00,Clutch`);
+    expect(result).toMatchObject({
+      draft: { doubts: ['total'] },
+      notices: [],
+      jobs: [{ type: 'repair', cost: 31_000, note: 'Clutch' }],
+      expenses: [
+        { category: 'fuel', amount: 6000 },
+        { category: 'insurance', amount: 42_000, note: 'Yearly' },
+        { category: 'parking', amount: 450 },
+        { category: 'fuel', amount: 5520 },
+      ],
+    });
+  });
+
+  test("items below a visit's date join it, and a sum below them doesn't", async () => {
+    const { jobs, notices } = await unasked(`Date,Odometer,Description,Cost,Garage
+2025-03-14,45200,Oil change,49.99,Corner
+,,Front pads,80,
+2025-09-22,50100,Tires,310,
+,,Total,439.99,`);
+    expect(jobs).toMatchObject([{ cost: 12_999, garage: 'Corner' }, { cost: 31_000 }]);
+    expect(JSON.parse(jobs[0].work)).toMatchObject([{ type: 'oil' }, { type: 'brakes' }]);
+    expect(notices).toEqual(['3 sameVisit', '5 noDate']);
+  });
+
+  test('a job is kept without an odometer or a price that is no number', async () => {
+    const { jobs, notices } = await unasked(
+      'Date,Odometer,Work,Cost\n2025-01-14,45200,Oil,50\n2025-02-14,about 46k,Brakes,90\n2025-03-14,47000,Battery,warranty',
+    );
+    expect(jobs).toMatchObject([{}, { odometer: null, cost: 9000 }, { odometer: km(47_000), cost: null }]);
+    expect(notices).toEqual(['3 odometerUnread', '4 priceUnread']);
+  });
+
+  test('dates without a year are named as the cause', async () => {
+    const { plan } = await preview('Date,Odometer,Litres\n12 Jan,45000,40\n3 Feb,45550,38');
+    expect(plan.notices[0]).toMatchObject({ reason: 'badDate', detail: '12 Jan' });
+  });
+});
+
 describe('dates', () => {
   const datesOf = async (...cells) =>
     (await unasked(`Date,Cost\n${cells.map((cell) => `${cell},5`).join('\n')}`)).expenses.map(({ date }) => date);

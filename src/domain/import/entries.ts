@@ -4,8 +4,8 @@ import { fromCents, quantityUnitOf, toCents } from '../measures/units';
 import type { ForeignAmount } from '../records/fields';
 import { LIMITS } from '../records/limits';
 import type { CostCategory, Fuel, VolumeUnit, WorkType } from '../records/vocabulary';
-import { RowFault } from './faults';
-import type { Car, ExpenseEntry, FillEntry, JobEntry, PurchaseEntry, ReadingEntry, WorkItem } from './model';
+import { type RemarkReason, RowFault } from './faults';
+import type { Car, ExpenseEntry, Field, FillEntry, JobEntry, PurchaseEntry, ReadingEntry, WorkItem } from './model';
 import type { RowReader } from './rowReader';
 import { categoryIn, cutText, fuelIn, fullTankIn, saysHundredths, saysPartial, workTypeIn } from './words';
 
@@ -36,16 +36,18 @@ const refundOf = (row: RowReader, category: CostCategory, amount: number): Expen
   amount,
 });
 
-/** A price that can't be read costs the row only its price. */
-function priceOrUnknown(row: RowReader, field: 'total' | 'unitPrice' | `${'total' | 'unitPrice'}${2 | 3}`) {
+/** A figure that an entry can do without costs the row nothing else if it can't be read. */
+function unlessUnread(row: RowReader, remark: RemarkReason, read: () => number | null) {
   try {
-    return row.price(field);
+    return read();
   } catch (fault) {
     if (!(fault instanceof RowFault)) throw fault;
-    row.remark('priceUnread', fault.detail);
+    row.remark(remark, fault.detail);
     return null;
   }
 }
+
+const priceOrUnknown = (row: RowReader, field: Field) => unlessUnread(row, 'priceUnread', () => row.price(field));
 
 function isFullTank(row: RowReader) {
   const [full, partial] = [row.cell('full'), row.cell('partial')];
@@ -161,13 +163,13 @@ export function jobOf(
   const { tasks = [], zeroIsFree } = facts;
   const basics = basicsOf(row);
   const price = priceOrUnknown(row, 'total');
- const amount = price && toCents(price);
- if (amount && amount < 0) return refundOf(row, type === 'repair' ? 'repair' : 'maintenance', amount);
+  const amount = price && toCents(price);
+  if (amount && amount < 0) return refundOf(row, type === 'repair' ? 'repair' : 'maintenance', amount);
   return {
     ...basics,
     kind: 'job',
     type: type ?? 'other',
-    odometer: row.metres('odometer') || null,
+    odometer: unlessUnread(row, 'odometerUnread', () => row.metres('odometer')) || null,
     amount: zeroIsFree ? amount : amount || null,
     garage: row.name('place'),
     costSummed: false,

@@ -47,7 +47,16 @@ export const LEFT_OUT_REASONS = [
   'aboveHeader',
 ] as const;
 export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
-export type RemarkReason = 'marked' | 'updated' | 'onlyPrice' | 'refund' | 'priceUnread' | 'fromTrip' | 'shortened';
+export type RemarkReason =
+  | 'marked'
+  | 'updated'
+  | 'onlyPrice'
+  | 'refund'
+  | 'priceUnread'
+  | 'odometerUnread'
+  | 'sameVisit'
+  | 'fromTrip'
+  | 'shortened';
 
 /** Why a row is left out, or what to know about one that is taken. */
 export type RowNotice = { line: number; reason: LeftOutReason | RemarkReason; detail: string };

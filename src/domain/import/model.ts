@@ -7,7 +7,12 @@ import type { DecimalMark } from './cellNumber';
 import type { RowNotice } from './faults';
 
 /** `line` is where the row starts in the file, counted from 1. */
-export type Row = { line: number; cells: string[] };
+export type Row = {
+  line: number;
+  cells: string[];
+  /** Its date was taken from the row above. */
+  isContinued?: boolean;
+};
 
 /** The columns that a user can match in a table of their own. */
 export const MATCHABLE_FIELDS = [

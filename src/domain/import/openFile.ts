@@ -17,6 +17,7 @@ import type { Columns, Row } from './model';
 import { findOwnTables, firstHeaderAt, isDataRow, ROWS_ABOVE_HEADER } from './ownTables/findOwnTables';
 import { type ColumnMatch, inferColumns } from './ownTables/inferColumns';
 import { readOwnRow } from './ownTables/readOwnRow';
+import { unfoldCostColumns } from './ownTables/unfoldCostColumns';
 import type { Sheet } from './readWorkbook';
 import { splitHead, splitRows, withPlainLines } from './splitRows';
 import { keyOf } from './words';
@@ -61,12 +62,15 @@ function ownTable({ header, rows }: Pick<Table, 'header' | 'rows'>, own: ColumnM
   return { header, rows, own, columns, layout };
 }
 
+function inferredTable({ header, rows }: Pick<Table, 'header' | 'rows'>, today: Day) {
+  const unfolded = unfoldCostColumns(header, rows, today);
+  return unfolded ? ownTable(unfolded, unfolded.match) : ownTable({ header, rows }, inferColumns(header, rows, today));
+}
+
 function tablesOf(format: LogFormat, rows: Row[], notices: RowNotice[], today: Day) {
   if (format.sectionName) return sectionTables(format, rows, notices);
   if (format === OWN_TABLES)
-    return findOwnTables(rows, notices)
-      .map((table) => withUnits(table.header, table.rows))
-      .map((table) => ownTable(table, inferColumns(table.header, table.rows, today)));
+    return findOwnTables(rows, notices).map(({ header, rows: body }) => inferredTable(withUnits(header, body), today));
   const at = rows.findIndex(({ cells }) => format.opensWith(cells));
   return format.layouts.map((layout) => tableOf(layout, rows[at]?.cells ?? [], rows.slice(at + 1)));
 }

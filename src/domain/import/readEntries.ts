@@ -7,6 +7,7 @@ import { joinVisits } from './joinVisits';
 import { type Gap, mendChains } from './mendChains';
 import type { Answers, Entry, ForeignLog } from './model';
 import type { OpenedFile } from './openFile';
+import { continueVisits } from './ownTables/continueVisits';
 import { RowReader, SOME_DOLLAR } from './rowReader';
 
 /** Beside a currency that isn't a dollar, a dollar sign names another one. Else it is the log's own. */
@@ -44,7 +45,7 @@ export async function readEntries(
     .sort((a, b) => Number(b.layout.readFirst ?? false) - Number(a.layout.readFirst ?? false))
     .map(({ layout, header, rows, columns, own }) => ({
       layout,
-      table: new TableContext(header, rows, columns, !!own),
+      table: new TableContext(header, own?.kind === 'job' ? continueVisits(rows, columns) : rows, columns, !!own),
     }));
   const file = new FileContext(
     tables.map(({ table }) => table),
@@ -62,6 +63,7 @@ export async function readEntries(
         if (fixedWidth && row.cells.slice(table.header.length).some(Boolean)) throw new RowFault('extraCells');
         const taken = layout.read(reader);
         read.push(...taken);
+        if (row.isContinued) reader.remark('sameVisit');
         if (layout.holdsFills && table.isOwn && taken.some(mayHideFuel)) gaps.push({ line: row.line, car: reader.car });
       } catch (fault) {
         if (!(fault instanceof RowFault)) throw fault;

@@ -63,7 +63,10 @@ export const fuelIn = meaningAmong<Fuel | 'adBlue'>([
 export const workTypeIn = meaningAmong<WorkType>([
   ['repair', /repair|repar|ripara|conserto|ремонт/],
   ['tires', /\bt[iy]res?\b|pneu|gomme|reifen|neumatic|\bbanden/],
-  ['brakes', /brake|frein|\bfren[io]|brems|\btrav(ao|oes)|freio|\brem(men|blok|schij|vloei)/],
+  [
+    'brakes',
+    /brake|\bpads\b|plaquette|pastigli|pastill|pastilh|frein|\bfren[io]|brems|\btrav(ao|oes)|freio|\brem(men|blok|schij|vloei)/,
+  ],
   ['service', /\bservi[cz]|tagliando|inspektion|wartung|entretien|\brevis(ao|ion)\b|manuten|mantenim|onderhoud|beurt/],
   ['oil', /\boil\b|huile|vidange|\bolio|\bol\b|olwechsel|motorol|aceite|\boleo|\bolie|масл/],
   ['inspection', /inspec|\b(mot|tuv|hu|itv|ipo|apk)\b|controle technique|revisione|hauptunters/],
@@ -91,6 +94,9 @@ const refundIn = meaningAmong([
 ]);
 
 export const saysRefund = (text: string) => refundIn(text) ?? false;
+
+export const saysSum = (text: string) =>
+  /tota+l|gesamt|\b(sum|summe|somme|somma|suma|soma|average|avg|so far|to date|ytd)\b/i.test(text);
 
 export const saysPartial = (note: string) => /\b(partial|partiel|parzial|parcial|teil(be)?tank|not full)/i.test(note);
 

@@ -8,6 +8,7 @@ export type Layout = {
   section?: RegExp;
   columns: (header: string[], rows: Row[]) => Columns;
   read: (row: RowReader) => Entry[];
+
   /** A row that is left out of such a table is a missed fill-up. */
   holdsFills?: boolean;
   /** It says something that the other sections need. */

@@ -51,7 +51,10 @@ function entriesOf(row: RowReader): Entry[] {
   if (kind === 'fill') return [fillOf(row, { fuel: fuelOf(type), zeroIsFree: true, workedOut })];
   const job = jobOf(row, workOf(type), { zeroIsFree: true });
   if (job.kind === 'job')
-    row.file.job = Object.assign(job, { odometer: row.metres('odometer'), costSummed: workedOut === 'total' });
+    row.file.job = Object.assign(job, {
+      odometer: row.code('odometer') === 0 ? 0 : job.odometer,
+      costSummed: workedOut === 'total',
+    });
   return [job];
 }
 

@@ -1,4 +1,5 @@
 import { looksLikeDate, mayBeDate } from '../cellDate';
+import { plainNumber } from '../cellNumber';
 import type { Columns } from '../model';
 import { dateMeaning } from './headerMeanings';
 import { type SampleColumn, shareOf } from './sampleColumns';
@@ -18,7 +19,12 @@ export function findDateColumns(sample: SampleColumn[]): { columns: Columns; isD
     return { columns: Object.fromEntries(parts), isDoubtful: false };
 
   const [first, ...others] = dated.some(isNamed) ? dated.filter(isNamed) : dated;
-  if (!first) return { columns: readable[0] ? { date: readable[0].index } : {}, isDoubtful: true };
+  if (!first) {
+    // With the column that is meant to hold them, each row says why its date can't be read.
+    const guess =
+      sample.find((column) => isNamed(column) && plainNumber(column.written[0] ?? '') === null) ?? readable[0];
+    return { columns: guess ? { date: guess.index } : {}, isDoubtful: true };
+  }
   const withoutTime = (cell = '') => cell.replace(/[ T]\d+:.*/, '');
   const isSameDay = (cell: string, row: number) => withoutTime(cell) === withoutTime(first.cells[row]);
   return { columns: { date: first.index }, isDoubtful: others.some(({ cells }) => !cells.every(isSameDay)) };
