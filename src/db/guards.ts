@@ -38,8 +38,11 @@ async function guardVehicles(tx: Writer, writes: Write[]) {
 
     if (!before && (await versionsById(tx.db, [id])).size > 0) throw new Refusal({ code: 'gone' });
     if (before?.archived && after?.archived) {
-      // Only its sale can change, and the ends of its series follow in the same write.
-      if (Object.keys(changedFields<object>(before, after)).join() !== 'sale') throw new Refusal({ code: 'archived' });
+      // Only its sale and, once it is sold, its purchase can change. The ends of its series follow in the same write.
+      const open = after.sale ? ['sale', 'purchaseDate', 'purchasePrice'] : ['sale'];
+      const changed = Object.keys(changedFields<object>(before, after));
+      if (changed.length === 0 || !changed.every((name) => open.includes(name)))
+        throw new Refusal({ code: 'archived' });
       tx.addedVehicles.add(id);
     }
     if (!wasInUse && staysInUse) await requirePlan(tx, 'vehicles', takenIntoUse++);
