@@ -42,6 +42,20 @@ describe('columns', () => {
     expect(await preview(file)).toMatchObject({ isSettled: false, doubts: expect.arrayContaining([field]) });
   });
 
+  test.each([
+    ['12.21,1.905,152,6.41 13.66,1.954,178,6.99 15.24,1.9,204,8.02 18.98,1.854,247,10.24 22.1,1.917,282,11.53'],
+    [
+      '11.91,0.29,228,41.08 13.29,0.296,250,44.91 14.69,0.303,281,48.47 15.16,0.3,297,50.53 16.82,0.306,301,54.98 15.66,0.307,307,51',
+    ],
+    [
+      '6.27,46.59,743,1755.56 6.09,51.18,840,1855.99 5.7,50.07,878,1872.32 5.64,37.01,656,1404.16 5.93,40.53,683,1491.71 5.72,41.87,732,1495.51 5.74,43.03,749,1625.97',
+    ],
+  ])('trips or totals that rise by chance are not taken for an odometer (%#)', async (figures) => {
+    const rows = figures.split(' ').map((row, index) => `2025-01-1${index},${row}`);
+    const { isSettled, opened } = await preview(['A,B,C,E,F', ...rows].join('\n'));
+    expect(isSettled && 'odometer' in opened.tables[0].columns).toBe(false);
+  });
+
   test('a header may state cents, a plate name the car, and a note say partial', async () => {
     const { fills, vehicles } = await unasked(
       'Date,Plate,Litres,totalCents,Note\n2025-01-14,AB1,30,5400,\n2025-01-15,CD2,10,1800,Partial fill',

@@ -38,10 +38,16 @@ function unpacked(bytes: Uint8Array) {
   return zipSync(Object.fromEntries(contents), { level: 0 });
 }
 
+/** A spreadsheet shows 15 digits, which hides the errors of binary fractions. */
+function asShown(value: number) {
+  const text = String(value);
+  return text.length <= 15 ? text : String(Number(value.toPrecision(15)));
+}
+
 function cellText(value: CellValue | null) {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   // A fourth decimal keeps 1.234 from being read as a thousand and more.
-  if (typeof value === 'number') return String(Number(value.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+  if (typeof value === 'number') return asShown(value).replace(/\.\d{3}$/, '$&0');
   return withPlainLines(String(value ?? '')).trim();
 }
 

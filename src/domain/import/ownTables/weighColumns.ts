@@ -31,11 +31,14 @@ export type Fit = {
 const NOTHING: Fit = { chosen: {}, weight: 0, proven: [], odd: [] };
 
 const LONGEST_USUAL_TRIP = 1200;
+const LOWEST_USUAL_QUANTITY = 4;
 const HIGHEST_USUAL_QUANTITY = 150;
 const HIGHEST_QUANTITY = 1500;
 /** For a litre or more, in any currency. Below it, the total and the quantity may have changed places. */
 const LOWEST_USUAL_PRICE = 0.9;
 const LOWEST_PRICE = 0.02;
+/** The most by which a fuel's price differs from one fill-up to the next. */
+const USUAL_PRICE_CHANGE = 0.08;
 
 function odometerFit(odometer: NumberColumn): Fit {
   const { steps } = odometer;
@@ -49,12 +52,15 @@ function odometerFit(odometer: NumberColumn): Fit {
   };
 }
 
-/** A trip meter shows tenths at most, so hundredths are likely money or fuel. */
+/** A dashboard shows tenths at most, so hundredths are likely money or fuel. */
+const hasHundredths = ({ distances }: NumberColumn) =>
+  mostly(known(distances), (distance) => roundTo(distance, 1) !== distance);
+
 const tripFit = (trip: NumberColumn): Fit => ({
   chosen: { trip },
   weight: usual(trip.distances) > LONGEST_USUAL_TRIP ? -2 : 0,
   proven: [],
-  odd: mostly(known(trip.distances), (distance) => roundTo(distance, 1) !== distance) ? ['trip'] : [],
+  odd: hasHundredths(trip) ? ['trip'] : [],
 });
 
 /** An odometer rises with the date, and trips are its differences. */
@@ -87,8 +93,18 @@ function movesWrongly({ quantity, total, unitPrice }: Fit['chosen']) {
   // Some people always fill up for a round amount, and tariffs for charging differ widely.
   if (own < perUnit / 2 && !mostly(known(total.prices), Number.isInteger)) return true;
   return (
-    quantity.quantityUnit !== 'kWh' && perUnit > Math.max(0.08, 0.8 * Math.max(own, variationOf(quantity.quantities)))
+    quantity.quantityUnit !== 'kWh' &&
+    perUnit > Math.max(USUAL_PRICE_CHANGE, 0.8 * Math.max(own, variationOf(quantity.quantities)))
   );
+}
+
+/** Their product is the same either way round, but a fuel's price changes less than the quantity does. */
+function maySwapPriceAndQuantity({ quantity, unitPrice }: Fit['chosen']) {
+  if (!quantity || !unitPrice || quantity.quantityUnit === 'kWh') return false;
+  const [ofPrice, ofQuantity] = [variationOf(unitPrice.prices, 2), variationOf(quantity.quantities, 2)];
+  return quantity.meanings.includes('quantity')
+    ? ofPrice > Math.max(USUAL_PRICE_CHANGE, 2 * ofQuantity)
+    : ofPrice > ofQuantity || usual(quantity.quantities) < LOWEST_USUAL_QUANTITY;
 }
 
 function pumpFit(chosen: Fit['chosen']): Fit[] {
@@ -114,7 +130,8 @@ function pumpFit(chosen: Fit['chosen']): Fit[] {
   const odd: FigureField[] = [];
   const mayBeMoney = !total && quantity?.meanings.includes('total');
   const mayBeCharges = quantity?.meanings.length === 0 && price < LOWEST_USUAL_PRICE;
-  if (usual(quantities) > HIGHEST_QUANTITY || mayBeCharges || mayBeMoney) odd.push('quantity');
+  if (usual(quantities) > HIGHEST_QUANTITY || mayBeCharges || mayBeMoney || maySwapPriceAndQuantity(chosen))
+    odd.push('quantity');
   if (price < LOWEST_PRICE || (!hasAll && movesWrongly(chosen))) odd.push(total ? 'total' : 'unitPrice');
   const isLikelyTotal = !total && price > usual(quantities);
   const weight =
@@ -150,7 +167,30 @@ function drivenBetweenFills(odometers: Series, quantities: Series) {
   });
 }
 
-/** The consumption must be one that a vehicle can have, in some units that the headers allow. */
+/** One for each of the units that the headers allow. */
+function verdictsOn(consumption: Series, { odometer, trip, quantity }: Fit['chosen']) {
+  const [stated, measure] = [(odometer ?? trip)?.distanceUnit, quantity?.quantityUnit];
+  const measures: QuantityUnit[] = measure === 'gallons' ? ['usGal'] : measure ? [measure] : ['L', 'usGal'];
+  const figure = usual(consumption);
+  return measures.map((unit) => {
+    const fuelUse = {
+      quantity: toThousandths(100 * figure, unit),
+      distance: toMetres(100, stated ?? (unit.endsWith('Gal') ? 'mi' : 'km')),
+    };
+    return judgeConsumption(fuelUse, unit === 'kWh');
+  });
+}
+
+const isImpossible = (verdicts: ReturnType<typeof verdictsOn>) => verdicts.every((verdict) => verdict === 'impossible');
+
+/** Trips that happen to rise look like an odometer, but the fuel follows them and not their differences. */
+function mayBeTrips(chosen: Fit['chosen'], consumption: Series) {
+  if (!chosen.odometer || chosen.trip) return false;
+  const asTrips = ratios(quantitiesOf(chosen), chosen.odometer.distances);
+  return !isImpossible(verdictsOn(asTrips, chosen)) && variationOf(asTrips, 2) < variationOf(consumption, 2) / 2;
+}
+
+/** The consumption must be one that a vehicle can have. */
 export function joinedFit(distance: Fit, pump: Fit): Fit {
   const chosen = { ...distance.chosen, ...pump.chosen };
   const fit = {
@@ -159,24 +199,14 @@ export function joinedFit(distance: Fit, pump: Fit): Fit {
     proven: [...distance.proven, ...pump.proven],
     odd: [...distance.odd, ...pump.odd],
   };
-  const { odometer, trip, quantity, total } = chosen;
+  const { odometer, trip, total } = chosen;
   const quantities = quantitiesOf(chosen);
   const driven = odometer ? drivenBetweenFills(odometer.distances, quantities) : (trip?.distances ?? []);
   const consumption = ratios(quantities, driven);
-  const figure = usual(consumption);
-  if (!figure) return fit;
+  if (!usual(consumption)) return fit;
 
-  const [stated, measure] = [(odometer ?? trip)?.distanceUnit, quantity?.quantityUnit];
-  const measures: QuantityUnit[] = measure === 'gallons' ? ['usGal'] : measure ? [measure] : ['L', 'usGal'];
-  const verdicts = measures.flatMap((unit) => {
-    const fuelUse = {
-      quantity: toThousandths(100 * figure, unit),
-      distance: toMetres(100, stated ?? (unit.endsWith('Gal') ? 'mi' : 'km')),
-    };
-    return judgeConsumption(fuelUse, unit === 'kWh');
-  });
-  if (verdicts.every((verdict) => verdict === 'impossible'))
-    return { ...fit, odd: [...fit.odd, 'quantity', odometer ? 'odometer' : 'trip'] };
+  const verdicts = verdictsOn(consumption, chosen);
+  if (isImpossible(verdicts)) return { ...fit, odd: [...fit.odd, 'quantity', odometer ? 'odometer' : 'trip'] };
   const isUsual = verdicts.includes('usual');
   if (!isUsual && !odometer) fit.odd.push('trip');
   if (
@@ -185,7 +215,10 @@ export function joinedFit(distance: Fit, pump: Fit): Fit {
     variationOf(consumption) > 0.15
   )
     fit.odd.push('quantity');
-  if (isUsual && odometer && pump.proven.length > 0) fit.proven.push('odometer');
+  if (mayBeTrips(chosen, consumption)) fit.odd.push('odometer');
+  // A few trips or totals may mostly rise by chance.
+  const isPlainOdometer = odometer?.steps.every((step) => step >= 0) && !hasHundredths(odometer);
+  if (isUsual && isPlainOdometer && pump.proven.length > 0) fit.proven.push('odometer');
   const followsDistance = variationOf(consumption) < 0.7 * variationOf(driven);
   return { ...fit, weight: fit.weight + (isUsual ? 3 : 1) + (followsDistance ? 1.5 : 0) };
 }
