@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { editedRecord } from '@/db/commands/editedRecord';
@@ -49,19 +49,14 @@ export function useRecordForm<K extends RecordKind, Values extends FieldValues, 
     save: (entered, values) => finish([entered, values], writeOf(entered, values)),
   });
 
-  const { subscribe, getValues, isSaving } = form;
-  const prepare = useEffectEvent(() =>
-    prepareAfterPause(() => {
-      const input = new InputReader(getValues(), dayOf(Date.now()));
-      const entered = options.read(input);
-      return input.faults.size > 0 || isSaving()
-        ? null
-        : { input: [entered, input.values], write: writeOf(entered, input.values) };
-    }),
-  );
-  useEffect(
-    () => (preparesWrite ? subscribe({ formState: { values: true }, callback: () => prepare() }) : undefined),
-    [preparesWrite, subscribe],
-  );
+  function draft() {
+    const input = new InputReader(form.getValues(), dayOf(Date.now()));
+    const entered = options.read(input);
+    if (input.faults.size > 0 || form.isSaving()) return null;
+    return { input: [entered, input.values], write: writeOf(entered, input.values) };
+  }
+  useEffect(() => {
+    if (preparesWrite) return form.subscribe({ formState: { values: true }, callback: () => prepareAfterPause(draft) });
+  });
   return form;
 }
