@@ -53,13 +53,33 @@ async function estimateOf(db: Db, ofFuel: OfFuel, boughtQuantity: number) {
   return estimatedFuelUse([...head, ...between, ...tail]);
 }
 
+/** A long log has thousands, which cross from SQLite much quicker as one value than as rows. */
+async function tankGroupsOf(db: Db, vehicleId: string) {
+  const rows = await db
+    .select({
+      fuel: tankGroups.fuel,
+      all: sql<string>`json_group_array(json_array(reach, confirmed, tanks, distance, quantity))`,
+    })
+    .from(tankGroups)
+    .where(eq(tankGroups.vehicleId, vehicleId))
+    .groupBy(tankGroups.fuel);
+  return rows.flatMap(({ fuel, all }) =>
+    (JSON.parse(all) as [number, number, number, number, number][]).map(
+      ([reach, confirmed, tanks, distance, quantity]) => ({
+        fuel,
+        reach,
+        confirmed: !!confirmed,
+        tanks,
+        distance,
+        quantity,
+      }),
+    ),
+  );
+}
+
 /** One for each fuel that has a fill-up, the vehicle's main fuel first. */
 export async function fuelSummaries(db: Db, vehicleId: string): Promise<FuelSummary[]> {
-  const { fuel, reach, confirmed, tanks, distance, quantity } = tankGroups;
-  const groupRows = db
-    .select({ fuel, reach, confirmed, tanks, distance, quantity })
-    .from(tankGroups)
-    .where(eq(tankGroups.vehicleId, vehicleId));
+  const groupRows = tankGroupsOf(db, vehicleId);
   const fuelRows = db
     .select({
       fuel: fuelMonths.fuel,
