@@ -48,8 +48,10 @@ async function readIndex() {
 
 let cityIndex: ReturnType<typeof readIndex> | undefined;
 
+export const indexCities = () => (cityIndex ??= readIndex());
+
 export async function listedCitiesCalled(key: string) {
-  const { file, hashes, starts } = await (cityIndex ??= readIndex());
+  const { file, hashes, starts } = await indexCities();
   const hash = hashOf(key);
   const found: ListedCity[] = [];
   const list = await open(file);

@@ -5,6 +5,7 @@ import { GARAGE_SERVICES, type GarageAnswer } from '@/domain/garages/garages';
 import { LIMITS } from '@/domain/records/limits';
 
 import type { ServerDb } from '../database';
+import { indexCities } from './cityList';
 import { hasGarages, searchGarages } from './search';
 
 const ATTRIBUTION = '© OpenStreetMap contributors (ODbL), GeoNames (CC BY 4.0)';
@@ -28,6 +29,9 @@ const querySchema = z
   .refine(({ lat, service, q }) => lat !== undefined || service || q, 'Give lat and lng, service or q');
 
 export const garageRoutes: FastifyPluginAsync<{ db: ServerDb }> = async (app, { db }) => {
+  // So that the first search by text doesn't wait for it. A server without garages saves the memory.
+  app.addHook('onListen', async () => void ((await hasGarages(db)) && (await indexCities())));
+
   // The address holds the user's position, so requests are neither logged nor cached.
   app.get('/garages', { logLevel: 'warn' }, async (request, reply) => {
     // The web app's own Garages page has the same path.
