@@ -10,6 +10,7 @@ export class PushDraft {
   readonly changed = new Map<string, StoredEnvelope>();
   private readonly stored = new Map<string, { envelope: StoredEnvelope; bytes: number } | null>();
   private readonly discarded = new Map<string, StoredEnvelope>();
+  private readonly texts = new Map<StoredEnvelope, string>();
 
   constructor(
     private readonly tx: ServerDb,
@@ -22,6 +23,13 @@ export class PushDraft {
 
   before(id: string) {
     return this.stored.get(id);
+  }
+
+  /** As it is both stored and answered. */
+  textOf(version: StoredEnvelope) {
+    const text = this.texts.get(version) ?? JSON.stringify(version);
+    this.texts.set(version, text);
+    return text;
   }
 
   /** A deleted record as it last was, if that is still known. */

@@ -30,7 +30,7 @@ export async function clampStamps(
     const stamp = before ?? Math.min(updatedAt, Math.max(now, (stored.get(id)?.updatedAt ?? 0) + 1));
     if (before === undefined && stamp < updatedAt)
       fresh.push({ user_id: userId, write_id: writeId, record_id: id, stamp });
-    return { ...envelope, updatedAt: stamp };
+    return stamp === updatedAt ? envelope : { ...envelope, updatedAt: stamp };
   });
   if (fresh.length > 0) {
     await tx.insertInto('clamped_writes').values(fresh).execute();

@@ -58,7 +58,7 @@ export async function checkQuota(tx: ServerDb, ledger: Ledger, quotaMb: number, 
 /** Envelopes are stored as JSON, and go out without being parsed. */
 export function answerText(
   { seq, checkpoint }: Ledger,
-  range: Pick<SyncAnswer, 'since' | 'cursor'>,
+  range: Pick<SyncAnswer, 'since' | 'cursor' | 'accepted'>,
   envelopes: string[],
 ) {
   const head: Omit<SyncAnswer, 'records'> = {

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import type { Envelope, WrittenEnvelope } from '@/domain/records/envelope';
 import { LIMITS } from '@/domain/records/limits';
 import { pushRequestSchema, type SyncedEnvelope } from '@/domain/sync/syncProtocol';
@@ -13,11 +15,13 @@ import { storeDraft } from './storeDraft';
 
 const idsOf = (envelopes: Envelope[]) => envelopes.map(({ id }) => id);
 
+const requestSchema = z.compile(pushRequestSchema, { strict: true });
+
 function readPush(body: unknown) {
   const sent = (body as { records?: ({ id?: unknown; data?: object } | null)[] } | null)?.records;
   if (Array.isArray(sent) && sent.length > LIMITS.pushRecords)
     throw new Rejection('tooLarge', `A push can hold ${LIMITS.pushRecords} records at most.`);
-  const { data, error } = pushRequestSchema.safeParse(body);
+  const { data, error } = requestSchema.safeParse(body);
   if (!data) {
     const atFault = new Set(error.issues.map(({ path }) => sent?.[Number(path[1])]?.id));
     throw new Rejection(
@@ -28,12 +32,13 @@ function readPush(body: unknown) {
   }
   if (new Set(idsOf(data.records)).size < data.records.length)
     throw new Rejection('invalid', 'A push can hold one version of each record.');
-  // A default is not the writer's word: a field that it left out keeps its stored value.
-  data.records.forEach((envelope: WrittenEnvelope, index) => {
+  const readWhole = data.records.filter(({ data: read }: WrittenEnvelope, index) => {
     const written = sent?.[index]?.data ?? {};
-    for (const name in envelope.data) if (!(name in written)) delete envelope.data[name];
+    // A default is not the writer's word: a field that it left out keeps its stored value.
+    for (const name in read) if (!(name in written)) delete read[name];
+    return Object.keys(read ?? {}).length === Object.keys(written).length;
   });
-  return data;
+  return { ...data, readWhole };
 }
 
 function checkKinds(pushed: Envelope[], draft: PushDraft) {
@@ -57,7 +62,7 @@ async function draftOf(tx: ServerDb, userId: string, records: SyncedEnvelope[]) 
 }
 
 export function pushChanges(db: ServerDb, userId: string, body: unknown, quotaMb: number) {
-  const { records, checkpoint } = readPush(body);
+  const { records, checkpoint, brief, readWhole } = readPush(body);
   return withLedger(db, userId, async (tx, ledger) => {
     await checkNotBehind(tx, ledger, { checkpoint });
     const draft = await draftOf(tx, userId, records);
@@ -77,8 +82,10 @@ export function pushChanges(db: ServerDb, userId: string, body: unknown, quotaMb
     );
     // What the server changed beside the push is left for the next pull.
     const isAll = [...draft.changed.values()].every((version) => standing.has(draft.erasedBy(version) ?? version));
-    const range = { since: ledger.seq, cursor: isAll ? after.seq : ledger.seq };
-    const texts = [...standing].map((envelope) => JSON.stringify(envelope));
+    const accepted = brief ? readWhole.filter((write) => standing.has(write)) : undefined;
+    for (const write of accepted ?? []) standing.delete(write);
+    const range = { since: ledger.seq, cursor: isAll ? after.seq : ledger.seq, accepted: accepted && idsOf(accepted) };
+    const texts = [...standing].map((envelope) => draft.textOf(envelope));
     return { answer: answerText(after, range, texts), erased };
   });
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { isVehicleTombstone } from '@/domain/records/envelope';
-import { LIMITS } from '@/domain/records/limits';
 import { isFinalDelete, NO_VEHICLE } from '@/domain/sync/syncProtocol';
 
 import type { ServerDb } from '../database';
@@ -13,6 +12,9 @@ import { followAttachments } from './files';
 import { type Ledger, MEGABYTE } from './ledger';
 import type { StoredEnvelope } from './mergeWrite';
 import type { PushDraft } from './PushDraft';
+
+// A longer insert is slower, as SQLite keeps a copy of each page that a statement changes.
+const ROWS_AN_INSERT = 100;
 
 const sum = (rows: { bytes: number }[]) => rows.reduce((total, { bytes }) => total + bytes, 0);
 
@@ -62,7 +64,7 @@ async function storeVersions(
   afterSeq: number,
 ) {
   const rows = versions.map((version, index) => {
-    const envelope = JSON.stringify(version);
+    const envelope = draft.textOf(version);
     const place = { vehicle_id: version.vehicleId, parent_id: draft.parentIdOf(version), seq: afterSeq + index + 1 };
     return { user_id, id: version.id, ...place, bytes: Buffer.byteLength(envelope), envelope };
   });
@@ -105,9 +107,9 @@ export async function storeDraft(tx: ServerDb, before: Ledger, draft: PushDraft,
 
   const versions = [...draft.changed.values()];
   const growth: { id: string; bytes: number }[] = [];
-  for (let done = 0; done < versions.length; done += LIMITS.pushRecords)
+  for (let done = 0; done < versions.length; done += ROWS_AN_INSERT)
     growth.push(
-      ...(await storeVersions(tx, userId, draft, versions.slice(done, done + LIMITS.pushRecords), before.seq + done)),
+      ...(await storeVersions(tx, userId, draft, versions.slice(done, done + ROWS_AN_INSERT), before.seq + done)),
     );
 
   const tombstones = versions.filter(({ data }) => !data);

@@ -44,13 +44,15 @@ async function sendAndAdopt(
   const body = await link.request({ ...request, timeout: PAGE_TIMEOUT_MS });
   const arrivedAt = link.now();
   const answer = syncAnswerSchema.parse(body);
+  const accepted = new Set(answer.accepted);
+  const standing = [...judged.filter(({ id }) => accepted.has(id)), ...answer.records];
   const isPull = judged.length === 0;
   const { checkpoint, recordFormat, serverTime } = answer;
   const deletedVehicles = await link.logbook.write(async (tx) => {
     await (isPull ? settleOnServerClock : followServerClock)(tx, clockReadingOf(serverTime, sentAt, arrivedAt));
-    const names = await setAsideUnsent(tx, answer.records);
-    await adoptVersions(tx, answer.records, judged);
-    if (isPull) await deleteRestoredCopies(tx, answer.records);
+    const names = await setAsideUnsent(tx, standing);
+    await adoptVersions(tx, standing, judged);
+    if (isPull) await deleteRestoredCopies(tx, standing);
     if (answer.cursor >= answer.latest) {
       await completeReturnedEntries(tx);
       await endStrayedSeries(tx);
@@ -126,7 +128,7 @@ async function pushAll(link: RecordLink) {
     if (records.length === 0) return changedMore;
     const from = await positionOf(link);
     try {
-      const data = { records, checkpoint: from.checkpoint };
+      const data = { records, checkpoint: from.checkpoint, brief: true };
       const answer = await sendAndAdopt(link, { method: 'POST', url: '/sync/push', data }, from, records);
       changedMore ||= answer.cursor < answer.latest;
       done += records.length;

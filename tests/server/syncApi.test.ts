@@ -35,6 +35,17 @@ describe('records', () => {
     expect((await user.pull(1)).body).toMatchObject({ cursor: 2, records: [tie('6')] });
   });
 
+  it('only names, in a brief answer, what stands exactly as it was sent', async () => {
+    const user = await server.newUser();
+    const [known, plain, newer] = expenses(3);
+    const early = expense({}, { updatedAt: Date.now() + DAY });
+    await user.push([known]);
+    const sent = [plain, rewritten(known, { updatedAt: 999 }), { ...newer, data: { ...newer.data, tip: 5 } }, early];
+    const { body } = await user.push(sent, { brief: true });
+    expect(body).toMatchObject({ accepted: [plain.id], cursor: 4 });
+    expect(body.records).toEqual([known, newer, { ...early, updatedAt: expect.any(Number) }]);
+  });
+
   it('clamps a stamp from the future once, so that its repeat beats nothing', async () => {
     const user = await server.newUser();
     const early = expense({}, { updatedAt: Date.now() + DAY });

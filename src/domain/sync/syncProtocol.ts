@@ -43,7 +43,12 @@ const envelopeSchema = z
 /** Names a moment in an account's history. A server that doesn't know it has lost something. */
 const checkpoint = z.nullish(recordId);
 
-export const pushRequestSchema = z.object({ records: z.array(envelopeSchema), checkpoint });
+export const pushRequestSchema = z.object({
+  records: z.array(envelopeSchema),
+  checkpoint,
+  /** Asks for only the ids of the records that are stored as they were sent. */
+  brief: z.optional(z.boolean()),
+});
 
 export const pullRequestSchema = z.object({ since: z._default(z.pipe(z.coerce.number(), count), 0), checkpoint });
 
@@ -60,6 +65,8 @@ const writtenEnvelope = z.object({
 export const syncAnswerSchema = z.object({
   /** Each is read by itself, since a newer app may have written some. */
   records: z.array(writtenEnvelope),
+  /** For a brief push: those that now stand as they were sent, and are left out of `records`. */
+  accepted: z.optional(z.array(z.string())),
   /** The answer covers the account's changes after `since`, up to `cursor`. */
   since: count,
   cursor: count,
