@@ -2,7 +2,7 @@ import { searchText } from '@/domain/input/searchText';
 import type { WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
 import { piecesOf } from '@/domain/maintenance/workPieces';
 import { type Day, monthsFrom, plusMonths } from '@/domain/measures/calendar';
-import type { JobRecord } from '@/domain/records/schemas';
+import type { JobRecord, RecordOf } from '@/domain/records/schemas';
 
 import { type Format, joinDetails } from './format';
 
@@ -26,14 +26,14 @@ export function visitTitle(format: Format, job: Pick<JobRecord, 'type' | 'work'>
   return names.slice(0, MOST_NAMED).join(', ') + (names.length > MOST_NAMED ? ` +${names.length - MOST_NAMED}` : '');
 }
 
+type NamedSet = Pick<RecordOf<'tireSet'>, 'id' | 'name' | 'season'>;
+
+export const tireSetName = ({ t }: Format, { name, season }: NamedSet) => name || t(`tires.seasons.${season}`);
+
 /** "Put on: Winter" */
-export function swapText(
-  { t }: Format,
-  { tireSetId }: Pick<WorkPiece, 'tireSetId'>,
-  sets: { id: string; name: string }[],
-) {
+export function swapText(format: Format, { tireSetId }: Pick<WorkPiece, 'tireSetId'>, sets: NamedSet[]) {
   const set = sets.find(({ id }) => id === tireSetId);
-  return set && t('tires.swapped', { name: set.name });
+  return set && format.t('tires.swapped', { name: tireSetName(format, set) });
 }
 
 export function tireAge({ t, today }: Format, { boughtOn }: { boughtOn: Day | null }) {

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expect, openWith, test } from './support/app';
-import { visit } from './support/pressing';
+import { goTo } from './support/pressing';
 import { tapTwice, watchWrites } from './support/tapTwice';
 
 // Each file in doubleTap/ gives `{ records, actions }`. An action's `ready(page, round)` leads to its control and
@@ -20,7 +20,7 @@ for (const file of readdirSync(FOLDER)) {
     await openWith(page, records, { path: actions[0].path });
     await page.getByRole('button').first().waitFor();
     for (const [index, { name, path, writes = 1, ready, once }] of actions.entries()) {
-      if (path && index > 0) await visit(page, path);
+      if (path && index > 0) await goTo(page, path);
       for (const [round, gap] of GAPS_MS.entries())
         await test.step(`${name}, ${gap} ms apart`, async () => {
           expect(await tapTwice(await ready(page, round), { gap, writes })).toBe(writes);

@@ -1,5 +1,11 @@
+import { savePaper } from '@/db/commands/papers';
+
 import { twoCars } from '../support/garage';
-import { button, choose, expect, fillIn, openTab, openWith, shown, test } from './support/app';
+import { aPaper, aTireSet } from '../support/maintenanceRecords';
+import { withOneCar } from '../support/oneCar';
+import { button, choose, expect, fillIn, installDatabase, openTab, openWith, shown, test } from './support/app';
+import { goTo } from './support/pressing';
+import { today } from './support/steps';
 
 test('acceptance check 11: Language', async ({ page }) => {
   await openWith(page, twoCars());
@@ -26,6 +32,19 @@ test('acceptance check 11: Language', async ({ page }) => {
   expect(await page.evaluate(() => window.sameVisit)).toBe(true);
   await page.reload();
   await expect(button(page, /^Revisione/)).toBeVisible();
+});
+
+test("an unnamed tire set and an untitled paper's reminder follow the language", async ({ page }) => {
+  const log = await withOneCar({ today });
+  await log.run(savePaper, aPaper(log.car, { type: 'warranty', expiresOn: today }), {
+    reminder: { leadDays: 14, leadDistance: 0 },
+  });
+  await log.store({ tireSet: [aTireSet(log.car, { name: '' })] });
+  await installDatabase(page, log.database.serialize(), { language: 'de' });
+  await page.goto('/reminders');
+  await expect(shown(page, 'Garantie')).toBeVisible();
+  await goTo(page, `/tires?vehicleId=${log.car.id}`);
+  await expect(page.getByRole('group', { name: 'Sommerreifen' })).toBeVisible();
 });
 
 test.describe('on a French device', () => {

@@ -40,6 +40,11 @@ test('one visit clears several reminders, counts once, and can be corrected', as
   await button(page, 'Remove').click();
   await save(page);
   await expect(button(page, /^Service, front pads.*€520\.00/)).toBeVisible();
+  await button(page, 'Add maintenance').click();
+  await choose(page, 'Type', 'Repair');
+  await fillIn(page, { Cost: 0 });
+  await save(page);
+  await expect(button(page, /^Repair.*€0\.00/)).toBeVisible();
   await button(page, 'Search').click();
   await page.keyboard.type('brake pads');
   await expect(shown(page, 'Brakes · front pads')).toBeVisible();

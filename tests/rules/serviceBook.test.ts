@@ -124,7 +124,7 @@ test('the seasonal reminder is made once', async () => {
 describe("a paper's expiry", () => {
   async function insured() {
     const log = await withOneCar();
-    const save = (paper) => log.run(savePaper, paper, { reminder: { ...LEADS, title: 'Insurance papers' } });
+    const save = (paper) => log.run(savePaper, paper, { reminder: LEADS });
     const paper = aPaper(log.car, { expiresOn: '2025-12-02' });
     await save(paper);
     const open = () => log.read(openReminders, { today });

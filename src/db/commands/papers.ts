@@ -1,28 +1,22 @@
-import { eq } from 'drizzle-orm';
-
 import { derivedId } from '@/domain/records/ids';
 import type { RecordOf } from '@/domain/records/schemas';
 import { isOneOf, REMINDER_TYPES } from '@/domain/records/vocabulary';
 import { type Leads, newReminder, NO_INTERVAL } from '@/domain/reminders/reminderSchedule';
 
-import type { Db } from '../connection';
+import { reminderOfPaper } from '../reads/papers';
 import { rowById } from '../rows';
-import { reminders } from '../schema';
 import type { Transaction } from '../transaction';
 import type { FileChanges } from './attachments';
 import { putEntry } from './putEntry';
-import { completeReminder } from './reminders';
+import { followRenewals } from './reminders';
 
 type PaperOptions = {
   files?: FileChanges;
   /** For the reminder of its expiry. */
-  reminder: Leads & { title: string };
+  reminder: Leads;
 };
 
-const reminderOfPaper = async (db: Db, paperId: string) =>
-  (await db.select().from(reminders).where(eq(reminders.paperId, paperId)))[0];
-
-async function followExpiry(tx: Transaction, paper: RecordOf<'paper'>, wanted: PaperOptions['reminder']) {
+async function followExpiry(tx: Transaction, paper: RecordOf<'paper'>, wanted: Leads) {
   const { id: paperId, vehicleId, expiresOn: dueDate } = paper;
   const [before, existing] = [await rowById(tx.db, 'paper', paperId), await reminderOfPaper(tx.db, paperId)];
   if (!dueDate) return tx.remove('reminder', existing ? [existing.id] : []);
@@ -30,7 +24,11 @@ async function followExpiry(tx: Transaction, paper: RecordOf<'paper'>, wanted: P
   const isRenamed = before?.type !== paper.type || before.title !== paper.title;
   // A reminder that the user has deleted comes back only with a new date.
   if (before?.expiresOn === dueDate && !(existing && isRenamed)) return;
-  const named = { title: wanted.title, type: isOneOf(REMINDER_TYPES, paper.type) ? paper.type : ('other' as const) };
+  // An untitled paper lends its type as the title, which is then shown in the user's language.
+  const named = {
+    title: paper.title || paper.type,
+    type: isOneOf(REMINDER_TYPES, paper.type) ? paper.type : ('other' as const),
+  };
   const basics = { ...wanted, ...named, ...NO_INTERVAL, id: derivedId(paperId, 'expiry'), vehicleId };
   const reminder = existing ?? newReminder(basics, { date: null, odometer: null });
   await tx.put('reminder', [{ ...reminder, ...(isRenamed && named), dueDate, paperId }]);
@@ -40,6 +38,5 @@ async function followExpiry(tx: Transaction, paper: RecordOf<'paper'>, wanted: P
 export async function savePaper(tx: Transaction, paper: RecordOf<'paper'>, { files, reminder }: PaperOptions) {
   await followExpiry(tx, paper, reminder);
   await putEntry(tx, 'paper', paper, files);
-  const expiring = paper.renewsId && (await reminderOfPaper(tx.db, paper.renewsId));
-  if (expiring) await completeReminder(tx, expiring.id, { ...paper, date: paper.addedOn });
+  await followRenewals(tx, paper.id);
 }

@@ -10,7 +10,7 @@ import { occurrenceRows } from '../reads/series';
 import { rowById, versionsById } from '../rows';
 import { deletedEntries } from '../schema';
 import type { Transaction } from '../transaction';
-import { completeRemindersAgain, reopenRemindersDoneBy } from './reminders';
+import { completeRemindersAgain, followRenewals, reopenRemindersDoneBy } from './reminders';
 import type { Undo } from './undo';
 
 const KEPT_MS = LIMITS.deletedDays * 24 * 3_600_000;
@@ -30,6 +30,13 @@ export async function deleteEntry(tx: Transaction, kind: Exclude<RecordKind, 've
   return (later) => putBackEntry(later, id);
 }
 
+/** A job's garage may have been renamed while the job waited here. */
+async function followGarageName(tx: Transaction, jobId: string) {
+  const job = await rowById(tx.db, 'job', jobId);
+  const garage = job?.garageId && (await rowById(tx.db, 'ownGarage', job.garageId));
+  if (garage && garage.name !== job.garage) await tx.put('job', [{ ...job, garage: garage.name }]);
+}
+
 export async function putBackEntry(tx: Transaction, id: string) {
   const [entry] = await tx.db.select().from(deletedEntries).where(eq(deletedEntries.id, id));
   if (!entry) return;
@@ -42,6 +49,8 @@ export async function putBackEntry(tx: Transaction, id: string) {
     if (stamps.get(record.id)?.deleted !== false) await tx.put(kind, [record]);
   await tx.settle();
   await completeRemindersAgain(tx, entry.completions);
+  await followRenewals(tx, id);
+  await followGarageName(tx, id);
   await forgetDeletedEntry(tx, id);
 }
 

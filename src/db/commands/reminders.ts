@@ -13,10 +13,11 @@ import {
   type WorkDone,
 } from '@/domain/reminders/reminderSchedule';
 
+import { reminderOfPaper } from '../reads/papers';
 import { roundsAround, roundsDoneBy } from '../reads/reminderRounds';
 import { type DatedWork, odometerOfWork } from '../reads/workDone';
-import { existingRow, rowById } from '../rows';
-import { deletedEntries } from '../schema';
+import { existingRow, rowById, versionsById } from '../rows';
+import { deletedEntries, papers } from '../schema';
 import type { Transaction } from '../transaction';
 import { saveReading } from './fills';
 import type { Undo } from './undo';
@@ -79,12 +80,26 @@ export async function reopenRemindersDoneBy(tx: Transaction, workIds: string[]):
   return done.map(({ id, doneBy, donePiece }) => ({ reminderId: id, workId: doneBy ?? '', pieceKey: donePiece }));
 }
 
+/** A paper's reminder is done for as long as another paper renews it, in whichever order the two came and went. */
+async function followRenewal(tx: Transaction, paperId: string) {
+  const reminder = await reminderOfPaper(tx.db, paperId);
+  if (!reminder) return;
+  const [renewal] = await tx.db.select().from(papers).where(eq(papers.renewsId, paperId));
+  const doneBy = reminder.doneBy ?? '';
+  if ((await versionsById(tx.db, [doneBy])).get(doneBy)?.deleted) await reopenRound(tx, reminder.id);
+  if (renewal) await completeReminder(tx, reminder.id, { ...renewal, date: renewal.addedOn });
+}
+
+/** Call after a paper is saved or has come back. */
+export async function followRenewals(tx: Transaction, id: string) {
+  const paper = await rowById(tx.db, 'paper', id);
+  if (paper) await followRenewal(tx, id);
+  if (paper?.renewsId) await followRenewal(tx, paper.renewsId);
+}
+
 export async function completeRemindersAgain(tx: Transaction, completions: Completion[]) {
   for (const { reminderId, workId, pieceKey } of completions) {
-    const paper = await rowById(tx.db, 'paper', workId);
-    const work = paper
-      ? { ...paper, date: paper.addedOn }
-      : ((await rowById(tx.db, 'job', workId)) ?? (await rowById(tx.db, 'expense', workId)));
+    const work = (await rowById(tx.db, 'job', workId)) ?? (await rowById(tx.db, 'expense', workId));
     if (work) await completeReminder(tx, reminderId, work, pieceKey);
   }
 }

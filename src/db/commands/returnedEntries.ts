@@ -4,7 +4,7 @@ import { versionsById } from '../rows';
 import { deletedEntries, versions } from '../schema';
 import type { Transaction } from '../transaction';
 import { forgetDeletedEntry } from './recentlyDeleted';
-import { completeRemindersAgain } from './reminders';
+import { completeRemindersAgain, followRenewals } from './reminders';
 
 /**
  * Takes out of Recently deleted what a later edit or an archive has brought back, with all that went with it. The
@@ -22,6 +22,7 @@ export async function completeReturnedEntries(tx: Transaction) {
       if (stamps.get(record.id)?.withParent) await tx.put(kind, [{ ...record, ...(vehicleId && { vehicleId }) }]);
     await tx.settle();
     if (vehicleId === entry.vehicleId) await completeRemindersAgain(tx, entry.completions);
+    await followRenewals(tx, entry.id);
     await forgetDeletedEntry(tx, entry.id);
   }
 }

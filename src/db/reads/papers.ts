@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import { PAPER_TYPES } from '@/domain/maintenance/maintenanceSchemas';
 
 import type { Db } from '../connection';
-import { papers } from '../schema';
+import { papers, reminders } from '../schema';
 
 /** Those in force come first. One that a newer paper renews is `isRenewed`. */
 export async function papersOf(db: Db, vehicleId: string) {
@@ -19,3 +19,6 @@ export async function papersOf(db: Db, vehicleId: string) {
 }
 
 export type PaperItem = Awaited<ReturnType<typeof papersOf>>[number];
+
+export const reminderOfPaper = async (db: Db, paperId: string) =>
+  (await db.select().from(reminders).where(eq(reminders.paperId, paperId)))[0];

@@ -14,7 +14,7 @@ export const tireSetsOf = (db: Db, vehicleId: string) =>
     .select()
     .from(tireSets)
     .where(eq(tireSets.vehicleId, vehicleId))
-    .orderBy(tireSets.retired, tireSets.name, tireSets.id);
+    .orderBy(tireSets.retired, tireSets.name, tireSets.season, tireSets.id);
 
 /** The set on the car comes first. */
 export async function tireOverview(db: Db, vehicleId: string) {

@@ -71,7 +71,7 @@ function plannedWork(reminders: PricedReminder[], running: ScheduledSeries[], to
   );
 
   return costing.flatMap((reminder) => {
-    const { id: reminderId, vehicleId, type, title, lastCost: amount } = reminder;
+    const { id: reminderId, vehicleId, type, title, paperId, lastCost: amount } = reminder;
     // A bill that a series pays is among the recurring costs already.
     const isPaidBySeries = (day: Day) =>
       isOneOf(BILL_TYPES, type) &&
@@ -80,7 +80,7 @@ function plannedWork(reminders: PricedReminder[], running: ScheduledSeries[], to
       );
     return dueDays(reminder, today, lastDay)
       .filter((day) => !isPaidBySeries(day))
-      .map((date) => ({ reminderId, vehicleId, type, title, date, amount }));
+      .map((date) => ({ reminderId, vehicleId, type, title, paperId, date, amount }));
   });
 }
 

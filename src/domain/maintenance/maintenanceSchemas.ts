@@ -57,7 +57,8 @@ export const maintenanceSchemas = {
   }),
   tireSet: z.object({
     vehicleId: recordId,
-    name: field.name.check(z.minLength(1)),
+    /** Without one it goes by its season. */
+    name: field.name,
     season: z.enum(TIRE_SEASONS),
     size: field.name,
     storage: field.name,

@@ -7,7 +7,7 @@ import { fuelIconOf, wordingOf } from '@/features/fuel';
 import { PAPER_ICONS, paperTitle } from '@/features/papers';
 import { reminderTitle } from '@/features/reminders';
 import { type Format, joinDetails } from '@/i18n/format';
-import { visitTitle } from '@/i18n/workText';
+import { tireSetName, visitTitle } from '@/i18n/workText';
 
 type Description = { icon: IconName; title: string; date?: Day | null; cents?: number | null };
 
@@ -80,7 +80,7 @@ export function describeDeleted(format: Format, { entry: { kind, record }, vehic
     case 'paper':
       return { icon: PAPER_ICONS[record.type], title: paperTitle(format, record), date: record.expiresOn };
     case 'tireSet':
-      return { icon: TOPIC_ICONS.tires, title: record.name };
+      return { icon: TOPIC_ICONS.tires, title: tireSetName(format, record) };
     case 'ownGarage':
       return { icon: 'storefront-outline', title: record.name };
 

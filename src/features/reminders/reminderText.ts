@@ -1,11 +1,14 @@
 import type { OpenReminder } from '@/db/reads/reminders';
+import { PAPER_TYPES } from '@/domain/maintenance/maintenanceSchemas';
 import type { ReminderRecord } from '@/domain/records/schemas';
-import type { DistanceUnit } from '@/domain/records/vocabulary';
+import { type DistanceUnit, isOneOf } from '@/domain/records/vocabulary';
 import type { Interval } from '@/domain/reminders/reminderSchedule';
 import { type Format, joinDetails } from '@/i18n/format';
 
-export const reminderTitle = ({ t }: Format, { title, type }: Pick<ReminderRecord, 'title' | 'type'>) =>
-  title || t(`work.${type}`);
+export const reminderTitle = (
+  { t }: Format,
+  { title, type, paperId }: Pick<ReminderRecord, 'title' | 'type' | 'paperId'>,
+) => (paperId && isOneOf(PAPER_TYPES, title) ? t(`papers.types.${title}`) : title || t(`work.${type}`));
 
 type Timed = Pick<OpenReminder, 'dueDate' | 'dueOdometer' | 'outlook'> & { vehicle: { distanceUnit: DistanceUnit } };
 

@@ -9,6 +9,7 @@ import type { Format } from '@/i18n/format';
 
 import { type IntervalValues, intervalValues, readInterval } from './intervalValues';
 import { defaultLeads } from './reminderActions';
+import { reminderTitle } from './reminderText';
 
 export const BASES = ['lastDone', 'nextDue'] as const;
 
@@ -43,7 +44,7 @@ export function reminderDefaults(format: Format, vehicle: VehicleRow, saved: Rem
     intervalTyped: !!saved,
     vehicleId: vehicle.id,
     type: saved?.type ?? 'service',
-    title: saved?.title ?? '',
+    title: saved?.paperId ? reminderTitle(format, saved) : (saved?.title ?? ''),
     basis: !saved || countsFromLastDone(saved) ? 'lastDone' : 'nextDue',
     lastDoneDate: saved?.lastDoneDate ?? format.today,
     lastDoneOdometer: typedDistance(saved?.lastDoneOdometer ?? (vehicle.currentOdometer || null)),

@@ -2,7 +2,7 @@ import { apiAt, envelope, newEmail, PASSWORD, rewritten } from '../../support/ap
 import { aVehicle } from '../../support/records';
 import { comeToFront } from '../support/account';
 import { button, expect, fillIn, shown } from '../support/app';
-import { filledForm, inSheet, press, pressAll, visit } from '../support/pressing';
+import { filledForm, goTo, inSheet, press, pressAll } from '../support/pressing';
 
 /** These store no record. Each sends its one request. */
 export default function account({ page: watched, server }) {
@@ -26,17 +26,17 @@ export default function account({ page: watched, server }) {
   });
 
   async function credentials(page, round, isNew = false) {
-    await visit(page, isNew ? '/register' : '/sign-in');
+    await goTo(page, isNew ? '/register' : '/sign-in');
     await fillIn(page, { Email: emails[round], Password: PASSWORD });
     return button(page, isNew ? 'Create account' : 'Sign in');
   }
   async function askTo(page, row, answer) {
-    await visit(page, '/settings');
+    await goTo(page, '/settings');
     await pressAll(page, row);
     return inSheet(page, answer);
   }
   async function settingsForm(page, row, values) {
-    await visit(page, '/settings');
+    await goTo(page, '/settings');
     return filledForm(page, row, values);
   }
   const isSignedIn = (page) => expect(page.getByRole('tab', { name: 'More' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { aVehicle, premium } from '../../support/records';
 import { button, expect, field, fillIn, shown } from '../support/app';
-import { inSheet, press, pressAll, pressInMenu } from '../support/pressing';
+import { closePrintSheet, inSheet, press, pressAll, pressInMenu } from '../support/pressing';
 
 /** Three contracts, one for each round, from their forms to Recently deleted. */
 export default function contracts() {
@@ -76,7 +76,7 @@ export default function contracts() {
           return button(page, 'Save and create PDF');
         },
         async (page) => {
-          await pressAll(page, 'Close');
+          await closePrintSheet(page);
           await expect(button(page, 'Options for Checkout report')).toHaveCount(1);
         },
       ),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { button, expect, shown } from '../support/app';
 import { pickFile } from '../support/pickFile';
-import { inSheet, press, pressAll, pressInMenu, visit } from '../support/pressing';
+import { goTo, inSheet, press, pressAll, pressInMenu } from '../support/pressing';
 
 const ARCHIVE = readFileSync(join(__dirname, '../../fixtures/release-1/backup.zip'));
 
@@ -11,7 +11,7 @@ export default function emptyLog() {
   const deviceOnly = (page) => button(page, 'Use on this device only');
   const isEmpty = (page) => expect(button(page, 'Try a sample vehicle')).toBeVisible();
   async function askToErase(page) {
-    await visit(page, '/settings');
+    await goTo(page, '/settings');
     await pressAll(page, "Erase this device's data");
     return inSheet(page, 'Delete');
   }
@@ -47,7 +47,7 @@ export default function emptyLog() {
         name: 'Restore an archive',
 
         async ready(page) {
-          await visit(page, '/import');
+          await goTo(page, '/import');
           await pickFile(page, 'Choose a file', 'backup.zip', ARCHIVE);
           return button(page, 'Restore');
         },

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { aContract, aVehicle, premium } from '../../support/records';
 import { anInstalment } from '../../support/rentalRecords';
 import { button, expect } from '../support/app';
-import { countIs, filledForm, goesAndReturns, menuAction } from '../support/pressing';
+import { closePrintSheet, countIs, filledForm, goesAndReturns, menuAction } from '../support/pressing';
 
 export default function lessor() {
   const car = aVehicle();
@@ -35,6 +35,12 @@ export default function lessor() {
         path: `/rentals/${contract.id}`,
         ready: offer,
         once: goesAndReturns(offer),
+      },
+      {
+        name: 'Generate PDF, which only a phone stores',
+        writes: 0,
+        ready: (page) => button(page, 'Generate PDF'),
+        once: closePrintSheet,
       },
       {
         name: 'Mark unpaid',

@@ -1,6 +1,6 @@
 import { aReminder, aVehicle } from '../../support/records';
 import { button, choose, expect, fillIn } from '../support/app';
-import { press, pressAll, pressInMenu, visit } from '../support/pressing';
+import { goTo, press, pressAll, pressInMenu } from '../support/pressing';
 import { save, today } from '../support/steps';
 
 export default function reminders() {
@@ -11,7 +11,7 @@ export default function reminders() {
     ['service', 'Service'],
   ];
   async function expectListed(page, name, count) {
-    await visit(page, '/reminders');
+    await goTo(page, '/reminders');
     await expect(page.getByRole('group', { name, exact: true })).toHaveCount(count);
   }
 
@@ -24,7 +24,7 @@ export default function reminders() {
       {
         name: 'Copy reminders',
         async ready(page, round) {
-          await visit(page, '/reminders');
+          await goTo(page, '/reminders');
           await pressAll(page, 'Copy to other vehicles');
           await choose(page, 'Vehicle', cars[round].name);
           return button(page, 'Copy reminders');
@@ -37,7 +37,7 @@ export default function reminders() {
       {
         name: 'Accept the seasonal reminder',
         async ready(page, round) {
-          await visit(page, `/tires?vehicleId=${cars[round].id}`);
+          await goTo(page, `/tires?vehicleId=${cars[round].id}`);
           await pressAll(page, 'Add tire set');
           await choose(page, 'Season', 'Winter tires');
           await save(page);

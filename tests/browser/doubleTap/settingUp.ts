@@ -1,6 +1,6 @@
 import { aVehicle, premium } from '../../support/records';
 import { button, choose, expect, fillIn } from '../support/app';
-import { pressAll, visit } from '../support/pressing';
+import { goTo, pressAll } from '../support/pressing';
 
 export default function settingUp() {
   const cars = ['Clio', 'Polo', 'Yaris'].map((name) => aVehicle({ name }));
@@ -12,7 +12,7 @@ export default function settingUp() {
       {
         name: 'Add the starter reminders',
         async ready(page, round) {
-          await visit(page, `/vehicle/${cars[round].id}?tab=reminders`);
+          await goTo(page, `/vehicle/${cars[round].id}?tab=reminders`);
           await pressAll(page, 'Set up reminders');
           await fillIn(page, { Odometer: 85_000 });
           return button(page, 'Add reminders');

@@ -31,8 +31,14 @@ export async function binInForm(page) {
   return button(page, 'Delete');
 }
 
+/** With a real click, which waits while the browser is busy printing. */
+export async function closePrintSheet(page) {
+  await inSheet(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 /** Goes to an address as the browser's Forward button would, without loading the page again. */
-export const visit = (page, path) =>
+export const goTo = (page, path) =>
   page.evaluate((address) => {
     history.pushState(null, '', address);
     dispatchEvent(new PopStateEvent('popstate'));

@@ -14,6 +14,7 @@ import { matchesSearch } from '@/domain/input/searchText';
 import type { DistanceUnit } from '@/domain/records/vocabulary';
 import { WORK_ANSWERS } from '@/domain/reminders/workOffers';
 import { IntervalFields, reminderTitle } from '@/features/reminders';
+import { tireSetName } from '@/i18n/workText';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
@@ -67,7 +68,7 @@ export function PieceFields({ form, unit, line, sets, isOnlyOne }: PieceProps & 
           label={t('tires.putOn')}
           options={[
             { value: '', label: t('tires.noSwap') },
-            ...fittable.map(({ id, name, size }) => ({ value: id, label: name, detail: size })),
+            ...fittable.map((set) => ({ value: set.id, label: tireSetName(format, set), detail: set.size })),
           ]}
         />
       )}

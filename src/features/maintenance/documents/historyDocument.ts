@@ -3,7 +3,7 @@ import { piecesOf } from '@/domain/maintenance/workPieces';
 import { bars, facts, grid, html, type Markup, type Printable } from '@/features/documents';
 import { reminderTitle } from '@/features/reminders';
 import { type Format, joinDetails } from '@/i18n/format';
-import { pieceTitle, swapText, tireAge } from '@/i18n/workText';
+import { pieceTitle, swapText, tireAge, tireSetName } from '@/i18n/workText';
 
 export type HistoryChoices = { withPrices: boolean; withNotes: boolean; withInvoices: boolean };
 
@@ -113,7 +113,7 @@ export function historyDocument(
         tires,
         facts(
           tires.map((set) => [
-            set.name,
+            tireSetName(format, set),
             joinDetails(
               t(`tires.seasons.${set.season}`),
               set.size,

@@ -23,7 +23,7 @@ import { defaultLeads } from '@/features/reminders';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
-import { PAPER_ICONS, paperTitle } from '../paperText';
+import { PAPER_ICONS } from '../paperText';
 
 type PaperValues = Record<'title' | 'number' | 'expiresOn' | 'note', string> & { type: PaperType; files: StoredFile[] };
 
@@ -34,8 +34,7 @@ function PaperForm({
   vehicle,
   renewed,
 }: EntryProps<'paper'> & { renewed: RowOf<'paper'> | null }) {
-  const format = useFormat();
-  const { t, today } = format;
+  const { t, today } = useFormat();
   const { type = 'registration', title = '', number = '', note = '' } = saved ?? renewed ?? {};
 
   const form = useRecordForm({
@@ -54,7 +53,7 @@ function PaperForm({
       renewsId: saved?.renewsId ?? renewed?.id ?? null,
     }),
     async write(tx, paper, _entered, { files }) {
-      const reminder = { ...defaultLeads(vehicle.distanceUnit), title: paperTitle(format, paper) };
+      const reminder = defaultLeads(vehicle.distanceUnit);
       await savePaper(tx, paper, { files: fileChanges(savedFiles, files), reminder });
       return paper;
     },

@@ -9,7 +9,7 @@ import type { TireSetItem } from '@/db/reads/tires';
 import type { VehicleRow } from '@/db/schema';
 import type { TireSeason } from '@/domain/maintenance/maintenanceSchemas';
 import { joinDetails } from '@/i18n/format';
-import { tireAge } from '@/i18n/workText';
+import { tireAge, tireSetName } from '@/i18n/workText';
 import { useFormat } from '@/store/selectors';
 
 const SEASON_ICONS: Record<TireSeason, IconName> = {
@@ -21,7 +21,8 @@ const SEASON_ICONS: Record<TireSeason, IconName> = {
 export function TireSetRow({ set, vehicle }: { set: TireSetItem; vehicle: VehicleRow }) {
   const format = useFormat();
   const { t } = format;
-  const { id, name, storage, isFitted, retired } = set;
+  const { id, storage, isFitted, retired } = set;
+  const name = tireSetName(format, set);
   const season = t(`tires.seasons.${set.season}`);
 
   return (

@@ -45,7 +45,7 @@ function TireSetForm({ id, saved, vehicle }: EntryProps<'tireSet'>) {
       return {
         id,
         vehicleId: vehicle.id,
-        name: input.text('name') || t(`tires.seasons.${values.season}`),
+        name: input.text('name'),
         season: values.season,
         size: input.text('size'),
         storage: input.text('storage'),
