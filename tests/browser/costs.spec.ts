@@ -83,7 +83,7 @@ test('the monthly report is free on screen, and Premium adds the distance and th
 });
 
 test('a vehicle is sold, shows what it cost to own, and is taken back', async ({ page }) => {
-  const car = aVehicle(FINANCED_PURCHASE);
+  const car = aVehicle({ ...FINANCED_PURCHASE, purchasePrice: 180_000 });
   const van = aVehicle({ name: 'Van', addedOn: '2027-06-01' });
   const records = { vehicle: [car, van], ...threeYearsOfCosts(car), entitlement: [premium()] };
   records.job.push(aJob(car, { date: '2027-04-02', odometer: null, cost: 0 }));
@@ -95,7 +95,7 @@ test('a vehicle is sold, shows what it cost to own, and is taken back', async ({
   await fillIn(page, { Odometer: 100_000 });
   await saveAndAnswer(page, /Maintenance after the sale \(1\).*Removed \(8\)/s, 'Continue');
   await button(page, 'Correct the sale').click();
-  await fillIn(page, { 'Sale price': '11,000' });
+  await fillIn(page, { 'Sale price': '11,000', 'Purchase price': '18,000' });
   await save(page);
 
   await pickFromMenu(page, 'Clio', 'Cost of ownership');

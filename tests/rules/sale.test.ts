@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { saleEffects, sellVehicle, takeBackSale } from '@/db/commands/sale';
+import { correctPurchase, saleEffects, sellVehicle, takeBackSale } from '@/db/commands/sale';
 import { undoable } from '@/db/commands/undo';
 import { saveVehicle, setArchived } from '@/db/commands/vehicles';
 import { scheduledSeries } from '@/db/reads/comingPayments';
@@ -117,6 +117,18 @@ describe('a sale', () => {
     const before = await log.state();
     expect(await refusalOf(log.sell(sale))).toMatchObject({ code });
     expect(await log.state()).toEqual(before);
+  });
+
+  test('leaves the purchase open to correction, up to the day of the sale', async () => {
+    const log = await financedCar();
+    await log.sell();
+    await log.run(correctPurchase, log.car.id, { purchasePrice: 1_900_000 });
+    expect(partsOf(await log.ownership()).loss).toBe(8000);
+    const boughtLater = log.run(async (tx) => {
+      await correctPurchase(tx, log.car.id, { purchaseDate: '2027-03-02' });
+      await sellVehicle(tx, log.car.id, SALE, SALE);
+    });
+    expect(await refusalOf(boughtLater)).toEqual({ code: 'endBeforeStart' });
   });
 
   test('is refused while a contract is active', async () => {

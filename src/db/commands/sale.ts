@@ -21,7 +21,7 @@ import type { Undo } from './undo';
 async function checkSale(tx: Transaction, vehicle: VehicleRecord, { date, odometer }: VehicleSale) {
   const { id: vehicleId, purchaseDate, purchaseOdometer } = vehicle;
   checkNotFuture(tx, date, vehicle.sale?.date);
-  if (purchaseDate && date < purchaseDate) throw new Refusal({ code: 'endBeforeStart' });
+
   if (odometer === null) return;
 
   const around = await readingsAround(tx.db, { vehicleId, from: date, to: date });
@@ -56,6 +56,7 @@ export async function sellVehicle(
 ) {
   const vehicle = await existingRow(tx.db, 'vehicle', id);
   const sale = opened ? { ...entered, ...saleOf(vehicle), ...changedFields(opened, entered) } : entered;
+  if (vehicle.purchaseDate && sale.date < vehicle.purchaseDate) throw new Refusal({ code: 'endBeforeStart' });
   if (dequal(saleOf(vehicle), sale)) return;
   await checkSale(tx, vehicle, sale);
   // An archived vehicle's series can be written only after its sale has changed, and another's only before.
@@ -64,6 +65,17 @@ export async function sellVehicle(
   if (!vehicle.archived || vehicle.sale?.date === sale.date) return;
   await resumeSeriesEndedBySale(tx, vehicle);
   await interruptSeries(tx, id, sale.date);
+}
+
+/** Also for a vehicle that is sold, whose cost of ownership rests on it. */
+export async function correctPurchase(
+  tx: Transaction,
+  id: string,
+  changes: Partial<Pick<VehicleRecord, 'purchaseDate' | 'purchasePrice'>>,
+) {
+  const vehicle = await existingRow(tx.db, 'vehicle', id);
+  const corrected = { ...vehicle, ...changes };
+  if (!dequal(corrected, vehicle)) await tx.put('vehicle', [corrected]);
 }
 
 /** Leaves the log as if the vehicle had never been sold. */

@@ -8,10 +8,12 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { useEntryForm } from '@/components/form/useEntryForm';
 import { MissingPage } from '@/components/layout/MissingPage';
-import { sellVehicle } from '@/db/commands/sale';
+import { correctPurchase, sellVehicle } from '@/db/commands/sale';
 import { undoable } from '@/db/commands/undo';
 import type { VehicleRow } from '@/db/schema';
+import type { Transaction } from '@/db/transaction';
 import { fromCents } from '@/domain/measures/units';
+import { changedFields } from '@/domain/records/changedFields';
 import { saleOf, type VehicleSale } from '@/domain/vehicles/sale';
 import { placeOdometerRefusal, readingDefaults, readReading, useFirstAnswer } from '@/features/entries';
 import { writeLog } from '@/store/profile/currentProfile';
@@ -25,14 +27,28 @@ function VehicleSaleForm({ vehicle }: { vehicle: VehicleRow }) {
   const { t } = format;
   const { id, name, distanceUnit } = vehicle;
   const saved = saleOf(vehicle);
+  const bought = { purchaseDate: vehicle.purchaseDate, purchasePrice: vehicle.purchasePrice };
+  async function write(tx: Transaction, { sale, purchase }: { sale: VehicleSale; purchase: typeof bought }) {
+    await correctPurchase(tx, id, changedFields(bought, purchase));
+    await sellVehicle(tx, id, sale, saved);
+  }
   const form = useEntryForm({
-    defaults: { ...readingDefaults(format, vehicle, saved), price: format.typed(saved && fromCents(saved.price), 2) },
-    read(input): VehicleSale {
-      const { date, odometer } = readReading(input, distanceUnit, false);
-      return { date, odometer, price: input.cents('price', { required: true, min: 0 }) ?? 0 };
+    defaults: {
+      ...readingDefaults(format, vehicle, saved),
+      price: format.typed(saved && fromCents(saved.price), 2),
+      purchaseDate: bought.purchaseDate ?? '',
+      purchasePrice: format.typed(bought.purchasePrice && fromCents(bought.purchasePrice), 2),
     },
-    confirm: async (sale) => ((await confirmSaleChange(id, (tx) => sellVehicle(tx, id, sale, saved))) ? sale : null),
-    save: (sale) => writeLog((tx) => undoable(tx, () => sellVehicle(tx, id, sale, saved))),
+    read(input) {
+      const { date, odometer } = readReading(input, distanceUnit, false);
+      const sale = { date, odometer, price: input.cents('price', { required: true, min: 0 }) ?? 0 };
+      const purchase = saved
+        ? { purchaseDate: input.day('purchaseDate'), purchasePrice: input.cents('purchasePrice') }
+        : bought;
+      return { sale, purchase };
+    },
+    confirm: async (entry) => ((await confirmSaleChange(id, (tx) => write(tx, entry))) ? entry : null),
+    save: (entry) => writeLog((tx) => undoable(tx, () => write(tx, entry))),
     onSaved: (undo) => leaveWithMessage(t(saved ? 'common.saved' : 'sale.sold'), undo),
     placeRefusal: (reason) =>
       reason.code === 'endBeforeStart'
@@ -64,6 +80,12 @@ function VehicleSaleForm({ vehicle }: { vehicle: VehicleRow }) {
         optional
         onDone={form.submit}
       />
+      {saved && (
+        <>
+          <DateTimeField control={control} name="purchaseDate" label={t('vehicle.purchaseDate')} optional />
+          <MoneyField control={control} name="purchasePrice" label={t('vehicle.purchasePrice')} optional />
+        </>
+      )}
       {!vehicle.archived && <Footnote className="pt-4">{t('sale.about')}</Footnote>}
     </FormPage>
   );
