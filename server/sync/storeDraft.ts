@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import { isVehicleTombstone } from '@/domain/records/envelope';
 import { isFinalDelete, NO_VEHICLE } from '@/domain/sync/syncProtocol';
 
@@ -12,6 +10,7 @@ import { followAttachments } from './files';
 import { type Ledger, MEGABYTE } from './ledger';
 import type { StoredEnvelope } from './mergeWrite';
 import type { PushDraft } from './PushDraft';
+import { upsertRecords } from './upsertRecords';
 
 // A longer insert is slower, as SQLite keeps a copy of each page that a statement changes.
 const ROWS_AN_INSERT = 100;
@@ -68,20 +67,7 @@ async function storeVersions(
     const place = { vehicle_id: version.vehicleId, parent_id: draft.parentIdOf(version), seq: afterSeq + index + 1 };
     return { user_id, id: version.id, ...place, bytes: Buffer.byteLength(envelope), envelope };
   });
-  await tx
-    .insertInto('records')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['user_id', 'id']).doUpdateSet(({ ref }) => ({
-        moves: sql`records.moves + case when records.vehicle_id <> excluded.vehicle_id then 1 else 0 end`,
-        vehicle_id: ref('excluded.vehicle_id'),
-        parent_id: ref('excluded.parent_id'),
-        seq: ref('excluded.seq'),
-        bytes: ref('excluded.bytes'),
-        envelope: ref('excluded.envelope'),
-      })),
-    )
-    .execute();
+  await upsertRecords(tx, rows);
   await followAttachments(tx, user_id, versions);
 
   const mayReturn = (version: StoredEnvelope) => !version.data && !isFinalDelete(version);
