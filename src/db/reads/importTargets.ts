@@ -40,6 +40,7 @@ export async function vehicleOfCar(
   entries: Entry[],
   known: VehicleRow[],
 ): Promise<VehicleRow | null | 'ask'> {
+  if (known.length === 0) return null;
   const plateOf = ({ plate }: { plate: string }) => wordsOf(plate).replace(/ /g, '');
   const sameVin = known.find(({ vin }) => car.vin && vin.toUpperCase() === car.vin.toUpperCase());
   if (sameVin) return sameVin;
@@ -54,8 +55,10 @@ export async function vehicleOfCar(
   if (candidates[0]) return candidates.find((vehicle) => vehicle === holder) ?? candidates[0];
   // A fleet pays the same toll on the same day, so for a named car expenses don't tell.
   if (holder && (!car.name || entries.some(({ kind }) => kind !== 'expense'))) return holder;
-  const firstId = importedVehicleId(car, entries);
-  if (car.name) return own.find(({ id }) => id === firstId) ?? null;
+  if (car.name) {
+    const firstId = importedVehicleId(car, entries);
+    return own.find(({ id }) => id === firstId) ?? null;
+  }
 
   const [only, ...others] = own.filter(({ archived }) => !archived);
   if (!only) return null;

@@ -62,10 +62,15 @@ export const withDayAndMonthSwapped = (id: string) => id.replace(/^(....)(..)(..
 
 /** By its oldest row, so that a later export of the same log names the same vehicle. */
 export function importedVehicleId(car: Car, entries: Entry[]) {
-  const firstDay = entries.reduce((first, entry) => (dayOfEntry(entry) < first ? dayOfEntry(entry) : first), 'none');
-  const [firstRow = ''] = entries
-    .filter((entry) => dayOfEntry(entry) === firstDay)
-    .map(rowFacts)
-    .sort();
+  let [firstDay, firstEntries]: [Day, Entry[]] = ['none', []];
+  for (const entry of entries) {
+    const day = dayOfEntry(entry);
+    if (day === firstDay) firstEntries.push(entry);
+    else if (day < firstDay) {
+      firstDay = day;
+      firstEntries = [entry];
+    }
+  }
+  const [firstRow = ''] = firstEntries.map(rowFacts).sort();
   return derivedId('imported', wordsOf(car.plate || car.name), firstDay, firstRow);
 }

@@ -20,15 +20,15 @@ export type RecordSettings = {
 
 const blanks = new Map<ImportedKind, [string, unknown][]>();
 
-/** Fills in the fields that no file has. */
+/** Fills in the fields that no file has, which are the same for every record of a kind. */
 function planned<K extends ImportedKind>(kind: K, fields: RecordInput<K> & { line: number }) {
   if (!blanks.has(kind))
     blanks.set(
       kind,
-      Object.entries(withDefaults(kind, {} as RecordInput<K>)).filter(([, value]) => value !== undefined),
+      Object.entries(withDefaults(kind, {} as RecordInput<K>)).filter(([name]) => !(name in fields)),
     );
   const record: Record<string, unknown> = fields;
-  for (const [name, value] of blanks.get(kind) ?? []) if (record[name] === undefined) record[name] = value;
+  for (const [name, value] of blanks.get(kind) ?? []) record[name] = value;
   return record as unknown as Planned<K>;
 }
 

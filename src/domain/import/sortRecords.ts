@@ -122,6 +122,7 @@ export async function sortRecords(
   }
 
   const trips: TripRow[] = [];
+  const hasTrips = all.some((entry) => entry.kind === 'fill' && entry.trip);
   await forEachWithProgress(matched, reportProgress, ({ entry, id, match }) => {
     const { line } = entry;
     const price = 'amount' in entry ? importedPrice(entry, settings) : NO_PRICE;
@@ -143,7 +144,7 @@ export async function sortRecords(
     } else {
       const record = plannedRecord(entry, id, price, settings);
       (records[entry.kind] as Planned<ImportedKind>[]).push(record);
-      if (entry.kind === 'fill')
+      if (hasTrips && entry.kind === 'fill')
         trips.push({ date: entry.date, line, fill: record as Planned<'fill'>, trip: entry.trip });
     }
   });
