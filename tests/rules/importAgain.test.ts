@@ -47,6 +47,17 @@ test('another currency answer prices the same entries anew, and can be undone', 
   });
 });
 
+test('another currency answer prices the purchase anew, unless it was typed since', async () => {
+  const file = `car_name,service_date,service_type,sub_service_types,price
+Van,2025-01-02,bought,,CHF 9000
+Van,2025-01-09,expense,Toll,CHF 5`;
+  const book = await logWith({});
+  const priceAt = async (rate) => (await importFile(file, atRate(book, rate))).vehicles[0].purchasePrice;
+  expect([await priceAt('same'), await priceAt(1.1), await priceAt(2)]).toEqual([900_000, 990_000, 1_800_000]);
+  await edit(book, 'vehicle', book.database.prepare('select id from vehicles').pluck().get(), { purchasePrice: 5 });
+  expect(await priceAt(3)).toBe(5);
+});
+
 test('the rate for a file that has grown prices only its new rows', async () => {
   const book = await logWith({});
   await importFile(FILE, atRate(book, 1.1));

@@ -62,6 +62,7 @@ const logChangesOf = async (db: Db) => (await db.values<[number]>(sql`select tot
 async function holdingsOf(db: Db, vehicle: VehicleRecord | null, entries: Entry[]) {
   const held: Holdings = {
     ...{ records: noRecords(), movedIds: [], readings: [], hasPurchase: !!vehicle?.purchaseDate },
+    purchasePrice: vehicle?.purchasePrice ?? null,
     floor: vehicle && { date: vehicle.addedOn, odometer: vehicle.initialOdometer },
   };
   const owned = sql`vehicleId = ${vehicle?.id ?? ''}`;

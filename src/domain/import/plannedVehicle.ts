@@ -44,7 +44,7 @@ export function plannedVehicle(
     ...vehicle,
     secondFuel: vehicle.secondFuel ?? otherFuel ?? null,
     purchaseDate: vehicle.purchaseDate ?? purchase?.purchaseDate ?? null,
-    purchasePrice: vehicle.purchasePrice ?? purchase?.purchasePrice ?? null,
+    purchasePrice: (purchase?.isRepriced ? null : vehicle.purchasePrice) ?? purchase?.purchasePrice ?? null,
     purchaseOdometer: vehicle.purchaseOdometer ?? purchase?.purchaseOdometer ?? null,
   };
 }

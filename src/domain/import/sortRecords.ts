@@ -8,7 +8,7 @@ import { byReadingOrder, type LoggedReading, type Reading, readingsOutOfOrder } 
 import { countTrips, type TripRow } from './countTrips';
 import type { RowNotice } from './faults';
 import { type IdentifiedRow, identifyRows } from './identifyRows';
-import { currencyToConvert, type Exchange, importedPrice, type Price } from './importedPrice';
+import { currencyToConvert, type Exchange, importedPrice, type Price, type Rate } from './importedPrice';
 import type { Entry, PayoutEntry, PricedEntry } from './model';
 import { type Planned, plannedRecord, type PlannedRecords, type RecordSettings } from './plannedRecords';
 import {
@@ -26,7 +26,10 @@ export type PlanSettings = RecordSettings &
     mayBeSwapped: boolean;
   };
 
-export type Purchase = Pick<VehicleRecord, 'purchaseDate' | 'purchasePrice' | 'purchaseOdometer'> & { line: number };
+export type Purchase = Pick<VehicleRecord, 'purchaseDate' | 'purchasePrice' | 'purchaseOdometer'> & {
+  line: number;
+  isRepriced: boolean;
+};
 /** New values for a record that is there. */
 export type RecordChange = { kind: ImportedKind; id: string; fields: Record<string, unknown> };
 
@@ -121,6 +124,17 @@ export async function sortRecords(
       : null;
   }
 
+  /** A purchase keeps no rate, so its price is tried against those of the entries that came with it. */
+  function repricesPurchase(entry: Entry, { amount }: Price) {
+    if (entry.kind !== 'purchase') return false;
+    const currency = foreignOf(entry);
+    if (!currency || newCurrencies.has(currency) || !amount || amount === held.purchasePrice) return false;
+    const formerRates = new Set<Rate>(matched.map(({ match }) => match?.price?.foreign?.rate ?? 'same'));
+    return [...formerRates].some(
+      (rate) => importedPrice(entry, { ...settings, rates: { [currency]: rate } }).amount === held.purchasePrice,
+    );
+  }
+
   const trips: TripRow[] = [];
   const hasTrips = all.some((entry) => entry.kind === 'fill' && entry.trip);
   await forEachWithProgress(matched, reportProgress, ({ entry, id, match }) => {
@@ -128,7 +142,7 @@ export async function sortRecords(
     const price = 'amount' in entry ? importedPrice(entry, settings) : NO_PRICE;
     const currency = price.amount === null && foreignOf(entry);
     if (currency && (!match || match.price?.amount === null)) sorted.missingRates.add(currency);
-    if (match) {
+    if (match && !repricesPurchase(entry, price)) {
       const fields = changeOf(entry, price, match);
       if (fields && entry.kind !== 'purchase') changes.push({ kind: entry.kind, id: match.id, fields });
       note(line, fields ? 'updated' : 'alreadyStored');
@@ -137,6 +151,7 @@ export async function sortRecords(
     } else if (entry.kind === 'purchase') {
       sorted.purchase = {
         line,
+        isRepriced: !!match,
         purchaseDate: entry.date,
         purchasePrice: price.amount,
         purchaseOdometer: entry.odometer,

@@ -38,6 +38,7 @@ export type Holdings = {
   /** The odometer that it was added with. */
   floor: Reading | null;
   hasPurchase: boolean;
+  purchasePrice: number | null;
 };
 
 export const noRecords = () => ({ fill: [], job: [], expense: [], reading: [], reminder: [], payout: [] });
