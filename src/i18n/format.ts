@@ -58,12 +58,17 @@ export function createFormat(choices: FormatChoices) {
   const quantityUnit = (fuel: Fuel) => t(`unit.${quantityUnitOf(fuel, volumeUnit)}`);
   const economyNumber = (fuelUse: FuelUse, fuel: Fuel) => number(economyOf(fuelUse, fuel, economyUnit), 1, 2);
 
-  function economyLabel(fuel: Fuel, unit: EconomyUnit = economyUnit) {
+  function translatedEconomy(fuel: Fuel, unit: EconomyUnit) {
     const measure = t(`unit.${quantityUnitOf(fuel, 'L')}`);
     const isLiquid = quantityUnitOf(fuel, 'L') === 'L';
     if (unit === 'per100km' || unit === 'kmPer') return t(`economy.${unit}`, { measure });
     return isLiquid ? t('economy.mpg') : t('economy.milesPer', { measure });
   }
+
+  // Every row and chart point has one.
+  const economyLabels: Record<string, string> = {};
+  const economyLabel = (fuel: Fuel, unit: EconomyUnit = economyUnit) =>
+    (economyLabels[`${fuel} ${unit}`] ??= translatedEconomy(fuel, unit));
 
   return {
     ...choices,

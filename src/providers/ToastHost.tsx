@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,8 @@ export function ToastHost() {
   const [message, setMessage] = useState<ToastMessage | null>(null);
   const { bottom } = useSafeAreaInsets();
 
-  useEffect(() => onToastMessage(setMessage), []);
+  // What was saved is drawn before the message about it.
+  useEffect(() => onToastMessage((next) => startTransition(() => setMessage(next))), []);
   useEffect(() => {
     if (!message) return;
     const timer = setTimeout(() => setMessage(null), message.action || message.failed ? DECIDING_MS : READING_MS);

@@ -19,14 +19,19 @@ export function scopeSubtitle({ t }: Format, periodName: string, scope: CostScop
 
 export async function costReport(db: Db, format: Format, scope: CostScope, periodName: string): Promise<Printable> {
   const { t, money } = format;
-  const vehicles = new Map((await allVehicles(db)).map((vehicle) => [vehicle.id, vehicle]));
-  const months = (await costsBy(db, 'month', scope)).sort((a, b) => compareText(a.key, b.key));
-  const categories = await costsBy(db, 'category', scope);
-  const byVehicle = scope.vehicleId ? [] : await costsBy(db, 'vehicleId', scope);
+  const [all, months, categories, byVehicle, jobs] = await Promise.all([
+    allVehicles(db),
+    costsBy(db, 'month', scope),
+    costsBy(db, 'category', scope),
+    scope.vehicleId ? [] : costsBy(db, 'vehicleId', scope),
+    jobHistory(db, scope),
+  ]);
+  months.sort((a, b) => compareText(a.key, b.key));
+  const vehicles = new Map(all.map((vehicle) => [vehicle.id, vehicle]));
   const nameOf = (id: string) => joinDetails(vehicles.get(id)?.name, vehicles.get(id)?.plate);
 
   const totalRow = [html`<b>${t('statistics.total')}</b>`, html`<b>${money(sumOfAmounts(months))}</b>`];
-  const jobRows = (await jobHistory(db, scope)).map(({ vehicleId, date, type, work, odometer, garage, note, cost }) => [
+  const jobRows = jobs.map(({ vehicleId, date, type, work, odometer, garage, note, cost }) => [
     format.day(date),
     vehicles.get(vehicleId)?.name,
     odometer !== null && format.distance(odometer, vehicles.get(vehicleId)?.distanceUnit ?? 'km'),
@@ -38,7 +43,7 @@ export async function costReport(db: Db, format: Format, scope: CostScope, perio
     rows.length > 0 && html`<h2>${title}</h2>${grid([heading, t('field.amount')], rows)}`;
   return {
     title: t('export.reportTitle'),
-    subtitle: scopeSubtitle(format, periodName, scope, [...vehicles.values()]),
+    subtitle: scopeSubtitle(format, periodName, scope, all),
     body: html`${amounts(t('export.monthlyTotals'), t('statistics.period.month'), [...months.map(({ key, amount }) => [format.month(key), money(amount)]), totalRow])}
     ${amounts(
       t('statistics.byCategory'),

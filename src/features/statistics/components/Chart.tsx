@@ -4,16 +4,14 @@ import { type GestureResponderEvent, View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/display/AppText';
-import { lazyComponent } from '@/components/layout/lazyComponent';
 import { GroupHeading } from '@/components/lists/GroupHeading';
 import { yearOf } from '@/domain/measures/calendar';
 import { useFormat } from '@/store/selectors';
 
 import { nearestPoint, percentUp, timeTicksOf, valueAxisOf } from '../chartAxes';
 import { BarPlot } from './BarPlot';
+import { LazyLinePlot } from './LazyLinePlot';
 import { type ChartPoint, expectedSpan, PLOT_HEIGHT } from './plotContract';
-
-const LinePlot = lazyComponent(() => import('./LinePlot').then((module) => module.LinePlot));
 
 const TICK_TEXT = { size: 'tiny', tone: 'muted', maxFontSizeMultiplier: 1.2 } as const;
 
@@ -83,7 +81,7 @@ export function Chart({ title, unit, shape, points }: Props) {
               style={{ bottom: `${percentUp(axis, tick)}%` }}
             />
           ))}
-          {shape === 'bars' ? <BarPlot {...plot} /> : <LinePlot {...plot} dashed={shape === 'projection'} />}
+          {shape === 'bars' ? <BarPlot {...plot} /> : <LazyLinePlot {...plot} dashed={shape === 'projection'} />}
           {timeTicksOf(points.map(({ key }) => key)).map(({ index, key, style }) => (
             <View
               key={key}

@@ -33,7 +33,12 @@ export function StatisticsScreen() {
 
   // A row far down can change the period or the vehicle, whose figures are at the top.
   const area = useRef<ScrollView>(null);
-  useEffect(() => area.current?.scrollTo({ y: 0, animated: false }), [period.kind, vehicle?.id]);
+  const subject = `${period.kind} ${vehicle?.id}`;
+  const shownSubject = useRef(subject);
+  useEffect(() => {
+    if (shownSubject.current !== subject) area.current?.scrollTo({ y: 0, animated: false });
+    shownSubject.current = subject;
+  }, [subject]);
 
   const points = (figures?.bars ?? []).map(({ key, amount }) => {
     const expected = figures?.forecast?.byMonth[key] ?? 0;
