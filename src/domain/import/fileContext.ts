@@ -31,16 +31,16 @@ function once<T>(compute: (field: Field) => T) {
 
 /** What a whole column tells about each of its cells. */
 export class TableContext {
- private readonly columns: Map<string, number | undefined>;
+  private readonly columns: Map<string, number | undefined>;
 
- constructor(
+  constructor(
     readonly header: string[],
     readonly rows: Row[],
     columns: Columns,
- readonly isOwn = false,
-) {
- this.columns = new Map(Object.entries(columns));
-}
+    readonly isOwn = false,
+  ) {
+    this.columns = new Map(Object.entries(columns));
+  }
 
   readonly markOf = once((field) => mostShown(this.column(field), markShownBy));
 
@@ -67,7 +67,8 @@ export class TableContext {
   cellIn(row: Row, field: Field) {
     const cell = this.written(row, field);
     if (field !== 'date') return cell;
-    if (this.columns.get('date') !== undefined) return cell.length === 5 && this.hasSixDigits(field) ? `0${cell}` : cell;
+    if (this.columns.get('date') !== undefined)
+      return cell.length === 5 && this.hasSixDigits(field) ? `0${cell}` : cell;
     const [day, month = '', year = ''] = (['day', 'month', 'year'] as const).map((part) =>
       asWhole(this.written(row, part)),
     );

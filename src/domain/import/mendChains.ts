@@ -46,8 +46,11 @@ export function mendChains(entries: Entry[], gaps: Gap[]) {
   const allFills = entries.filter((entry) => entry.kind === 'fill');
   for (const [car, fills] of groupedBy(allFills, (fill) => fill.car)) {
     dropZeroOdometers(fills);
-    const gapLines = gapsByCar.get(car)?.map(({ line }) => line).sort((a, b) => a - b);
- if (!gapLines) continue;
+    const gapLines = gapsByCar
+      .get(car)
+      ?.map(({ line }) => line)
+      .sort((a, b) => a - b);
+    if (!gapLines) continue;
     for (const chain of groupedBy(fills, (fill) => fill.fuel).values()) restartAfterGaps(chain, gapLines);
   }
 }
