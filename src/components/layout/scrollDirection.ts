@@ -19,6 +19,8 @@ export function newScrollDirection() {
         layoutMeasurement,
       },
     }: NativeSyntheticEvent<NativeScrollEvent>) {
+      // A browser reports a hidden page as at its top, and its return as a move.
+      if (layoutMeasurement.height === 0) return;
       const isAtAnEnd = y <= 0 || y + layoutMeasurement.height >= contentSize.height - LEAST_MOVE;
       if (!isAtAnEnd && Math.abs(y - last) < LEAST_MOVE) return;
       listener?.(!isAtAnEnd && y > last);
