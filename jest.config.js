@@ -33,6 +33,8 @@ const node = (name) => ({
   ...shared,
   displayName: name,
   testEnvironment: 'node',
+  // Looking up a global is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Promise', 'Set', 'String', 'Symbol'],
   testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
   transform: { '\\.[jt]s$': '<rootDir>/tests/support/esbuildTransform.js' },
 });

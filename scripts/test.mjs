@@ -6,4 +6,5 @@ run('jest');
 for (const TZ of ['Pacific/Honolulu', 'Pacific/Auckland'])
   run('jest --selectProjects rules --testPathPattern "rules/(calendar|costs|reminders|alerts)"', { TZ });
 run('node scripts/build.mjs');
-run('playwright test', chromiumEnvironment());
+// The shell draws no window around each page, which saves a quarter of the time.
+run('playwright test', chromiumEnvironment('chromium-headless-shell'));
