@@ -77,3 +77,15 @@ test('a save that was prepared in a pause stores what was typed last, once, and 
   const stored = await readLog((db) => db.select().from(fills).orderBy(fills.odometer));
   expect(stored.map(({ total }) => total)).toEqual([7000, 7100]);
 });
+
+test('a screen out of sight has the new figures before a swipe brings it back', async () => {
+  await openWith({ vehicle: [aVehicle()] });
+  await press(/^Latest expenses/);
+  await press('Add expense');
+  await fillIn({ Amount: 12 });
+  await press('Save');
+  await settle(600);
+  expect(screen.queryByText(/all vehicles/)).toBeNull();
+  expect(screen.getByText(/all vehicles/, { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.root).toHaveTextContent(/all vehicles\D12\.00/);
+});

@@ -10,6 +10,8 @@ import { NO_ACCOUNT } from '../account/accountSlice';
 import { changeAccount, loadAccount } from '../account/savedAccount';
 import { appStore } from '../appStore';
 import { queryCache } from '../queries/queryCache';
+import { catchUpHiddenScreens } from '../queries/screenPresence';
+import { readsRefreshed } from '../queries/useLog';
 import { logChanged, runtimeChanged } from '../runtime/runtimeSlice';
 import { loadSettings } from '../settings/savedSettings';
 import { currentProfile, setCurrentProfile } from './currentProfile';
@@ -32,6 +34,7 @@ async function showInStore(logbook: Logbook) {
     if (KINDS_IN_STORE.some((kind) => stored.includes(kind))) void refreshPlanStatus(logbook);
     appStore.dispatch(queryCache.util.invalidateTags(tags));
     appStore.dispatch(logChanged());
+    catchUpHiddenScreens(readsRefreshed);
   });
   await Promise.all([refreshPlanStatus(logbook), noteHolder(logbook)]);
 }

@@ -11,12 +11,30 @@ export function setSaving(routeKey: string, saving: boolean) {
   listeners.forEach((listener) => listener());
 }
 
+// Long enough for the screen in sight to be drawn, and for a sync's next batch to arrive.
+const QUIET_MS = 500;
+let quietTimer: ReturnType<typeof setTimeout> | undefined;
+let isCatchingUp = false;
+
+/** Once the writes pause, so that a screen's figures are current when a swipe or a tap brings it back. */
+export function catchUpHiddenScreens(whenRead: () => Promise<unknown>) {
+  function setCatchingUp(value: boolean) {
+    isCatchingUp = value;
+    listeners.forEach((listener) => listener());
+  }
+  clearTimeout(quietTimer);
+  quietTimer = setTimeout(() => {
+    setCatchingUp(true);
+    void whenRead().then(() => setCatchingUp(false));
+  }, QUIET_MS);
+}
+
 export type ScreenNavigation = NavigationProp<ParamListBase> | undefined;
 
 /** The screen under a form that is saving counts as shown, so it is up to date by the time the form has gone. */
 function isShown(navigation: ScreenNavigation, routeKey: string) {
   if (!navigation) return true;
-  if (navigation.isFocused()) return !isSaving(routeKey);
+  if (navigation.isFocused() || isCatchingUp) return !isSaving(routeKey);
   const { type, routes, index } = navigation.getState();
   const next =
     type === 'tab'

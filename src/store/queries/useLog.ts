@@ -18,7 +18,7 @@ export const readCached = async <Args, Result>(read: LogRead<Args, Result>, args
 /** Resolves once the screens in sight have their figures after a write. */
 export const readsRefreshed = () => Promise.all(appStore.dispatch(queryCache.util.getRunningQueriesThunk()));
 
-/** Only a new answer draws a screen again, and only while that screen is in sight. */
+/** Only a new answer draws a screen again, and one out of sight only after a pause. */
 function watchRead(request: ReadRequest, navigation: ScreenNavigation, routeKey: string) {
   const selectEntry = select(request);
   let last = selectEntry(appStore.getState());

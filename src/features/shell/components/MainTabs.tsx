@@ -1,13 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Platform, View } from 'react-native';
 
 import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
 import { BrandGradientIcon } from '@/components/display/BrandGradientIcon';
+import { StatisticsPrefetcher } from '@/features/statistics';
 import { useFormat } from '@/store/selectors';
 
 import { ScreenGuard } from './ScreenGuard';
@@ -67,9 +68,13 @@ function TabRow({ state, navigation, insets }: BottomTabBarProps) {
 /** On the web a tab that is out of sight would still take the keyboard's focus. */
 function TabScene({ name, children }: { name: string; children: ReactNode }) {
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isDrawn = useDeferredValue(true, false);
   return (
     <View className={isHidden ? 'hidden' : 'flex-1'}>
-      <ScreenGuard routeName={name}>{children}</ScreenGuard>
+      <ScreenGuard routeName={name}>
+        {children}
+        {isDrawn && name !== 'statistics' && <StatisticsPrefetcher />}
+      </ScreenGuard>
     </View>
   );
 }
