@@ -1,5 +1,1 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
-
-export default lazyComponent(() =>
-  import('@/features/statistics/screens/TrendsScreen').then((module) => module.TrendsScreen),
-);
+export { LazyTrendsScreen as default } from '@/features/statistics/screens/LazyTrendsScreen';

@@ -55,7 +55,9 @@ export function createFormat(choices: FormatChoices) {
     formatter(Intl.DateTimeFormat, locale, options).format(atHour(day));
   const day = (value: Day) => date(value, { day: 'numeric', month: 'short', year: 'numeric' });
   const dayInYear = (value: Day) => date(value, { day: 'numeric', month: 'short' });
-  const quantityUnit = (fuel: Fuel) => t(`unit.${quantityUnitOf(fuel, volumeUnit)}`);
+  // Every row and chart point has some of these.
+  const labels: Record<string, string> = {};
+  const quantityUnit = (fuel: Fuel) => (labels[fuel] ??= t(`unit.${quantityUnitOf(fuel, volumeUnit)}`));
   const economyNumber = (fuelUse: FuelUse, fuel: Fuel) => number(economyOf(fuelUse, fuel, economyUnit), 1, 2);
 
   function translatedEconomy(fuel: Fuel, unit: EconomyUnit) {
@@ -65,10 +67,8 @@ export function createFormat(choices: FormatChoices) {
     return isLiquid ? t('economy.mpg') : t('economy.milesPer', { measure });
   }
 
-  // Every row and chart point has one.
-  const economyLabels: Record<string, string> = {};
   const economyLabel = (fuel: Fuel, unit: EconomyUnit = economyUnit) =>
-    (economyLabels[`${fuel} ${unit}`] ??= translatedEconomy(fuel, unit));
+    (labels[`${fuel} ${unit}`] ??= translatedEconomy(fuel, unit));
 
   return {
     ...choices,
@@ -102,7 +102,7 @@ export function createFormat(choices: FormatChoices) {
     /** dd/MM/yy in every language. */
     compactDay: (value: Day) => `${value.slice(8)}/${value.slice(5, 7)}/${value.slice(2, 4)}`,
     month: (month: Month, style: 'long' | 'short' = 'long') =>
-      date(firstDayOf(month), { month: style, year: 'numeric' }),
+      (labels[`${month} ${style}`] ??= date(firstDayOf(month), { month: style, year: 'numeric' })),
     monthName: (month: Month, style: 'long' | 'short' | 'narrow' = 'long') => date(firstDayOf(month), { month: style }),
     /** From `HH:mm`. */
     clockTime: (time: string) =>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 
 import { AppIcon, type IconName } from '@/components/display/AppIcon';
 import { EntryRow } from '@/components/lists/EntryRow';
@@ -10,14 +9,12 @@ import { joinDetails } from '@/i18n/format';
 import { useFormat, useIsAllowed } from '@/store/selectors';
 
 import type { ChosenScope } from '../useScopeChoice';
-import { LazyLinePlot } from './LazyLinePlot';
+import { TrendsPrefetcher } from './TrendsPrefetcher';
 
 /** The ways on from Statistics. They keep its period and vehicle. */
 export function StatisticsLinks({ chosen, budget }: { chosen: ChosenScope; budget: number | null }) {
   const { t, today, money } = useFormat();
   const unlocked = useIsAllowed('statistics');
-  // The chart library is then at hand when Trends opens.
-  useEffect(() => void (unlocked && LazyLinePlot.preload().catch(() => undefined)), [unlocked]);
   const { params, vehicle, vehicles } = chosen;
   const chevron = <AppIcon name="chevron-forward" />;
   const premium = (icon: IconName, text: string) => ({
@@ -32,6 +29,7 @@ export function StatisticsLinks({ chosen, budget }: { chosen: ChosenScope; budge
 
   return (
     <>
+      {unlocked && <TrendsPrefetcher chosen={chosen} />}
       {!vehicle?.archived && (budget !== null || chosen.period.kind !== 'year') && (
         <EntryRow
           icon="wallet-outline"
