@@ -14,6 +14,7 @@ const LAYERS = [
   ['lib'],
   ['i18n'],
   ['domain'],
+  ['libraries'],
 ];
 
 const layerZones = LAYERS.flatMap((names, depth) => {
@@ -91,6 +92,23 @@ module.exports = defineConfig([
         'error',
         { selector: literalText.join(', '), message: 'Put text in the catalogues.' },
         { selector: DIRECT_WRITE, message: 'Write through a command in src/db/commands.' },
+      ],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: ['src/libraries/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@reduxjs/toolkit|drizzle-orm|react-i18next|uuid|victory-native|zod)(/|$)',
+              message: 'Take it from src/libraries, or the bundle gets a second copy.',
+            },
+          ],
+        },
       ],
     },
   },

@@ -19,6 +19,7 @@ const WEB_INPUTS = [
   'tailwind.config.ts',
   'package-lock.json',
   'scripts/build.mjs',
+  'scripts/metroTransformer.js',
 ];
 const publicSettings = JSON.stringify(
   Object.entries(process.env)

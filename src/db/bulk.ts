@@ -1,5 +1,12 @@
-import { type InferColumnsDataTypes, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable, SQLiteView } from 'drizzle-orm/sqlite-core';
+import {
+  type InferColumnsDataTypes,
+  type SQL,
+  sql,
+  type SQLiteColumn,
+  type SQLiteTable,
+  type SQLiteView,
+  type SQLWrapper,
+} from '@/libraries/drizzle';
 
 import type { Db } from './connection';
 

@@ -1,4 +1,4 @@
-import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqliteRemoteDatabase } from '@/libraries/drizzle';
 
 export type SqlValue = string | number | null;
 

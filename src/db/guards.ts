@@ -1,5 +1,3 @@
-import { and, eq } from 'drizzle-orm';
-
 import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
 import { changedFields } from '@/domain/records/changedFields';
 import type { Envelope } from '@/domain/records/envelope';
@@ -9,6 +7,7 @@ import { traitsOf } from '@/domain/records/traits';
 import { isOneOf } from '@/domain/records/vocabulary';
 import { BINDING_STATES } from '@/domain/rentals/contracts';
 import { outlivesPlan } from '@/domain/rentals/outlivesPlan';
+import { and, eq } from '@/libraries/drizzle';
 
 import type { Db } from './connection';
 import { planStatusOf, storedEntitlement } from './reads/account';

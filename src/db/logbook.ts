@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/sqlite-proxy';
+import { drizzle } from '@/libraries/drizzle';
 
 import { type Db, inTransaction, type SqlConnection, type SqlValue } from './connection';
 import { migrate } from './migrations';

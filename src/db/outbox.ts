@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
-import { and, between, eq, gt, inArray, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import { type Envelope, LOWEST_STAMP } from '@/domain/records/envelope';
 import { defaultValueOf, fieldNamesOf } from '@/domain/records/schemas';
 import { withMendedText } from '@/domain/sync/mendedText';
 import type { SyncedEnvelope } from '@/domain/sync/syncProtocol';
+import { and, between, eq, gt, inArray, isNotNull, isNull, ne, not, type SQL, sql } from '@/libraries/drizzle';
 
 import { isAmong } from './bulk';
 import type { Db } from './connection';

@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
-
 import { Refusal } from '@/domain/records/refusal';
 import type { RecordKind } from '@/domain/records/schemas';
+import { sql } from '@/libraries/drizzle';
 
 import { isAmong } from './bulk';
 import type { Db } from './connection';

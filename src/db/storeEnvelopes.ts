@@ -1,11 +1,10 @@
-import { and, getTableColumns, isNotNull, ne, sql } from 'drizzle-orm';
-
 import { searchText } from '@/domain/input/searchText';
 import { type Envelope, isVehicleTombstone } from '@/domain/records/envelope';
 import type { DataOf, RecordKind } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
 import { successorId } from '@/domain/reminders/reminderSchedule';
 import { NO_VEHICLE, type SyncedEnvelope } from '@/domain/sync/syncProtocol';
+import { and, getTableColumns, isNotNull, ne, sql } from '@/libraries/drizzle';
 
 import { deleteRows, isAmong, upsertRows } from './bulk';
 import type { Db } from './connection';

@@ -1,7 +1,6 @@
-import { getTableName, getViewName } from 'drizzle-orm';
-
 import type { RecordKind } from '@/domain/records/schemas';
 import { READING_KINDS } from '@/domain/records/traits';
+import { getTableName, getViewName } from '@/libraries/drizzle';
 
 import { deletedEntries, fuelMonths, monthTotals, odometerLog, recordTables, tankGroups, tankMonths } from './schema';
 

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+
+import { initReactI18next } from '@/libraries/reactI18next';
 
 import english from './catalogues/en';
 import type { Language } from './languages';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createFormat } from '@/i18n/format';
 import { translator } from '@/i18n/translator';
+import { useTranslation } from '@/libraries/reactI18next';
 import { useStored } from '@/store/appStore';
 import { FormatContext, selectFormatChoices } from '@/store/selectors';
 

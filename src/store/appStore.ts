@@ -1,5 +1,6 @@
-import { configureStore } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+
+import { configureStore } from '@/libraries/reduxToolkit';
 
 import { accountSlice } from './account/accountSlice';
 import { syncSlice } from './account/syncSlice';

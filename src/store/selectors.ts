@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 
 import { isAllowed, type PremiumNeed } from '@/domain/account/plan';
@@ -6,6 +5,7 @@ import { createFormat, type Format } from '@/i18n/format';
 import { localeOf } from '@/i18n/languages';
 import { translator } from '@/i18n/translator';
 import { deviceCurrency, deviceLocales } from '@/lib/device/deviceLocale';
+import { createSelector } from '@/libraries/reduxToolkit';
 
 import { appStore, type StoreState, useStored } from './appStore';
 

@@ -1,5 +1,3 @@
-import { and, isNotNull } from 'drizzle-orm';
-
 import { isAmong } from '@/db/bulk';
 import { restoreArchive } from '@/db/commands/restoreArchive';
 import { deviceValue } from '@/db/deviceState';
@@ -13,6 +11,7 @@ import type { LogContents } from '@/domain/backup/contents';
 import { isLaterWrite, isVehicleTombstone, type WrittenEnvelope } from '@/domain/records/envelope';
 import { onVehicle, parentIdOf } from '@/domain/sync/belonging';
 import { isFinalDelete, type SyncedEnvelope } from '@/domain/sync/syncProtocol';
+import { and, isNotNull } from '@/libraries/drizzle';
 
 import type { FileLink } from './files';
 

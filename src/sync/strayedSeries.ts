@@ -1,10 +1,9 @@
-import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
-
 import { hasUnreadRecords } from '@/db/adoptVersions';
 import { seriesEndedOn } from '@/db/commands/series';
 import { versionsById } from '@/db/rows';
 import { series, vehicles, versions } from '@/db/schema';
 import type { Transaction } from '@/db/transaction';
+import { and, eq, gt, isNotNull, isNull, or, sql } from '@/libraries/drizzle';
 
 /**
  * Ends a series that one device added or edited while another sold or archived its vehicle. The stamp hardly moves,

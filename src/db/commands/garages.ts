@@ -1,5 +1,3 @@
-import { and, eq, ne } from 'drizzle-orm';
-
 import {
   type AnyGarage,
   distinctName,
@@ -10,6 +8,7 @@ import {
   type OwnGarage,
 } from '@/domain/garages/garages';
 import type { JobRecord } from '@/domain/records/schemas';
+import { and, eq, ne } from '@/libraries/drizzle';
 
 import { favouriteGarages, hasTypedGarage, savedGarages } from '../reads/garages';
 import { ofVehiclesIn } from '../reads/totals';

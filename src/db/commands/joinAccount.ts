@@ -1,7 +1,6 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
-
 import { LOWEST_STAMP } from '@/domain/records/envelope';
 import { SINGLETON_IDS } from '@/domain/records/ids';
+import { and, eq, isNotNull, sql } from '@/libraries/drizzle';
 
 import { deleteRows } from '../bulk';
 import type { Db } from '../connection';

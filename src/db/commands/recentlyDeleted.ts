@@ -1,8 +1,7 @@
-import { eq, lt } from 'drizzle-orm';
-
 import { owningVehicleId } from '@/domain/records/envelope';
 import { LIMITS } from '@/domain/records/limits';
 import type { KindAndRecord, RecordKind } from '@/domain/records/schemas';
+import { eq, lt } from '@/libraries/drizzle';
 
 import { deleteRows, upsertRows } from '../bulk';
 import { dependentsOf } from '../reads/dependents';

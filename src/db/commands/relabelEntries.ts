@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { eq, sql } from 'drizzle-orm';
 
 import { isAllowed } from '@/domain/account/plan';
 import {
@@ -23,6 +22,7 @@ import {
 } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
 import type { DistanceUnit, Fuel, VolumeUnit } from '@/domain/records/vocabulary';
+import { eq, sql } from '@/libraries/drizzle';
 
 import { updateRows } from '../bulk';
 import { planStatusOf } from '../reads/account';

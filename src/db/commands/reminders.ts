@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { eq } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
 import type { ReminderRecord } from '@/domain/records/schemas';
@@ -12,6 +11,7 @@ import {
   watchingEveryInterval,
   type WorkDone,
 } from '@/domain/reminders/reminderSchedule';
+import { eq } from '@/libraries/drizzle';
 
 import { reminderOfPaper } from '../reads/papers';
 import { roundsAround, roundsDoneBy } from '../reads/reminderRounds';

@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { sql } from 'drizzle-orm';
 
 import { LOWEST_STAMP } from '@/domain/records/envelope';
 import { derivedId } from '@/domain/records/ids';
@@ -11,6 +10,7 @@ import type { RentalRates } from '@/domain/rentals/rates';
 import { isSignedReport, reportOfPhase } from '@/domain/rentals/reports';
 import { unpaidInstalments } from '@/domain/rentals/schedule';
 import { fingerprintOf, momentAfter, signedContract, TERMS_OF_REPORTS } from '@/domain/rentals/signatures';
+import { sql } from '@/libraries/drizzle';
 
 import { existingRental, lessorDetails, overlappingContracts, type Rental, rentalById } from '../reads/rentals';
 import { existingRow } from '../rows';

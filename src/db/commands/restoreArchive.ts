@@ -1,5 +1,3 @@
-import { not, sql } from 'drizzle-orm';
-
 import { longerEntitlement } from '@/domain/account/plan';
 import type { LogContents, LogWithFiles, Stamped } from '@/domain/backup/contents';
 import { idRenewal } from '@/domain/backup/renewIds';
@@ -8,6 +6,7 @@ import type { ReportProgress } from '@/domain/files/progress';
 import { type Envelope, owningVehicleId } from '@/domain/records/envelope';
 import { type AttachmentRecord, RECORD_KINDS, type RecordKind } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
+import { not, sql } from '@/libraries/drizzle';
 
 import { inBatches } from '../bulk';
 import type { Db } from '../connection';

@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
 
 import type { Day } from '@/domain/measures/calendar';
 import { changedFields } from '@/domain/records/changedFields';
@@ -7,6 +6,7 @@ import { Refusal } from '@/domain/records/refusal';
 import type { VehicleRecord } from '@/domain/records/schemas';
 import { odometerFault } from '@/domain/vehicles/odometer';
 import { saleOf, type VehicleSale } from '@/domain/vehicles/sale';
+import { and, eq, gt, isNotNull } from '@/libraries/drizzle';
 
 import { readingsAround } from '../reads/readings';
 import { seriesOf } from '../reads/series';

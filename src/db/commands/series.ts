@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { lte, or, sql } from 'drizzle-orm';
 
 import {
   datedPrices,
@@ -13,6 +12,7 @@ import {
 } from '@/domain/costs/recurring';
 import { type Day, type Month, monthOf, monthsFrom, plusDays } from '@/domain/measures/calendar';
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
+import { lte, or, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { attachmentsOf } from '../reads/attachments';

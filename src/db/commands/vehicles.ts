@@ -1,9 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
-
 import { SINGLETON_IDS } from '@/domain/records/ids';
 import { Refusal } from '@/domain/records/refusal';
 import type { VehicleRecord } from '@/domain/records/schemas';
 import type { VolumeUnit } from '@/domain/records/vocabulary';
+import { eq, sql } from '@/libraries/drizzle';
 
 import { storedCurrency } from '../reads/account';
 import { edgeReading } from '../reads/readings';

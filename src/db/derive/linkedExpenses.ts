@@ -1,8 +1,7 @@
-import { sql } from 'drizzle-orm';
-
 import type { LinkedExpense } from '@/domain/costs/linkedExpense';
 import type { RecordKind, RecordOf } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
+import { sql } from '@/libraries/drizzle';
 
 import { deleteRows, upsertRows } from '../bulk';
 import type { Db } from '../connection';

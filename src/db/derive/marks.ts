@@ -1,8 +1,7 @@
-import { and, between, not, sql } from 'drizzle-orm';
-
 import type { Day } from '@/domain/measures/calendar';
 import { READING_KINDS } from '@/domain/records/traits';
 import { readingsOutOfOrder } from '@/domain/vehicles/odometer';
+import { and, between, not, sql } from '@/libraries/drizzle';
 
 import { updateRows } from '../bulk';
 import type { Db } from '../connection';

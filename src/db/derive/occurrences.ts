@@ -1,9 +1,8 @@
-import { and, isNotNull, sql } from 'drizzle-orm';
-
 import { followingSeries, occurrencesOf } from '@/domain/costs/recurring';
 import { searchText } from '@/domain/input/searchText';
 import type { Day } from '@/domain/measures/calendar';
 import type { ExpenseRecord } from '@/domain/records/schemas';
+import { and, isNotNull, sql } from '@/libraries/drizzle';
 
 import { isAmong, updateRows, upsertRows } from '../bulk';
 import type { Db } from '../connection';

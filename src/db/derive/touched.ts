@@ -1,10 +1,9 @@
-import { sql } from 'drizzle-orm';
-
 import type { Day } from '@/domain/measures/calendar';
 import type { Envelope } from '@/domain/records/envelope';
 import type { RecordKind } from '@/domain/records/schemas';
 import { READING_KINDS } from '@/domain/records/traits';
 import { type Fuel, isOneOf } from '@/domain/records/vocabulary';
+import { sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

@@ -1,6 +1,5 @@
-import { getTableName } from 'drizzle-orm';
-
 import { fieldNamesOf, RECORD_KINDS } from '@/domain/records/schemas';
+import { getTableName } from '@/libraries/drizzle';
 
 import { inTransaction, type SqlConnection } from '../connection';
 import { recordTables } from '../schema';

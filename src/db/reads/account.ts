@@ -1,7 +1,6 @@
-import { not } from 'drizzle-orm';
-
 import type { PlanStatus } from '@/domain/account/plan';
 import { SINGLETON_IDS } from '@/domain/records/ids';
+import { not } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { rowById } from '../rows';

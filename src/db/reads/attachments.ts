@@ -1,4 +1,4 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { attachments, deletedEntries, deviceState, papers } from '../schema';

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { budget, vehicleBudgets } from '../schema';

@@ -1,8 +1,7 @@
-import { and, asc, between, desc, eq, gt, isNotNull, lt, ne, not, type SQL, sql } from 'drizzle-orm';
-
 import { type ChainLink, inChainOrder } from '@/domain/fuel/tanks';
 import type { Day } from '@/domain/measures/calendar';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { and, asc, between, desc, eq, gt, isNotNull, lt, ne, not, type SQL, sql } from '@/libraries/drizzle';
 
 import { selectRows } from '../bulk';
 import type { Db } from '../connection';

@@ -1,7 +1,6 @@
-import { and, getTableColumns, isNotNull, lte, sql } from 'drizzle-orm';
-
 import { LARGE_PAYMENT, largePaymentsAmong } from '@/domain/costs/comingPayments';
 import { type Day, monthOf, plusDays, shiftMonth } from '@/domain/measures/calendar';
+import { and, getTableColumns, isNotNull, lte, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { monthTotals, series } from '../schema';

@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
-
 import type { CsvContent, CsvRecord } from '@/domain/csv/writeCsv';
+import { sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { deletedEntries, vehicles, versions } from '../schema';

@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
-
 import { type KindAndRecord, RECORD_KINDS } from '@/domain/records/schemas';
 import { traitsOf } from '@/domain/records/traits';
+import { sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

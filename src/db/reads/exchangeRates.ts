@@ -1,6 +1,5 @@
-import { desc, isNotNull, sql } from 'drizzle-orm';
-
 import { rateOf } from '@/domain/costs/foreignAmounts';
+import { desc, isNotNull, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses } from '../schema';

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses, fills, jobs, series } from '../schema';

@@ -1,8 +1,7 @@
-import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
-
 import { inChainOrder } from '@/domain/fuel/tanks';
 import type { Day } from '@/domain/measures/calendar';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { fills } from '../schema';

@@ -1,8 +1,7 @@
-import { and, eq, gt, inArray, isNull, lte, max, not, type SQL, sql } from 'drizzle-orm';
-
 import { forecastOf, RATE_DAYS, RUNNING_CATEGORIES, type RunningHistory } from '@/domain/costs/forecast';
 import { type Day, lastDayOf, monthOf, plusDays } from '@/domain/measures/calendar';
 import { BILL_TYPES, isOneOf } from '@/domain/records/vocabulary';
+import { and, eq, gt, inArray, isNull, lte, max, not, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses, monthTotals, vehicles } from '../schema';

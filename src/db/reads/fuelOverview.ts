@@ -1,7 +1,6 @@
-import { and, desc, eq, gt, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
-
 import { highConsumptionRun } from '@/domain/fuel/tanks';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { and, desc, eq, gt, isNotNull, lt, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { fills, vehicles } from '../schema';

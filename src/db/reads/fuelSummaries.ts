@@ -1,8 +1,7 @@
-import { and, asc, desc, eq, gte, isNotNull, lte, ne, not, type SQL, sql } from 'drizzle-orm';
-
 import { estimatedFuelUse } from '@/domain/fuel/estimate';
 import { inChainOrder, summariseTanks, type TankSummary } from '@/domain/fuel/tanks';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { and, asc, desc, eq, gte, isNotNull, lte, ne, not, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { fills, fuelMonths, tankGroups, vehicles } from '../schema';

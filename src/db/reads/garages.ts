@@ -1,8 +1,7 @@
-import { and, desc, isNotNull, ne, sql } from 'drizzle-orm';
-
 import { type AnyGarage, garageOf, nameKey } from '@/domain/garages/garages';
 import type { Place } from '@/domain/garages/geo';
 import { compareText, type Day } from '@/domain/measures/calendar';
+import { and, desc, isNotNull, ne, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { deviceValue } from '../deviceState';

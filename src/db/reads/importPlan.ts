@@ -1,6 +1,3 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import { isAllowed } from '@/domain/account/plan';
 import type { ReportProgress } from '@/domain/files/progress';
 import type { RowNotice } from '@/domain/import/faults';
@@ -16,6 +13,7 @@ import { toMetres } from '@/domain/measures/units';
 import { Refusal } from '@/domain/records/refusal';
 import type { VehicleRecord } from '@/domain/records/schemas';
 import { type DistanceUnit, isOneOf } from '@/domain/records/vocabulary';
+import { getTableColumns, sql, type SQLiteTable } from '@/libraries/drizzle';
 
 import { selectRows } from '../bulk';
 import type { Db } from '../connection';

@@ -1,9 +1,8 @@
-import { sql } from 'drizzle-orm';
-
 import { dayOfEntry, importedVehicleId, rowFacts, rowName } from '@/domain/import/importedIds';
 import type { Car, Entry } from '@/domain/import/model';
 import { wordsOf } from '@/domain/import/words';
 import { derivedId } from '@/domain/records/ids';
+import { sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { versionsById } from '../rows';

@@ -1,8 +1,7 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-
 import { searchText } from '@/domain/input/searchText';
 import { piecesOf } from '@/domain/maintenance/workPieces';
 import type { WorkType } from '@/domain/records/vocabulary';
+import { and, desc, eq, getTableColumns, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { jobs } from '../schema';

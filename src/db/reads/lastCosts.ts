@@ -1,8 +1,7 @@
-import { and, desc, eq, gt, max } from 'drizzle-orm';
-
 import { isSameWork, knownCostOf } from '@/domain/maintenance/workPieces';
 import type { ReminderRecord } from '@/domain/records/schemas';
 import { roundFinder } from '@/domain/reminders/reminderRounds';
+import { and, desc, eq, gt, max } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

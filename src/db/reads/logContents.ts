@@ -1,10 +1,9 @@
-import { and, eq } from 'drizzle-orm';
-
 import { emptyRecords, type LogContents, type Stamped } from '@/domain/backup/contents';
 import { occurrenceId } from '@/domain/costs/recurring';
 import { type Day, monthsFrom } from '@/domain/measures/calendar';
 import { owningVehicleId } from '@/domain/records/envelope';
 import { RECORD_KINDS } from '@/domain/records/schemas';
+import { and, eq } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { versions } from '../schema';

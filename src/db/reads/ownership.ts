@@ -1,8 +1,7 @@
-import { and, count, eq, gt, lt, ne, sql } from 'drizzle-orm';
-
 import { ownershipOf } from '@/domain/costs/ownership';
 import type { Day } from '@/domain/measures/calendar';
 import type { CostCategory } from '@/domain/records/vocabulary';
+import { and, count, eq, gt, lt, ne, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses, monthTotals, vehicles } from '../schema';

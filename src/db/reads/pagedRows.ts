@@ -1,7 +1,5 @@
-import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import { fieldNamesOf, type RecordKind, type RecordOf } from '@/domain/records/schemas';
+import { and, getTableColumns, type SQL, sql, type SQLiteTable } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { recordTables, versions } from '../schema';

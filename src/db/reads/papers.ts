@@ -1,6 +1,5 @@
-import { desc, eq } from 'drizzle-orm';
-
 import { PAPER_TYPES } from '@/domain/maintenance/maintenanceSchemas';
+import { desc, eq } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { papers, reminders } from '../schema';

@@ -1,7 +1,6 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-
 import type { Day } from '@/domain/measures/calendar';
 import type { Neighbours, Reading } from '@/domain/vehicles/odometer';
+import { and, desc, eq, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { odometerLog, readings, vehicles } from '../schema';

@@ -1,9 +1,8 @@
-import { and, between, eq, gt } from 'drizzle-orm';
-
 import { occurrencesOf } from '@/domain/costs/recurring';
 import { type Day, daysFrom, plusMonths } from '@/domain/measures/calendar';
 import type { ExpenseRecord, ReminderRecord } from '@/domain/records/schemas';
 import type { BillType } from '@/domain/records/vocabulary';
+import { and, between, eq, gt } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses, series } from '../schema';

@@ -1,6 +1,5 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-
 import { roundFinder } from '@/domain/reminders/reminderRounds';
+import { and, eq, isNotNull, isNull, sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

@@ -1,8 +1,7 @@
-import { and, desc, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
-
 import { knownCostOf } from '@/domain/maintenance/workPieces';
 import { type Day, plusMonths } from '@/domain/measures/calendar';
 import { byUrgency, drivingPaceOf, outlookOf, PACE_MONTHS } from '@/domain/reminders/reminderOutlook';
+import { and, desc, eq, isNotNull, isNull, not, sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

@@ -1,9 +1,8 @@
-import { and, desc, inArray, isNotNull, sql } from 'drizzle-orm';
-
 import { type Day, firstDayOf, isRealDay, lastDayOf } from '@/domain/measures/calendar';
 import { BINDING_STATES } from '@/domain/rentals/contracts';
 import { daysRented, type RentedSpan } from '@/domain/rentals/daysRented';
 import { PAYMENT_STATES, type PaymentState, type RentalPayment, sumOfOpen } from '@/domain/rentals/ledger';
+import { and, desc, inArray, isNotNull, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { contracts, instalments, payments, payouts, rentalRates, vehicles } from '../schema';

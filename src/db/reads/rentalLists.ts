@@ -1,10 +1,9 @@
-import { and, desc, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
-
 import { matchesSearch } from '@/domain/input/searchText';
 import { compareText, type Day } from '@/domain/measures/calendar';
 import { BINDING_STATES, isSettled, type RentalState } from '@/domain/rentals/contracts';
 import { amountsDue, settlementOf } from '@/domain/rentals/ledger';
 import type { ReportPhase } from '@/domain/rentals/reports';
+import { and, desc, eq, getTableColumns, inArray, or, type SQL, sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

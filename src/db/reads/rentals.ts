@@ -1,11 +1,10 @@
-import { and, desc, eq, gt, isNull, lt, lte, max, ne, type SQL, sql } from 'drizzle-orm';
-
 import { SINGLETON_IDS } from '@/domain/records/ids';
 import { Refusal } from '@/domain/records/refusal';
 import type { RentalContract } from '@/domain/rentals/contracts';
 import { damageAfter } from '@/domain/rentals/damage';
 import type { Ledger } from '@/domain/rentals/ledger';
 import { outlivesPlan } from '@/domain/rentals/outlivesPlan';
+import { and, desc, eq, gt, isNull, lt, lte, max, ne, type SQL, sql } from '@/libraries/drizzle';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../connection';

@@ -1,6 +1,5 @@
-import { and, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-
 import { searchText } from '@/domain/input/searchText';
+import { and, or, type SQL, sql, type SQLWrapper } from '@/libraries/drizzle';
 
 /** `labels` are the app's own words that rows show, in the user's language, by what they stand for. */
 export type WordQuery = { search?: string; labels?: Record<string, string> };

@@ -1,6 +1,5 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
-
 import { dayOf } from '@/domain/measures/calendar';
+import { and, eq, isNotNull } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { versionsById } from '../rows';

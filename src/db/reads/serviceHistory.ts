@@ -1,8 +1,7 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
-
 import { type Day, yearOf } from '@/domain/measures/calendar';
 import { isOneOf, JOB_TYPES } from '@/domain/records/vocabulary';
 import { byReadingOrder, type Reading } from '@/domain/vehicles/odometer';
+import { desc, eq, getTableColumns, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { existingRow } from '../rows';

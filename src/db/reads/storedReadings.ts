@@ -1,6 +1,5 @@
-import { and, eq, type SQL } from 'drizzle-orm';
-
 import type { LoggedReading } from '@/domain/vehicles/odometer';
+import { and, eq, type SQL } from '@/libraries/drizzle';
 
 import { selectRows } from '../bulk';
 import type { Db } from '../connection';

@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
-
 import { tireDistances, type TireSwap } from '@/domain/maintenance/tires';
 import { piecesOf } from '@/domain/maintenance/workPieces';
+import { eq } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { rowById } from '../rows';

@@ -1,7 +1,6 @@
-import { and, between, eq, max, min, ne, sql, type SQLWrapper } from 'drizzle-orm';
-
 import { type Day, type Month, monthOf } from '@/domain/measures/calendar';
 import type { CostCategory } from '@/domain/records/vocabulary';
+import { and, between, eq, max, min, ne, sql, type SQLWrapper } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses, type ExpenseSource, monthTotals, vehicles } from '../schema';

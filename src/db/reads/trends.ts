@@ -1,9 +1,8 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
-
 import { DOUBTFUL_TIMES_MEDIAN } from '@/domain/fuel/tanks';
 import { type Day, type Month, monthOf, plusDays } from '@/domain/measures/calendar';
 import type { FuelUse } from '@/domain/measures/units';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { and, eq, type SQL, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { expenses, fills, fuelMonths, tankGroups, tankMonths, vehicles } from '../schema';

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { attachments, contracts, expenses, fills, jobs, reminders, vehicles } from '../schema';

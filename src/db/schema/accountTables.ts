@@ -1,6 +1,5 @@
-import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
-
 import type { DataOf } from '@/domain/records/schemas';
+import { integer, sqliteTable } from '@/libraries/drizzle';
 
 import { int, key, str } from './columns';
 

@@ -1,4 +1,4 @@
-import { sqliteTable } from 'drizzle-orm/sqlite-core';
+import { sqliteTable } from '@/libraries/drizzle';
 
 import { int, key, ofVehicle } from './columns';
 

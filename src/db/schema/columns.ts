@@ -1,4 +1,4 @@
-import { integer, text } from 'drizzle-orm/sqlite-core';
+import { integer, text } from '@/libraries/drizzle';
 
 export const int = () => integer().notNull();
 export const str = <T extends string = string>() => text().$type<T>().notNull();

@@ -1,8 +1,7 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
 import type { ForeignAmount } from '@/domain/records/fields';
 import type { DataOf } from '@/domain/records/schemas';
 import type { CostCategory } from '@/domain/records/vocabulary';
+import { integer, sqliteTable, text } from '@/libraries/drizzle';
 
 import { int, json, ofVehicle, optionalJson, str } from './columns';
 

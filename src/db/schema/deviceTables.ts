@@ -1,7 +1,6 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
 import type { KindAndRecord } from '@/domain/records/schemas';
 import type { Completion } from '@/domain/reminders/reminderSchedule';
+import { sqliteTable, text } from '@/libraries/drizzle';
 
 import { int, json, key } from './columns';
 

@@ -1,7 +1,6 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
 import type { ForeignAmount } from '@/domain/records/fields';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { integer, sqliteTable, text } from '@/libraries/drizzle';
 
 import { flag, int, ofVehicle, optionalJson, str } from './columns';
 

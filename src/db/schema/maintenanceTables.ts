@@ -1,8 +1,7 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
 import type { PaperType, TireSeason, WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
 import type { ForeignAmount } from '@/domain/records/fields';
 import type { DataOf } from '@/domain/records/schemas';
+import { integer, real, sqliteTable, text } from '@/libraries/drizzle';
 
 import { flag, int, json, key, ofVehicle, optionalJson, str } from './columns';
 

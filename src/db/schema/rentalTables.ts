@@ -1,6 +1,5 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
 import type { DataOf } from '@/domain/records/schemas';
+import { integer, sqliteTable, text } from '@/libraries/drizzle';
 
 import { flag, int, json, key, ofVehicle, optionalJson, str } from './columns';
 

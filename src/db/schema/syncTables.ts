@@ -1,7 +1,6 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
 import type { WrittenEnvelope } from '@/domain/records/envelope';
 import type { DataOf, RecordKind } from '@/domain/records/schemas';
+import { integer, sqliteTable, text } from '@/libraries/drizzle';
 
 import { flag, int, json, key, ofVehicle, optionalJson, str } from './columns';
 

@@ -1,8 +1,7 @@
-import { integer, sqliteTable, sqliteView, text } from 'drizzle-orm/sqlite-core';
-
 import type { DataOf } from '@/domain/records/schemas';
 import type { ReadingKind } from '@/domain/records/traits';
 import type { Fuel } from '@/domain/records/vocabulary';
+import { integer, sqliteTable, sqliteView, text } from '@/libraries/drizzle';
 
 import { flag, int, key, ofVehicle, optionalJson, str } from './columns';
 

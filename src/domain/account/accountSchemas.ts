@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import * as field from '../records/fields';
 import { optional } from '../records/fields';
 import { PLANS } from '../records/vocabulary';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../../libraries/zod';
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
 export const RESET_CODE_DIGITS = 8;

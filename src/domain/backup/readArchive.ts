@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
-import * as z from 'zod/mini';
 
+import * as z from '../../libraries/zod';
 import type { ByteSource } from '../files/byteStreams';
 import type { FileRef } from '../files/fileType';
 import type { ReportProgress } from '../files/progress';

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import { yearOf } from '../measures/calendar';
 import * as field from '../records/fields';
 import { optional, recordId } from '../records/fields';

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import { toThousandths } from '../measures/units';
 import * as field from '../records/fields';
 import { optional, recordId } from '../records/fields';

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import * as field from '../records/fields';
 
 const latitude = z.number().check(z.gte(-90), z.lte(90));

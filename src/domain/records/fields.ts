@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import { isRealDay } from '../measures/calendar';
 import { toCents, toMetres } from '../measures/units';
 import { LIMITS } from './limits';

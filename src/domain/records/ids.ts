@@ -1,4 +1,4 @@
-import { v5 } from 'uuid';
+import { v5 } from '../../libraries/uuid';
 
 /** The same inputs give the same id on every device. */
 export const derivedId = (...parts: (string | number)[]) => v5(parts.join('/'), v5.URL);

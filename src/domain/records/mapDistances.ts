@@ -1,5 +1,4 @@
-import type * as z from 'zod/mini';
-
+import type * as z from '../../libraries/zod';
 import { metres, metresAhead } from './fields';
 
 type Parts = { innerType?: z.ZodMiniType; element?: z.ZodMiniType; shape?: Record<string, z.ZodMiniType> };

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import { accountSchemas } from '../account/accountSchemas';
 import { budgetSchemas } from '../costs/budgetSchemas';
 import { costSchemas } from '../costs/costSchemas';

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import * as field from '../records/fields';
 import { optional, recordId, withDefault } from '../records/fields';
 import { LIMITS } from '../records/limits';

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../libraries/zod';
 import { longerEntitlement } from '../account/plan';
 import { type Envelope, isLaterWrite, LOWEST_STAMP, owningVehicleId, type WrittenEnvelope } from '../records/envelope';
 import { optional, recordId } from '../records/fields';

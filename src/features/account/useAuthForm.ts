@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, useForm } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import { type DefaultValues, type FieldErrors, useForm } from 'react-hook-form';
 
 import { useSubmission } from '@/components/form/useSubmission';
 import { PASSWORD_LENGTH, RESET_CODE_DIGITS } from '@/domain/account/credentials';
+import type * as z from '@/libraries/zod';
 import { currentFormat } from '@/store/selectors';
 
 function faultText({ code, path: [name] = [], input: typed }: z.core.$ZodRawIssue) {
@@ -24,7 +23,13 @@ export function useAuthForm<Values extends Record<string, string | undefined>>(
 ) {
   const form = useForm<Values, unknown, Values>({
     defaultValues: defaults as DefaultValues<Values>,
-    resolver: zodResolver(schema, { error: faultText }),
+    resolver(values) {
+      const parsed = schema.safeParse(values, { error: faultText });
+      if (parsed.success) return { values: parsed.data, errors: {} };
+      const faults = parsed.error.issues.map(({ path: [name], code, message }) => [name, { type: code, message }]);
+      // A field shows its first fault.
+      return { values: {}, errors: Object.fromEntries(faults.reverse()) as FieldErrors<Values> };
+    },
   });
   return { ...useSubmission(form, send), control: form.control, getValues: form.getValues };
 }

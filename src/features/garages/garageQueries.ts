@@ -1,9 +1,8 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
-
 import { fetchGarages } from '@/api/garages';
 import { http, SERVER_URL } from '@/api/http';
 import type { GarageAnswer, GarageQuery } from '@/domain/garages/garages';
 import { deviceRegion } from '@/lib/device/deviceLocale';
+import { skipToken } from '@/libraries/reduxToolkit';
 import { queryCache } from '@/store/queries/queryCache';
 
 const { useGaragesQuery } = queryCache.injectEndpoints({

@@ -1,5 +1,3 @@
-import { and, eq, isNull, lt, ne, not, or } from 'drizzle-orm';
-
 import type { Db } from '@/db/connection';
 import { largePaymentsAhead } from '@/db/reads/comingPayments';
 import { expensePage } from '@/db/reads/expenses';
@@ -10,6 +8,7 @@ import { allVehicles } from '@/db/reads/vehicles';
 import { reminders, vehicles } from '@/db/schema';
 import { type Day, monthOf } from '@/domain/measures/calendar';
 import { joinDetails } from '@/i18n/format';
+import { and, eq, isNull, lt, ne, not, or } from '@/libraries/drizzle';
 import type { StoreState } from '@/store/appStore';
 import { activeAmong } from '@/store/queries/useVehicles';
 

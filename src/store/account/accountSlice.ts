@@ -1,6 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import type { AccountHolder } from '@/domain/account/credentials';
+import { createSlice, type PayloadAction } from '@/libraries/reduxToolkit';
 
 export type AccountState = {
   /** Names the database and files in use; null until the first screen has been passed. */

@@ -1,5 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
+import { createSlice, type PayloadAction } from '@/libraries/reduxToolkit';
 import { NOT_SYNCED, type SyncStatus } from '@/sync/status';
 
 export const syncSlice = createSlice({

@@ -1,7 +1,6 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-
 import type { Db } from '@/db/connection';
 import { LOG_TAGS, type LogTag } from '@/db/tags';
+import { createApi, fakeBaseQuery } from '@/libraries/reduxToolkit';
 
 import { currentProfile } from '../profile/currentProfile';
 

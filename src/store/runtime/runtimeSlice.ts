@@ -1,8 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import type { PlanStatus } from '@/domain/account/plan';
 import { type Day, dayOf } from '@/domain/measures/calendar';
 import type { NotifierPermission } from '@/lib/notifications/notifierContract';
+import { createSlice, type PayloadAction } from '@/libraries/reduxToolkit';
 
 export type LogStatus = 'opening' | 'open' | 'otherTab' | 'tooNew' | 'failed';
 

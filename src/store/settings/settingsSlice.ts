@@ -1,8 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import { type UnitChoices, unitsOfRegion } from '@/domain/measures/units';
 import { type Language, preferredLanguage } from '@/i18n/languages';
 import { deviceLocales, deviceRegion } from '@/lib/device/deviceLocale';
+import { createSlice, type PayloadAction } from '@/libraries/reduxToolkit';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 

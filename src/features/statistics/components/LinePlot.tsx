@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { VictoryLine } from 'victory-native/lib/components/victory-line';
 
 import { usePalette } from '@/components/theme/useScheme';
+import { VictoryLine } from '@/libraries/victory';
 
 import { percentUp } from '../chartAxes';
 import { PLOT_HEIGHT, type PlotProps } from './plotContract';

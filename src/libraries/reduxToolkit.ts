@@ -1,0 +1,2 @@
+export { configureStore, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+export { createApi, fakeBaseQuery, skipToken } from '@reduxjs/toolkit/query/react';

@@ -1,0 +1,1 @@
+export { VictoryLine } from 'victory-native/lib/components/victory-line';
