@@ -5,7 +5,7 @@ const globals = require('globals');
 
 // An import goes down this list, never up.
 const LAYERS = [
-  ['features'],
+  ['features', 'deferred'],
   ['providers'],
   ['components'],
   ['store'],
@@ -31,8 +31,8 @@ const features = require('node:fs').readdirSync(`${__dirname}/src/features`);
 const featureZones = features.map((name) => ({
   target: `./src/features/${name}`,
   from: './src/features',
-  except: [`./${name}`, ...features.map((other) => `./${other}/index.ts`)],
-  message: "Take it from that feature's index.ts.",
+  except: [`./${name}`, ...features.flatMap((other) => [`./${other}/index.ts`, `./${other}/deferred.ts`])],
+  message: "Take it from that feature's index.ts or deferred.ts.",
 }));
 
 const TEXT_NAME = '/^(aria-label|accessible[A-Z].*|label|.*Label|title|text|hint|detail|placeholder|yes|no)$/';

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/budget/screens/BudgetEditorScreen').then((module) => module.BudgetEditorScreen),
-);
+export default deferredCode.component((code) => code.BudgetEditorScreen);

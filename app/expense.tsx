@@ -1,1 +1,3 @@
-export { ExpenseEditorScreen as default } from '@/features/expenses/screens/ExpenseEditorScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.ExpenseEditorScreen);

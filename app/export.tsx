@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/statistics/screens/ExportScreen').then((module) => module.ExportScreen),
-);
+export default deferredCode.component((code) => code.ExportScreen);

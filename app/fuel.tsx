@@ -1,1 +1,3 @@
-export { FillEditorScreen as default } from '@/features/fuel/screens/FillEditorScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.FillEditorScreen);

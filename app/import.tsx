@@ -1,3 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(async () => (await import('@/features/import/screens/ImportLogScreen')).ImportLogScreen);
+export default deferredCode.component((code) => code.ImportLogScreen);

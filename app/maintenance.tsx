@@ -1,1 +1,3 @@
-export { JobEditorScreen as default } from '@/features/maintenance/screens/JobEditorScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.JobEditorScreen);

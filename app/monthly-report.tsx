@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/statistics/screens/MonthlyReportScreen').then((module) => module.MonthlyReportScreen),
-);
+export default deferredCode.component((code) => code.MonthlyReportScreen);

@@ -1,1 +1,3 @@
-export { OdometerScreen as default } from '@/features/odometer/screens/OdometerScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.OdometerScreen);

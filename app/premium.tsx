@@ -1,1 +1,3 @@
-export { PremiumScreen as default } from '@/features/premium/screens/PremiumScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.PremiumScreen);

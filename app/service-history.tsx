@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/maintenance/screens/ServiceHistoryScreen').then((module) => module.ServiceHistoryScreen),
-);
+export default deferredCode.component((code) => code.ServiceHistoryScreen);

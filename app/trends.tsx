@@ -1,1 +1,3 @@
-export { LazyTrendsScreen as default } from '@/features/statistics/screens/LazyTrendsScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.TrendsScreen);

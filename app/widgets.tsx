@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/widgets/screens/WidgetPreviewScreen').then((module) => module.WidgetPreviewScreen),
-);
+export default deferredCode.component((code) => code.WidgetPreviewScreen);

@@ -4,6 +4,7 @@ import { parseCircular, parseDependencyTree } from 'dpdm';
 import { ROOT } from './tools.mjs';
 
 const tree = await parseDependencyTree(['{src,server}/**/*.{ts,tsx}'], { context: ROOT, transform: false });
-const cycles = parseCircular(tree);
+// `import()` runs later, so a cycle through it does no harm.
+const cycles = parseCircular(tree, true);
 for (const cycle of cycles) console.error(`Import cycle: ${cycle.join(' → ')}`);
 process.exitCode = cycles.length > 0 ? 1 : 0;

@@ -1,1 +1,3 @@
-export { MoreMenuScreen as default } from '@/features/settings/screens/MoreMenuScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.MoreMenuScreen);

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/features/reminders/screens/RemindersScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.RemindersScreen);

@@ -1,1 +1,3 @@
-export { StatisticsScreen as default } from '@/features/statistics/screens/StatisticsScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.StatisticsScreen);

@@ -1,1 +1,3 @@
-export { VehiclesScreen as default } from '@/features/vehicles/screens/VehiclesScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.VehiclesScreen);

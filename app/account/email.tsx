@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(
-  async () => (await import('@/features/account/screens/EmailAddressScreen')).EmailAddressScreen,
-);
+export default deferredCode.component((code) => code.EmailAddressScreen);

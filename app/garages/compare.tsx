@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/garages/screens/ComparisonScreen').then((module) => module.ComparisonScreen),
-);
+export default deferredCode.component((code) => code.ComparisonScreen);

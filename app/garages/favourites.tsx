@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/garages/screens/MyGaragesScreen').then((module) => module.MyGaragesScreen),
-);
+export default deferredCode.component((code) => code.MyGaragesScreen);

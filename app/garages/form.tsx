@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/garages/screens/GarageEditorScreen').then((module) => module.GarageEditorScreen),
-);
+export default deferredCode.component((code) => code.GarageEditorScreen);

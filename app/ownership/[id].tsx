@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/ownership/screens/OwnershipScreen').then((module) => module.OwnershipScreen),
-);
+export default deferredCode.component((code) => code.OwnershipScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/ownership/screens/OwnershipComparisonScreen').then((module) => module.OwnershipComparisonScreen),
-);
+export default deferredCode.component((code) => code.OwnershipComparisonScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/papers/screens/PaperEditorScreen').then((module) => module.PaperEditorScreen),
-);
+export default deferredCode.component((code) => code.PaperEditorScreen);

@@ -1,3 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(async () => (await import('@/features/reminders/screens/ReminderScreen')).ReminderScreen);
+export default deferredCode.component((code) => code.ReminderScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/reminders/screens/CopyRemindersScreen').then((module) => module.CopyRemindersScreen),
-);
+export default deferredCode.component((code) => code.CopyRemindersScreen);

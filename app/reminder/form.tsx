@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(
-  async () => (await import('@/features/reminders/screens/ReminderEditorScreen')).ReminderEditorScreen,
-);
+export default deferredCode.component((code) => code.ReminderEditorScreen);

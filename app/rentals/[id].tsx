@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/rentals/screens/RentalScreen').then((module) => module.RentalScreen),
-);
+export default deferredCode.component((code) => code.RentalScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/rentals/screens/ExtendRentalScreen').then((module) => module.ExtendRentalScreen),
-);
+export default deferredCode.component((code) => code.ExtendRentalScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/rentals/screens/IncomeScreen').then((module) => module.IncomeScreen),
-);
+export default deferredCode.component((code) => code.IncomeScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/rentals/screens/RentalsScreen').then((module) => module.RentalsScreen),
-);
+export default deferredCode.component((code) => code.RentalsScreen);

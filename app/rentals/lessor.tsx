@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/rentals/screens/LessorScreen').then((module) => module.LessorScreen),
-);
+export default deferredCode.component((code) => code.LessorScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/rentals/screens/PaymentEditorScreen').then((module) => module.PaymentEditorScreen),
-);
+export default deferredCode.component((code) => code.PaymentEditorScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/tires/screens/TireSetEditorScreen').then((module) => module.TireSetEditorScreen),
-);
+export default deferredCode.component((code) => code.TireSetEditorScreen);

@@ -1,3 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() => import('@/features/tires/screens/TiresScreen').then((module) => module.TiresScreen));
+export default deferredCode.component((code) => code.TiresScreen);

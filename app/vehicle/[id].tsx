@@ -1,1 +1,3 @@
-export { VehicleScreen as default } from '@/features/vehicles/screens/VehicleScreen';
+import { deferredCode } from '@/deferred/deferredCode';
+
+export default deferredCode.component((code) => code.VehicleScreen);

@@ -1,5 +1,3 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { deferredCode } from '@/deferred/deferredCode';
 
-export default lazyComponent(() =>
-  import('@/features/sale/screens/SaleEditorScreen').then((module) => module.SaleEditorScreen),
-);
+export default deferredCode.component((code) => code.SaleEditorScreen);

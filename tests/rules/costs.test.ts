@@ -1,8 +1,9 @@
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { saveExpense } from '@/db/commands/expenses';
 import { saveFill } from '@/db/commands/fills';
 import { saveJob } from '@/db/commands/jobs';
 import { deleteEntry } from '@/db/commands/recentlyDeleted';
-import { catchUpSeries, saveSeries, stopSeriesAt } from '@/db/commands/series';
+import { saveSeries, stopSeriesAt } from '@/db/commands/series';
 import { undoable } from '@/db/commands/undo';
 import { setArchived } from '@/db/commands/vehicles';
 import { expensePage } from '@/db/reads/expenses';

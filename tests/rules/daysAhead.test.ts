@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { catchUpSeries } from '@/db/commands/series';
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { openReminders } from '@/db/reads/reminders';
 import { totalCost } from '@/db/reads/totals';
 import { widgetFacts } from '@/db/reads/widgets';

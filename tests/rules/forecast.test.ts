@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { setYearlyBudget } from '@/db/commands/budgets';
-import { catchUpSeries } from '@/db/commands/series';
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { budgetsOfVehicle, yearlyBudget } from '@/db/reads/budgets';
 import { costForecast } from '@/db/reads/forecast';
 import { openReminders } from '@/db/reads/reminders';

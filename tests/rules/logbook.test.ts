@@ -6,10 +6,10 @@ import Sqlite from 'better-sqlite3';
 import { getTableColumns, getTableName, is } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { saveExpense } from '@/db/commands/expenses';
 import { saveFill } from '@/db/commands/fills';
 import { deleteEntry } from '@/db/commands/recentlyDeleted';
-import { catchUpSeries } from '@/db/commands/series';
 import { deleteVehicle } from '@/db/commands/vehicles';
 import { Logbook } from '@/db/logbook';
 import { NewerDatabaseError } from '@/db/migrations';

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { saveExpense } from '@/db/commands/expenses';
 import { previewWrite } from '@/db/commands/previewWrite';
 import { deleteEntry, putBackEntry } from '@/db/commands/recentlyDeleted';
-import { catchUpSeries, resumeSeries, saveSeries, seriesEffects, stopSeriesAt } from '@/db/commands/series';
+import { resumeSeries, saveSeries, seriesEffects, stopSeriesAt } from '@/db/commands/series';
 import { undoable } from '@/db/commands/undo';
 import { deleteVehicle, setArchived } from '@/db/commands/vehicles';
 import { recentlyDeleted } from '@/db/reads/deletedEntries';

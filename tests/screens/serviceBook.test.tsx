@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 
 import { dayOf, plusDays } from '@/domain/measures/calendar';
 import { historyPdf } from '@/features/maintenance/documents/historyPdf';
-import { reminderAlerts } from '@/features/reminders';
+import { reminderAlerts } from '@/features/reminders/deferred';
 import { currentProfile, readLog } from '@/store/profile/currentProfile';
 import { eraseProfile, startApp, startProfile } from '@/store/profile/profileLifecycle';
 import { currentFormat } from '@/store/selectors';

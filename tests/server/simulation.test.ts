@@ -1,7 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 
 import { RequestFailure } from '@/api/client';
-import { catchUpSeries } from '@/db/commands/series';
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { queuedEnvelopes } from '@/db/outbox';
 import { rowById } from '@/db/rows';
 import { recordTables } from '@/db/schema';

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { setYearlyBudget } from '@/db/commands/budgets';
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { saveExpense } from '@/db/commands/expenses';
 import { putEntry } from '@/db/commands/putEntry';
 import { deleteEntry, putBackEntry } from '@/db/commands/recentlyDeleted';
 import { sellVehicle, takeBackSale } from '@/db/commands/sale';
-import { catchUpSeries, saveSeries } from '@/db/commands/series';
+import { saveSeries } from '@/db/commands/series';
 import { deleteVehicle, saveVehicle, setArchived } from '@/db/commands/vehicles';
 import { yearlyBudget } from '@/db/reads/budgets';
 import { totalCost } from '@/db/reads/totals';

@@ -12,15 +12,12 @@ import {
 } from '@/domain/costs/recurring';
 import { type Day, type Month, monthOf, monthsFrom, plusDays } from '@/domain/measures/calendar';
 import type { ExpenseRecord, SeriesRecord } from '@/domain/records/schemas';
-import { lte, or, sql } from '@/libraries/drizzle';
 
 import type { Db } from '../connection';
 import { attachmentsOf } from '../reads/attachments';
 import { deletedOccurrences } from '../reads/deletedEntries';
 import { occurrenceRows, seriesOf } from '../reads/series';
-import { isCounted } from '../reads/totals';
 import { existingRow, rowsById, versionsById } from '../rows';
-import { expenses, series } from '../schema';
 import type { Transaction } from '../transaction';
 import { deleteEntry, putBackEntry } from './recentlyDeleted';
 import { completeRemindersAgain, reopenRemindersDoneBy } from './reminders';
@@ -170,16 +167,6 @@ export async function resumeSeries(tx: Transaction, ids: string[], { withGap }: 
     await tx.put('series', [resumed]);
     if (withGap) await tx.putTombstones('expense', gap);
   }
-}
-
-/** Makes the occurrences that have fallen due, and takes back those that a clock which ran ahead made too early. */
-export async function catchUpSeries({ db, today, touched }: Transaction) {
-  const isAhead = sql`exists (select 1 from ${expenses} where vehicleId = series.vehicleId and date > ${today} and +seriesId = series.id and ${isCounted(expenses)})`;
-  for (const { id } of await db
-    .select({ id: series.id })
-    .from(series)
-    .where(or(lte(series.nextDate, today), isAhead)))
-    touched.series.add(id);
 }
 
 /** The days of the expenses that an edit adds to a series, changes and removes. `editedId` is the one that the user has open. */

@@ -1,3 +1,2 @@
-export { AlertScheduler } from './AlertScheduler';
 export { askToNotify, PermissionNotice } from './permission';
 export type { AlertSource } from './sendAlerts';

@@ -3,7 +3,7 @@ import type { InputReader } from '@/domain/input/inputReader';
 import { fromCents } from '@/domain/measures/units';
 import type { RefusalReason } from '@/domain/records/refusal';
 import { BILL_TYPES, type CostCategory, isOneOf, type RepeatPeriod } from '@/domain/records/vocabulary';
-import { currencyDefaults, type CurrencyValues, type EntryProps, readPayment } from '@/features/entries';
+import { currencyDefaults, type CurrencyValues, type EntryProps, readPayment } from '@/features/entries/deferred';
 import type { Format } from '@/i18n/format';
 import { currentFormat } from '@/store/selectors';
 

@@ -1,3 +1,1 @@
-export { CategoryShares } from './components/CategoryShares';
-export { ExpenseList } from './components/ExpenseList';
 export { ExpenseRow } from './components/ExpenseRow';

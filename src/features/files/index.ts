@@ -1,3 +1,2 @@
-export { FileTiles, openFile } from './components/FileTiles';
-
+export { openFile } from './openFile';
 export { showFilesOf } from './showFilesOf';

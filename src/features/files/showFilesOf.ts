@@ -4,7 +4,7 @@ import { attachmentsOf } from '@/db/reads/attachments';
 import { readLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
-import { openFile } from './components/FileTiles';
+import { openFile } from './openFile';
 
 /** Opens an entry's file, or lets the user pick one of several. */
 export const showFilesOf = (ownerId: string) =>

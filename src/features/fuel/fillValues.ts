@@ -16,7 +16,7 @@ import {
   type ReadingValues,
   readPayment,
   readReading,
-} from '@/features/entries';
+} from '@/features/entries/deferred';
 import type { Format } from '@/i18n/format';
 
 export const PAYMENTS = ['paid', 'free', 'unknown'] as const;

@@ -10,7 +10,7 @@ import { tankOf } from '@/domain/fuel/tanks';
 import { InputReader } from '@/domain/input/inputReader';
 import type { FillRecord } from '@/domain/records/schemas';
 import type { Fuel } from '@/domain/records/vocabulary';
-import { type EntryProps, placeOdometerRefusal, useChosenVehicle } from '@/features/entries';
+import { type EntryProps, placeOdometerRefusal, useChosenVehicle } from '@/features/entries/deferred';
 import { joinDetails } from '@/i18n/format';
 import { readCached, useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

@@ -18,8 +18,9 @@ import {
   type ReadingValues,
   readPayment,
   readReading,
-} from '@/features/entries';
-import { defaultLeads, type IntervalValues, intervalValues, readInterval } from '@/features/reminders';
+} from '@/features/entries/deferred';
+import { defaultLeads } from '@/features/reminders';
+import { type IntervalValues, intervalValues, readInterval } from '@/features/reminders/deferred';
 import type { Format } from '@/i18n/format';
 
 /** The fields of a piece of work end in its key. */

@@ -8,7 +8,8 @@ import type { WorkPiece } from '@/domain/maintenance/maintenanceSchemas';
 import { type DistanceUnit, JOB_TYPES } from '@/domain/records/vocabulary';
 import { WORK_ANSWERS } from '@/domain/reminders/workOffers';
 import { TOPIC_ICONS } from '@/features/entries';
-import { reminderStatus, reminderTitle, setTypicalInterval } from '@/features/reminders';
+import { reminderStatus, reminderTitle } from '@/features/reminders';
+import { setTypicalInterval } from '@/features/reminders/deferred';
 import { type Format, joinDetails } from '@/i18n/format';
 import { currentFormat } from '@/store/selectors';
 

@@ -1,2 +1,1 @@
-export { RentalsToday, VehicleRentalTag, ContractList } from './lazyParts';
-export { paymentAlerts } from './paymentAlerts';
+export { RentalsToday } from './components/RentalsToday';

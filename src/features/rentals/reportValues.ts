@@ -4,7 +4,7 @@ import type { InputReader } from '@/domain/input/inputReader';
 import { BODY_ZONES, type DistanceUnit } from '@/domain/records/vocabulary';
 import type { KnownDamage } from '@/domain/rentals/damage';
 import { type BodyZone, type ConditionReport, photoIdsOf, type ZoneState } from '@/domain/rentals/reports';
-import { readingDefaults, type ReadingValues, readReading } from '@/features/entries';
+import { readingDefaults, type ReadingValues, readReading } from '@/features/entries/deferred';
 import type { Format } from '@/i18n/format';
 
 export type FigureValues = ReadingValues & { fuelLevel: string };

@@ -19,8 +19,6 @@ import { readLog, writeLog } from '@/store/profile/currentProfile';
 import { sweepFiles } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
-export const addVehicle = () => router.navigate('/vehicle/form');
-
 export const editVehicle = (id: string) => router.navigate({ pathname: '/vehicle/form', params: { id } });
 
 export const unarchive = (id: string) =>

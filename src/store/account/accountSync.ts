@@ -19,6 +19,7 @@ import { settleOnServerClock, type TimedReading } from '@/sync/serverClock';
 import { NOT_SYNCED } from '@/sync/status';
 
 import { appStore } from '../appStore';
+import { connectAccount } from '../profile/connectAccount';
 import { currentProfile, writeLog } from '../profile/currentProfile';
 import type { Profile } from '../profile/Profile';
 import { eraseProfile, startProfile } from '../profile/profileLifecycle';
@@ -55,7 +56,7 @@ const inUsersLanguage = () => ({ 'Accept-Language': appStore.getState().settings
 
 async function requestLoginDetails(request: AxiosRequestConfig) {
   const { holder } = account();
-  const login = loginDetailsSchema.parse(await (await currentProfile().connect()).link.request(request));
+  const login = loginDetailsSchema.parse(await (await connectAccount()).link.request(request));
   if (leaving || !holder || holder.id !== account().holder?.id) return login;
   appStore.dispatch(syncChanged({ login }));
   if (login.email && login.email !== holder.email) await changeAccount({ holder: { ...holder, email: login.email } });
@@ -69,7 +70,7 @@ export const sendAccountRequest = <Action extends AccountAction>(action: Action,
 export async function keepSyncing(onEnded: (reason: SyncEndReason) => void) {
   if (!account().signedIn || leaving) return;
   const status = () => appStore.getState().sync;
-  (await currentProfile().connect()).startSync({
+  (await connectAccount()).startSync({
     onStatus(change) {
       appStore.dispatch(syncChanged(change));
       const { login } = status();
@@ -104,9 +105,9 @@ export async function dismissDeletedVehicles() {
   appStore.dispatch(syncChanged({ deletedVehicles: [], lostEntries: 0 }));
 }
 
-export const syncAndRetry = async () => (await currentProfile().connect()).retryFailed();
+export const syncAndRetry = async () => (await connectAccount()).retryFailed();
 
-export const countUnsent = async () => (await backlogOf((await currentProfile().connect()).link)).unsent;
+export const countUnsent = async () => (await backlogOf((await connectAccount()).link)).unsent;
 
 export const sendAuthRequest = <Action extends AuthAction>(action: Action, data: AuthRequest<Action>) =>
   sendRequest(http, {
@@ -149,7 +150,7 @@ export async function enterAccount(
 export const deleteAccount = () =>
   withSyncStopped(async () => {
     try {
-      await (await currentProfile().connect()).link.request({ method: 'DELETE', url: '/account' });
+      await (await connectAccount()).link.request({ method: 'DELETE', url: '/account' });
     } catch (error) {
       if (error instanceof SessionOver) await markSignedOut();
       if (problemCodeOf(error) !== 'accountDeleted') throw error;

@@ -13,24 +13,13 @@ export class Profile {
   readonly tokens: ReturnType<typeof tokenStorage>;
   /** An open form may still need these, though no record refers to them. */
   readonly newFileIds = new Set<string>();
-  private connection: Promise<AccountConnection> | null = null;
+  /** Made by `connectAccount`, so that the network code stays out of the start-up. */
+  connection: Promise<AccountConnection> | null = null;
 
   constructor(readonly key: string) {
     this.logbook = openSqlite(key).then((sqlite) => Logbook.open(sqlite, { now: () => Date.now(), newId }));
     this.files = fileStorage(key);
     this.tokens = tokenStorage(key);
-  }
-
-  /** Loads the network code, which someone without an account never needs. */
-  connect() {
-    this.connection ??= import('./AccountConnection').then(
-      async ({ AccountConnection }) => new AccountConnection(await this.logbook, this.files, this.tokens),
-      (error: unknown) => {
-        this.connection = null;
-        throw error;
-      },
-    );
-    return this.connection;
   }
 
   async disconnect() {

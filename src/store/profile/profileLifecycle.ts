@@ -1,3 +1,4 @@
+import { catchUpSeries, seriesOutOfStep } from '@/db/commands/catchUpSeries';
 import { Logbook } from '@/db/logbook';
 import { NewerDatabaseError } from '@/db/migrations';
 import { planStatusOf, storedCurrency } from '@/db/reads/account';
@@ -29,6 +30,13 @@ async function refreshPlanStatus(logbook: Logbook) {
   appStore.dispatch(runtimeChanged({ ...plan, currency, now: Date.now() }));
 }
 
+/** Before the first figures, which would lack the recurring expenses that fell due since the last launch. */
+async function catchUpWithToday(logbook: Logbook) {
+  const { data: due } = await logbook.readWithTags((db) => seriesOutOfStep(db, appStore.getState().runtime.today));
+  // On a full device the log must still open.
+  if (due.length > 0) await logbook.write(catchUpSeries).catch(() => undefined);
+}
+
 async function showInStore(logbook: Logbook) {
   logbook.onChange(({ tags, stored }) => {
     if (KINDS_IN_STORE.some((kind) => stored.includes(kind))) void refreshPlanStatus(logbook);
@@ -36,7 +44,7 @@ async function showInStore(logbook: Logbook) {
     appStore.dispatch(logChanged());
     catchUpHiddenScreens(readsRefreshed);
   });
-  await Promise.all([refreshPlanStatus(logbook), noteHolder(logbook)]);
+  await Promise.all([refreshPlanStatus(logbook), noteHolder(logbook), catchUpWithToday(logbook)]);
 }
 
 export async function openProfile(profileKey: string) {

@@ -10,6 +10,7 @@ import type { PickedFile } from '@/lib/files/pickFile';
 import { newId } from '@/lib/runtime/newId';
 
 import { appStore } from '../appStore';
+import { connectAccount } from './connectAccount';
 import { currentProfile, readLog } from './currentProfile';
 
 /** Puts a file on the device, ready to be attached. */
@@ -34,7 +35,7 @@ async function fromStorage<T>(
   if (!file) throw new Refusal({ code: 'fileMissing' });
   let found = await how(storage, storedFileName(file));
   if (!found && appStore.getState().account.signedIn) {
-    await (await currentProfile().connect()).download(file).catch((cause: unknown) => {
+    await (await connectAccount()).download(file).catch((cause: unknown) => {
       throw new Refusal({ code: 'fileMissing' }, { cause });
     });
     found = await how(storage, storedFileName(file));

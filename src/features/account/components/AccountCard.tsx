@@ -7,7 +7,8 @@ import { AppText } from '@/components/display/AppText';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
-import { openSignIn, retrySync } from '../lazyAccount';
+import { openSignIn } from '../openSignIn';
+import { retrySync } from '../retrySync';
 import { type Summary, syncSummary } from '../syncSummary';
 import { StorageNotice } from './StorageNotice';
 

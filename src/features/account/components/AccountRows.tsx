@@ -7,10 +7,11 @@ import { useStored } from '@/store/appStore';
 import { eraseProfile } from '@/store/profile/profileLifecycle';
 import { useFormat } from '@/store/selectors';
 
-import { loadActions, openSignIn } from '../lazyAccount';
+import { confirmDeletion, confirmSignOut } from '../accountActions';
+import { openSignIn } from '../openSignIn';
 
-const signOut = () => tryAction(async () => (await loadActions()).confirmSignOut());
-const deleteAccount = () => tryAction(async () => (await loadActions()).confirmDeletion());
+const signOut = () => tryAction(confirmSignOut);
+const deleteAccount = () => tryAction(confirmDeletion);
 
 export function AccountRows() {
   const { t } = useFormat();

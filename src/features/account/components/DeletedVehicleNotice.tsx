@@ -1,11 +1,10 @@
 import { tryAction } from '@/components/actions/tryAction';
 import { NoticeBox } from '@/components/display/NoticeBox';
+import { dismissDeletedVehicles } from '@/store/account/accountSync';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
-import { loadSync } from '../lazyAccount';
-
-const dismiss = () => tryAction(async () => (await loadSync()).dismissDeletedVehicles());
+const dismiss = () => tryAction(dismissDeletedVehicles);
 
 export function DeletedVehicleNotice() {
   const { t } = useFormat();

@@ -6,7 +6,7 @@ import { accountRequests } from '@/domain/account/credentials';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
-import { loadActions } from '../lazyAccount';
+import { changeLogin } from '../accountActions';
 import { useAuthForm } from '../useAuthForm';
 import { AuthIntro } from './AuthIntro';
 import { EmailField, PasswordField } from './credentialFields';
@@ -16,7 +16,7 @@ export function EmailAddressForm({ onMailed }: { onMailed: (email: string) => vo
   const current = useStored((state) => state.account.holder?.email ?? '');
   const login = useStored((state) => state.sync.login);
   const form = useAuthForm(accountRequests.email, { email: current, currentPassword: '' }, async (request) => {
-    const { sendsMail } = await (await loadActions()).changeLogin('email', request);
+    const { sendsMail } = await changeLogin('email', request);
     if (sendsMail) onMailed(request.email);
     else leaveWithMessage(t('account.address.saved'));
   });

@@ -4,7 +4,7 @@ import { FormPage } from '@/components/form/FormPage';
 import { accountRequests } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
-import { loadActions } from '../lazyAccount';
+import { changeLogin } from '../accountActions';
 import { useAuthForm } from '../useAuthForm';
 import { AuthIntro } from './AuthIntro';
 import { CodeField } from './credentialFields';
@@ -12,7 +12,7 @@ import { CodeField } from './credentialFields';
 export function EmailCodeForm({ email, onRestart }: { email: string; onRestart: () => void }) {
   const { t } = useFormat();
   const form = useAuthForm(accountRequests.confirm, { code: '' }, async (request) => {
-    await (await loadActions()).changeLogin('confirm', request);
+    await changeLogin('confirm', request);
     leaveWithMessage(t('account.address.confirmed'));
   });
   return (

@@ -2,10 +2,9 @@ import { useState } from 'react';
 
 import { tryAction } from '@/components/actions/tryAction';
 import { ActionButton } from '@/components/controls/ActionButton';
+import { deferredCode } from '@/deferred/deferredCode';
 import { platformAccount } from '@/lib/account/platformAccount';
 import { useFormat } from '@/store/selectors';
-
-import { loadActions } from '../lazyAccount';
 
 export function PlatformButton({ onSignedIn }: { onSignedIn?: () => void }) {
   const { t } = useFormat();
@@ -15,7 +14,7 @@ export function PlatformButton({ onSignedIn }: { onSignedIn?: () => void }) {
 
   const signIn = async () => {
     setBusy(true);
-    const signedIn = await tryAction(async () => (await loadActions()).signInWithPlatform(account));
+    const signedIn = await tryAction(async () => (await deferredCode.load()).signInWithPlatform(account));
     setBusy(false);
     if (signedIn) onSignedIn?.();
   };

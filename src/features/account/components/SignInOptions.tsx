@@ -4,7 +4,7 @@ import { SERVER_URL } from '@/api/serverUrl';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { useFormat } from '@/store/selectors';
 
-import { openSignIn } from '../lazyAccount';
+import { openSignIn } from '../openSignIn';
 import { PlatformButton } from './PlatformButton';
 
 export function SignInOptions() {

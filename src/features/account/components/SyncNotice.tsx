@@ -9,7 +9,8 @@ import { awaitsConfirmation } from '@/domain/account/credentials';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
-import { openSignIn, retrySync } from '../lazyAccount';
+import { openSignIn } from '../openSignIn';
+import { retrySync } from '../retrySync';
 import { DeletedVehicleNotice } from './DeletedVehicleNotice';
 import { StorageNotice } from './StorageNotice';
 

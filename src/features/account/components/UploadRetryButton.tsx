@@ -5,7 +5,7 @@ import { AppIcon } from '@/components/display/AppIcon';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
-import { retrySync } from '../lazyAccount';
+import { retrySync } from '../retrySync';
 
 /** Lies in the corner of a file's tile while its upload has failed. */
 export function UploadRetryButton({ attachmentId }: { attachmentId: string }) {

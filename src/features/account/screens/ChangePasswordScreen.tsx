@@ -3,15 +3,15 @@ import { FormPage } from '@/components/form/FormPage';
 import { accountRequests } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
+import { changeLogin } from '../accountActions';
 import { AuthIntro } from '../components/AuthIntro';
 import { PasswordField } from '../components/credentialFields';
-import { loadActions } from '../lazyAccount';
 import { useAuthForm } from '../useAuthForm';
 
 export function ChangePasswordScreen() {
   const { t } = useFormat();
   const form = useAuthForm(accountRequests.password, { currentPassword: '', password: '' }, async (request) => {
-    await (await loadActions()).changeLogin('password', request);
+    await changeLogin('password', request);
     leaveWithMessage(t('account.newPassword.done'));
   });
   return (

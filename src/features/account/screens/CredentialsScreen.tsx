@@ -8,10 +8,10 @@ import { authRequests } from '@/domain/account/credentials';
 import { useStored } from '@/store/appStore';
 import { useFormat } from '@/store/selectors';
 
+import { signInBy } from '../accountActions';
 import { AuthIntro } from '../components/AuthIntro';
 import { EmailField, PasswordField } from '../components/credentialFields';
 import { PlatformButton } from '../components/PlatformButton';
-import { loadActions } from '../lazyAccount';
 import { switchAuthScreen, takeTypedEmail } from '../switchAuthScreen';
 import { useAuthForm } from '../useAuthForm';
 
@@ -20,7 +20,7 @@ function CredentialsScreen({ action }: { action: 'login' | 'register' }) {
   const email = useStored((state) => state.account.holder?.email ?? '');
   const [typed] = useState(takeTypedEmail);
   const form = useAuthForm(authRequests[action], { email: typed || email, password: '' }, async (request) => {
-    await (await loadActions()).signInBy(action, request);
+    await signInBy(action, request);
     leaveScreen();
   });
   const isNew = action === 'register';

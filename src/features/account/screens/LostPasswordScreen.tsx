@@ -6,9 +6,9 @@ import { leaveScreen } from '@/components/layout/leaveScreen';
 import { authRequests } from '@/domain/account/credentials';
 import { useFormat } from '@/store/selectors';
 
+import { askForResetCode, signInBy } from '../accountActions';
 import { AuthIntro } from '../components/AuthIntro';
 import { CodeField, EmailField, PasswordField } from '../components/credentialFields';
-import { loadActions } from '../lazyAccount';
 import { takeTypedEmail } from '../switchAuthScreen';
 import { useAuthForm } from '../useAuthForm';
 
@@ -17,7 +17,7 @@ type Asked = { email: string; mailed: boolean };
 function EmailStep({ email, onAsked }: { email: string; onAsked: (asked: Asked) => void }) {
   const { t } = useFormat();
   const form = useAuthForm(authRequests.forgot, { email }, async (request) =>
-    onAsked({ ...request, ...(await (await loadActions()).askForResetCode(request)) }),
+    onAsked({ ...request, ...(await askForResetCode(request)) }),
   );
   return (
     <FormPage form={form} title={t('account.forgot')} submitLabel={t('account.reset.ask')}>
@@ -30,7 +30,7 @@ function EmailStep({ email, onAsked }: { email: string; onAsked: (asked: Asked) 
 function CodeStep({ email, mailed, onRestart }: Asked & { onRestart: () => void }) {
   const { t } = useFormat();
   const form = useAuthForm(authRequests.reset, { email, code: '', password: '' }, async (request) => {
-    await (await loadActions()).signInBy('reset', request);
+    await signInBy('reset', request);
     leaveScreen();
   });
   return (

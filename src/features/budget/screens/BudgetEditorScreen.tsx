@@ -13,7 +13,7 @@ import { totalCost } from '@/db/reads/totals';
 import { rowById } from '@/db/rows';
 import { type Day, monthOf, shiftMonth } from '@/domain/measures/calendar';
 import { fromCents } from '@/domain/measures/units';
-import { DeleteButton, useFirstAnswer } from '@/features/entries';
+import { DeleteButton, useFirstAnswer } from '@/features/entries/deferred';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

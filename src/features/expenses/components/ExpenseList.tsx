@@ -7,7 +7,7 @@ import { costsBy, totalCost } from '@/db/reads/totals';
 import type { VehicleRow } from '@/db/schema';
 import { monthsFrom } from '@/domain/measures/calendar';
 import { type CostCategory, JOB_TYPES } from '@/domain/records/vocabulary';
-import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
+import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

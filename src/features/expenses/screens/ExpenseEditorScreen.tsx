@@ -25,8 +25,8 @@ import {
   type EntryProps,
   useChosenVehicle,
   VehicleField,
-} from '@/features/entries';
-import { FileTiles } from '@/features/files';
+} from '@/features/entries/deferred';
+import { FileTiles } from '@/features/files/deferred';
 import { reminderTitle } from '@/features/reminders';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

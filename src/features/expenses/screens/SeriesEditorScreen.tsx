@@ -13,7 +13,7 @@ import { undoable } from '@/db/commands/undo';
 import { periodDate, withPriceFrom } from '@/domain/costs/recurring';
 import { fromCents } from '@/domain/measures/units';
 import type { SeriesRecord } from '@/domain/records/schemas';
-import { DeleteEntryButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
+import { DeleteEntryButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries/deferred';
 import { useFormat } from '@/store/selectors';
 
 import { categoryChoices } from '../categoryChoices';

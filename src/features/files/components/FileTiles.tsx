@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,18 +7,14 @@ import { AppText } from '@/components/display/AppText';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { StoredImage } from '@/components/display/StoredImage';
 import type { StoredFile } from '@/db/commands/attachments';
-import { UploadRetryButton } from '@/features/account';
+import { UploadRetryButton } from '@/features/account/deferred';
 import { failureText } from '@/i18n/failureText';
 import { useFormat } from '@/store/selectors';
 
 import { askForFile } from '../askForFile';
+import { openFile, type ShownFile } from '../openFile';
 
-type Shown = Pick<StoredFile, 'id' | 'fileType' | 'name'>;
-
-export const openFile = ({ id, fileType, name }: Shown) =>
-  router.push({ pathname: '/file', params: { id, fileType, name } });
-
-function FileTile({ file, onRemove }: { file: Shown; onRemove?: () => void }) {
+function FileTile({ file, onRemove }: { file: ShownFile; onRemove?: () => void }) {
   const { t } = useFormat();
   const isPdf = file.fileType === 'application/pdf';
   const name = file.name || t(isPdf ? 'file.pdf' : 'file.photo');

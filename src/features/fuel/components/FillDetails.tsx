@@ -6,8 +6,8 @@ import { NoteField } from '@/components/form/NoteField';
 import { ToggleField } from '@/components/form/ToggleField';
 import type { EntryForm } from '@/components/form/useEntryForm';
 import type { FillRecord } from '@/domain/records/schemas';
-import { CurrencyFields } from '@/features/entries';
-import { FileTiles } from '@/features/files';
+import { CurrencyFields } from '@/features/entries/deferred';
+import { FileTiles } from '@/features/files/deferred';
 import { useFormat } from '@/store/selectors';
 
 import { type FillValues, paidCents, PAYMENTS } from '../fillValues';

@@ -3,7 +3,7 @@ import { fuelOverview } from '@/db/reads/fuelOverview';
 import { fuelsOfVehicle } from '@/domain/fuel/fillRules';
 import { isDoubtful } from '@/domain/fuel/tanks';
 import { FUELS } from '@/domain/records/vocabulary';
-import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries';
+import { RecordList, type RecordListProps, withSubtotals } from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

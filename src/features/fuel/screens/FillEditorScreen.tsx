@@ -18,7 +18,7 @@ import {
   OdometerField,
   useFirstAnswer,
   VehicleField,
-} from '@/features/entries';
+} from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

@@ -21,7 +21,7 @@ import type { Db } from '@/db/connection';
 import { rowById } from '@/db/rows';
 import { GARAGE_SERVICES, hasPosition, type OwnGarage } from '@/domain/garages/garages';
 import type { Position } from '@/domain/garages/geo';
-import { DeleteEntryButton, useFirstAnswer } from '@/features/entries';
+import { DeleteEntryButton, useFirstAnswer } from '@/features/entries/deferred';
 import { devicePosition } from '@/lib/device/devicePosition';
 import { newId } from '@/lib/runtime/newId';
 import { useLog } from '@/store/queries/useLog';

@@ -12,7 +12,7 @@ import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { showMenu } from '@/components/overlay/askChoice';
-import { SyncNotice } from '@/features/account';
+import { deferredCode } from '@/deferred/deferredCode';
 import { addEntry, newEntryHref } from '@/features/entries';
 import { RentalsToday } from '@/features/rentals';
 import { FirstVehicle } from '@/features/vehicles';
@@ -26,6 +26,8 @@ import { MonthSummary } from '../components/MonthSummary';
 import { VehicleSwitch } from '../components/VehicleSwitch';
 import { dashboardFigures, selectDashboardQuery } from '../dashboardFigures';
 import { quickEntries } from '../quickEntries';
+
+const SyncNotice = deferredCode.onceLoaded((code) => code.SyncNotice);
 
 export function DashboardScreen() {
   const format = useFormat();

@@ -1,7 +1,6 @@
-import { pageOf, type Printable } from '@/features/documents';
+import type { pageOf } from '@/features/documents';
 import { printPdf } from '@/lib/files/printPdf';
 
-export function documentPdf(printable: Printable): Promise<Uint8Array> {
-  const { html, paper } = pageOf(printable);
+export function documentPdf({ html, paper }: ReturnType<typeof pageOf>): Promise<Uint8Array> {
   return printPdf(html, paper);
 }

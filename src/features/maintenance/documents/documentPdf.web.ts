@@ -1,5 +1,4 @@
 import { PAGE_MARGIN } from '@/domain/files/pageSize';
-import { pageOf } from '@/features/documents';
 
 import { copyLayoutToPdf } from './copyLayoutToPdf';
 import type * as Phone from './documentPdf';
@@ -8,8 +7,7 @@ import type * as Phone from './documentPdf';
  * A browser's print dialog doesn't hand its PDF back. So the same page is laid out in a hidden frame, in columns the
  * size of the paper, and copied from there.
  */
-export const documentPdf: typeof Phone.documentPdf = async (printable) => {
-  const { html, paper } = pageOf(printable);
+export const documentPdf: typeof Phone.documentPdf = async ({ html, paper }) => {
   const [width, height] = [paper.width - 2 * PAGE_MARGIN, paper.height - 2 * PAGE_MARGIN];
   const columns = `body { margin: 0; width: ${width}pt; height: ${height}pt; columns: ${width}pt; column-fill: auto; column-gap: ${2 * PAGE_MARGIN}pt; }
     thead { display: table-row-group; } * { font-kerning: none; }`;

@@ -3,15 +3,14 @@ import { serviceHistoryOf } from '@/db/reads/serviceHistory';
 import { isAllowed } from '@/domain/account/plan';
 import { pageSizeOfRegion } from '@/domain/files/pageSize';
 import { Refusal } from '@/domain/records/refusal';
+import { pageOf } from '@/features/documents';
 import { joinDetails } from '@/i18n/format';
 import { deviceRegion } from '@/lib/device/deviceLocale';
 import { readLog } from '@/store/profile/currentProfile';
 import { fileContent } from '@/store/profile/storedFiles';
 import { currentFormat } from '@/store/selectors';
 
-import { documentPdf } from './documentPdf';
 import { type HistoryChoices, historyDocument, type NumberedInvoice } from './historyDocument';
-import { PdfBinder } from './PdfBinder';
 
 /** The history with its invoices appended. One that can't be read or joined is named in it, and the rest is still made. */
 export async function historyPdf(vehicleId: string, choices: HistoryChoices) {
@@ -20,6 +19,7 @@ export async function historyPdf(vehicleId: string, choices: HistoryChoices) {
   const format = currentFormat();
   const { t, day, today } = format;
   const history = await readLog((db) => serviceHistoryOf(db, { vehicleId, today }));
+  const { documentPdf, PdfBinder } = await import('./pdfTools');
   const binder = await PdfBinder.open(pageSizeOfRegion(deviceRegion()));
 
   const joined: NumberedInvoice[] = [];
@@ -37,7 +37,7 @@ export async function historyPdf(vehicleId: string, choices: HistoryChoices) {
   const printable = historyDocument(format, history, choices, { joined, missing });
   return {
     name: `${printable.title}.pdf`,
-    content: await binder.bindBehind(await documentPdf(printable), printable.title),
+    content: await binder.bindBehind(await documentPdf(pageOf(printable)), printable.title),
     missing,
   };
 }

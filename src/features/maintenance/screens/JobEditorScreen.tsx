@@ -28,9 +28,9 @@ import {
   useChosenVehicle,
   useFirstAnswer,
   VehicleField,
-} from '@/features/entries';
-import { FileTiles } from '@/features/files';
-import { useSuggestedText } from '@/features/reminders';
+} from '@/features/entries/deferred';
+import { FileTiles } from '@/features/files/deferred';
+import { useSuggestedText } from '@/features/reminders/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';

@@ -17,6 +17,7 @@ import { useVehicle } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
 import { type HistoryChoices, invoiceName, type NumberedInvoice } from '../documents/historyDocument';
+import { historyPdf } from '../documents/historyPdf';
 
 function ServiceHistoryForm({ vehicle }: { vehicle: VehicleRow }) {
   const format = useFormat();
@@ -29,7 +30,6 @@ function ServiceHistoryForm({ vehicle }: { vehicle: VehicleRow }) {
   async function submit() {
     setBusy(true);
     await tryAction(async () => {
-      const { historyPdf } = await import('../documents/historyPdf');
       const { missing: leftOut, ...pdf } = await historyPdf(vehicle.id, choices);
       setMissing(leftOut);
       await shareFile({ ...pdf, mimeType: 'application/pdf' });

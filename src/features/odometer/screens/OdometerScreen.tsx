@@ -10,6 +10,7 @@ import { usePaging } from '@/components/lists/PagedList';
 import { saveReading } from '@/db/commands/fills';
 import { odometerUpdates } from '@/db/reads/readings';
 import type { VehicleRow } from '@/db/schema';
+import { SavedRow } from '@/features/entries';
 import {
   DeleteEntryButton,
   EntryLoader,
@@ -18,10 +19,9 @@ import {
   placeOdometerRefusal,
   readingDefaults,
   readReading,
-  SavedRow,
   useChosenVehicle,
   VehicleField,
-} from '@/features/entries';
+} from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

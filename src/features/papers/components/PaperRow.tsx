@@ -8,7 +8,7 @@ import { showMenu } from '@/components/overlay/askChoice';
 import { deleteEntry } from '@/db/commands/recentlyDeleted';
 import { attachmentsOf } from '@/db/reads/attachments';
 import type { PaperItem } from '@/db/reads/papers';
-import { FileTiles } from '@/features/files';
+import { FileTiles } from '@/features/files/deferred';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

@@ -9,7 +9,7 @@ import { ToggleRow } from '@/components/lists/ToggleRow';
 import { copyReminders } from '@/db/commands/copyReminders';
 import { openReminders } from '@/db/reads/reminders';
 import { hasInterval } from '@/domain/reminders/reminderSchedule';
-import { EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
+import { EntryLoader, type EntryProps, VehicleField } from '@/features/entries/deferred';
 import { joinDetails } from '@/i18n/format';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';

@@ -15,14 +15,14 @@ import type { VehicleRow } from '@/db/schema';
 import { fromMetres } from '@/domain/measures/units';
 import { REMINDER_TYPES } from '@/domain/records/vocabulary';
 import { askToNotify } from '@/features/alerts';
+import { TOPIC_ICONS } from '@/features/entries';
 import {
   DeleteEntryButton,
   EntryLoader,
   type EntryProps,
-  TOPIC_ICONS,
   useChosenVehicle,
   VehicleField,
-} from '@/features/entries';
+} from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

@@ -13,7 +13,8 @@ import type { Db } from '@/db/connection';
 import { roundsAround } from '@/db/reads/reminderRounds';
 import { doneReminders, openReminders } from '@/db/reads/reminders';
 import type { Day } from '@/domain/measures/calendar';
-import { addEntry, editEntry, useFirstAnswer } from '@/features/entries';
+import { addEntry, editEntry } from '@/features/entries';
+import { useFirstAnswer } from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

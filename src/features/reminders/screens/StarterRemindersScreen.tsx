@@ -16,7 +16,7 @@ import { LIMITS } from '@/domain/records/limits';
 import type { WorkType } from '@/domain/records/vocabulary';
 import { starterTypes, typicalInterval } from '@/domain/reminders/reminderSchedule';
 import { askToNotify } from '@/features/alerts';
-import { EntryLoader, type EntryProps } from '@/features/entries';
+import { EntryLoader, type EntryProps } from '@/features/entries/deferred';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 

@@ -13,7 +13,7 @@ import { LinkRow } from '@/components/lists/LinkRow';
 import { PagedList, usePaging } from '@/components/lists/PagedList';
 import { rentalPage, statesInUse, unfinishedRentals } from '@/db/reads/rentalLists';
 import { inStageOrder, stageOf, STAGES_OUT } from '@/domain/rentals/stage';
-import type { RecordListProps } from '@/features/entries';
+import type { RecordListProps } from '@/features/entries/deferred';
 import { useStored } from '@/store/appStore';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 import { MissingPage } from '@/components/layout/MissingPage';
 import { type Rental, rentalById } from '@/db/reads/rentals';
-import { useFirstAnswer } from '@/features/entries';
+import { useFirstAnswer } from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 
 import { RentalGate } from './RentalGate';

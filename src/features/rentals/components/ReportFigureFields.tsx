@@ -2,7 +2,7 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { NumberField } from '@/components/form/NumberField';
 import type { EntryForm } from '@/components/form/useEntryForm';
 import type { DistanceUnit } from '@/domain/records/vocabulary';
-import { OdometerField } from '@/features/entries';
+import { OdometerField } from '@/features/entries/deferred';
 import { useFormat } from '@/store/selectors';
 
 import type { FigureValues } from '../reportValues';

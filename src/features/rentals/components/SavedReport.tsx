@@ -9,7 +9,7 @@ import type { Rental } from '@/db/reads/rentals';
 import { rowsById } from '@/db/rows';
 import { newZonesOf } from '@/domain/rentals/damage';
 import { isFinalReport, isSignedReport, photoIdsOf } from '@/domain/rentals/reports';
-import { FileTiles } from '@/features/files';
+import { FileTiles } from '@/features/files/deferred';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

@@ -13,7 +13,7 @@ import { ZONE_CONDITIONS } from '@/domain/records/vocabulary';
 import { isNewDamage, type KnownDamage } from '@/domain/rentals/damage';
 import { PHOTOS_A_ZONE } from '@/domain/rentals/rentalSchemas';
 import type { BodyZone } from '@/domain/rentals/reports';
-import { FileTiles } from '@/features/files';
+import { FileTiles } from '@/features/files/deferred';
 import { useFormat } from '@/store/selectors';
 
 import type { ReportValues } from '../reportValues';

@@ -10,7 +10,7 @@ import { useRecordForm } from '@/components/form/useRecordForm';
 import { deleteLedgerLine } from '@/db/commands/rentalPayments';
 import { saveCharge } from '@/db/commands/rentalSettlement';
 import { chargeLines } from '@/domain/rentals/charges';
-import { DeleteButton } from '@/features/entries';
+import { DeleteButton } from '@/features/entries/deferred';
 import { newId } from '@/lib/runtime/newId';
 import { useFormat } from '@/store/selectors';
 

@@ -20,7 +20,7 @@ import { BODY_ZONES, isOneOf, REPORT_PHASES } from '@/domain/records/vocabulary'
 import { BINDING_STATES, isErased } from '@/domain/rentals/contracts';
 import { damageKnownAt } from '@/domain/rentals/damage';
 import { isFinalReport, photoIdsOf } from '@/domain/rentals/reports';
-import { placeOdometerRefusal, useFirstAnswer } from '@/features/entries';
+import { placeOdometerRefusal, useFirstAnswer } from '@/features/entries/deferred';
 import { newId } from '@/lib/runtime/newId';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useLog } from '@/store/queries/useLog';

@@ -7,7 +7,7 @@ import { MissingPage } from '@/components/layout/MissingPage';
 import { saveLessor } from '@/db/commands/rentals';
 import { lessorDetails } from '@/db/reads/rentals';
 import type { RecordOf } from '@/domain/records/schemas';
-import { useFirstAnswer } from '@/features/entries';
+import { useFirstAnswer } from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 

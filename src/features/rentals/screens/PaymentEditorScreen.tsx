@@ -11,7 +11,7 @@ import { deleteLedgerLine, savePayment } from '@/db/commands/rentalPayments';
 import { leftToPay } from '@/domain/rentals/charges';
 import { amountsDue } from '@/domain/rentals/ledger';
 import { PAYMENT_METHODS } from '@/domain/rentals/rentalSchemas';
-import { DeleteButton } from '@/features/entries';
+import { DeleteButton } from '@/features/entries/deferred';
 import { joinDetails } from '@/i18n/format';
 import { newId } from '@/lib/runtime/newId';
 import { useFormat } from '@/store/selectors';

@@ -9,7 +9,7 @@ import { useRecordForm } from '@/components/form/useRecordForm';
 import { deleteEntry } from '@/db/commands/recentlyDeleted';
 import { savePayout } from '@/db/commands/rentalPayments';
 import { fromCents } from '@/domain/measures/units';
-import { DeleteButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries';
+import { DeleteButton, EntryLoader, type EntryProps, VehicleField } from '@/features/entries/deferred';
 import { PremiumGate } from '@/features/premium';
 import { useFormat } from '@/store/selectors';
 

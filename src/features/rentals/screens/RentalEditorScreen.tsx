@@ -20,7 +20,7 @@ import type { Transaction } from '@/db/transaction';
 import { PAYMENT_SCHEDULES } from '@/domain/records/vocabulary';
 import { RATE_NAMES, type RentalRates } from '@/domain/rentals/rates';
 import { signedContract } from '@/domain/rentals/signatures';
-import { EntryLoader, type EntryProps, useChosenVehicle, useFirstAnswer } from '@/features/entries';
+import { EntryLoader, type EntryProps, useChosenVehicle, useFirstAnswer } from '@/features/entries/deferred';
 import { PremiumGate } from '@/features/premium';
 import { type Format, joinDetails } from '@/i18n/format';
 import { currentProfile } from '@/store/profile/currentProfile';

@@ -9,7 +9,7 @@ import { rentalRatesId, saveRentalRates } from '@/db/commands/rentals';
 import { allRentalRates } from '@/db/reads/rentals';
 import type { VehicleRow } from '@/db/schema';
 import type { RentalRates } from '@/domain/rentals/rates';
-import { EntryLoader, type EntryProps, useFirstAnswer } from '@/features/entries';
+import { EntryLoader, type EntryProps, useFirstAnswer } from '@/features/entries/deferred';
 import { PremiumGate } from '@/features/premium';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';

@@ -7,7 +7,7 @@ import { MissingPage } from '@/components/layout/MissingPage';
 import { correctReport } from '@/db/commands/conditionReports';
 import type { VehicleRow } from '@/db/schema';
 import type { ConditionReport } from '@/domain/rentals/reports';
-import { placeOdometerRefusal, readingDefaults } from '@/features/entries';
+import { placeOdometerRefusal, readingDefaults } from '@/features/entries/deferred';
 import { useFormat } from '@/store/selectors';
 
 import { type RentalFormProps, RentalLoader } from '../components/RentalLoader';

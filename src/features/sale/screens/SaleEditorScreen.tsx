@@ -15,7 +15,7 @@ import type { Transaction } from '@/db/transaction';
 import { fromCents } from '@/domain/measures/units';
 import { changedFields } from '@/domain/records/changedFields';
 import { saleOf, type VehicleSale } from '@/domain/vehicles/sale';
-import { placeOdometerRefusal, readingDefaults, readReading, useFirstAnswer } from '@/features/entries';
+import { placeOdometerRefusal, readingDefaults, readReading, useFirstAnswer } from '@/features/entries/deferred';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useVehicle } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';

@@ -8,7 +8,7 @@ import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { LinkRow } from '@/components/lists/LinkRow';
-import { AccountCard } from '@/features/account';
+import { AccountCard } from '@/features/account/deferred';
 import { usePlanText } from '@/features/premium';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { useStored } from '@/store/appStore';

@@ -11,7 +11,7 @@ import { setCurrency } from '@/db/commands/vehicles';
 import { CURRENCIES } from '@/domain/measures/currencies';
 import { toMetres } from '@/domain/measures/units';
 import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/records/vocabulary';
-import { AccountRows } from '@/features/account';
+import { AccountRows } from '@/features/account/deferred';
 import { PermissionNotice } from '@/features/alerts';
 import { usePlanText } from '@/features/premium';
 import { LANGUAGE_NAMES } from '@/i18n/languages';

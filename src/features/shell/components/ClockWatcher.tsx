@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { tryWrite } from '@/components/actions/tryAction';
+import { catchUpSeries } from '@/db/commands/catchUpSeries';
 import { forgetOldDeletedEntries } from '@/db/commands/recentlyDeleted';
-import { catchUpSeries } from '@/db/commands/series';
 import { verifiedEntitlement } from '@/lib/account/billing';
 import { billing } from '@/store/account/billing';
 import { appStore, useStored } from '@/store/appStore';

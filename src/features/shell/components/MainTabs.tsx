@@ -8,10 +8,12 @@ import { TouchTarget } from '@/components/controls/TouchTarget';
 import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
 import { BrandGradientIcon } from '@/components/display/BrandGradientIcon';
-import { StatisticsPrefetcher } from '@/features/statistics';
+import { deferredCode } from '@/deferred/deferredCode';
 import { useFormat } from '@/store/selectors';
 
 import { ScreenGuard } from './ScreenGuard';
+
+const StatisticsPrefetcher = deferredCode.onceLoaded((code) => code.StatisticsPrefetcher);
 
 const TABS = [
   { name: 'index', icon: 'home-outline' },

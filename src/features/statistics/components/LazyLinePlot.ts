@@ -1,3 +1,5 @@
-import { lazyComponent } from '@/components/layout/lazyComponent';
+import { lazyModule } from '@/components/layout/lazyModule';
 
-export const LazyLinePlot = lazyComponent(() => import('./LinePlot').then((module) => module.LinePlot));
+export const linePlotCode = lazyModule(() => import('./LinePlot'));
+
+export const LazyLinePlot = linePlotCode.component((code) => code.LinePlot);

@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 
-import { LazyTrendsScreen } from '../screens/LazyTrendsScreen';
 import { trendFigures } from '../trendFigures';
 import { usePeriodPrefetch } from '../usePeriodPrefetch';
 import type { ChosenScope } from '../useScopeChoice';
-import { LazyLinePlot } from './LazyLinePlot';
+import { linePlotCode } from './LazyLinePlot';
 
-/** Has the code and the figures of Trends at hand when it opens. A failure shows then. */
+/** Has the chart code and the figures of Trends at hand when it opens. A failure shows then. */
 export function TrendsPrefetcher({ chosen }: { chosen: ChosenScope }) {
-  useEffect(() => void Promise.allSettled([LazyTrendsScreen.preload(), LazyLinePlot.preload()]), []);
+  useEffect(() => void linePlotCode.load().catch(() => undefined), []);
   usePeriodPrefetch(trendFigures, chosen);
   return null;
 }

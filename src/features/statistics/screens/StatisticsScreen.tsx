@@ -10,7 +10,7 @@ import { SectionDivider } from '@/components/layout/SectionDivider';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { fromCents } from '@/domain/measures/units';
 import { BudgetMeter, ExpectedCosts } from '@/features/budget';
-import { CategoryShares } from '@/features/expenses';
+import { CategoryShares } from '@/features/expenses/deferred';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';

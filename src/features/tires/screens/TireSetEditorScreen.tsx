@@ -11,7 +11,7 @@ import { useRecordForm } from '@/components/form/useRecordForm';
 import { saveTireSet } from '@/db/commands/tires';
 import { TIRE_SEASONS } from '@/domain/maintenance/maintenanceSchemas';
 import { fromMetres } from '@/domain/measures/units';
-import { DeleteEntryButton, EntryLoader, type EntryProps } from '@/features/entries';
+import { DeleteEntryButton, EntryLoader, type EntryProps } from '@/features/entries/deferred';
 import { useFormat } from '@/store/selectors';
 
 function TireSetForm({ id, saved, vehicle }: EntryProps<'tireSet'>) {

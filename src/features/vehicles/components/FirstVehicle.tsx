@@ -9,7 +9,7 @@ import { defaultLeads } from '@/features/reminders';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat, useSettings } from '@/store/selectors';
 
-import { addVehicle } from '../vehicleActions';
+import { addVehicle } from '../addVehicle';
 
 export function FirstVehicle() {
   const { t, currency } = useFormat();

@@ -8,7 +8,7 @@ import type { OpenReminder } from '@/db/reads/reminders';
 import type { VehicleRow } from '@/db/schema';
 import { saleOf } from '@/domain/vehicles/sale';
 import { ReminderTag, reminderTitle } from '@/features/reminders';
-import { VehicleRentalTag } from '@/features/rentals';
+import { VehicleStageTag } from '@/features/rentals/deferred';
 import { joinDetails, NO_FIGURE } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
@@ -35,7 +35,7 @@ export function VehicleCard({
         <ReminderTag state={next.outlook.state} name={reminderTitle(format, next)} />
       )}
       <View className="max-w-full">
-        <VehicleRentalTag vehicleId={vehicle.id} />
+        <VehicleStageTag vehicleId={vehicle.id} />
       </View>
     </>
   );

@@ -9,11 +9,12 @@ import { TabStrip } from '@/components/controls/TabStrip';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { Page } from '@/components/layout/Page';
 import { isOneOf } from '@/domain/records/vocabulary';
-import { ExpenseList } from '@/features/expenses';
-import { FillList } from '@/features/fuel';
+import { ExpenseList } from '@/features/expenses/deferred';
+import { FillList } from '@/features/fuel/deferred';
 import { JobList } from '@/features/maintenance';
-import { ReminderList, StarterOffer } from '@/features/reminders';
-import { ContractList } from '@/features/rentals';
+import { StarterOffer } from '@/features/reminders';
+import { ReminderList } from '@/features/reminders/deferred';
+import { ContractList } from '@/features/rentals/deferred';
 import { useVehicle } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 

@@ -17,9 +17,9 @@ import { useLog } from '@/store/queries/useLog';
 import { useActiveVehicle, useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 
+import { addVehicle } from '../addVehicle';
 import { FirstVehicle } from '../components/FirstVehicle';
 import { VehicleCard } from '../components/VehicleCard';
-import { addVehicle } from '../vehicleActions';
 
 const MOST_WITHOUT_SEARCH = 5;
 

@@ -1,3 +1,4 @@
+import { ensurePremium } from '@/components/actions/premiumOffer';
 import { csvContent } from '@/db/reads/csvContent';
 import type { CostScope } from '@/db/reads/totals';
 import { writeCsv } from '@/domain/csv/writeCsv';
@@ -8,7 +9,8 @@ import { appStore } from '@/store/appStore';
 import { readLog } from '@/store/profile/currentProfile';
 import { currentFormat } from '@/store/selectors';
 
-export async function shareCsv(scope: CostScope) {
+export async function exportCsv(scope: CostScope) {
+  if (!(await ensurePremium('exports'))) return;
   const { t, locale, currency, volumeUnit, today } = currentFormat();
   const { language } = appStore.getState().settings;
   const content = await readLog((db) => csvContent(db, scope));

@@ -1,0 +1,1 @@
+export { AlertScheduler } from './AlertScheduler';

@@ -1,0 +1,2 @@
+export { CategoryShares } from './components/CategoryShares';
+export { ExpenseList } from './components/ExpenseList';

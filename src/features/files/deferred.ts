@@ -1,0 +1,1 @@
+export { FileTiles } from './components/FileTiles';

@@ -1,0 +1,1 @@
+export { FillList } from './components/FillList';

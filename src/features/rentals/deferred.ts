@@ -1,0 +1,3 @@
+export { ContractList } from './components/ContractList';
+export { VehicleStageTag } from './components/VehicleStageTag';
+export { paymentAlerts } from './paymentAlerts';

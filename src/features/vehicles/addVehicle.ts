@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const addVehicle = () => router.navigate('/vehicle/form');
