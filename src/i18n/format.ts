@@ -53,8 +53,10 @@ export function createFormat(choices: FormatChoices) {
     digits(amount, least, most, { style: 'currency', currency });
   const date = (day: Day, options: Intl.DateTimeFormatOptions) =>
     formatter(Intl.DateTimeFormat, locale, options).format(atHour(day));
-  const day = (value: Day) => date(value, { day: 'numeric', month: 'short', year: 'numeric' });
-  const dayInYear = (value: Day) => date(value, { day: 'numeric', month: 'short' });
+  // A line doesn't break between the day and its month.
+  const dayInYear = (value: Day, year?: 'numeric') =>
+    date(value, { day: 'numeric', month: 'short', year }).replace(' ', '\u00a0');
+  const day = (value: Day) => dayInYear(value, 'numeric');
   // Every row and chart point has some of these.
   const labels: Record<string, string> = {};
   const quantityUnit = (fuel: Fuel) => (labels[fuel] ??= t(`unit.${quantityUnitOf(fuel, volumeUnit)}`));
@@ -75,6 +77,8 @@ export function createFormat(choices: FormatChoices) {
     number,
     /** Whole currency units, for prices finer than a cent. */
     price,
+    /** For a litre, gallon, kWh or kg. */
+    unitPrice: (amount: number, fuel: Fuel) => `${price(amount, 2, 3)}/${quantityUnit(fuel)}`,
     money: (cents: number) => price(fromCents(cents), 2),
     foreignMoney: (paid: ForeignAmount) =>
       digits(fromCents(paid.amount), 2, 2, { style: 'currency', currency: paid.currency, currencyDisplay: 'code' }),
@@ -95,7 +99,7 @@ export function createFormat(choices: FormatChoices) {
       value === null ? '' : digits(value, least, most, { useGrouping: false }),
 
     day,
-    dayInYear,
+    dayInYear: (value: Day) => dayInYear(value),
     nearDay: (value: Day) => (yearOf(value) === yearOf(today) ? dayInYear(value) : day(value)),
     namedDay: (value: Day) =>
       value === today ? t('common.today') : value === plusDays(today, -1) ? t('common.yesterday') : day(value),
@@ -104,6 +108,8 @@ export function createFormat(choices: FormatChoices) {
     month: (month: Month, style: 'long' | 'short' = 'long') =>
       (labels[`${month} ${style}`] ??= date(firstDayOf(month), { month: style, year: 'numeric' })),
     monthName: (month: Month, style: 'long' | 'short' | 'narrow' = 'long') => date(firstDayOf(month), { month: style }),
+    /** Starts a line with a capital, which most languages don't give their months. */
+    heading: (text: string) => text.charAt(0).toUpperCase() + text.slice(1),
     /** From `HH:mm`. */
     clockTime: (time: string) =>
       formatter(Intl.DateTimeFormat, locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
@@ -112,7 +118,8 @@ export function createFormat(choices: FormatChoices) {
 
     relativeDay(value: Day) {
       const days = daysFrom(today, value);
-      if (days === 0) return t('common.today');
+      if (Math.abs(days) <= 1)
+        return t(days === 0 ? 'common.today' : days > 0 ? 'common.tomorrow' : 'common.yesterday');
       if (Math.abs(days) <= DAYS_SHOWN_AS_DAYS)
         return t(days > 0 ? 'relative.inDays' : 'relative.daysAgo', { count: Math.abs(days) });
       return t(days > 0 ? 'relative.inMonths' : 'relative.monthsAgo', {

@@ -27,7 +27,7 @@ test('correcting the volume changes what was worked out, and never a typed total
   }
 });
 
-test("picking a charge's own vehicle again changes nothing, and surplus decimals are rounded", async ({ page }) => {
+test("picking a charge's own vehicle again changes nothing, and another without that fuel asks", async ({ page }) => {
   const hybrid = aVehicle({ secondFuel: 'electricity' });
   const charge = aFill(hybrid, { fuel: 'electricity', quantity: 11_000, total: 330 });
   await openWith(page, { vehicle: [hybrid, aVehicle({ name: 'Kangoo' })], fill: [charge] }, fuelTab(hybrid));
@@ -35,7 +35,10 @@ test("picking a charge's own vehicle again changes nothing, and surplus decimals
   await choose(page, 'Vehicle', 'Clio');
   await fillIn(page, { Energy: 29.6291 });
   await save(page);
-  await expect(row(page, '29.629.kWh')).toBeVisible();
+  await row(page, '29.629.kWh').click();
+  await choose(page, 'Vehicle', 'Kangoo');
+  await saveAndAnswer(page, 'Electricity is not one of its fuels', 'Save');
+  await expect(row(page, '29.629.kWh')).toBeHidden();
 });
 
 test("an error follows the input, and leads to a typo in the vehicle's own odometer", async ({ page }) => {
@@ -64,6 +67,7 @@ test("an error follows the input, and leads to a typo in the vehicle's own odome
   await fillIn(page, { 'Odometer at purchase': '' });
   await button(page, 'Save').click();
   await expect(field(page, 'Volume')).toHaveValue('40');
+  await expect(page.getByRole('alert')).toBeHidden();
   await save(page);
   await expect(row(page, '40.00.L 52,000')).toBeVisible();
 });

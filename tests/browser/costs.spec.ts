@@ -29,7 +29,7 @@ test('a budget is set, shown against the forecast, changed, deleted and put back
 
   const chart = page.getByRole('img', { name: /^Costs/ });
   await chart.click({ position: { x: (await chart.boundingBox()).width - 10, y: 80 } });
-  await expect(shown(page, 'Dec 2027: €205 expected')).toBeVisible();
+  await expect(shown(page, 'Dec 2027 · €205 expected')).toBeVisible();
   await button(page, 'Running costs €5.00 a day over the last year €455').click();
   await expect(page.getByRole('dialog')).toContainText('€1,825.00 in 365 days is €5.00 a day, with 91 days left');
   await button(page, 'Close').click();

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { plusMonths } from '@/domain/measures/calendar';
 
 import { twoCars } from '../support/garage';
-import { aFill, aReminder, aVehicle, km } from '../support/records';
+import { aFill, aJob, aReminder, aVehicle, km } from '../support/records';
 import { button, choose, expect, field, fillIn, openTab, openWith, shown, test } from './support/app';
 import { aPhoto, attach, daysAgo, pickFromMenu, save, saveAndAnswer, today } from './support/steps';
 
@@ -198,4 +198,37 @@ test('only recent work completes a due reminder by default, and a deleted remind
   await button(page, /^Service Today/).click();
   await pickFromMenu(page, 'Service', 'Delete');
   await expect(button(page, 'Set up reminders')).toBeVisible();
+});
+
+test('new reminders count from the work that is logged, and stop with the vehicle', async ({ page }) => {
+  const [car, van] = [aVehicle(), aVehicle({ name: 'Kangoo', initialOdometer: km(5000) })];
+  const records = {
+    vehicle: [car, van],
+    job: [
+      aJob(car, { date: daysAgo(200), odometer: km(84_600) }),
+      aJob(car, { type: 'brakes', date: daysAgo(100), odometer: km(88_000) }),
+    ],
+    fill: [aFill(car, { date: daysAgo(1), odometer: km(91_600) })],
+  };
+  await openWith(page, records, { path: `/reminder/form?vehicleId=${car.id}` });
+  const startsFrom = async (scope, date, odometer) => {
+    await expect(field(scope, 'Last done on')).toHaveValue(date);
+    await expect(field(scope, 'Last done at')).toHaveValue(odometer);
+  };
+  await startsFrom(page, daysAgo(200), '84600');
+  await choose(page, 'Type', 'Brakes');
+  await startsFrom(page, daysAgo(100), '88000');
+  await choose(page, 'Vehicle', 'Kangoo');
+  await startsFrom(page, daysAgo(0), '5000');
+
+  page.on('dialog', (leaving) => leaving.accept());
+  await page.goto(`/vehicle/${car.id}?tab=reminders`);
+  await button(page, 'Set up reminders').first().click();
+  await startsFrom(page.getByRole('group', { name: 'Service' }), daysAgo(200), '84600');
+  await save(page, 'Add reminders');
+  await expect(page.getByRole('group', { name: 'Brakes' })).toContainText(/In 2[01] months/);
+
+  await pickFromMenu(page, 'Clio', 'Archive');
+  await button(page.getByRole('dialog'), 'Archive').click();
+  await expect(page.getByRole('group', { name: 'Brakes' })).toContainText(/30,000.km or 24 months.*Stopped/);
 });

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { twoCars } from '../support/garage';
 import { aContract, anExpense, aReport, aVehicle, km, premium } from '../support/records';
-import { anInstalment, RATES, someRates } from '../support/rentalRecords';
+import { anInstalment, aPayment, RATES, someRates } from '../support/rentalRecords';
 import { button, choose, expect, field, fillIn, openWith, shown, test } from './support/app';
 import { aPhoto, attach, daysAgo, pickFromMenu, save, saveAndAnswer, today } from './support/steps';
 
@@ -392,4 +392,33 @@ test('trends and the PDF report are behind the Paywall, and then show the chosen
   expect((await printed(page, 'report')).text).toMatch(
     /All time · Clio.*Monthly totals.*Total €1,505.41.*Maintenance history.*Brakes · Corner garage €190.00/,
   );
+});
+
+test('a correction after settling says what the renter is owed, and a refund above what was paid asks', async ({
+  page,
+}) => {
+  const settled = aContract(car, { ...period(9, 5), state: 'completed', settledOn: daysAgo(5) });
+  const cancelled = aContract(car, { ...period(4, 2), state: 'cancelled' });
+  const records = {
+    contract: [settled, cancelled],
+    instalment: [anInstalment(settled), anInstalment(cancelled)],
+    payment: [settled, cancelled].map((contract) => aPayment(contract, { amount: 5000, date: daysAgo(9) })),
+  };
+  await openWith(page, { ...host, ...records }, { path: `/rentals/${settled.id}` });
+  await button(page, /^€50.00/).click();
+  await fillIn(page, { Amount: 95 });
+  await saveAndAnswer(
+    page,
+    'gets €395.00 back, not €350.00. If you have paid that out already, give back another €45.00',
+    'Save',
+  );
+  await expect(shown(page, '€395.00')).toBeVisible();
+
+  await page.goto(`/rentals/${cancelled.id}`);
+  await button(page, 'Add payment').waitFor();
+  await expect(shown(page, /left of/)).toBeHidden();
+  await button(page, 'Add payment').click();
+  await expect(field(page, 'Amount')).toHaveValue('50.00');
+  await fillIn(page, { Amount: 80 });
+  await declineQuestion(page, 'Save', /This refund is €80.00, but the renter has paid €50.00/);
 });

@@ -53,7 +53,7 @@ test('an alert whose time has passed is sent at once, and only once', async () =
   const log = await withAlerts([{ dueDate: '2025-11-01' }]);
   await log.launch();
   await log.launch();
-  expect(log.shown).toEqual(['Due 1 Nov 2025']);
+  expect(log.shown).toEqual(['Due 1\u00a0Nov 2025']);
 });
 
 test('an overdue alert is repeated weekly, since a phone that was off drops it', async () => {
@@ -63,7 +63,7 @@ test('an overdue alert is repeated weekly, since a phone that was off drops it',
   expect(await days('2025-12-23')).toEqual(['12-29', '01-05', '01-12']);
   expect(log.shown).toEqual([]);
   expect(await days('2026-03-04')).toEqual(['03-09', '03-16', '03-23']);
-  expect(log.shown).toEqual(['Due 1 Dec 2025']);
+  expect(log.shown).toEqual(['Due 1\u00a0Dec 2025']);
 });
 
 test('an alert that moves into the past is sent at once, and not again at its old time', async () => {

@@ -26,7 +26,7 @@ const format = createFormat({
 
 test('a date is the same day in every time zone', () => {
   expect(format.compactDay('2025-09-08')).toBe('08/09/25');
-  expect(format.day('2025-10-01')).toBe('1 Oct 2025');
+  expect(format.day('2025-10-01')).toBe('1\u00a0Oct 2025');
   expect(format.month('2025-01')).toBe('January 2025');
   expect(format.clockTime('09:00')).toMatch(/^0?9:00$/);
   expect([0, 23].map((hour) => dayOf(atHour('2025-09-08', hour)))).toEqual(['2025-09-08', '2025-09-08']);

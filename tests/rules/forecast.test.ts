@@ -10,6 +10,7 @@ import { openReminders } from '@/db/reads/reminders';
 import { sumOfAmounts } from '@/domain/costs/amounts';
 import { budgetStanding } from '@/domain/costs/budget';
 import { periodRange } from '@/domain/costs/period';
+import { newPiece } from '@/domain/maintenance/workPieces';
 import { atHour, monthOf, plusDays } from '@/domain/measures/calendar';
 import { COST_CATEGORIES, REPEAT_PERIODS } from '@/domain/records/vocabulary';
 import { periodFigures } from '@/features/statistics/periodFigures';
@@ -129,6 +130,21 @@ describe('planned work', () => {
     expect(dated((await log.forecast()).planned)).toEqual([['2027-11-20', 8000]]);
     await log.remove('reminder', own);
     expect(dated((await log.forecast()).planned)).toEqual([['2027-11-25', 8000]]);
+  });
+
+  test('takes the cost of a seasonal swap from the last swap, and not that of new tires', async () => {
+    const swap = newPiece({ type: 'tires', tireSetId: randomUUID() });
+    const log = await logWith((car) => ({
+      job: [aJob(car, { type: 'tires', date: '2027-04-10', odometer: km(1000), cost: 3990, work: [swap] })],
+      reminder: [
+        aReminder(car, { type: 'tires', title: 'Tire swap', date: '2027-04-15', intervalMonths: 6 }),
+        aReminder(car, { type: 'tires', date: '2022-11-01', intervalMonths: 60 }),
+      ],
+    }));
+    expect(dated((await log.forecast()).planned)).toEqual([
+      ['2027-10-15', 3990],
+      ['2027-11-01', null],
+    ]);
   });
 
   test('counts a bill at its last amount, unless a series pays it', async () => {

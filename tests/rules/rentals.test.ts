@@ -7,6 +7,7 @@ import {
   confirmContract,
   deleteContract,
   extendContract,
+  saveContract,
   saveLessor,
   signContract,
 } from '@/db/commands/rentals';
@@ -188,6 +189,33 @@ test('a signature stands through an extension, and not under edited terms', asyn
   expect(await log.dues()).toMatchObject([{ amount: 20_000 }]);
   await log.book({ start: '2025-06-06T10:00', end: '2025-06-08T10:00' });
   expect(await refusalOf(log.run(extendContract, log.contract.id, extension))).toMatchObject({ code: 'overlap' });
+});
+
+test.each([
+  ['2025-06-10', [61_728, 61_729, 119_000]],
+  ['2025-05-10', [80_819, 80_819, 80_819]],
+])('an extension on %s raises no instalment of a rental that has begun', async (today, amounts) => {
+  const log = await rentedOut(
+    { schedule: 'monthly', start: '2025-05-20T10:00', end: '2025-07-20T10:00', price: 123_457 },
+    { today },
+  );
+  await log.run(extendContract, log.contract.id, { end: '2025-08-20T10:00', addedPrice: 119_000, addedAllowance: 0 });
+  expect((await log.dues()).map(({ dueDate, amount }) => [dueDate, amount])).toEqual(
+    ['2025-05-20', '2025-06-20', '2025-07-20'].map((date, index) => [date, amounts[index]]),
+  );
+});
+
+test('a draft moves to another vehicle with its instalments, and a confirmed contract stays', async () => {
+  const log = await rentedOut();
+  const van = aVehicle();
+  await log.store({ vehicle: [van] });
+  expect(await log.edit({ vehicleId: van.id })).toEqual({ code: 'contractClosed' });
+
+  const draft = aContract(log.car, { start: '2025-07-01T10:00', end: '2025-07-15T10:00', schedule: 'weekly' });
+  await log.run(saveContract, draft);
+  await log.run(saveContract, { ...draft, vehicleId: van.id });
+  const { vehicle, instalments } = await log.rental(draft);
+  expect([vehicle.id, ...instalments.map(({ vehicleId }) => vehicleId)]).toEqual([van.id, van.id, van.id]);
 });
 
 test('taps on the pad are no signature', () => {

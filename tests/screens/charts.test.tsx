@@ -65,8 +65,8 @@ test.each(['bars', 'line', 'projection'])(
 test('a touch shows the nearest value', async () => {
   await draw('line', pointsOf(8, SIGNS['mixed, with gaps']));
   layOut(320);
-  expect(screen.getByText('Jul 2020: €-40')).toBeTruthy();
+  expect(screen.getByText('Jul 2020 · €-40')).toBeTruthy();
   const [plot] = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.pointerEvents === 'box-only');
   fireEvent(plot, 'responderRelease', { nativeEvent: { locationX: 150 } });
-  expect(screen.getByText('May 2020: €120.5')).toBeTruthy();
+  expect(screen.getByText('May 2020 · €120.5')).toBeTruthy();
 });

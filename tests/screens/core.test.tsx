@@ -127,7 +127,7 @@ test('with notifications refused, a banner shows and the reminder is still on Ho
   const car = aVehicle();
   await openWith({ vehicle: [car], reminder: [aReminder(car, { intervalDays: 10, date: plusDays(today, -9) })] });
   await see(/^Notifications are off/);
-  await see('In 1 day');
+  await see('Tomorrow');
 });
 
 test('a tapped notification opens its reminder from a cold start', async () => {

@@ -14,11 +14,6 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: async () => ({ coords: { latitude: 53.35, longitude: -6.25 } }),
 }));
 
-jest.mock('react-native-maps', () => {
-  const { View } = jest.requireActual('react-native');
-  return { __esModule: true, default: View, Marker: View };
-});
-
 const garage = {
   id: 'node/1',
   name: 'Quay Motors',

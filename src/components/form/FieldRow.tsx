@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppIcon } from '../display/AppIcon';
 import { AppText } from '../display/AppText';
 
-export type FieldFrame = { label: string; hint?: string; below?: ReactNode };
+export type FieldFrame = { label: string; hint?: string; hintWarns?: boolean; below?: ReactNode };
 
 type Props = FieldFrame & { error?: string; errorId?: string; children: ReactNode };
 
@@ -13,7 +13,7 @@ type Props = FieldFrame & { error?: string; errorId?: string; children: ReactNod
 const LONG_WORD = /\S{15}/;
 
 /** The label at the left, or above where it is long or text is large; the hint and the error under the value. */
-export function FieldRow({ label, hint, error, errorId, below, children }: Props) {
+export function FieldRow({ label, hint, hintWarns, error, errorId, below, children }: Props) {
   const isAbove = LONG_WORD.test(label);
   return (
     <View className={clsx('mx-4 border-b', error ? 'border-bad' : 'border-line web:focus-within:border-accent')}>
@@ -29,7 +29,7 @@ export function FieldRow({ label, hint, error, errorId, below, children }: Props
         <View className="max-w-full grow basis-32">
           {children}
           {!!hint && !error && (
-            <AppText size="caption" tone="muted" className="pb-0.5">
+            <AppText size="caption" tone={hintWarns ? 'due' : 'muted'} className="pb-0.5">
               {hint}
             </AppText>
           )}

@@ -33,6 +33,7 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   hint,
+  hintWarns,
   below,
   optional,
   boxed,
@@ -70,7 +71,7 @@ export function TextField<Values extends FieldValues>({
   };
 
   return (
-    <FieldRow label={label} hint={hint} below={below} error={error?.message} errorId={errorId}>
+    <FieldRow label={label} hint={hint} hintWarns={hintWarns} below={below} error={error?.message} errorId={errorId}>
       <View className="flex-row items-center gap-2">
         <TextInput
           key={String(awaitsOpening)}

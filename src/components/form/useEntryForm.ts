@@ -59,7 +59,7 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(
         : { values: entry, errors: {} };
     },
   });
-  const { control, getValues, setValue, subscribe } = form;
+  const { control, getValues, setValue, subscribe, clearErrors } = form;
   const { isDirty } = useFormState({ control });
   const release = useLeaveGuard(guardsLeaving && isDirty);
   const { key } = useRoute();
@@ -88,6 +88,7 @@ export function useEntryForm<Values extends FieldValues, Entry, Saved>(
     control: control as unknown as Control<Values>,
     getValues,
     subscribe,
+    clearErrors,
     /** True from the start of the save until it fails. */
     isSaving: () => isSaving(key),
     /** Lets the screen be left without the question, as after a delete. */

@@ -15,7 +15,7 @@ export function MonthlyList<T extends { id: string; date: Day }>({
     return (
       !previous?.date.startsWith(month) && (
         <GroupHeading
-          title={format.month(month)}
+          title={format.heading(format.month(month))}
           total={totals?.[month] === undefined ? undefined : format.money(totals[month])}
         />
       )

@@ -1,10 +1,11 @@
-import { isSameWork, piecesOf } from '@/domain/maintenance/workPieces';
+import { isWorkOfReminder } from '@/domain/maintenance/tires';
+import { isSameWork } from '@/domain/maintenance/workPieces';
 import type { ReminderRecord } from '@/domain/records/schemas';
 import { countedFrom, hasInterval, starterTypes, UNTOUCHED } from '@/domain/reminders/reminderSchedule';
 
 import { visitsOf } from '../reads/jobs';
+import { lastDoneAmong } from '../reads/lastWork';
 import { openReminders } from '../reads/reminders';
-import { odometerOfWork } from '../reads/workDone';
 import { rowsById } from '../rows';
 import type { Transaction } from '../transaction';
 import type { Undo } from './undo';
@@ -21,12 +22,10 @@ export async function copyReminders(tx: Transaction, reminderIds: string[], vehi
     const open = await openReminders(tx.db, { today: tx.today, vehicleId });
     const visits = await visitsOf(tx.db, vehicleId);
     for (const original of originals) {
-      const isThisWork = (work: { type: string; title: string }) => isSameWork(work, original);
-      if (open.some(isThisWork) || (original.type === 'oil' && !starterTypes(vehicle).includes('oil'))) continue;
-      const last = visits.find((visit) => piecesOf(visit).some(isThisWork));
-      const done = last
-        ? { date: last.date, odometer: await odometerOfWork(tx.db, last) }
-        : { date: tx.today, odometer: vehicle.currentOdometer };
+      const hasIt = open.some((reminder) => isSameWork(reminder, original));
+      if (hasIt || (original.type === 'oil' && !starterTypes(vehicle).includes('oil'))) continue;
+      const last = await lastDoneAmong(tx.db, visits, (piece) => isWorkOfReminder(piece, original));
+      const done = last ?? { date: tx.today, odometer: vehicle.currentOdometer };
       const copy = { ...original, ...UNTOUCHED, ...countedFrom(done, original), id: tx.newId(), vehicleId };
       copies.push({ ...copy, anniversary: original.anniversary && copy.dueDate });
     }

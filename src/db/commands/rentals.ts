@@ -4,7 +4,7 @@ import { LOWEST_STAMP } from '@/domain/records/envelope';
 import { derivedId } from '@/domain/records/ids';
 import { Refusal } from '@/domain/records/refusal';
 import { type RecordInput, type RecordOf, withDefaults } from '@/domain/records/schemas';
-import { checkRentalPeriod, isOpenContract, type RentalContract } from '@/domain/rentals/contracts';
+import { checkRentalPeriod, dayPart, isMovable, isOpenContract, type RentalContract } from '@/domain/rentals/contracts';
 import { amountsDue, sumOfAmounts } from '@/domain/rentals/ledger';
 import type { RentalRates } from '@/domain/rentals/rates';
 import { isSignedReport, reportOfPhase } from '@/domain/rentals/reports';
@@ -30,9 +30,11 @@ async function checkBookable(tx: Transaction, contract: RentalContract) {
   if (other) throw new Refusal({ code: 'overlap', other });
 }
 
-const SCHEDULE_TERMS = ['start', 'end', 'price', 'schedule'] as const;
+const SCHEDULE_TERMS = ['vehicleId', 'start', 'end', 'price', 'schedule'] as const;
+const PLANNED_FIELDS = ['id', 'vehicleId', 'amount', 'dueDate'] as const;
 
-async function planInstalments(tx: Transaction, contract: RentalContract, before: Rental | null) {
+/** With `keepsAll`, the unpaid instalments stand as the paid ones do. */
+async function planInstalments(tx: Transaction, contract: RentalContract, before: Rental | null, keepsAll = false) {
   const stored = before?.instalments ?? [];
   if (
     sumOfAmounts(stored) === contract.price &&
@@ -40,7 +42,9 @@ async function planInstalments(tx: Transaction, contract: RentalContract, before
   )
     return;
   const open = new Set(
-    before ? amountsDue(before, tx.today).flatMap(({ id, open, amount }) => (open > 0 || amount === 0 ? id : [])) : [],
+    before && !keepsAll
+      ? amountsDue(before, tx.today).flatMap(({ id, open, amount }) => (open > 0 || amount === 0 ? id : []))
+      : [],
   );
   const [paid, unpaid] = [stored.filter(({ id }) => !open.has(id)), stored.filter(({ id }) => open.has(id))];
   const planned = unpaidInstalments(contract, before ? { contract: before.contract, paid, unpaid } : undefined);
@@ -51,10 +55,7 @@ async function planInstalments(tx: Transaction, contract: RentalContract, before
   // Those that stay the same aren't written again, which could undo a payment marked on another device.
   await tx.put(
     'instalment',
-    planned.filter(
-      (next) =>
-        !stored.some(({ id, amount, dueDate }) => id === next.id && amount === next.amount && dueDate === next.dueDate),
-    ),
+    planned.filter((next) => !stored.some((each) => PLANNED_FIELDS.every((field) => each[field] === next[field]))),
   );
   await markCoveredInstalments(tx, contract.id);
 }
@@ -68,7 +69,11 @@ export async function saveContract(tx: Transaction, entered: RecordInput<'contra
   const { state = 'draft', signature = null, extensions = [] } = before?.contract ?? {};
   const contract = { ...withDefaults('contract', entered), state, signature, extensions };
   if (before) {
-    if (!isOpenContract(before.contract)) throw new Refusal({ code: 'contractClosed' });
+    if (
+      !isOpenContract(before.contract) ||
+      (contract.vehicleId !== before.contract.vehicleId && !isMovable(before.contract))
+    )
+      throw new Refusal({ code: 'contractClosed' });
     if (
       before.reports.some(isSignedReport) &&
       TERMS_OF_REPORTS.some((term) => !dequal(before.contract[term], contract[term]))
@@ -90,7 +95,7 @@ export const isExtendable = ({ contract, reports }: Rental) =>
 
 export type Extension = { end: string; addedPrice: number; addedAllowance: number };
 
-/** What was signed stands, and the extension is noted beside it. */
+/** What was signed stands, and the extension is noted beside it. Once the rental has begun, so do its instalments. */
 export const extendContract = (tx: Transaction, id: string, extension: Extension) =>
   undoable(tx, async () => {
     const before = await existingRental(tx.db, id);
@@ -106,7 +111,8 @@ export const extendContract = (tx: Transaction, id: string, extension: Extension
     };
     await checkBookable(tx, contract);
     await putWithoutPdf(tx, 'contract', contract);
-    await planInstalments(tx, contract, before);
+    const hasBegun = dayPart(contract.start) <= tx.today && sumOfAmounts(before.instalments) === price;
+    await planInstalments(tx, contract, before, hasBegun);
   });
 
 const agreementId = (contractId: string) => derivedId(contractId, 'agreement');

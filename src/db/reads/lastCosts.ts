@@ -1,4 +1,5 @@
-import { isSameWork, knownCostOf } from '@/domain/maintenance/workPieces';
+import { isWorkOfReminder } from '@/domain/maintenance/tires';
+import { knownCostOf } from '@/domain/maintenance/workPieces';
 import type { ReminderRecord } from '@/domain/records/schemas';
 import { roundFinder } from '@/domain/reminders/reminderRounds';
 import { and, desc, eq, gt, max } from '@/libraries/drizzle';
@@ -9,7 +10,7 @@ import { expenses, jobs, reminders } from '../schema';
 
 /**
  * What each reminder's work cost last time, by reminder id: the piece or bill that last completed it, or else the
- * latest piece with its type and title. Work that was free or has no known cost is left out.
+ * latest piece of that work. Work that was free or has no known cost is left out.
  */
 export async function lastCostsOf(db: Db, open: ReminderRecord[]): Promise<Map<string, number>> {
   const vehicleIds = new Set(open.map(({ vehicleId }) => vehicleId));
@@ -38,7 +39,7 @@ export async function lastCostsOf(db: Db, open: ReminderRecord[]): Promise<Map<s
     for (const { visit, donePiece: doneKey, billed } of roundsOf(reminder.id).reverse())
       yield visit ? knownCostOf(visit, ({ key }) => key === doneKey) : billed;
     for (const visit of visitsByVehicle.get(reminder.vehicleId) ?? [])
-      yield knownCostOf(visit, (piece) => isSameWork(piece, reminder));
+      yield knownCostOf(visit, (piece) => isWorkOfReminder(piece, reminder));
   }
 
   const costs = new Map<string, number>();

@@ -1,6 +1,8 @@
 import { type Day, plusMonths, yearOf } from '../measures/calendar';
 import type { ReminderRecord } from '../records/schemas';
 import { type Leads, newReminder, NO_INTERVAL } from '../reminders/reminderSchedule';
+import type { WorkPiece } from './maintenanceSchemas';
+import { isSameWork } from './workPieces';
 
 /** A set goes on the car, and whichever was on comes off. */
 export type TireSwap = { tireSetId: string; odometer: number };
@@ -20,6 +22,10 @@ const SWAP_MONTHS = 6;
 
 export const isSeasonalSwap = ({ type, intervalMonths }: ReminderRecord) =>
   type === 'tires' && intervalMonths === SWAP_MONTHS;
+
+/** A swap of sets is the seasonal reminder's work, whatever either is called, and no other reminder's. */
+export const isWorkOfReminder = (piece: Pick<WorkPiece, 'type' | 'title' | 'tireSetId'>, reminder: ReminderRecord) =>
+  piece.tireSetId ? isSeasonalSwap(reminder) : isSameWork(piece, reminder);
 
 /** Every mid-April and mid-October, which suits both hemispheres. */
 export function seasonalSwapReminder(

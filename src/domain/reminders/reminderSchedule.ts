@@ -58,6 +58,9 @@ const TYPICAL: Partial<Record<WorkType, Typical>> = {
   inspection: { months: 24 },
 };
 
+/** The work that has a usual interval. */
+export const ROUTINE_TYPES = Object.keys(TYPICAL) as WorkType[];
+
 /** A common interval, not any maker's. */
 export function typicalInterval(type: string, unit: DistanceUnit): Interval {
   const typical: Typical = TYPICAL[type as WorkType] ?? { months: 12 };
@@ -71,7 +74,7 @@ export function typicalInterval(type: string, unit: DistanceUnit): Interval {
 
 export function starterTypes({ fuel, secondFuel }: { fuel: Fuel; secondFuel: Fuel | null }): WorkType[] {
   const hasEngine = fuel !== 'electricity' || secondFuel !== null;
-  return (Object.keys(TYPICAL) as WorkType[]).filter((type) => type !== 'oil' || hasEngine);
+  return ROUTINE_TYPES.filter((type) => type !== 'oil' || hasEngine);
 }
 
 export const reminderFault = ({ dueDate, dueOdometer }: DataOf<'reminder'>): RefusalReason | null =>

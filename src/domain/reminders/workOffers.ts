@@ -1,8 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { WorkPiece } from '../maintenance/maintenanceSchemas';
-import { isSeasonalSwap } from '../maintenance/tires';
-import { isSameWork } from '../maintenance/workPieces';
+import { isWorkOfReminder } from '../maintenance/tires';
 import type { Day } from '../measures/calendar';
 import type { ReminderRecord } from '../records/schemas';
 import { isOneOf, JOB_TYPES } from '../records/vocabulary';
@@ -22,10 +21,8 @@ type Open = ReminderRecord & { outlook: Outlook };
 type Completed = ReminderRecord & { latest: { id: string } };
 export type OfferedReminder = ReminderRecord & { outlook?: Outlook };
 
-function isMeantBy(line: Line, reminder: ReminderRecord, isOnlyOne: boolean) {
-  if (line.tireSetId) return isSeasonalSwap(reminder);
-  return isSameWork(line, reminder) || (isOnlyOne && !reminder.title);
-}
+const isMeantBy = (line: Line, reminder: ReminderRecord, isOnlyOne: boolean) =>
+  isWorkOfReminder(line, reminder) || (isOnlyOne && !reminder.title && !line.tireSetId);
 
 type VehicleReminders<R extends Open> = { open: R[]; completed: Completed[]; vehicleId: string };
 

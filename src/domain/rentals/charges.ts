@@ -66,6 +66,14 @@ export const followingReports = (lines: ChargeLine[]) =>
 export const awaitsAmount = (contract: RentalContract, { amount, typed }: ChargeLine) =>
   amount === 0 && !typed && !isSettled(contract);
 
+/** The least and the most that one more payment can be without a doubt. Below zero it is a refund. */
+export function likelyPayment(rental: Returned, today: Day) {
+  const { total, paid } = settlementOf(rental, rental.charges);
+  // After settling, a payment takes the place of what was kept from the deposit.
+  const most = isSettled(rental.contract) ? Math.max(0, total - paid) : leftToPay(rental, today);
+  return { least: -Math.max(0, paid), most };
+}
+
 /** It counts the charges that wait to be settled. A cancelled contract is owed nothing. */
 export function leftToPay(rental: Returned, today: Day) {
   if (rental.contract.state === 'cancelled') return 0;

@@ -14,6 +14,9 @@ export const wallTimeOf = (instant: number) => lightFormat(instant, "yyyy-MM-dd'
 
 export const isOpenContract = ({ state }: Pick<RentalContract, 'state'>) => state === 'draft' || state === 'active';
 
+/** Whether it can be given another vehicle. */
+export const isMovable = ({ state }: Pick<RentalContract, 'state'>) => state === 'draft';
+
 /** Only these are ever late, or alert. */
 export const BINDING_STATES: RentalState[] = ['active', 'completed'];
 

@@ -28,6 +28,10 @@ export function settlementOf({ contract, instalments, payments }: Ledger, charge
   return { total, paid, kept, givenBack: contract.deposit - kept, owed: total - paid - kept };
 }
 
+/** Null until the contract is settled. */
+export const givenBackOf = (ledger: Ledger) =>
+  isSettled(ledger.contract) ? settlementOf(ledger, ledger.charges).givenBack : null;
+
 export const PAYMENT_STATES = ['late', 'due', 'paid'] as const;
 export type PaymentState = (typeof PAYMENT_STATES)[number];
 

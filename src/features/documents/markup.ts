@@ -57,11 +57,12 @@ const STYLE: Markup = {
   tr, .signatures { break-inside: avoid; }
   th, td { padding: 3.5pt 8pt 3.5pt 0; border-bottom: 1px solid ${line}; text-align: left; vertical-align: top; }
   td, p { white-space: pre-wrap; overflow-wrap: anywhere; }
+  td:not(:empty) { min-width: 68pt; }
   th, .quiet { color: ${muted}; font-weight: normal; }
   .facts th { width: 34%; }
   .figures td:first-child { white-space: nowrap; }
   .figures tr > :last-child { padding-right: 0; text-align: right; white-space: nowrap; }
-  .allFigures tr > :not(:first-child) { padding: 3.5pt 0 3.5pt 8pt; text-align: right; white-space: nowrap; }
+  .allFigures tr > :not(:first-child) { padding: 3.5pt 0 3.5pt 8pt; text-align: right; white-space: nowrap; min-width: 0; }
 .bars td { padding-top: 1.5pt; padding-bottom: 1.5pt; border: 0; vertical-align: middle; }
 .bars td:nth-child(2) { width: 70%; }
 .bars div { border-bottom: 7pt solid ${accent}; }

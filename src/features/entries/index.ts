@@ -2,3 +2,4 @@ export { addEntry, editEntry, editReading, entryMenu, newEntryHref } from './ent
 export { TOPIC_ICONS } from './icons';
 export { SavedRow } from './components/SavedRow';
 export { noVehicleText } from './noVehicleText';
+export { vehicleLabel } from './vehicleLabel';

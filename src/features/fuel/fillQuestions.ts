@@ -1,6 +1,7 @@
 import { askEitherOr, askYesNo } from '@/components/overlay/askYesNo';
 import { fillsOn } from '@/db/reads/fills';
-import { pumpFiguresOf } from '@/domain/fuel/fillRules';
+import type { VehicleRow } from '@/db/schema';
+import { fuelsOfVehicle, pumpFiguresOf } from '@/domain/fuel/fillRules';
 import { isSameFill, likelyTypo } from '@/domain/fuel/likelyTypo';
 import type { PumpFigures } from '@/domain/fuel/pumpFigures';
 import { InputReader } from '@/domain/input/inputReader';
@@ -61,4 +62,17 @@ export async function askAboutDouble(fill: FillRecord) {
     text: t('fill.double.text', { quantity: quantity(fill.quantity, fill.fuel), date: nearDay(fill.date) }),
     yes: t('fill.double.save'),
   });
+}
+
+/** For an entry that was moved to a vehicle which takes another fuel. Answers whether to save it. */
+export async function askAboutFuel({ fuel }: FillRecord, vehicle: VehicleRow) {
+  const { t } = currentFormat();
+  return (
+    fuelsOfVehicle(vehicle).includes(fuel) ||
+    askYesNo({
+      title: t('fill.otherFuel.title', { name: vehicle.name }),
+      text: t('fill.otherFuel.text', { fuel: t(`fuel.${fuel}`) }),
+      yes: t('common.save'),
+    })
+  );
 }

@@ -15,7 +15,7 @@ import { joinDetails } from '@/i18n/format';
 import { readCached, useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
-import { askAboutDouble, askAboutTypo } from './fillQuestions';
+import { askAboutDouble, askAboutFuel, askAboutTypo } from './fillQuestions';
 import { fillDefaults, type FillValues, habitValues, readFill } from './fillValues';
 
 type Start = { fuel: Fuel; recent: FillRecord[] };
@@ -42,6 +42,7 @@ export function useFillForm(entry: EntryProps<'fill'>, start: Start) {
       // With all three typed, the total carried the same slip.
       const total = values.quantity && values.unitPrice && Object.keys(corrected).length > 0 ? '' : values.total;
       const fill = read(new InputReader({ ...values, total, ...corrected }, format.today));
+      if (changes('vehicleId') && !(await askAboutFuel(fill, vehicleOf(fill.vehicleId)))) return null;
       return !changes('quantity', 'total', 'odometer', 'date') || (await askAboutDouble(fill)) ? fill : null;
     },
     placeRefusal: (reason, { vehicleId }) => placeOdometerRefusal(reason, vehicleOf(vehicleId).distanceUnit),

@@ -9,6 +9,7 @@ import type { Format } from '@/i18n/format';
 
 import { type IntervalValues, intervalValues, readInterval } from './intervalValues';
 import { defaultLeads } from './reminderActions';
+import type { ReminderFormProps } from './reminderFormScreen';
 import { reminderTitle } from './reminderText';
 
 export const BASES = ['lastDone', 'nextDue'] as const;
@@ -35,9 +36,10 @@ function countsFromLastDone(saved: ReminderRecord) {
   return counted.dueDate === saved.dueDate && counted.dueOdometer === saved.dueOdometer;
 }
 
-export function reminderDefaults(format: Format, vehicle: VehicleRow, saved: ReminderRecord | null): ReminderValues {
+export function reminderDefaults(format: Format, { vehicle, saved, lastWork }: ReminderFormProps): ReminderValues {
   const unit = vehicle.distanceUnit;
   const typedDistance = (metres: number | null = null) => format.typed(metres && fromMetres(metres, unit));
+  const done = saved ? null : lastWork.service;
   const leads = saved ?? defaultLeads(unit);
   return {
     ...intervalValues(format, saved ?? typicalInterval('service', unit), unit),
@@ -46,8 +48,8 @@ export function reminderDefaults(format: Format, vehicle: VehicleRow, saved: Rem
     type: saved?.type ?? 'service',
     title: saved?.paperId ? reminderTitle(format, saved) : (saved?.title ?? ''),
     basis: !saved || countsFromLastDone(saved) ? 'lastDone' : 'nextDue',
-    lastDoneDate: saved?.lastDoneDate ?? format.today,
-    lastDoneOdometer: typedDistance(saved?.lastDoneOdometer ?? (vehicle.currentOdometer || null)),
+    lastDoneDate: saved?.lastDoneDate ?? done?.date ?? format.today,
+    lastDoneOdometer: typedDistance(saved?.lastDoneOdometer ?? ((done?.odometer ?? vehicle.currentOdometer) || null)),
     dueDate: saved?.dueDate ?? '',
     dueOdometer: typedDistance(saved?.dueOdometer),
     leadDays: format.typed(leads.leadDays),

@@ -10,8 +10,10 @@ import { type Format, joinDetails } from '@/i18n/format';
 export const dateTimeText = ({ day, clockTime }: Format, wallTime: string) =>
   `${day(dayPart(wallTime))}, ${clockTime(timePart(wallTime))}`;
 
-export const datesText = ({ nearDay, dayInYear }: Format, { start, end }: Pick<RentalContract, 'start' | 'end'>) =>
-  `${(yearOf(start) === yearOf(end) ? dayInYear : nearDay)(dayPart(start))} – ${nearDay(dayPart(end))}`;
+export function datesText({ day, nearDay, dayInYear }: Format, { start, end }: Pick<RentalContract, 'start' | 'end'>) {
+  const [from, to] = yearOf(start) === yearOf(end) ? [dayInYear, nearDay] : [day, day];
+  return `${from(dayPart(start))} – ${to(dayPart(end))}`;
+}
 
 export const renterText = ({ t }: Format, contract: Pick<RentalContract, 'renterName' | 'erasedOn'>) =>
   isErased(contract) ? t('rental.erase.renter') : contract.renterName;
@@ -93,9 +95,9 @@ export const extensionFacts = (format: Format, { contract, vehicle }: Rental, si
   contract.extensions.flatMap(({ at }, index): RentalFact[] => {
     const { end, price, allowance } = contract.extensions[index + 1]?.before ?? contract;
     const terms = joinDetails(
-      dateTimeText(format, end),
-      format.money(price),
-      allowance !== null && allowanceText(format, allowance, vehicle.distanceUnit),
+      `${format.t('rental.end')} ${dateTimeText(format, end)}`,
+      `${format.t('rental.price')} ${format.money(price)}`,
+      allowance !== null && `${format.t('rental.allowance')} ${format.distance(allowance, vehicle.distanceUnit)}`,
     );
     return at > since ? [[format.t('rental.extend.on', { date: format.day(dayOf(at)) }), terms]] : [];
   });

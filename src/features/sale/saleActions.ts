@@ -44,7 +44,7 @@ export async function confirmSaleChange(
   if (question) return askYesNo({ ...question, text: [question.text, ...later, ...recurring].join('\n') });
   // Each list has its heading, so that "Removed" isn't read as being about the fill-ups. The first is the title.
   const [title, ...lines] = [
-    ...(later.length > 0 ? [t('sale.later.title'), ...later] : []),
+    ...(later.length > 0 ? [t('sale.later.title'), ...later, t('sale.later.kept')] : []),
     ...(recurring.length > 0 ? [t('series.effect.title'), ...recurring] : []),
   ];
   return !title || askYesNo({ title, text: lines.join('\n'), yes: t('series.effect.apply') });

@@ -31,6 +31,9 @@ export type VehicleValues = Record<TypedName, string> & {
   photos: StoredFile[];
 };
 
+/** A model that is only a number, such as 500, names nothing by itself. */
+const defaultName = (make: string, model: string) => (/^\d*$/.test(model) ? `${make} ${model}`.trim() : model);
+
 export function vehicleDefaults(
   { typed }: Format,
   saved: VehicleRecord | null,
@@ -42,7 +45,7 @@ export function vehicleDefaults(
   return {
     make: saved?.make ?? '',
     model: saved?.model ?? '',
-    name: saved && saved.name !== (saved.model || saved.make) ? saved.name : '',
+    name: saved && ![saved.model, defaultName(saved.make, saved.model)].includes(saved.name) ? saved.name : '',
     year: typed(saved?.year ?? null),
     plate: saved?.plate ?? '',
     fuel: saved?.fuel ?? 'petrol',
@@ -63,7 +66,7 @@ export function vehicleDefaults(
 export function readVehicle(input: InputReader<VehicleValues>, id: string, saved: VehicleRecord | null, today: Day) {
   const { fuel, secondFuel, distanceUnit, photos } = input.values;
   const [make, model] = [input.text('make'), input.text('model')];
-  const name = input.text('name') || model || make;
+  const name = input.text('name') || defaultName(make, model);
   if (!name) input.reject('make', { code: 'nameMissing' });
   if (secondFuel === fuel) input.reject('secondFuel', { code: 'sameFuel' });
   // A saved vehicle's fields stay in the unit that they were shown in, since a unit changes the display only.

@@ -50,7 +50,7 @@ const expenseCards = (format: Format, { totals, runningSeries }: WidgetFacts, sp
   monthTotalsAhead(totals, runningSeries, span).map(({ from, amount }) =>
     card(format, 'expenses', from, {
       figure: format.money(amount),
-      note: joinDetails(format.month(monthOf(from)), format.t('home.allVehicles')),
+      note: joinDetails(format.heading(format.month(monthOf(from))), format.t('home.allVehicles')),
     }),
   );
 

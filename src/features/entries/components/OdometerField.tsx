@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ChipWrap } from '@/components/controls/ChipWrap';
 import { PillChip } from '@/components/controls/PillChip';
+import { AppText } from '@/components/display/AppText';
 import { NumberField } from '@/components/form/NumberField';
 import type { EntryForm } from '@/components/form/useEntryForm';
 import { readingsAround } from '@/db/reads/readings';
@@ -71,7 +73,7 @@ type Props<Values extends ReadingValues> = {
 
 export function OdometerField<Values extends ReadingValues>({ form: anyForm, entryId, unit, ...input }: Props<Values>) {
   const { t, distance, today } = useFormat();
-  const { control, set, submit } = anyForm as unknown as EntryForm<ReadingValues>;
+  const { control, set, submit, clearErrors } = anyForm as unknown as EntryForm<ReadingValues>;
   const [vehicleId, date] = useWatch({ control, name: ['vehicleId', 'date'] });
   const { field, fieldState } = useController({ control, name: 'odometer' });
   const around = useLog(readingsAround, { vehicleId, from: date, to: date, without: entryId });
@@ -91,10 +93,14 @@ export function OdometerField<Values extends ReadingValues>({ form: anyForm, ent
   };
   const refusal = fieldState.error?.type;
   const conflict =
-    (refusal === OFFERS_EARLIER || refusal === CONFLICT) &&
-    around &&
-    entry &&
-    odometerFault(entry, around, { isNew: refusal === OFFERS_EARLIER, earlierThatDay: false });
+    (refusal === OFFERS_EARLIER || refusal === CONFLICT) && around && entry
+      ? odometerFault(entry, around, { isNew: refusal === OFFERS_EARLIER, earlierThatDay: false })
+      : undefined;
+  // The other reading has been corrected since.
+  const isSettled = conflict === null;
+  useEffect(() => {
+    if (isSettled) clearErrors('odometer');
+  }, [isSettled, clearErrors]);
   const offer = conflict && (
     <ChipWrap className="pb-1.5">
       {conflict.sameDay && <PillChip highlighted label={t('odometer.earlierThatDay')} onPress={saveAsEarlier} />}
@@ -102,6 +108,11 @@ export function OdometerField<Values extends ReadingValues>({ form: anyForm, ent
         label={t('odometer.correctOther', { reading: distance(conflict.reading.odometer, unit) })}
         onPress={() => editReading(vehicleId, conflict.reading)}
       />
+      {!conflict.sameDay && (
+        <AppText size="caption" tone="muted" className="basis-full">
+          {t('odometer.checkPlace')}
+        </AppText>
+      )}
     </ChipWrap>
   );
 
@@ -113,6 +124,7 @@ export function OdometerField<Values extends ReadingValues>({ form: anyForm, ent
       label={t('field.odometer')}
       suffix={unit}
       hint={hint ?? (around === undefined ? ' ' : undefined)}
+      hintWarns={!!jump}
       below={offer}
       {...input}
     />

@@ -49,7 +49,7 @@ export function FillRow({
         detail={joinDetails(
           odometer !== null && format.distance(odometer, vehicle.distanceUnit),
           (vehicle.secondFuel || fuel !== vehicle.fuel) && t(`fuel.${fuel}`),
-          (!fill.fullTank || odometer === null) && t('fill.partial'),
+          fill.fullTank ? odometer === null && t('fill.withoutOdometer') : t('fill.partial'),
           fill.missedBefore && t('fill.afterMissed'),
           fill.foreign && format.foreignMoney(fill.foreign),
           fill.station,

@@ -29,12 +29,21 @@ function FiguresOfFuel({
   const { fuel, average, isEstimate, lastTank, bought } = summary;
 
   const priced = fromThousandths(bought.pricedQuantity, quantityUnitOf(fuel, format.volumeUnit));
+  const price = priced > 0 && format.unitPrice(fromCents(bought.cost) / priced, fuel);
   return (
     <>
+      {/* The price shares the name's line, so that two fuels leave room for the list. */}
       {isNamed && (
-        <AppText size="small" weight="strong" tone="accent" className="-mb-2 basis-full pt-3">
-          {t(`fuel.${fuel}`)}
-        </AppText>
+        <View className="-mb-2 basis-full flex-row flex-wrap items-baseline justify-between gap-x-3 pt-3">
+          <AppText size="small" weight="strong" tone="accent">
+            {t(`fuel.${fuel}`)}
+          </AppText>
+          {price && (
+            <AppText size="caption" tone="muted" className="shrink">
+              {joinDetails(t('fill.averagePrice'), price)}
+            </AppText>
+          )}
+        </View>
       )}
       <LabelledFigure
         className={HALF}
@@ -51,13 +60,7 @@ function FiguresOfFuel({
           <AgainstAverage tank={lastTank} average={average} fuel={fuel} />
         </LabelledFigure>
       )}
-      {priced > 0 && (
-        <LabelledFigure
-          className={HALF}
-          label={t('fill.averagePrice')}
-          value={`${format.price(fromCents(bought.cost) / priced, 2, 3)}/${format.quantityUnit(fuel)}`}
-        />
-      )}
+      {price && !isNamed && <LabelledFigure className={HALF} label={t('fill.averagePrice')} value={price} />}
     </>
   );
 }

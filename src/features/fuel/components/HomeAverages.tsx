@@ -17,7 +17,7 @@ export function HomeAverages({ vehicle, summaries }: { vehicle: VehicleRow; summ
 
   const isWide = summaries.length > 1;
   return (
-    <View className={clsx('max-w-full flex-row flex-wrap gap-x-6 pb-0.5', isWide && 'basis-full')}>
+    <View className={clsx('max-w-full flex-row flex-wrap gap-x-6 pb-0.5', isWide && 'basis-full pt-1.5')}>
       {summaries.map((summary) => {
         const { fuel, average, isEstimate } = summary;
         const label = t(isEstimate ? 'home.estimate' : 'home.average', {

@@ -39,7 +39,7 @@ function FillForm({ entry, start }: { entry: EntryProps<'fill'>; start: Paramete
     name: ['vehicleId', 'fuel', 'fullTank'],
   });
   const vehicle = vehicleOf(vehicleId);
-  const fuels = [...new Set([...fuelsOfVehicle(vehicle), saved?.fuel ?? vehicle.fuel])];
+  const fuels = [...new Set([...fuelsOfVehicle(vehicle), saved?.vehicleId === vehicleId ? saved.fuel : fuel])];
   const wording = wordingOf(fuel);
   const startsAtQuantity = start.fuel === 'electricity';
 

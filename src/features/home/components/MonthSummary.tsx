@@ -20,7 +20,7 @@ export function MonthSummary({ vehicle, total, fuels }: { vehicle: VehicleRow; t
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
         <View accessible className="max-w-full">
           <AppText size="small" tone="muted">
-            {joinDetails(format.monthName(monthOf(format.today)), t('home.allVehicles'))}
+            {joinDetails(format.heading(format.monthName(monthOf(format.today))), t('home.allVehicles'))}
           </AppText>
           <AppText size="hero" weight="heavy">
             {format.money(total)}

@@ -5,6 +5,7 @@ import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
 import { askChoice } from '@/components/overlay/askChoice';
 import type { VehicleRow } from '@/db/schema';
+import { vehicleLabel } from '@/features/entries';
 import { useVehicles } from '@/store/queries/useVehicles';
 import { useFormat } from '@/store/selectors';
 import { changeSettings } from '@/store/settings/savedSettings';
@@ -13,7 +14,7 @@ import { changeSettings } from '@/store/settings/savedSettings';
 export function VehicleSwitch({ vehicle }: { vehicle: VehicleRow | null }) {
   const { t } = useFormat();
   const vehicles = useVehicles() ?? [];
-  const shown = vehicle?.name ?? t('vehicle.all');
+  const shown = vehicle ? vehicleLabel(vehicle, vehicles).label : t('vehicle.all');
   const pick = async () => {
     const options: Choice<string | null>[] = vehicles
       .filter(({ archived }) => !archived)

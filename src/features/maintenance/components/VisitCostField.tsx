@@ -11,12 +11,16 @@ import type { JobFormHandle } from '../pieceActions';
 
 /** Left empty, the cost is the sum of the pieces of work. */
 export function VisitCostField({ form: { control } }: { form: JobFormHandle }) {
-  const { t, typed, today } = useFormat();
+  const { t, typed, number, today } = useFormat();
   const { ink } = usePalette();
   const input = new InputReader(useWatch({ control }) as JobValues, today);
   const cents = readPiecesSum(input);
   const sum = typed(cents && fromCents(cents), 2);
-  const summed = cents !== null && { placeholder: sum, placeholderTextColor: ink, hint: t('job.workSum', { sum }) };
+  const summed = cents !== null && {
+    placeholder: sum,
+    placeholderTextColor: ink,
+    hint: t('job.workSum', { sum: number(fromCents(cents), 2) }),
+  };
   return (
     <MoneyField
       control={control}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Footnote } from '@/components/display/Footnote';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { EntryRow } from '@/components/lists/EntryRow';
+import { shareAmong } from '@/domain/costs/amounts';
 import type { OwnershipPart } from '@/domain/costs/ownership';
 import { TOPIC_ICONS } from '@/features/entries';
 import { type Format, joinDetails } from '@/i18n/format';
@@ -64,6 +65,7 @@ export function OwnershipParts({ cost }: { cost: OwnershipDetails }) {
           title={partName(format, key)}
           detail={partDetail(format, cost, key)}
           figure={roundMoney(amount)}
+          subFigure={amount > 0 ? format.percent(shareAmong(parts, amount)) : undefined}
           lined={index === parts.length - 1}
           onPress={key === 'loss' ? undefined : () => openEntries(key)}
         />

@@ -2,6 +2,7 @@ import { FlatList } from 'react-native';
 
 import { EmptyState } from '@/components/display/EmptyState';
 import { Footnote } from '@/components/display/Footnote';
+import { NoticeBox } from '@/components/display/NoticeBox';
 import { Page } from '@/components/layout/Page';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { ownershipCosts } from '@/db/reads/ownership';
@@ -12,9 +13,12 @@ import { useFormat } from '@/store/selectors';
 
 import { OwnershipColumn } from '../components/OwnershipColumn';
 
+const MOST_NAMED = 5;
+
 function VehiclesSideBySide() {
   const { t, today } = useFormat();
   const costs = useLog(ownershipCosts, { today });
+  const incomplete = costs?.flatMap(({ vehicle, loggedFrom }) => (loggedFrom ? vehicle.name : [])) ?? [];
   const used = new Set(costs?.flatMap(({ parts }) => parts.map(({ key }) => key)));
   const partKeys = ['loss' as const, ...COST_CATEGORIES.filter((category) => used.has(category))];
 
@@ -26,9 +30,16 @@ function VehiclesSideBySide() {
         ) : (
           <Footnote className="pt-3">{t('ownership.compareAbout')}</Footnote>
         )}
+        {incomplete.length > 0 && (
+          <NoticeBox
+            text={t('ownership.compareIncomplete', {
+              names: incomplete.slice(0, MOST_NAMED).join(', ') + (incomplete.length > MOST_NAMED ? ', …' : ''),
+            })}
+          />
+        )}
         <FlatList
           horizontal
-          data={costs}
+          data={costs && [...costs].sort((a, b) => Number(!a.total) - Number(!b.total))}
           keyExtractor={({ vehicle }) => vehicle.id}
           renderItem={({ item }) => <OwnershipColumn cost={item} partKeys={partKeys} />}
           initialNumToRender={4}

@@ -12,7 +12,7 @@ import { useFormat } from '@/store/selectors';
 
 import { markDone, reminderMenu } from '../reminderActions';
 import { duePoint, intervalText, reminderStatus, reminderTitle, snoozeText } from '../reminderText';
-import { MOODS, ReminderTag } from './ReminderTag';
+import { MOODS, ReminderTag, StoppedTag } from './ReminderTag';
 
 export function ReminderCard({ reminder }: { reminder: OpenReminder }) {
   const format = useFormat();
@@ -30,31 +30,30 @@ export function ReminderCard({ reminder }: { reminder: OpenReminder }) {
           vehicle.plate,
           intervalText(format, watchedInterval(reminder), vehicle.distanceUnit),
         )}
-        figure={<ReminderTag state={outlook.state} />}
-
+        figure={vehicle.archived ? <StoppedTag /> : <ReminderTag state={outlook.state} />}
         onMenu={vehicle.archived ? undefined : () => reminderMenu(reminder)}
       />
-      <View className="gap-3 px-4">
-        <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />
-        <View className="flex-row flex-wrap items-center gap-2">
-          <View accessible className="max-w-full grow basis-32">
-            <AppText size="small" weight="strong">
-              {reminderStatus(format, reminder)}
-            </AppText>
-            <AppText size="caption" tone="muted">
-              {joinDetails(duePoint(format, reminder), snoozeText(format, reminder))}
-            </AppText>
-          </View>
-          {!vehicle.archived && (
+      {!vehicle.archived && (
+        <View className="gap-3 px-4">
+          <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />
+          <View className="flex-row flex-wrap items-center gap-2">
+            <View accessible className="max-w-full grow basis-32">
+              <AppText size="small" weight="strong">
+                {reminderStatus(format, reminder)}
+              </AppText>
+              <AppText size="caption" tone="muted">
+                {joinDetails(duePoint(format, reminder), snoozeText(format, reminder))}
+              </AppText>
+            </View>
             <ActionButton
               look="tint"
               label={t('reminder.markDone')}
               onPress={() => markDone(reminder)}
               className="max-w-full"
             />
-          )}
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

@@ -48,7 +48,7 @@ export function ReminderList({ vehicle, header, search }: Props) {
   const top = (
     <>
       {header}
-      {!!open?.length && <PermissionNotice />}
+      {!!open?.length && !vehicle?.archived && <PermissionNotice />}
     </>
   );
   const footer = (
@@ -70,6 +70,7 @@ export function ReminderList({ vehicle, header, search }: Props) {
     </View>
   );
   const heading = ({ outlook: { state } }: OpenReminder, previous?: OpenReminder) =>
+    !vehicle?.archived &&
     state !== previous?.outlook.state && (
       <View role="heading" className="flex-row px-4 pb-0.5 pt-3">
         <ReminderTag state={state} />

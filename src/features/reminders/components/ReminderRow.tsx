@@ -9,8 +9,8 @@ import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
 import { markDone, openReminder, reminderMenu } from '../reminderActions';
-import { reminderOutline, reminderTitle, snoozeText } from '../reminderText';
-import { MOODS } from './ReminderTag';
+import { intervalText, reminderOutline, reminderTitle, snoozeText } from '../reminderText';
+import { MOODS, StoppedTag } from './ReminderTag';
 
 export function ReminderRow({ reminder, namesVehicle }: { reminder: OpenReminder; namesVehicle: boolean }) {
   const format = useFormat();
@@ -23,7 +23,9 @@ export function ReminderRow({ reminder, namesVehicle }: { reminder: OpenReminder
   };
   const lines = [
     namesVehicle && joinDetails(vehicle.name, vehicle.plate),
-    joinDetails(reminderOutline(format, reminder), snoozeText(format, reminder)),
+    vehicle.archived
+      ? intervalText(format, reminder, vehicle.distanceUnit)
+      : joinDetails(reminderOutline(format, reminder), snoozeText(format, reminder)),
   ];
 
   return (
@@ -34,9 +36,10 @@ export function ReminderRow({ reminder, namesVehicle }: { reminder: OpenReminder
         title={title}
         detail={lines.filter(Boolean).join('\n')}
         onPress={() => openReminder(reminder.id)}
+        figure={<StoppedTag />}
         {...actions}
       >
-        {!namesVehicle && <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />}
+        {!namesVehicle && !vehicle.archived && <ProgressBar share={outlook.progress} mood={MOODS[outlook.state]} />}
       </EntryRow>
     </View>
   );

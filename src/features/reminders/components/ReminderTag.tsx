@@ -10,3 +10,9 @@ export function ReminderTag({ state, name }: { state: Urgency; name?: string }) 
   const label = t(`reminder.state.${state}`);
   return <StateTag mood={MOODS[state]} label={name ? `${name} · ${label}` : label} />;
 }
+
+/** For a reminder of an archived or sold vehicle. */
+export function StoppedTag() {
+  const { t } = useFormat();
+  return <StateTag mood="muted" label={t('reminder.stopped')} />;
+}

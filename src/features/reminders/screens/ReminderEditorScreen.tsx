@@ -10,34 +10,32 @@ import { ToggleField } from '@/components/form/ToggleField';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { leaveScreen } from '@/components/layout/leaveScreen';
 import { saveReminder } from '@/db/commands/reminders';
+import { lastRoutineWork } from '@/db/reads/lastWork';
 import { odometerBy } from '@/db/reads/workDone';
 import type { VehicleRow } from '@/db/schema';
 import { fromMetres } from '@/domain/measures/units';
 import { REMINDER_TYPES } from '@/domain/records/vocabulary';
 import { askToNotify } from '@/features/alerts';
 import { TOPIC_ICONS } from '@/features/entries';
-import {
-  DeleteEntryButton,
-  EntryLoader,
-  type EntryProps,
-  useChosenVehicle,
-  VehicleField,
-} from '@/features/entries/deferred';
+import { DeleteEntryButton, useChosenVehicle, VehicleField } from '@/features/entries/deferred';
 import { useLog } from '@/store/queries/useLog';
 import { useFormat } from '@/store/selectors';
 
 import { IntervalFields } from '../components/IntervalFields';
 import { setTypicalInterval } from '../intervalValues';
+import { type ReminderFormProps, reminderFormScreen } from '../reminderFormScreen';
 import { BASES, readReminder, reminderDefaults } from '../reminderValues';
 import { useSuggestedText } from '../useSuggestedText';
 
-function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder'>) {
+function ReminderForm(entry: ReminderFormProps) {
+  const { id, saved, vehicle: firstVehicle } = entry;
   const format = useFormat();
   const { t } = format;
   const vehicleOf = useChosenVehicle(firstVehicle);
+  const defaults = reminderDefaults(format, entry);
   const form = useRecordForm({
     kind: 'reminder',
-    defaults: reminderDefaults(format, firstVehicle, saved),
+    defaults,
     saved,
     read: (input) => readReminder(input, vehicleOf(input.values.vehicleId), id, saved),
     write: saveReminder,
@@ -52,19 +50,20 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
     name: ['vehicleId', 'basis', 'type', 'lastDoneDate', 'everyDistance', 'dueOdometer'],
   });
   const unit = vehicleOf(vehicleId).distanceUnit;
+  const lastWork = useLog(lastRoutineWork, vehicleId);
+  const workDate = lastWork && (lastWork[type]?.date ?? format.today);
+  useSuggestedText(form, 'lastDoneDate', saved ? undefined : workDate, saved ? undefined : defaults.lastDoneDate);
   const reading = useLog(odometerBy, { id, vehicleId, date });
-  // A new reminder starts from today's odometer, even if its date is changed before the first answer.
-  const untilKnown = saved ? undefined : reminderDefaults(format, firstVehicle, null).lastDoneOdometer;
-  useSuggestedText(
+  const followReading = useSuggestedText(
     form,
     'lastDoneOdometer',
-    reading === undefined ? untilKnown : format.typed(reading && fromMetres(reading, unit)),
+    reading === undefined ? undefined : format.typed(reading && fromMetres(reading, unit)),
+    saved ? undefined : defaults.lastDoneOdometer,
   );
 
   const startFrom = (vehicle: VehicleRow) => {
-    const defaults = reminderDefaults(format, vehicle, null);
-    form.set('lastDoneOdometer', date === format.today ? defaults.lastDoneOdometer : '');
-    form.set('leadDistance', defaults.leadDistance);
+    followReading();
+    form.set('leadDistance', reminderDefaults(format, { ...entry, vehicle }).leadDistance);
     setTypicalInterval(form, type, vehicle.distanceUnit);
   };
 
@@ -121,6 +120,4 @@ function ReminderForm({ id, saved, vehicle: firstVehicle }: EntryProps<'reminder
   );
 }
 
-export function ReminderEditorScreen() {
-  return <EntryLoader kind="reminder" Form={ReminderForm} />;
-}
+export const ReminderEditorScreen = reminderFormScreen(ReminderForm);

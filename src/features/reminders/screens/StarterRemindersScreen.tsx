@@ -12,16 +12,17 @@ import { addStarterReminders } from '@/db/commands/reminders';
 import type { VehicleRow } from '@/db/schema';
 import type { InputReader } from '@/domain/input/inputReader';
 import type { Day } from '@/domain/measures/calendar';
+import { fromMetres } from '@/domain/measures/units';
 import { LIMITS } from '@/domain/records/limits';
 import type { WorkType } from '@/domain/records/vocabulary';
 import { starterTypes, typicalInterval } from '@/domain/reminders/reminderSchedule';
 import { askToNotify } from '@/features/alerts';
-import { EntryLoader, type EntryProps } from '@/features/entries/deferred';
 import { writeLog } from '@/store/profile/currentProfile';
 import { useFormat } from '@/store/selectors';
 
 import { intervalValues } from '../intervalValues';
 import { defaultLeads } from '../reminderActions';
+import { type ReminderFormProps, reminderFormScreen } from '../reminderFormScreen';
 
 type StarterValues = Record<`${WorkType}On`, boolean> &
   Record<`${WorkType}${'Months' | 'Distance' | 'Done' | 'DoneAt'}` | 'odometer', string>;
@@ -47,14 +48,16 @@ function readStarter(
   };
 }
 
-function StarterForm({ vehicle }: EntryProps<'reminder'>) {
+function StarterForm({ vehicle, lastWork }: ReminderFormProps) {
   const format = useFormat();
   const { t } = format;
   const unit = vehicle.distanceUnit;
   const types = starterTypes(vehicle);
   const defaults = types.flatMap((type) => {
     const { everyTime, everyDistance } = intervalValues(format, typicalInterval(type, unit), unit);
-    return Object.entries({ On: true, Months: everyTime, Distance: everyDistance, Done: format.today, DoneAt: '' }).map(
+    const { date = format.today, odometer = 0 } = lastWork[type] ?? {};
+    const doneAt = format.typed(odometer ? fromMetres(odometer, unit) : null);
+    return Object.entries({ On: true, Months: everyTime, Distance: everyDistance, Done: date, DoneAt: doneAt }).map(
       ([part, value]) => [type + part, value],
     );
   });
@@ -120,6 +123,4 @@ function StarterForm({ vehicle }: EntryProps<'reminder'>) {
   );
 }
 
-export function StarterRemindersScreen() {
-  return <EntryLoader kind="reminder" Form={StarterForm} />;
-}
+export const StarterRemindersScreen = reminderFormScreen(StarterForm);

@@ -17,7 +17,7 @@ type Props = {
   contractId: string;
   /** Money settles the oldest first, so only that one can be marked paid. */
   isNext: boolean;
-  /** Nothing is due on a draft or a cancelled contract. */
+  /** Nothing is due on a draft. */
   isBinding?: boolean;
   detail?: string;
   onPress?: () => void;

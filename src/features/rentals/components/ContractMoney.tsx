@@ -7,9 +7,11 @@ import { BINDING_STATES, isSettled } from '@/domain/rentals/contracts';
 import { amountsDue, receiptsOf, sumOfAmounts } from '@/domain/rentals/ledger';
 import { useFormat } from '@/store/selectors';
 
+import { settlementFacts } from '../moneyText';
 import { openContractPage } from '../rentalActions';
 import { AmountDueRow } from './AmountDueRow';
 import { ChargeRow } from './ChargeRow';
+import { FactRows } from './FactRows';
 import { ReceiptRow } from './ReceiptRow';
 
 /** What is due on a contract, and what has come in. */
@@ -17,7 +19,7 @@ export function ContractMoney({ rental }: { rental: Rental }) {
   const format = useFormat();
   const { t, money, today } = format;
   const { contract } = rental;
-  const dues = amountsDue(rental, today);
+  const dues = contract.state === 'cancelled' ? [] : amountsDue(rental, today);
   const next = dues.find(({ open }) => open > 0);
   const receipts = receiptsOf(rental);
   const isBinding = BINDING_STATES.includes(contract.state);
@@ -26,6 +28,7 @@ export function ContractMoney({ rental }: { rental: Rental }) {
   return (
     <>
       <SectionHeading title={t('rental.payments')} />
+      {isSettled(contract) && <FactRows rows={settlementFacts(format, rental).outcome} />}
       {dues.map((due) => (
         <AmountDueRow
           key={due.id}

@@ -4,6 +4,7 @@ import { SheetField } from '@/components/form/SheetField';
 import { activeHandovers } from '@/db/reads/rentalLists';
 import { overlappingContracts } from '@/db/reads/rentals';
 import { stageOf } from '@/domain/rentals/stage';
+import { vehicleLabel } from '@/features/entries';
 import { joinDetails } from '@/i18n/format';
 import { useLog } from '@/store/queries/useLog';
 import { useVehicles } from '@/store/queries/useVehicles';
@@ -36,17 +37,20 @@ export function FreeVehicleField({
   });
   const now = useWallTime();
   const overdue = useLog(activeHandovers, undefined)?.filter((handovers) => stageOf(handovers, now) === 'overdue');
-  const options = (useVehicles() ?? [])
+  const vehicles = useVehicles() ?? [];
+  const options = vehicles
     .filter(({ archived }) => !archived)
-    .map(({ id, name, plate }) => {
+    .map((vehicle) => {
+      const { id } = vehicle;
+      const { label, detail } = vehicleLabel(vehicle, vehicles);
       const other = booked?.find(({ vehicleId }) => vehicleId === id);
       const hindrance = other
         ? t('rental.availability.taken', { dates: datesText(format, other) })
         : overdue?.some(({ vehicleId }) => vehicleId === id) && t('rental.availability.notBack');
       return {
         value: id,
-        label: name,
-        detail: joinDetails(plate, hindrance || t('rental.availability.free')),
+        label,
+        detail: joinDetails(detail, hindrance || t('rental.availability.free')),
         isFree: !hindrance,
       };
     })
@@ -57,6 +61,7 @@ export function FreeVehicleField({
       name="vehicleId"
       label={t('field.vehicle')}
       options={options}
+      hint={fixed && options.length > 1 ? t('rental.vehicleFixed') : undefined}
       fixed={fixed || options.length < 2}
     />
   );

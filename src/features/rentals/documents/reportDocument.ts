@@ -5,7 +5,7 @@ import { contractAt } from '@/domain/rentals/signatures';
 import { grid, html, type Printable } from '@/features/documents';
 import { type Format, joinDetails } from '@/i18n/format';
 
-import { allowanceFact, closingFacts, dateTimeText, type RentalFact } from '../rentalText';
+import { allowanceFact, closingFacts, type RentalFact } from '../rentalText';
 import { correctionFacts, figureFacts } from '../reportText';
 import {
   conditionCell,
@@ -47,7 +47,7 @@ export async function reportDocument(format: Format, rental: Rental, current: Co
   );
   return {
     title: t(`report.phase.${report.phase}`),
-    subtitle: joinDetails(contractReference(format, rental), dateTimeText(format, rental.contract.start)),
+    subtitle: joinDetails(contractReference(format, rental), format.day(report.date)),
     body: html`${[
       partiesSection(format, rental),
       factSection(t('report.state'), [...figureFacts(format, report, unit), allowanceFact(format, agreed)]),

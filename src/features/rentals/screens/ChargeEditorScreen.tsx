@@ -15,6 +15,7 @@ import { newId } from '@/lib/runtime/newId';
 import { useFormat } from '@/store/selectors';
 
 import { type RentalFormProps, RentalLoader } from '../components/RentalLoader';
+import { confirmSettlementChange } from '../confirmSettlementChange';
 import { chargeText } from '../moneyText';
 import { typedCents } from '../rateValues';
 
@@ -38,6 +39,7 @@ function ChargeForm({ rental, id: lineId }: RentalFormProps) {
       label: input.text('label', { required: type === 'other' }),
       amount: (input.values.isDiscount ? -1 : 1) * (input.cents('amount', { required: true, min: 0 }) ?? 0) || 0,
     }),
+    confirmWrite: (write) => confirmSettlementChange(rental, write),
     write: saveCharge,
   });
   const { control } = form;

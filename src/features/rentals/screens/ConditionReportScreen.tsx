@@ -15,11 +15,12 @@ import { reportDraft, saveReport } from '@/db/commands/conditionReports';
 import type { Db } from '@/db/connection';
 import { rentalById } from '@/db/reads/rentals';
 import { rowsById } from '@/db/rows';
+import type { Transaction } from '@/db/transaction';
 import { changedFields } from '@/domain/records/changedFields';
 import { BODY_ZONES, isOneOf, REPORT_PHASES } from '@/domain/records/vocabulary';
 import { BINDING_STATES, isErased } from '@/domain/rentals/contracts';
 import { damageKnownAt } from '@/domain/rentals/damage';
-import { isFinalReport, photoIdsOf } from '@/domain/rentals/reports';
+import { isFinalReport, photoIdsOf, reportOfPhase } from '@/domain/rentals/reports';
 import { placeOdometerRefusal, useFirstAnswer } from '@/features/entries/deferred';
 import { newId } from '@/lib/runtime/newId';
 import { writeLog } from '@/store/profile/currentProfile';
@@ -30,6 +31,7 @@ import { RentalGate } from '../components/RentalGate';
 import { ReportFigureFields } from '../components/ReportFigureFields';
 import { SignatureField } from '../components/SignatureField';
 import { ZoneFields } from '../components/ZoneFields';
+import { confirmSettlementChange } from '../confirmSettlementChange';
 import { openPdf } from '../documents/openPdf';
 import { filesOf, readReport, reportDefaults, type ReportValues } from '../reportValues';
 import { useReportDraft } from '../useReportDraft';
@@ -58,14 +60,18 @@ function ReportForm({ place, saved, photos, rental, draft }: Props) {
   const unit = vehicle.distanceUnit;
   const known = damageKnownAt(rental, place.phase);
   const [untouched] = useState(() => reportDefaults(format, vehicle, saved, photos, known));
+  const writeOf = (report: ReturnType<typeof readReport>, values: ReportValues) => (tx: Transaction) =>
+    saveReport(tx, { ...report, ...place, id }, fileChanges(photos, filesOf(values)), values);
+  const checkout = place.phase === 'return' ? reportOfPhase(rental.reports, 'checkout') : undefined;
   const form = useEntryForm({
     // The draft holds only what was changed, so damage that became known since still shows.
     defaults: { ...untouched, ...draft },
     guardsLeaving: false,
     read: (input) => readReport(input, unit),
     placeRefusal: (reason) => placeOdometerRefusal(reason, unit),
-    save: (report, values) =>
-      writeLog((tx) => saveReport(tx, { ...report, ...place, id }, fileChanges(photos, filesOf(values)), values)),
+    confirm: async (report, values) =>
+      (await confirmSettlementChange(rental, writeOf(report, values))) ? report : null,
+    save: (report, values) => writeLog(writeOf(report, values)),
     onSaved() {
       leaveScreen();
       void openPdf(place.contractId, id);
@@ -92,7 +98,7 @@ function ReportForm({ place, saved, photos, rental, draft }: Props) {
   return (
     <FormPage form={form} title={t(`report.phase.${place.phase}`)} submitLabel={t('report.save')}>
       <Footnote className="pt-3">{t('report.draftHint')}</Footnote>
-      <ReportFigureFields form={form} reportId={id} unit={unit} />
+      <ReportFigureFields form={form} reportId={id} unit={unit} fuelAtCheckout={checkout?.fuelLevel} />
       <SectionHeading title={t('report.zones')} />
       {BODY_ZONES.map((zone) => (
         <ZoneFields key={zone} form={form} zone={zone} known={known} />

@@ -8,7 +8,7 @@ import { ToggleField } from '@/components/form/ToggleField';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { askYesNo } from '@/components/overlay/askYesNo';
 import { deleteLedgerLine, savePayment } from '@/db/commands/rentalPayments';
-import { leftToPay } from '@/domain/rentals/charges';
+import { leftToPay, likelyPayment } from '@/domain/rentals/charges';
 import { amountsDue } from '@/domain/rentals/ledger';
 import { PAYMENT_METHODS } from '@/domain/rentals/rentalSchemas';
 import { DeleteButton } from '@/features/entries/deferred';
@@ -17,6 +17,7 @@ import { newId } from '@/lib/runtime/newId';
 import { useFormat } from '@/store/selectors';
 
 import { type RentalFormProps, RentalLoader } from '../components/RentalLoader';
+import { confirmSettlementChange } from '../confirmSettlementChange';
 import { typedCents } from '../rateValues';
 
 function PaymentForm({ rental, id: savedId }: RentalFormProps) {
@@ -25,29 +26,45 @@ function PaymentForm({ rental, id: savedId }: RentalFormProps) {
   const { contract, payments } = rental;
   const saved = payments.find((payment) => payment.id === savedId) ?? null;
   const [id] = useState(() => saved?.id ?? newId());
-  const dues = amountsDue(rental, today);
-  const left = leftToPay({ ...rental, payments: payments.filter((payment) => payment.id !== id) }, today);
+  const { least, most } = likelyPayment(
+    { ...rental, payments: payments.filter((payment) => payment.id !== id) },
+    today,
+  );
+  // On a cancelled contract, money can only be on its way back.
+  const expected =
+    contract.state === 'cancelled' ? least : amountsDue(rental, today).find(({ open }) => open > 0)?.open;
+  const shown = saved?.amount ?? expected ?? 0;
   const form = useRecordForm({
     kind: 'payment',
     saved,
     defaults: {
       date: saved?.date ?? today,
-      amount: typedCents(format, saved ? Math.abs(saved.amount) : dues.find(({ open }) => open > 0)?.open),
+      amount: typedCents(format, Math.abs(shown)),
       method: (saved ?? payments.at(-1))?.method ?? null,
-      isRefund: !!saved && saved.amount < 0,
+      isRefund: shown < 0,
     },
     read: (input) => ({
       ...{ id, vehicleId: contract.vehicleId, contractId: contract.id, method: input.values.method },
       date: input.day('date', { required: true }) ?? '',
       amount: (input.values.isRefund ? -1 : 1) * (input.cents('amount', { required: true }) ?? 0),
     }),
-    confirm: async (entered) => {
-      const question = {
-        title: t('rental.receipt.tooMuchTitle'),
-        text: t('rental.receipt.tooMuchText', { amount: money(entered.amount), left: money(left) }),
-        yes: t('common.save'),
-      };
-      return entered.amount <= left || entered.amount === saved?.amount || (await askYesNo(question)) ? entered : null;
+    async confirm(entered) {
+      const isLikely = entered.amount === saved?.amount || (entered.amount >= least && entered.amount <= most);
+      const amount = money(Math.abs(entered.amount));
+      const question =
+        entered.amount > 0
+          ? {
+              title: t('rental.receipt.tooMuchTitle'),
+              text: t('rental.receipt.tooMuchText', { amount, left: money(most) }),
+            }
+          : {
+              title: t('rental.receipt.overRefundTitle'),
+              text: t('rental.receipt.overRefundText', { amount, paid: money(-least) }),
+            };
+      const agreed = isLikely
+        ? await confirmSettlementChange(rental, (tx) => savePayment(tx, entered))
+        : await askYesNo({ ...question, yes: t('common.save') });
+      return agreed ? entered : null;
     },
     write: savePayment,
   });
@@ -66,7 +83,7 @@ function PaymentForm({ rental, id: savedId }: RentalFormProps) {
         control={control}
         name="amount"
         label={t('field.amount')}
-        hint={saved ? undefined : joinDetails(t('rental.settle.owed'), money(left))}
+        hint={saved ? undefined : joinDetails(t('rental.settle.owed'), money(leftToPay(rental, today)))}
       />
       <DateTimeField control={control} name="date" label={t('field.date')} />
       <SheetField control={control} name="method" label={t('rental.method.label')} options={methods} />

@@ -18,6 +18,7 @@ import { undoable } from '@/db/commands/undo';
 import { allRentalRates, existingRental, rentalById } from '@/db/reads/rentals';
 import type { Transaction } from '@/db/transaction';
 import { PAYMENT_SCHEDULES } from '@/domain/records/vocabulary';
+import { isMovable } from '@/domain/rentals/contracts';
 import { RATE_NAMES, type RentalRates } from '@/domain/rentals/rates';
 import { signedContract } from '@/domain/rentals/signatures';
 import { EntryLoader, type EntryProps, useChosenVehicle, useFirstAnswer } from '@/features/entries/deferred';
@@ -90,7 +91,7 @@ function RentalForm({ id, saved, vehicle, fleetRates }: EntryProps<'contract'> &
       <DateTimeField control={control} name="startTime" label={t('rental.startTime')} mode="time" />
       <DateTimeField control={control} name="endDay" label={t('rental.endDay')} future />
       <DateTimeField control={control} name="endTime" label={t('rental.endTime')} mode="time" />
-      <FreeVehicleField control={control} contractId={id} fixed={!!saved} />
+      <FreeVehicleField control={control} contractId={id} fixed={!!saved && !isMovable(saved)} />
       <MoneyField
         control={control}
         name="price"

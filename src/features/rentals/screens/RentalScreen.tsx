@@ -34,9 +34,16 @@ import { ReportRows } from '../components/ReportRows';
 import { askForSignature } from '../components/SigningSheet';
 import { StageTag } from '../components/StageTag';
 import { openClosingPdf, openPdf } from '../documents/openPdf';
-import { settlementFacts } from '../moneyText';
 import { askToCancel, contractMenu, openContractPage, tryConfirming } from '../rentalActions';
-import { closingFacts, contractTerms, extensionFacts, overlapText, renterFacts, renterText } from '../rentalText';
+import {
+  closingFacts,
+  contractTerms,
+  datesText,
+  extensionFacts,
+  overlapText,
+  renterFacts,
+  renterText,
+} from '../rentalText';
 import { useWallTime } from '../useWallTime';
 
 export function RentalScreen() {
@@ -57,6 +64,19 @@ export function RentalScreen() {
     if (undo) showDone(t('report.signed'), undo);
   };
 
+  // A draft is read for its terms, and a confirmed contract for its reports and money.
+  const terms = (
+    <FactRows
+      rows={[
+        ...renterFacts(format, rental).slice(1),
+        ...contractTerms(format, rental),
+        [t('report.signed'), signed ? format.day(dayOf(signed.signature.at)) : ''],
+        ...extensionFacts(format, rental),
+        ...closingFacts(format, rental, reports),
+      ]}
+    />
+  );
+
   return (
     <Page
       title={t('rental.contract')}
@@ -75,7 +95,7 @@ export function RentalScreen() {
         <EntryRow
           icon="person-outline"
           title={renter}
-          detail={joinDetails(vehicle.name, vehicle.plate)}
+          detail={`${joinDetails(vehicle.name, vehicle.plate)}\n${datesText(format, contract)}`}
           figure={<StageTag stage={stage} />}
         />
         <ChipWrap className="px-4 pb-2">
@@ -111,21 +131,23 @@ export function RentalScreen() {
             />
           )}
         </ChipWrap>
-        <FactRows
-          rows={[
-            ...renterFacts(format, rental).slice(1),
-            ...contractTerms(format, rental),
-            [t('report.signed'), signed ? format.day(dayOf(signed.signature.at)) : ''],
-            ...extensionFacts(format, rental),
-            ...closingFacts(format, rental, reports),
-            ...(isSettled(contract) ? settlementFacts(format, rental).outcome : []),
-          ]}
-        />
-        <SectionDivider />
-        <SectionHeading title={t('report.reports')} />
-        <ReportRows rental={rental} />
+        {contract.state === 'draft' && terms}
+        {(contract.state !== 'cancelled' || reports.length > 0) && (
+          <>
+            <SectionDivider />
+            <SectionHeading title={t('report.reports')} />
+            <ReportRows rental={rental} />
+          </>
+        )}
         <SectionDivider />
         <ContractMoney rental={rental} />
+        {contract.state !== 'draft' && (
+          <>
+            <SectionDivider />
+            <SectionHeading title={t('rental.conditions')} />
+            {terms}
+          </>
+        )}
         {isOpenContract(contract) && (
           <ActionButton look="danger" className="m-4" label={t('rental.cancel')} onPress={() => askToCancel(id)} />
         )}

@@ -5,16 +5,18 @@ import { NoteField } from '@/components/form/NoteField';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { MissingPage } from '@/components/layout/MissingPage';
 import { correctReport } from '@/db/commands/conditionReports';
-import type { VehicleRow } from '@/db/schema';
+import type { Rental } from '@/db/reads/rentals';
 import type { ConditionReport } from '@/domain/rentals/reports';
 import { placeOdometerRefusal, readingDefaults } from '@/features/entries/deferred';
 import { useFormat } from '@/store/selectors';
 
 import { type RentalFormProps, RentalLoader } from '../components/RentalLoader';
 import { ReportFigureFields } from '../components/ReportFigureFields';
+import { confirmSettlementChange } from '../confirmSettlementChange';
 import { readFigures } from '../reportValues';
 
-function CorrectionForm({ report, vehicle }: { report: ConditionReport; vehicle: VehicleRow }) {
+function CorrectionForm({ report, rental }: { report: ConditionReport; rental: Rental }) {
+  const { vehicle } = rental;
   const format = useFormat();
   const { t } = format;
   const unit = vehicle.distanceUnit;
@@ -24,6 +26,7 @@ function CorrectionForm({ report, vehicle }: { report: ConditionReport; vehicle:
     defaults: { ...readingDefaults(format, vehicle, report), fuelLevel: format.typed(report.fuelLevel), note: '' },
     read: (input) => ({ ...report, ...readFigures(input, unit), note: input.note('note') }),
     placeRefusal: (reason) => placeOdometerRefusal(reason, unit),
+    confirmWrite: (write) => confirmSettlementChange(rental, write),
     write: (tx, corrected, { note }, values) => correctReport(tx, corrected, note, values),
     onSaved: (undo) => leaveWithMessage(t('common.saved'), undo),
   });
@@ -38,7 +41,7 @@ function CorrectionForm({ report, vehicle }: { report: ConditionReport; vehicle:
 
 function NamedReport({ rental, id }: RentalFormProps) {
   const report = rental.reports.find((each) => each.id === id);
-  return report ? <CorrectionForm report={report} vehicle={rental.vehicle} /> : <MissingPage record={null} />;
+  return report ? <CorrectionForm report={report} rental={rental} /> : <MissingPage record={null} />;
 }
 
 export function ReportCorrectionScreen() {

@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/display/AppText';
 import { GroupHeading } from '@/components/lists/GroupHeading';
 import { yearOf } from '@/domain/measures/calendar';
+import { joinDetails } from '@/i18n/format';
 import { useFormat } from '@/store/selectors';
 
 import { nearestPoint, percentUp, timeTicksOf, valueAxisOf } from '../chartAxes';
@@ -50,7 +51,7 @@ export function Chart({ title, unit, shape, points }: Props) {
           {unit}
         </AppText>
         <AppText size="caption" weight="strong" className="flex-1 text-right">
-          {selected && `${nameOf(selected.key, 'short')}: ${selected.text}`}
+          {selected && joinDetails(nameOf(selected.key, 'short'), selected.text)}
         </AppText>
       </View>
       <View

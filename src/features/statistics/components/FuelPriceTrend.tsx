@@ -27,7 +27,7 @@ export function FuelPriceTrend({ prices }: Pick<TrendFigures, 'prices'>) {
           points={points.map(({ key, bought }) => {
             if (!bought) return { key, y: null, text: NO_FIGURE };
             const y = unitPriceOf(bought, quantityUnitOf(fuel, format.volumeUnit));
-            return { key, y, text: `${format.price(y, 3)}/${format.quantityUnit(fuel)}` };
+            return { key, y, text: format.unitPrice(y, fuel) };
           })}
         />
       ))}
