@@ -1,4 +1,5 @@
 // One bundle, because Metro loads whatever two lazy bundles share with the page.
+export { ScreenPreloader } from '@/components/layout/ScreenPreloader';
 export { signInWithPlatform } from '@/features/account/accountActions';
 export { SyncNotice } from '@/features/account/components/SyncNotice';
 export { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';

@@ -122,7 +122,7 @@ test('ending a series says which months go, and can be undone', async ({ page })
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(/The end must be after the start/);
   await fillIn(page, { Ends: plusMonths(series.startDate, 1) });
-  await saveAndAnswer(page, /Removed \(2\): 1 /, 'Continue');
+  await saveAndAnswer(page, /Removed \(2\): 1\s/, 'Continue');
   await expect(button(page, 'Options for Insurance')).toHaveCount(2);
   await button(page, 'Undo').click();
   await expect(button(page, 'Options for Insurance')).toHaveCount(4);

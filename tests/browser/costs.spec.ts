@@ -101,7 +101,7 @@ test('a vehicle is sold, shows what it cost to own, and is taken back', async ({
   await pickFromMenu(page, 'Clio', 'Cost of ownership');
   for (const text of ['€466.67', /^€0.28 a km over 60,000.km$/, '€16,800'])
     await expect(shown(page, text)).toBeVisible();
-  await expect(button(page, 'Finance Paid beyond the €10,000 borrowed €800')).toBeVisible();
+  await expect(button(page, 'Finance Paid beyond the €10,000 borrowed €800 5%')).toBeVisible();
   await button(page, 'Vehicles side by side').click();
   await expect(page.getByRole('group', { name: 'Clio' })).toContainText('€466.67');
   await button(page.getByRole('group', { name: 'Van' }), 'Loss in value —').click();

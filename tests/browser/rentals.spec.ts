@@ -111,7 +111,7 @@ test('acceptance check 8: Overlapping contracts', async ({ page }) => {
   await fillIn(page, { 'End date': '2025-06-08' });
   await expect(page.getByRole('alert')).toBeHidden();
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText(/Overlaps the contract of First renter, from 1 Jun 2025/);
+  await expect(page.getByRole('alert')).toHaveText(/Overlaps the contract of First renter, from 1\sJun 2025/);
   await expect(field(page, 'Renter name')).toHaveValue('Second renter');
 });
 
@@ -405,7 +405,7 @@ test('a correction after settling says what the renter is owed, and a refund abo
     payment: [settled, cancelled].map((contract) => aPayment(contract, { amount: 5000, date: daysAgo(9) })),
   };
   await openWith(page, { ...host, ...records }, { path: `/rentals/${settled.id}` });
-  await button(page, /^€50.00/).click();
+  await button(page, /Card.*€50.00|€50.00.*Card/).click();
   await fillIn(page, { Amount: 95 });
   await saveAndAnswer(
     page,

@@ -22,7 +22,7 @@ test('Home shows its figures with under 2 MB of code, and the rest follows once 
   await page.unroute(DEFERRED_CODE);
   await page.waitForResponse(DEFERRED_CODE);
   await openTab(page, 'Vehicles');
-  await expect(button(page, /^Clio/)).toBeVisible();
+  await expect(button(page, /Clio AB-123/)).toBeVisible();
 });
 
 test('the first figures include the recurring expenses that fell due since the last launch', async ({ page }) => {

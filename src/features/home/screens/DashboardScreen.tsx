@@ -7,7 +7,6 @@ import { AppIcon } from '@/components/display/AppIcon';
 import { AppText } from '@/components/display/AppText';
 import { NoticeBox } from '@/components/display/NoticeBox';
 import { Page } from '@/components/layout/Page';
-import { ScreenPreloader } from '@/components/layout/ScreenPreloader';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SectionDivider } from '@/components/layout/SectionDivider';
 import { SectionHeading } from '@/components/layout/SectionHeading';
@@ -28,6 +27,7 @@ import { dashboardFigures, selectDashboardQuery } from '../dashboardFigures';
 import { quickEntries } from '../quickEntries';
 
 const SyncNotice = deferredCode.onceLoaded((code) => code.SyncNotice);
+const ScreenPreloader = deferredCode.onceLoaded((code) => code.ScreenPreloader);
 
 export function DashboardScreen() {
   const format = useFormat();
