@@ -64,7 +64,7 @@ export function RentalScreen() {
     if (undo) showDone(t('report.signed'), undo);
   };
 
-  // A draft is read for its terms, and a confirmed contract for its reports and money.
+  // A draft is read for its terms, and a confirmed contract for its money and reports.
   const terms = (
     <FactRows
       rows={[
@@ -132,6 +132,8 @@ export function RentalScreen() {
           )}
         </ChipWrap>
         {contract.state === 'draft' && terms}
+        <SectionDivider />
+        <ContractMoney rental={rental} />
         {(contract.state !== 'cancelled' || reports.length > 0) && (
           <>
             <SectionDivider />
@@ -139,8 +141,6 @@ export function RentalScreen() {
             <ReportRows rental={rental} />
           </>
         )}
-        <SectionDivider />
-        <ContractMoney rental={rental} />
         {contract.state !== 'draft' && (
           <>
             <SectionDivider />
