@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: LANGUAGES }],
