@@ -1,3 +1,7 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
 import { firstDayOf, monthOf, plusMonths } from '@/domain/measures/calendar';
 
 import { openTestLog } from '../support/logbook';
@@ -39,4 +43,16 @@ test('the first figures include the recurring expenses that fell due since the l
   await page.goto('/');
   await expect(shown(page, '€50.00')).toBeVisible();
   expect(await page.evaluate(() => [...window.totals].filter(Boolean))).toEqual(['€50.00']);
+});
+
+test('the address of a script, which browsers keep for good, is that of one build only', async ({ page }) => {
+  await page.goto('/');
+  const { pathname } = new URL(await page.locator('script[src*="/index-"]').first().getAttribute('src'), page.url());
+  const folder = join(__dirname, '../../dist/web', dirname(pathname));
+  const digest = createHash('sha256');
+  for (const name of readdirSync(folder)
+    .filter((each) => each.endsWith('.js'))
+    .sort())
+    digest.update(readFileSync(join(folder, name), 'utf8').replaceAll(`js/${basename(folder)}/`, 'js/web/'));
+  expect(basename(folder)).toBe(digest.digest('hex').slice(0, 16));
 });
