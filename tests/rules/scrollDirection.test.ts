@@ -22,4 +22,7 @@ test('the floating pill gives way on the way down, and is back on the way up and
 
 test('coming back to a scrolled list is no scroll', () => {
   expect(toldAfter(150, null, 150)).toEqual([true]);
+  // It was left before its last move was reported.
+  expect(toldAfter(null, 150, 300)).toEqual([true]);
+  expect(toldAfter(null, 150)).toEqual([]);
 });

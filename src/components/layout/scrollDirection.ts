@@ -7,6 +7,7 @@ const LEAST_MOVE = 12;
 /** Passes on whether the user is reading down a page's list, so that the floating pill can give way. */
 export function newScrollDirection() {
   let last = 0;
+  let wasHidden = false;
   let listener: ((isReadingOn: boolean) => void) | undefined;
   return {
     listen(next: typeof listener) {
@@ -20,7 +21,10 @@ export function newScrollDirection() {
       },
     }: NativeSyntheticEvent<NativeScrollEvent>) {
       // A browser reports a hidden page as at its top, and its return as a move.
-      if (layoutMeasurement.height === 0) return;
+      const isHidden = layoutMeasurement.height === 0;
+      if (wasHidden && !isHidden) last = y;
+      wasHidden = isHidden;
+      if (isHidden) return;
       const isAtAnEnd = y <= 0 || y + layoutMeasurement.height >= contentSize.height - LEAST_MOVE;
       if (!isAtAnEnd && Math.abs(y - last) < LEAST_MOVE) return;
       listener?.(!isAtAnEnd && y > last);
