@@ -61,9 +61,9 @@ function PaymentForm({ rental, id: savedId }: RentalFormProps) {
               title: t('rental.receipt.overRefundTitle'),
               text: t('rental.receipt.overRefundText', { amount, paid: money(-least) }),
             };
-      const agreed = isLikely
-        ? await confirmSettlementChange(rental, (tx) => savePayment(tx, entered))
-        : await askYesNo({ ...question, yes: t('common.save') });
+      const agreed =
+        (isLikely || (await askYesNo({ ...question, yes: t('common.save') }))) &&
+        (await confirmSettlementChange(rental, (tx) => savePayment(tx, entered)));
       return agreed ? entered : null;
     },
     write: savePayment,
